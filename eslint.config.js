@@ -1,0 +1,101 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+// A package may import only the ones after it.
+const LAYERS = [
+  'dev',
+  'native',
+  'catalogue',
+  'watch',
+  'scripts',
+  'translations',
+  'core',
+];
+
+const importsPointDown = LAYERS.slice(1).map((name, index) => ({
+  files: [`packages/${name}/**`],
+  ignores: ['**/*.test.js'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          '**/dev/**',
+          ...LAYERS.slice(0, index + 1).map((above) => `@unocho/${above}`),
+          ...(name === 'core' ? ['react*', 'expo', 'expo-*', 'node:*'] : []),
+        ],
+        paths: [
+          {
+            name: 'lucide-react-native',
+            message: 'The barrel adds 2.5 MB: import from its icons/ folder.',
+          },
+        ],
+      },
+    ],
+  },
+}));
+
+export default [
+  {
+    ignores: [
+      '**/{dist,.expo,.cache}',
+      'packages/native/{ios,android}',
+      'test-results',
+    ],
+  },
+  js.configs.recommended,
+  {
+    languageOptions: { globals: globals['shared-node-browser'] },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-var': 'error',
+      'object-shorthand': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['packages/native/**/*.js', 'dev/**/*.js'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: {
+        cancelAnimationFrame: 'readonly',
+        process: 'readonly',
+        requestAnimationFrame: 'readonly',
+        require: 'readonly',
+      },
+    },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      ...react.configs.flat.recommended.rules,
+      ...react.configs.flat['jsx-runtime'].rules,
+      'react/prop-types': 'off',
+      'react/display-name': 'off',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['**/*.web.js', '{test,bench,dev}/**/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: [
+      '**/*.{config,test}.js',
+      '**/*.cjs',
+      '{test,bench,dev}/**/*.js',
+      'packages/{scripts,catalogue}/**/*.js',
+      'packages/native/testing/**/*.js',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['packages/native/**/*.test.js', 'packages/native/testing/**/*.js'],
+    languageOptions: { globals: globals.jest },
+  },
+  ...importsPointDown,
+];

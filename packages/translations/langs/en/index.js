@@ -1,0 +1,17 @@
+export { default as band } from './band.json' with { type: 'json' };
+export { default as catalogue } from './catalogue.json' with { type: 'json' };
+export { default as common } from './common.json' with { type: 'json' };
+export { default as count } from './count.json' with { type: 'json' };
+export { default as editor } from './editor.json' with { type: 'json' };
+export { default as lab } from './lab.json' with { type: 'json' };
+export { default as learn } from './learn.json' with { type: 'json' };
+export { default as marker } from './marker.json' with { type: 'json' };
+export { default as playback } from './playback.json' with { type: 'json' };
+export { default as progress } from './progress.json' with { type: 'json' };
+export { default as settings } from './settings.json' with { type: 'json' };
+export { default as sharing } from './sharing.json' with { type: 'json' };
+export { default as songs } from './songs.json' with { type: 'json' };
+export { default as storage } from './storage.json' with { type: 'json' };
+export { default as store } from './store.json' with { type: 'json' };
+export { default as trainer } from './trainer.json' with { type: 'json' };
+export { default as watch } from './watch.json' with { type: 'json' };
