@@ -1,0 +1,5 @@
+export * from './beatMap.js';
+export * from './eights.js';
+export * from './position.js';
+export * from './schema.js';
+export * from './tempo.js';

@@ -1,0 +1,12 @@
+/**
+ * A failure that users are told about. `code` is the key of its sentence in
+ * the translations, and `details` fill that sentence's blanks.
+ */
+export class Problem extends Error {
+  constructor(code, details = {}, options = undefined) {
+    super(code, options);
+    this.name = 'Problem';
+    this.code = code;
+    this.details = details;
+  }
+}

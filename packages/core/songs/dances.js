@@ -1,0 +1,1 @@
+export const DANCES = ['salsa', 'bachata', 'merengue', 'kizomba', 'rumba'];

@@ -1,0 +1,3 @@
+export * from './dances.js';
+export * from './schema.js';
+export * from './song.js';
