@@ -1,0 +1,5 @@
+// A phone runs one copy of the app, so there is nobody to tell or to hear.
+
+export const tellOtherTabs = () => {};
+
+export const hearOtherTabs = () => {};

@@ -1,0 +1,8 @@
+const channel = new BroadcastChannel('unocho');
+
+export const tellOtherTabs = (topic) => channel.postMessage(topic);
+
+export const hearOtherTabs = (topic, listener) =>
+  channel.addEventListener('message', ({ data }) => {
+    if (data === topic) listener();
+  });
