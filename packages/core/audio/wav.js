@@ -1,0 +1,103 @@
+// 16-bit PCM only. Samples are little-endian, like every device that we run on.
+
+export const FULL_SCALE = 32767;
+
+const HEADER_BYTES = 44;
+const SAMPLE_BYTES = 2;
+const PCM = 1;
+const SLICE_FRAMES = 8192;
+const TURN_MS = 10;
+
+const viewOf = (bytes) =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+
+const bytesOfTag = (tag) => [...tag].map((letter) => letter.charCodeAt(0));
+
+const tagAt = (bytes, at) => String.fromCharCode(...bytes.subarray(at, at + 4));
+
+/** A silent wav, and a view of its interleaved samples to write into. */
+export const createWav = ({ frames, channelCount, sampleRate }) => {
+  const frameBytes = channelCount * SAMPLE_BYTES;
+  const wav = new Uint8Array(HEADER_BYTES + frames * frameBytes);
+  const header = viewOf(wav);
+  wav.set(bytesOfTag('RIFF'), 0);
+  header.setUint32(4, wav.length - 8, true);
+  wav.set(bytesOfTag('WAVEfmt '), 8);
+  header.setUint32(16, 16, true);
+  header.setUint16(20, PCM, true);
+  header.setUint16(22, channelCount, true);
+  header.setUint32(24, sampleRate, true);
+  header.setUint32(28, sampleRate * frameBytes, true);
+  header.setUint16(32, frameBytes, true);
+  header.setUint16(34, SAMPLE_BYTES * 8, true);
+  wav.set(bytesOfTag('data'), 36);
+  header.setUint32(40, frames * frameBytes, true);
+  const samples = new Int16Array(wav.buffer, HEADER_BYTES);
+  return { wav, samples, channelCount, sampleRate };
+};
+
+const chunkOf = (wav, tag) => {
+  for (let at = 12; at + 8 <= wav.length;) {
+    const size = viewOf(wav).getUint32(at + 4, true);
+    if (tagAt(wav, at) === tag) return wav.subarray(at + 8, at + 8 + size);
+    at += 8 + size + (size % 2);
+  }
+  throw new Error(`Not a wav file: it has no "${tag}" chunk`);
+};
+
+/** A 16-bit wav's interleaved samples. They share the memory of `wav`. */
+export const readWav = (wav) => {
+  // An Int16Array cannot start on an odd byte.
+  if (wav.byteOffset % SAMPLE_BYTES) return readWav(new Uint8Array(wav));
+  const format = viewOf(chunkOf(wav, 'fmt '));
+  if (format.getUint16(14, true) !== SAMPLE_BYTES * 8) {
+    throw new Error('Only 16-bit wav files can be mixed');
+  }
+  const { buffer, byteOffset, length } = chunkOf(wav, 'data');
+  return {
+    samples: new Int16Array(buffer, byteOffset, length >> 1),
+    channelCount: format.getUint16(2, true),
+    sampleRate: format.getUint32(4, true),
+  };
+};
+
+const interleave = (channels, samples, fromFrame, toFrame) => {
+  channels.forEach((channel, index) => {
+    // Locals, because an interpreter pays for every look-up in a loop this hot.
+    const [target, step, top] = [samples, channels.length, FULL_SCALE];
+    const end = Math.min(toFrame, channel.length);
+    let at = fromFrame * step + index;
+    for (let frame = fromFrame; frame < end; frame++, at += step) {
+      const value = channel[frame];
+      target[at] = value > 1 ? top : value < -1 ? -top : value * top;
+    }
+  });
+};
+
+const createWavFor = ({ channels, sampleRate }) =>
+  createWav({
+    frames: channels[0].length,
+    channelCount: channels.length,
+    sampleRate,
+  });
+
+/** The wav of `{ channels: [Float32Array, …], sampleRate }`. */
+export const encodeWav = (audio) => {
+  const { wav, samples } = createWavFor(audio);
+  interleave(audio.channels, samples, 0, Infinity);
+  return wav;
+};
+
+/** `encodeWav` for a whole song: touches and frames get their turn meanwhile. */
+export const encodeWavInTurns = async (audio) => {
+  const { wav, samples } = createWavFor(audio);
+  let turnEndMs = Date.now() + TURN_MS;
+  for (let frame = 0; frame < audio.channels[0].length; frame += SLICE_FRAMES) {
+    interleave(audio.channels, samples, frame, frame + SLICE_FRAMES);
+    if (Date.now() >= turnEndMs) {
+      await new Promise((resume) => setTimeout(resume));
+      turnEndMs = Date.now() + TURN_MS;
+    }
+  }
+  return wav;
+};
