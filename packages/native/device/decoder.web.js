@@ -1,0 +1,8 @@
+import { range } from '@unocho/core/numbers';
+
+export const decodeFile = async (uri, sampleRate) => {
+  const response = await fetch(uri);
+  const context = new OfflineAudioContext(1, 1, sampleRate);
+  const audio = await context.decodeAudioData(await response.arrayBuffer());
+  return range(audio.numberOfChannels).map((at) => audio.getChannelData(at));
+};

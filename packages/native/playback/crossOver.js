@@ -1,0 +1,35 @@
+import { sleep } from './alarms';
+import { INAUDIBLE, noticeNeededMs, startInStep } from './inStep';
+
+const CLOSE_ENOUGH_MS = 18;
+const MOST_TRIES = 4;
+
+/**
+ * Brings the deck `to` into step with the playing deck `from`, unheard, and
+ * resolves at the moment to cross over: when `from` reaches `atMs`, or as soon
+ * as may be. `placeOf` turns a time in `from` into a time in `to`.
+ */
+export const prepareCrossOver = async (from, to, options) => {
+  const { placeOf, atMs, rate, volume, isWanted } = options;
+  const untilDueMs = () =>
+    atMs === undefined
+      ? 0
+      : (atMs - from.clock.timeAt(performance.now())) / rate;
+
+  while (isWanted() && !from.clock.isRunning()) await sleep(10);
+  for (let tries = 1; tries <= MOST_TRIES && isWanted(); tries++) {
+    // At two tempos the decks agree at one instant only, so that is the aim.
+    const aimMs = performance.now() + Math.max(untilDueMs(), noticeNeededMs());
+    const placeMs = placeOf(from.clock.timeAt(aimMs));
+    const targetAt = (instantMs) => placeMs + (instantMs - aimMs) * rate;
+    // With no run-up, an unheard start would swallow the first stroke.
+    const hasRunUp = placeMs > noticeNeededMs();
+    to.setVolume(hasRunUp ? INAUDIBLE : volume);
+    const aheadMs = await startInStep(to, targetAt, { rate, isWanted });
+    if (!hasRunUp || Math.abs(aheadMs) <= CLOSE_ENOUGH_MS) break;
+  }
+  // A change of volume takes about as long to be heard as a start does.
+  while (isWanted() && untilDueMs() > noticeNeededMs()) {
+    await sleep(Math.min(100, untilDueMs() - noticeNeededMs()));
+  }
+};

@@ -1,0 +1,170 @@
+import { createPlayerClock } from '@unocho/core/clock';
+import { clamp } from '@unocho/core/numbers';
+import { createPlayer } from '../device/player';
+import { ringDueAlarms, setAlarm } from './alarms';
+import { openSource } from './sources';
+
+// Reading the position blocks on Android, so it is brisk only while it matters.
+const BRISK_POLL_MS = 12;
+const STEADY_POLL_MS = 150;
+const SETTLING_MS = 400;
+const LONGEST_STALL_MS = 5000;
+const LONGEST_LOAD_MS = 20_000;
+const END_SLACK_MS = 20;
+
+/**
+ * One player, with a clock that follows it. `deck.onEvent` hears what nobody
+ * asked for: 'paused', 'playing', 'moved', 'ended' and 'failed'.
+ */
+const createDeck = (file, onLoaded) => {
+  const clock = createPlayerClock();
+  let isPlaying = false;
+  let isReleased = false;
+  let seeksPending = 0;
+  let hasMoved = false;
+  let stillSinceMs = 0;
+  let briskUntilMs = 0;
+  let cancelPoll;
+
+  const stopFollowing = () => {
+    isPlaying = false;
+    cancelPoll?.();
+    if (!seeksPending) clock.stop(player.positionMs(), performance.now());
+  };
+
+  const stopBecause = (event) => {
+    stopFollowing();
+    deck.onEvent(event);
+  };
+
+  const poll = () => {
+    const positionMs = player.positionMs();
+    const nowMs = performance.now();
+    if (!seeksPending) clock.observe(positionMs, nowMs);
+    if (clock.isRunning()) {
+      hasMoved = true;
+      stillSinceMs = nowMs;
+    } else if (hasMoved && positionMs >= deck.durationMs - END_SLACK_MS) {
+      return finish();
+    } else if (hasMoved && !player.isPlaying()) {
+      return stopBecause('paused');
+    } else if (nowMs - stillSinceMs > LONGEST_STALL_MS) {
+      // A browser that refuses to play still says that it is playing.
+      player.pause();
+      return stopBecause('paused');
+    } else {
+      briskUntilMs = nowMs + SETTLING_MS;
+    }
+    const isBrisk = nowMs < briskUntilMs;
+    cancelPoll = setAlarm(poll, isBrisk ? BRISK_POLL_MS : STEADY_POLL_MS);
+  };
+
+  const follow = () => {
+    isPlaying = true;
+    hasMoved = clock.isRunning();
+    stillSinceMs = performance.now();
+    briskUntilMs = stillSinceMs + SETTLING_MS;
+    cancelPoll?.();
+    cancelPoll = setAlarm(poll, BRISK_POLL_MS);
+  };
+
+  const finish = () => {
+    // Unpaused, Android's player would set off again at the next seek.
+    player.pause();
+    stopFollowing();
+    clock.jumpTo(deck.durationMs);
+    deck.onEvent('ended');
+  };
+
+  // An event may be stale by the time that it arrives, so the player is asked.
+  const onStatus = ({ error, isLoaded, didJustFinish, playing }) => {
+    if (error) {
+      onLoaded(new Error(error));
+      stopBecause('failed');
+    } else if (!deck.durationMs) {
+      if (isLoaded) onLoaded();
+    } else if (!seeksPending) {
+      if (isPlaying && didJustFinish && isAtEnd()) finish();
+      else if (playing !== isPlaying && playing === player.isPlaying()) {
+        noticeOutsideChange(playing);
+      } else if (!isPlaying) noticeOutsideSeek();
+    }
+    ringDueAlarms();
+  };
+
+  const isAtEnd = () => player.positionMs() > deck.durationMs - 1000;
+
+  const noticeOutsideChange = (playing) => {
+    if (playing) {
+      follow();
+      deck.onEvent('playing');
+    } else if (hasMoved) stopBecause('paused');
+  };
+
+  const noticeOutsideSeek = () => {
+    const positionMs = player.positionMs();
+    if (Math.abs(positionMs - clock.timeAt(performance.now())) < 1000) return;
+    clock.jumpTo(positionMs);
+    deck.onEvent('moved');
+  };
+
+  const player = createPlayer(file.uri, onStatus);
+
+  const deck = {
+    clock,
+    durationMs: 0,
+    seeksRoughly: Boolean(file.seeksRoughly),
+    onEvent: () => {},
+    isReleased: () => isReleased,
+    setVolume: player.setVolume,
+    showOnLockScreen: player.showOnLockScreen,
+    play: () => {
+      player.play();
+      follow();
+    },
+    pause: () => {
+      player.pause();
+      if (isPlaying) stopFollowing();
+    },
+    seek: async (ms) => {
+      const targetMs = clamp(ms, 0, deck.durationMs);
+      clock.jumpTo(targetMs);
+      if (isPlaying) follow();
+      seeksPending++;
+      await player.seek(targetMs).catch(() => {
+        if (!isReleased) stopBecause('failed');
+      });
+      seeksPending--;
+    },
+    setRate: (rate) => {
+      player.setRate(rate);
+      clock.setRate(rate, performance.now());
+      if (isPlaying) follow();
+    },
+    release: () => {
+      if (isReleased) return;
+      isReleased = true;
+      cancelPoll?.();
+      player.release();
+      file.close?.();
+    },
+  };
+  return { deck, player };
+};
+
+/** A deck with the source loaded, paused at its start. */
+export const openDeck = async (source) => {
+  const file = await openSource(source);
+  let onLoaded;
+  const loading = new Promise((resolve) => (onLoaded = resolve));
+  const { deck, player } = createDeck(file, onLoaded);
+  if (player.isLoaded()) onLoaded();
+  const giveUp = () => onLoaded(new Error('The player never loaded'));
+  const error = await loading.finally(setAlarm(giveUp, LONGEST_LOAD_MS));
+  if (error) {
+    deck.release();
+    throw error;
+  }
+  deck.durationMs = player.durationMs() || Infinity;
+  return deck;
+};

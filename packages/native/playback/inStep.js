@@ -1,0 +1,42 @@
+import { median } from '@unocho/core/numbers';
+import { sleep } from './alarms';
+
+// Not 0: a browser may move a silent player off the sound card and its clock.
+export const INAUDIBLE = 0.0001;
+
+const SEEK_MS = 20;
+const GLANCE_MS = 6;
+const LONGEST_START_MS = 1500;
+
+// How long the latest players took from `play()` until they moved.
+let startLagsMs = [60];
+
+/** How far ahead a deck must be asked for, to be playing by then. */
+export const noticeNeededMs = () => SEEK_MS + median(startLagsMs);
+
+/**
+ * Starts a deck so that its time matches `targetAt(instant)`. No player takes a
+ * start time, so it is cued ahead and started early by the usual lag. Resolves
+ * with how far ahead it landed, in real ms, or with null if it was not wanted.
+ */
+export const startInStep = async (deck, targetAt, { rate, isWanted }) => {
+  const isOff = () => deck.isReleased() || !isWanted();
+  const lagMs = median(startLagsMs);
+  const cueMs = Math.max(0, targetAt(performance.now() + noticeNeededMs()));
+  deck.pause();
+  await deck.seek(cueMs);
+  await sleep((cueMs - targetAt(performance.now())) / rate - lagMs);
+  if (isOff()) return null;
+
+  const askedAtMs = performance.now();
+  deck.play();
+  while (!deck.clock.isRunning()) {
+    await sleep(GLANCE_MS);
+    if (isOff()) return null;
+    if (performance.now() - askedAtMs > LONGEST_START_MS) return -Infinity;
+  }
+  const nowMs = performance.now();
+  const playedMs = (deck.clock.timeAt(nowMs) - cueMs) / rate;
+  startLagsMs = [...startLagsMs.slice(-6), nowMs - playedMs - askedAtMs];
+  return (deck.clock.timeAt(nowMs) - targetAt(nowMs)) / rate;
+};

@@ -1,0 +1,29 @@
+import { Problem } from '@unocho/core/problems';
+import { cache } from '../device/files';
+import { openSongFile } from './songAudio';
+
+const FOLDER = 'rendered';
+
+let filesWritten = 0;
+let sweeping;
+
+// A run that was killed while it played has left its files behind.
+const sweep = async () => {
+  const leftovers = await cache.list(FOLDER);
+  await Promise.allSettled(leftovers.map(({ path }) => cache.remove(path)));
+};
+
+const openWavFile = async (wav) => {
+  await (sweeping ??= sweep());
+  const path = `${FOLDER}/${++filesWritten}.wav`;
+  const close = () => cache.remove(path);
+  await cache.write(path, wav).catch(async (cause) => {
+    await close();
+    throw new Problem('playback.problems.noRoom', {}, { cause });
+  });
+  return { uri: await cache.uriOf(path), close };
+};
+
+/** The file, `{ uri, close? }`, of a source: `{ song }` or `{ wav }`. */
+export const openSource = async ({ song, wav }) =>
+  song ? openSongFile(song) : openWavFile(await wav);
