@@ -1,4 +1,5 @@
-import { range } from '../numbers/index.js';
+import { clamp, range } from '../numbers/index.js';
+import { restoreLevel, withHeadroom } from './limiter.js';
 import { framesIn, msAfterAttack, resample, SAMPLE_RATE } from './sound.js';
 import { createWav, FULL_SCALE, readWav } from './wav.js';
 
@@ -49,14 +50,15 @@ const mixInto = ({ samples, channelCount, sampleRate }, strokes, isSilent) => {
     const from = Math.max(fromFrame, 0 - start);
     const to = Math.min(toFrame, source.length, frames - start);
     if (from >= to) return;
-    if (gain === UNIT_GAIN && start + from >= silentFrom) {
-      samples.set(source.subarray(from, to), start + from);
-    } else {
-      for (let channel = 0; channel < channelCount; channel++) {
-        const at = (start + from) * channelCount + channel;
-        addSamples(source, from, to, gain, samples, at, channelCount);
-      }
+    // Where nothing sounds yet, copying is many times faster than adding.
+    const copyFrom =
+      gain === UNIT_GAIN ? clamp(silentFrom - start, from, to) : to;
+    for (let channel = 0; channel < channelCount; channel++) {
+      const at = (start + from) * channelCount + channel;
+      addSamples(source, from, copyFrom, gain, samples, at, channelCount);
     }
+    if (copyFrom < to)
+      samples.set(source.subarray(copyFrom, to), start + copyFrom);
     silentFrom = Math.max(silentFrom, start + to);
   };
 
@@ -75,12 +77,19 @@ const mixInto = ({ samples, channelCount, sampleRate }, strokes, isSilent) => {
 const createSilence = (frames) =>
   createWav({ frames, channelCount: 1, sampleRate: SAMPLE_RATE });
 
-/** A mono wav of the strokes. What falls outside it is cut off. */
-export const mixWav = (strokes, durationMs) => {
-  const track = createSilence(framesIn(durationMs, SAMPLE_RATE));
-  mixInto(track, strokes, true);
-  return track.wav;
+const mixTrack = (strokes, frames, isLimited) => {
+  const track = createSilence(frames);
+  mixInto(track, isLimited ? withHeadroom(strokes) : strokes, true);
+  if (isLimited) restoreLevel(track.samples);
+  return track;
 };
+
+/**
+ * A mono wav of the strokes. What falls outside it is cut off. `isLimited`
+ * rounds off the peaks where many strokes coincide, so that none clips.
+ */
+export const mixWav = (strokes, durationMs, { isLimited } = {}) =>
+  mixTrack(strokes, framesIn(durationMs, SAMPLE_RATE), isLimited).wav;
 
 /** A copy of a 16-bit wav, at any rate, with the strokes on every channel. */
 export const mixOverWav = (wav, strokes) => {
@@ -94,7 +103,7 @@ export const mixOverWav = (wav, strokes) => {
  * what rings in from its neighbours, and each copy is placed from the exact
  * cycle length, so that rounding never adds up.
  */
-export const repeatWav = (strokes, { cycleMs, durationMs }) => {
+export const repeatWav = (strokes, { cycleMs, durationMs, isLimited }) => {
   const ringMs = Math.max(
     0,
     ...strokes.map(({ sound }) => msAfterAttack(sound)),
@@ -105,8 +114,8 @@ export const repeatWav = (strokes, { cycleMs, durationMs }) => {
       ms: stroke.ms + (1 - back) * cycleMs,
     })),
   );
-  const cycle = createSilence(framesIn(cycleMs, SAMPLE_RATE) + 1);
-  mixInto(cycle, neighbours, true);
+  const cycleFrames = framesIn(cycleMs, SAMPLE_RATE) + 1;
+  const cycle = mixTrack(neighbours, cycleFrames, isLimited);
 
   const { wav, samples } = createSilence(framesIn(durationMs, SAMPLE_RATE));
   for (let turn = 0; turn * cycleMs < durationMs; turn++) {

@@ -32,11 +32,12 @@ export const voiceStrokes = (
     .filter(({ count }) => VOICE_PATTERNS[pattern].includes(count))
     .map((beat, index, spoken) => {
       const next = spoken[index + 1];
-      const roomMs = next
-        ? next.ms - beat.ms - msBeforeAttack(clipOf('short', next))
-        : Infinity;
-      const fits = msAfterAttack(clipOf('long', beat)) <= roomMs;
+      const roomMs = (pace) =>
+        next
+          ? next.ms - beat.ms - msBeforeAttack(clipOf(pace, next))
+          : Infinity;
+      const fits = msAfterAttack(clipOf('long', beat)) <= roomMs('long');
       const sound = clipOf(fits ? 'long' : 'short', beat);
-      return { sound, ms: beat.ms, holdMs: Math.max(0, roomMs) };
+      return { sound, ms: beat.ms, holdMs: Math.max(0, roomMs('short')) };
     });
 };
