@@ -1,6 +1,8 @@
-import { median } from '../numbers/index.js';
+import { mean } from '../numbers/index.js';
 
-const READINGS_KEPT = 5;
+const READINGS_KEPT = 16;
+// Chromium makes a false start: it moves by one buffer, then rests until heard.
+const FALSE_START_MS = 30;
 // Some browsers move the position in steps, so a short rest is not a stop.
 const LONGEST_REST_MS = 60;
 // A reading further off than this is news, not jitter.
@@ -34,7 +36,7 @@ export const createPlayerClock = () => {
   };
 
   const fittedLine = () => {
-    const [offset, slope] = [median(offsets), rate];
+    const [offset, slope] = [mean(offsets), rate];
     return (atMs) => offset + atMs * slope;
   };
 
@@ -80,10 +82,10 @@ export const createPlayerClock = () => {
     /** The player said that it was at `ms` at that instant. */
     observe: (ms, atMs) => {
       if (ms < timeAt(atMs) - OUTSIDE_SEEK_MS) jumpTo(ms);
-      else if (ms > lastReading.ms) (isRunning ? follow : start)(ms, atMs);
-      else if (isRunning && atMs - lastReading.atMs > LONGEST_REST_MS) {
-        stop(ms, atMs);
-      }
+      else if (!isRunning) {
+        if (ms > lastReading.ms + FALSE_START_MS * rate) start(ms, atMs);
+      } else if (ms > lastReading.ms) follow(ms, atMs);
+      else if (atMs - lastReading.atMs > LONGEST_REST_MS) stop(ms, atMs);
     },
 
     setRate: (newRate, atMs) => {

@@ -5,7 +5,7 @@ import { ringDueAlarms, setAlarm } from './alarms';
 import { openSource } from './sources';
 
 // Reading the position blocks on Android, so it is brisk only while it matters.
-const BRISK_POLL_MS = 12;
+const BRISK_POLL_MS = 8;
 const STEADY_POLL_MS = 150;
 const SETTLING_MS = 400;
 const LONGEST_STALL_MS = 5000;

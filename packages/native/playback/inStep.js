@@ -4,8 +4,8 @@ import { sleep } from './alarms';
 // Not 0: a browser may move a silent player off the sound card and its clock.
 export const INAUDIBLE = 0.0001;
 
-const SEEK_MS = 20;
-const GLANCE_MS = 6;
+const SEEK_MS = 12;
+const GLANCE_MS = 4;
 const LONGEST_START_MS = 1500;
 
 // How long the latest players took from `play()` until they moved.
