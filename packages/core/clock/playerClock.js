@@ -23,6 +23,7 @@ export const createPlayerClock = () => {
   let offsets;
   let isRunning;
   let rate = 1;
+  let leadMs = 0;
 
   const timeAt = (atMs) =>
     stretches
@@ -34,6 +35,8 @@ export const createPlayerClock = () => {
     while (stretches[1]?.fromMs < fromMs - HISTORY_MS) stretches.shift();
     stretches.push({ fromMs, at: (atMs) => Math.max(reachedMs, line(atMs)) });
   };
+
+  const offsetOf = (ms, atMs) => ms + leadMs - atMs * rate;
 
   const fittedLine = () => {
     const [offset, slope] = [mean(offsets), rate];
@@ -55,16 +58,16 @@ export const createPlayerClock = () => {
 
   const start = (ms, atMs) => {
     const movedAtMs = atMs - (ms - lastReading.ms) / rate;
-    offsets = [ms - atMs * rate];
+    offsets = [offsetOf(ms, atMs)];
     carryOn(Math.max(movedAtMs, stretches.at(-1).fromMs), fittedLine());
     lastReading = { ms, atMs };
     isRunning = true;
   };
 
   const follow = (ms, atMs) => {
-    const isNews = Math.abs(ms - fittedLine()(atMs)) > JITTER_MS;
+    const isNews = Math.abs(offsetOf(ms, atMs) - mean(offsets)) > JITTER_MS;
     const earlier = isNews ? [] : offsets.slice(1 - READINGS_KEPT);
-    offsets = [...earlier, ms - atMs * rate];
+    offsets = [...earlier, offsetOf(ms, atMs)];
     carryOn(atMs, fittedLine());
     lastReading = { ms, atMs };
   };
@@ -88,8 +91,10 @@ export const createPlayerClock = () => {
       else if (atMs - lastReading.atMs > LONGEST_REST_MS) stop(ms, atMs);
     },
 
-    setRate: (newRate, atMs) => {
+    /** At this rate, the sound runs `newLeadMs` ahead of the position. */
+    setRate: (newRate, atMs, newLeadMs = 0) => {
       rate = newRate;
+      leadMs = newLeadMs;
       if (!isRunning) return;
       offsets = [timeAt(atMs) - atMs * rate];
       carryOn(atMs, fittedLine());

@@ -25,7 +25,8 @@ export const createPlayer = (uri, onStatus) => {
 
   return {
     isLoaded: () => player.isLoaded,
-    isPlaying: () => player.playing,
+    // `playing` stays true in a browser that has refused to play.
+    isPlaying: () => !player.paused,
     durationMs: () => player.duration * 1000,
     positionMs: () => player.currentTime * 1000,
     play: () => player.play(),
@@ -34,6 +35,11 @@ export const createPlayer = (uri, onStatus) => {
     seek: (ms) => player.seekTo(ms / 1000, 0, 0),
     // Browsers keep the pitch only when asked for 'high'.
     setRate: (rate) => player.setPlaybackRate(rate, 'high'),
+    // Like a turntable. Unlike stretching, it leaves every attack in its place.
+    bendRate: (rate) => {
+      player.shouldCorrectPitch = false;
+      player.setPlaybackRate(rate);
+    },
     setVolume: (volume) => {
       player.volume = volume;
     },

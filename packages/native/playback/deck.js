@@ -1,6 +1,7 @@
 import { createPlayerClock } from '@unocho/core/clock';
 import { clamp } from '@unocho/core/numbers';
 import { createPlayer } from '../device/player';
+import { stretchLeadMs } from '../device/playerTraits';
 import { ringDueAlarms, setAlarm } from './alarms';
 import { openSource } from './sources';
 
@@ -8,7 +9,8 @@ import { openSource } from './sources';
 const BRISK_POLL_MS = 8;
 const STEADY_POLL_MS = 150;
 const SETTLING_MS = 400;
-const LONGEST_STALL_MS = 5000;
+const LONGEST_START_MS = 2000;
+const LONGEST_STALL_MS = 10_000;
 const LONGEST_LOAD_MS = 20_000;
 const END_SLACK_MS = 20;
 
@@ -37,6 +39,10 @@ const createDeck = (file, onLoaded) => {
     deck.onEvent(event);
   };
 
+  const hasGivenUp = (stillMs) =>
+    stillMs > LONGEST_STALL_MS ||
+    (stillMs > LONGEST_START_MS && !player.isPlaying());
+
   const poll = () => {
     const positionMs = player.positionMs();
     const nowMs = performance.now();
@@ -48,8 +54,7 @@ const createDeck = (file, onLoaded) => {
       return finish();
     } else if (hasMoved && !player.isPlaying()) {
       return stopBecause('paused');
-    } else if (nowMs - stillSinceMs > LONGEST_STALL_MS) {
-      // A browser that refuses to play still says that it is playing.
+    } else if (hasGivenUp(nowMs - stillSinceMs)) {
       player.pause();
       return stopBecause('paused');
     } else {
@@ -138,6 +143,11 @@ const createDeck = (file, onLoaded) => {
     },
     setRate: (rate) => {
       player.setRate(rate);
+      clock.setRate(rate, performance.now(), stretchLeadMs(rate));
+      if (isPlaying) follow();
+    },
+    bendRate: (rate) => {
+      player.bendRate(rate);
       clock.setRate(rate, performance.now());
       if (isPlaying) follow();
     },

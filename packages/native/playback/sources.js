@@ -24,6 +24,8 @@ const openWavFile = async (wav) => {
   return { uri: await cache.uriOf(path), close };
 };
 
-/** The file, `{ uri, close? }`, of a source: `{ song }` or `{ wav }`. */
-export const openSource = async ({ song, wav }) =>
-  song ? openSongFile(song) : openWavFile(await wav);
+/** The file, `{ uri, close? }`, of a source: `{ wav }`, `{ song }` or `{ uri }`. */
+export const openSource = async ({ wav, song, uri }) => {
+  if (wav) return openWavFile(await wav);
+  return song ? openSongFile(song) : { uri };
+};

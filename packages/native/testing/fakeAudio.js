@@ -71,6 +71,10 @@ class FakePlayer {
     return Math.min(ms, this.duration * 1000);
   }
 
+  get paused() {
+    return !this.playing;
+  }
+
   get currentTime() {
     this.checkAlive();
     return (this.misreports.shift() ?? this.positionMs) / 1000;

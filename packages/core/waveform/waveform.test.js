@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { finish } from '../following/index.js';
+import { barsBetween, DECODE_RATE_HZ, outlineOf } from './index.js';
+
+const secondWith = (level, fromMs, toMs) =>
+  new Float32Array(DECODE_RATE_HZ).fill(level, fromMs * 44.1, toMs * 44.1);
+
+test('mono is the mean of both channels over four samples', () => {
+  const left = Float32Array.of(1, 1, 0, 0, -1, -1, -1, -1, 1);
+  const { mono } = finish(outlineOf([left, new Float32Array(9)]));
+  assert.deepEqual([...mono], [0.25, -0.5]);
+  assert.deepEqual([...finish(outlineOf([left])).mono], [0.5, -1]);
+});
+
+test('a quiet stroke is drawn at full height, in its own bar', () => {
+  const { peaks } = finish(outlineOf([secondWith(-0.1, 400, 600)]));
+  const bars = barsBetween(peaks, 0, 1000, 5);
+  assert.deepEqual(bars.map(Math.round), [0, 0, 1, 0, 0]);
+});
+
+test('bars outside the song are empty, and bars finer than a peak are not', () => {
+  const { peaks } = finish(outlineOf([secondWith(1, 0, 1000)]));
+  assert.deepEqual(barsBetween(peaks, -1000, 2000, 3), [0, 1, 0]);
+  assert.deepEqual(barsBetween(peaks, 500, 503, 3), [1, 1, 1]);
+});
+
+test('silence draws flat', () => {
+  const { peaks } = finish(outlineOf([secondWith(0, 0, 0)]));
+  assert.deepEqual(barsBetween(peaks, 0, 1000, 2), [0, 0]);
+});
