@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { BeatMapSchema, positionAt, steadyBeatMap } from '../beats/index.js';
+import { range } from '../numbers/index.js';
+import { sectionSpan } from '../songs/index.js';
+import {
+  comingEight,
+  countEndMs,
+  createBeatCounter,
+  loopSpan,
+  sameCountIn,
+  sectionAfter,
+  sectionBefore,
+  withOneOnwards,
+  withOneThroughout,
+} from './index.js';
+
+// A beat is 500 ms and an eight 4 s, from a first 1 at 1 s.
+const songWith = (restarts = []) => ({
+  durationMs: 60_000,
+  beatMap: { ...steadyBeatMap(120, 1000), restarts },
+  sections: [
+    { name: 'intro', startCount: 0, endCount: 2 },
+    { name: 'coro', startCount: 4, endCount: 6 },
+    { name: 'outro', startCount: 6, endCount: 15 },
+  ],
+});
+const song = songWith();
+const [intro, coro, outro] = song.sections;
+const countAt = (counted, ms) => positionAt(counted, ms).count;
+
+const readAll = (times) => {
+  const counter = createBeatCounter();
+  return times.map((ms) => counter.read(song, { ms, atMs: ms, rate: 1 }));
+};
+
+const struckIn = (readings) =>
+  readings.filter((each) => each.isStruck).map((each) => each.position.count);
+
+test('each beat is struck once', () => {
+  const readings = readAll(range(250).map((frame) => 900 + frame * 16));
+  assert.deepEqual(struckIn(readings), [1, 2, 3, 4, 5, 6, 7, 8]);
+});
+
+test('beats that pass during a stall are not struck, but the count is right', () => {
+  const readings = readAll([990, 1005, 2300, 2316, 2505]);
+  assert.equal(readings[2].position.count, 3);
+  assert.deepEqual(struckIn(readings), [1, 4]);
+});
+
+test('a clock that stands on a 1 strikes it only once it moves', () => {
+  const readings = readAll([5000, 5000, 5035, 5051]);
+  const struck = readings.map(({ isStruck }) => isStruck);
+  assert.deepEqual(struck, [false, false, true, false]);
+});
+
+test('a nudge back across the 1 does not show 1-8-1', () => {
+  const readings = readAll([4990, 5004, 4995, 5011]);
+  const shown = readings.map(({ position }) => position.count);
+  assert.deepEqual(shown, [8, 1, 1, 1]);
+  assert.deepEqual(struckIn(readings), [1]);
+});
+
+test('a loop has an eight of lead-in, where there is room for one', () => {
+  assert.deepEqual(loopSpan(song, coro), { startMs: 13_000, endMs: 25_000 });
+  assert.deepEqual(loopSpan(song, intro), { startMs: 1000, endMs: 9000 });
+});
+
+test('a loop turns on the last 1 that the file has', () => {
+  assert.equal(loopSpan(song, outro).endMs, 57_000);
+});
+
+test('Previous restarts a section, or from its first eight goes back one', () => {
+  assert.equal(sectionBefore(song, 5), coro);
+  assert.equal(sectionBefore(song, 4), intro);
+  assert.equal(sectionBefore(song, 0), undefined);
+  assert.equal(sectionAfter(song, 2), coro);
+  assert.equal(sectionAfter(song, 6), undefined);
+});
+
+test('the coming 1 is the one stood on, or else the next', () => {
+  const eights = [0, 1000, 1200, 5000].map((ms) =>
+    comingEight(song.beatMap, ms),
+  );
+  assert.deepEqual(eights, [0, 0, 1, 1]);
+});
+
+test('moving by an eight keeps the count, past a short phrase too', () => {
+  const { beatMap } = songWith([12]);
+  assert.equal(sameCountIn(beatMap, 1600, 1), 5600);
+  assert.equal(sameCountIn(beatMap, 4100, 1), 10_100);
+  assert.equal(sameCountIn(beatMap, 10_100, 1), 4100);
+});
+
+test('a half-mapped link song is counted past the end of its map', () => {
+  const link = { ...song, durationMs: null, sections: [intro] };
+  assert.ok(countEndMs(link) > 10 * 60_000);
+  assert.equal(countEndMs(song), 60_000);
+});
+
+test('a re-sync on what is a 1 already changes nothing', () => {
+  assert.equal(withOneThroughout(song, 5100), song);
+  assert.equal(withOneOnwards(song, 4900), song);
+});
+
+test('a re-sync from here on leaves what came before', () => {
+  const fixed = withOneOnwards(song, 11_040);
+  const counts = range(7).map((beat) => countAt(fixed, 9000 + beat * 500));
+  assert.deepEqual(counts, [1, 2, 3, 4, 1, 2, 3]);
+});
+
+test('any re-sync makes its beat 1, and keeps beats and sections on the music', () => {
+  const check = (withOne, restarts, beat, missMs) => {
+    const before = songWith(restarts);
+    const ms = 1000 + beat * 500;
+    const after = withOne(before, ms + missMs);
+    v.parse(BeatMapSchema, after.beatMap);
+    assert.equal(countAt(after, ms), 1);
+    assert.equal(positionAt(after, ms).phase, 0);
+    after.sections.forEach((section, index) => {
+      const was = sectionSpan(before, before.sections[index]);
+      const { startMs } = sectionSpan(after, section);
+      assert.ok(startMs >= 0 && Math.abs(startMs - was.startMs) < 4000);
+      assert.ok(
+        section.startCount >= (after.sections[index - 1]?.endCount ?? 0),
+      );
+      assert.ok(section.endCount > section.startCount);
+    });
+  };
+  const property = fc.property(
+    fc.constantFrom(withOneThroughout, withOneOnwards),
+    fc.subarray([4, 20, 44, 46]),
+    fc.integer({ min: -2, max: 110 }),
+    fc.integer({ min: -240, max: 240 }),
+    check,
+  );
+  fc.assert(property, { seed: 8, numRuns: 2000 });
+});

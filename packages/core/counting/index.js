@@ -1,0 +1,3 @@
+export * from './beatCounter.js';
+export * from './places.js';
+export * from './resync.js';

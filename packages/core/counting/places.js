@@ -1,0 +1,58 @@
+import {
+  beatAtTime,
+  beatOfEight,
+  countsInEight,
+  eightAtTime,
+  timeOfBeat,
+  timeOfEight,
+} from '../beats/index.js';
+import { songLengthMs } from '../songs/index.js';
+
+export const NUDGE_STEP_MS = 10;
+export const MOST_NUDGE_MS = 500;
+export const SPEED_PERCENTS = { least: 50, most: 125, step: 5 };
+
+// A link does not say how long its song is, and its map may stop short of that.
+const LONGEST_LINK_MS = 15 * 60_000;
+
+/** When the count of a song in another app stops by itself. */
+export const countEndMs = (song) =>
+  song.durationMs ?? Math.max(LONGEST_LINK_MS, songLengthMs(song));
+
+/** The eight of the first 1 at or after a time. */
+export const comingEight = (map, ms) =>
+  Math.max(0, eightAtTime(map, ms - 1) + 1);
+
+/**
+ * The same count in another eight, so that the count keeps its phase. An eight
+ * that is too short to have that count is passed over.
+ */
+export const sameCountIn = (map, ms, eight) => {
+  const current = eightAtTime(map, ms);
+  const beatsIn = beatAtTime(map, ms) - beatOfEight(map, current);
+  let target = eight;
+  while (countsInEight(map, target) <= beatsIn) {
+    target += Math.sign(eight - current);
+  }
+  return timeOfBeat(map, beatOfEight(map, target) + beatsIn);
+};
+
+export const sectionAfter = ({ sections }, eight) =>
+  sections.find(({ startCount }) => startCount > eight);
+
+/** Like a player's Previous: this section again, or in its first eight, the last. */
+export const sectionBefore = ({ sections }, eight) =>
+  sections.findLast(({ startCount }) => startCount < eight);
+
+/**
+ * The stretch that loops a section: from one 1 to another, so the count runs on
+ * unbroken, with the eight before as a lead-in where the song has one.
+ */
+export const loopSpan = ({ beatMap, durationMs }, { startCount, endCount }) => {
+  const hasLeadIn = timeOfEight(beatMap, startCount - 1) >= 0;
+  const lastOne = Math.max(startCount + 1, eightAtTime(beatMap, durationMs));
+  return {
+    startMs: timeOfEight(beatMap, hasLeadIn ? startCount - 1 : startCount),
+    endMs: timeOfEight(beatMap, Math.min(endCount, lastOne)),
+  };
+};
