@@ -66,3 +66,17 @@ export const SongSchema = v.object({
   premium: v.boolean(),
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
 });
+
+/** Checks a form, and gives its clean `values` or each field's first error. */
+export const checkForm = (schema, input) => {
+  const {
+    success,
+    output,
+    issues = [],
+  } = v.safeParse(schema, input, { abortPipeEarly: true });
+  const errors = issues.map((issue) => [v.getDotPath(issue), issue.message]);
+  return {
+    values: success ? output : null,
+    errors: Object.fromEntries(errors),
+  };
+};

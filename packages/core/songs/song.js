@@ -1,6 +1,7 @@
 import { timeOfBeat, timeOfEight } from '../beats/index.js';
 
 const USUAL_SONG_MS = 5 * 60_000;
+const SAME_EDIT_WITHIN_MS = 500;
 
 /** An unmapped song. `fields` gives at least id, source, title and dance. */
 export const createSong = (fields) => ({
@@ -54,3 +55,8 @@ export const songLengthMs = ({ durationMs, beatMap, sections }) => {
     : USUAL_SONG_MS;
   return Math.max(mappedMs, beatMap.anchors.at(-1)[1]);
 };
+
+/** Whether other audio is too much longer or shorter to be the same edit. */
+export const mayBeAnotherEdit = ({ durationMs, beatMap }, audio) =>
+  Boolean(beatMap && durationMs) &&
+  Math.abs(audio.durationMs - durationMs) > SAME_EDIT_WITHIN_MS;

@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+
+const EnvelopeSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    sequence: v.pipe(v.number(), v.integer(), v.minValue(0)),
+    version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+    state: v.unknown(),
+  }),
+);
+
+/** Orders copies without parsing both. One with no number is looked at first. */
+export const sequenceOf = (text) =>
+  Number(text.match(/"sequence":\s*(\d+)/)?.[1] ?? Number.MAX_SAFE_INTEGER);
+
+/** Gives `{ state }`, or a `fault`: 'damaged' or 'newer'. */
+export const readSaved = (text, { schema, migrations, version }) => {
+  const envelope = v.safeParse(EnvelopeSchema, text);
+  if (!envelope.success) return { fault: 'damaged' };
+  if (envelope.output.version > version) return { fault: 'newer' };
+  const current = migrations
+    .slice(envelope.output.version - 1)
+    .reduce((state, migrate) => migrate(state), envelope.output.state);
+  const { success, output, issues } = v.safeParse(schema, current);
+  return success ? { state: output } : { fault: 'damaged', current, issues };
+};
+
+/** The state without its damaged records, so that one cannot hide the rest. */
+export const salvageSaved = ({ current, issues }, schema) => {
+  const isDamaged = (field, index) =>
+    issues.some(
+      ({ path }) => path?.[0].key === field && path[1]?.key === index,
+    );
+  const sound = Object.entries(current ?? {}).map(([field, value]) => [
+    field,
+    Array.isArray(value)
+      ? value.filter((_, index) => !isDamaged(field, index))
+      : value,
+  ]);
+  const { success, output } = v.safeParse(schema, Object.fromEntries(sound));
+  return success ? output : null;
+};

@@ -1,0 +1,69 @@
+import { AlertDialog, AlertDialogBackdrop, AlertDialogContent, Toast } from '@gluestack-ui/themed';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, RADIUS } from '../config/theme';
+import { themedStyles } from '../hooks/useTheme';
+import { useTranslator } from '../hooks/useTranslator';
+import { hideMessage, useDialogs } from '../stores/dialogs';
+import { AppText } from './AppText';
+import { PillButton } from './PillButton';
+
+const MESSAGE_MS = 2500;
+const READING_MS_PER_LETTER = 45;
+
+const useStyles = themedStyles(({ colors }) => ({
+  dialog: { width: '88%', maxWidth: 400, padding: 20, gap: GAP, borderRadius: 24, backgroundColor: colors.card },
+  confirm: { marginTop: 6 },
+  shelf: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
+  toast: { maxWidth: 480, borderRadius: RADIUS, backgroundColor: colors.text, pointerEvents: 'none' },
+}));
+
+const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
+  const t = useTranslator();
+  const styles = useStyles();
+  return (
+    <AlertDialog isOpen onClose={() => answer(false)}>
+      <AlertDialogBackdrop aria-hidden tabIndex={-1} />
+      <AlertDialogContent aria-modal role="alertdialog" aria-label={title} style={styles.dialog}>
+        <AppText role="heading" aria-level={2} variant="heading" numberOfLines={4}>
+          {title}
+        </AppText>
+        <AppText tone="note">{text}</AppText>
+        <PillButton kind="outline" label={cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} style={styles.confirm} />
+        <PillButton label={confirmLabel} onPress={() => answer(true)} />
+      </AlertDialogContent>
+    </AlertDialog>
+  );
+};
+
+const Message = ({ message }) => {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const shownMs = MESSAGE_MS + message.text.length * READING_MS_PER_LETTER;
+    const timer = setTimeout(hideMessage, shownMs);
+    return () => clearTimeout(timer);
+  }, [message]);
+  return (
+    <View role="status" style={[styles.shelf, { top: top + 56 }]}>
+      <Toast style={styles.toast}>
+        <AppText variant="label" tone="page">
+          {message.text}
+        </AppText>
+      </Toast>
+    </View>
+  );
+};
+
+/** Draws what `confirm` and `showMessage` ask for. */
+export const Dialogs = () => {
+  const { question, message } = useDialogs();
+  return (
+    <>
+      {question && <Question {...question} />}
+      {message && <Message message={message} />}
+    </>
+  );
+};

@@ -1,0 +1,47 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../config/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    minHeight: 52,
+    paddingVertical: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+  },
+});
+
+/**
+ * A bold title over a grey note. `trailing` is part of the row, and replaces
+ * its chevron; `control` is a button or switch of its own beside it.
+ */
+export const ListRow = ({ leading, title, note, tone, lines, trailing, control, children, style, ...props }) => {
+  const Main = props.onPress ? Touchable : View;
+  const hasChevron = props.onPress && !control;
+  return (
+    <Row gap={8} style={style}>
+      <Main style={styles.main} {...props}>
+        {leading}
+        <Column fills gap={0}>
+          <AppText variant="strong" tone={tone} numberOfLines={lines}>
+            {title}
+          </AppText>
+          {note ? (
+            <AppText variant="note" tone="note" numberOfLines={lines}>
+              {note}
+            </AppText>
+          ) : null}
+          {children}
+        </Column>
+        {trailing ?? (hasChevron && <Icon as={ChevronRight} tone="faint" size={20} />)}
+      </Main>
+      {control}
+    </Row>
+  );
+};

@@ -1,0 +1,53 @@
+import { Problem } from '@unocho/core/problems';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { RADIUS } from '../config/theme';
+import { themedStyles } from '../hooks/useTheme';
+import { useTranslator } from '../hooks/useTranslator';
+import { AppText } from './AppText';
+import { Chip } from './Chip';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+
+const KINDS = {
+  tip: { icon: Info, tone: 'accent' },
+  good: { icon: CircleCheck, tone: 'good', role: 'status' },
+  warning: { icon: TriangleAlert, tone: 'warning', role: 'status' },
+  danger: { icon: CircleAlert, tone: 'danger', role: 'alert' },
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  notice: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS, rowGap: 2 },
+  tip: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
+  good: { backgroundColor: colors.goodTint },
+  warning: { backgroundColor: colors.warningTint },
+  danger: { backgroundColor: colors.dangerTint },
+  sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+}));
+
+/** A sentence with an icon, and with `action` the props of a small button. */
+export const Notice = ({ kind = 'tip', icon = KINDS[kind].icon, text, action }) => {
+  const styles = useStyles();
+  const { tone, role } = KINDS[kind];
+  return (
+    <Row wraps justify="flex-end" role={role} style={[styles.notice, styles[kind]]}>
+      <Row style={styles.sentence}>
+        <Icon as={icon} tone={tone} size={20} />
+        <AppText variant="note">{text}</AppText>
+      </Row>
+      {action && <Chip {...action} />}
+    </Row>
+  );
+};
+
+export const describeError = (t, error) =>
+  error instanceof Problem
+    ? t(error.code, error.details)
+    : t('common.problems.unexpected', { cause: error.message });
+
+export const ProblemNotice = ({ error, action }) => {
+  const t = useTranslator();
+  return error ? <Notice kind="danger" text={describeError(t, error)} action={action} /> : null;
+};

@@ -1,0 +1,54 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, GAP, MARGIN, WIDE_COLUMN_WIDTH } from '../config/theme';
+import { themedStyles } from '../hooks/useTheme';
+import { Header } from './Header';
+import { StorageNotice } from './StorageNotice';
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  wide: { maxWidth: WIDE_COLUMN_WIDTH },
+  fills: { flex: 1 },
+  content: { flexGrow: 1, padding: MARGIN, gap: GAP },
+  notice: { paddingHorizontal: MARGIN, paddingTop: GAP },
+  footer: { padding: MARGIN, paddingTop: 8, gap: GAP },
+}));
+
+/**
+ * A header, a centred column that scrolls, and a `footer` that stays under the
+ * thumb. `isTab` marks a tab's first screen. With `scrolls={false}` the
+ * children fill the column, margins included. `banner` replaces the header.
+ */
+export const Screen = ({ isTab, isWide, scrolls = true, banner, footer, dock, scrollRef, children, ...header }) => {
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const column = [styles.column, isWide && styles.wide];
+  const clearOfEdges = {
+    paddingBottom: isTab ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {!banner && <Header hasBack={!isTab} style={column} {...header} />}
+      <View role="main" style={[styles.fills, clearOfEdges]}>
+        {!banner && <StorageNotice style={[column, styles.notice]} />}
+        {scrolls ? (
+          <ScrollView
+            ref={scrollRef}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1 }}>
+            {banner}
+            <View style={[column, styles.content, footer && { paddingBottom: 4 }]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fills]}>{children}</View>
+        )}
+        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+        {dock}
+      </View>
+    </KeyboardAvoidingView>
+  );
+};

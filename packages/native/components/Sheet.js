@@ -1,0 +1,86 @@
+import {
+  Actionsheet,
+  ActionsheetBackdrop,
+  ActionsheetContent,
+  ActionsheetDragIndicator,
+  ActionsheetDragIndicatorWrapper,
+} from '@gluestack-ui/themed';
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
+import { themedStyles, ThemeProvider, useTheme } from '../hooks/useTheme';
+import { useTranslator } from '../hooks/useTranslator';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { ListRow } from './ListRow';
+
+const useStyles = themedStyles(({ colors }) => ({
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: 0,
+    backgroundColor: colors.card,
+  },
+  top: { width: '100%', paddingLeft: MARGIN, paddingRight: 6 },
+  body: { paddingHorizontal: MARGIN, gap: GAP },
+}));
+
+/**
+ * An action sheet, open for as long as it is rendered. It is drawn outside the
+ * navigator, so its children cannot use navigation hooks.
+ */
+export const Sheet = ({ title, onClose, children }) => {
+  const t = useTranslator();
+  const styles = useStyles();
+  const { mode } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <Actionsheet isOpen onClose={onClose}>
+      <ActionsheetBackdrop aria-hidden tabIndex={-1} />
+      <ActionsheetContent aria-modal aria-label={title} style={styles.sheet}>
+        <ThemeProvider mode={mode}>
+          <ActionsheetDragIndicatorWrapper>
+            <ActionsheetDragIndicator />
+          </ActionsheetDragIndicatorWrapper>
+          <Row justify="space-between" style={styles.top}>
+            <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+              {title}
+            </AppText>
+            <IconButton icon={X} tone="note" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={{ width: '100%', maxHeight: height * 0.7 }}
+            contentContainerStyle={[styles.body, { paddingBottom: bottom + GAP }]}>
+            {children}
+          </ScrollView>
+        </ThemeProvider>
+      </ActionsheetContent>
+    </Actionsheet>
+  );
+};
+
+/** A sheet of `{ icon, title, note, tone, onPress }`; a choice closes it. */
+export const MenuSheet = ({ items, onClose, ...props }) => (
+  <Sheet onClose={onClose} {...props}>
+    <Column gap={0}>
+      {items.map(({ icon, onPress, ...row }) => (
+        <ListRow
+          key={row.title}
+          leading={icon && <Icon as={icon} tone={row.tone ?? 'accent'} />}
+          trailing={false}
+          onPress={() => {
+            onClose();
+            onPress();
+          }}
+          {...row}
+        />
+      ))}
+    </Column>
+  </Sheet>
+);

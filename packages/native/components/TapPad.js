@@ -1,0 +1,65 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useCallback, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { buzzForTap } from '../device/haptics';
+import { onSpaceBar } from '../device/spaceBar';
+import { themedStyles } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const useStyles = themedStyles(({ colors }) => ({
+  pad: {
+    flexGrow: 1,
+    minHeight: 140,
+    padding: 16,
+    gap: 6,
+    borderRadius: 28,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.dock,
+  },
+  tinted: { borderWidth: 2, borderColor: colors.padEdge, backgroundColor: colors.selected },
+}));
+
+/**
+ * The large target for tapping in time; on web the space bar taps it too. It
+ * is tinted, or filled with the colours of `gradient`.
+ */
+export const TapPad = ({ title, hint, icon, gradient, titleVariant = 'title', onTap, isDisabled, style, children }) => {
+  const styles = useStyles();
+  const tone = gradient ? 'onColor' : 'accentText';
+  const latestOnTap = useRef();
+  latestOnTap.current = onTap;
+
+  const tap = useCallback((atMs) => {
+    buzzForTap();
+    latestOnTap.current(atMs);
+  }, []);
+  useFocusEffect(useCallback(() => (isDisabled ? undefined : onSpaceBar(tap)), [isDisabled, tap]));
+
+  return (
+    <Touchable
+      label={title}
+      accessibilityHint={hint}
+      onTap={tap}
+      isDisabled={isDisabled}
+      style={[styles.pad, !gradient && styles.tinted, style]}>
+      {gradient && (
+        <LinearGradient colors={gradient} start={[0.2, 0]} end={[0.8, 1]} style={StyleSheet.absoluteFill} />
+      )}
+      {children}
+      {icon && <Icon as={icon} tone={tone} size={48} />}
+      <AppText variant={titleVariant} tone={tone} isCentred>
+        {title}
+      </AppText>
+      {hint ? (
+        <AppText tone={tone} isCentred>
+          {hint}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+};

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { TOUCH } from '../config/theme';
+import { eventTimeMs } from '../device/eventTime';
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH },
+  timed: { cursor: 'pointer', userSelect: 'none', touchAction: 'manipulation' },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.4 },
+});
+
+const ACTIVATE = [{ name: 'activate' }];
+
+// Pressable reports a touch late, and misses a second finger.
+const TimedPressable = ({ onTap, disabled, style, ...props }) => {
+  const [pressed, setPressed] = useState(false);
+  const onTouchDown = ({ nativeEvent }) => {
+    setPressed(true);
+    onTap(eventTimeMs(nativeEvent.timestamp));
+  };
+  const onKeyDown = (event) => {
+    if (disabled || event.repeat || !['Enter', ' '].includes(event.key)) return;
+    event.preventDefault();
+    onTap(eventTimeMs(event.timeStamp));
+  };
+  return (
+    <View
+      accessible
+      tabIndex={disabled ? -1 : 0}
+      aria-disabled={disabled}
+      accessibilityActions={ACTIVATE}
+      onAccessibilityAction={() => !disabled && onTap(performance.now())}
+      onKeyDown={onKeyDown}
+      onStartShouldSetResponder={() => !disabled}
+      onResponderStart={onTouchDown}
+      onResponderEnd={() => setPressed(false)}
+      onResponderTerminate={() => setPressed(false)}
+      style={[styles.timed, style({ pressed })]}
+      {...props}
+    />
+  );
+};
+
+/**
+ * What every control is made of. `onPress` fires on release. Where timing
+ * matters, `onTap(atMs)` fires at touch-down, with the touch's own time.
+ */
+export const Touchable = ({ label, role = 'button', isDisabled, style, onTap, onPress, ...props }) => {
+  const shared = {
+    role,
+    'aria-label': label,
+    disabled: isDisabled,
+    style: ({ pressed }) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      isDisabled && styles.disabled,
+    ],
+    ...props,
+  };
+  return onTap ? (
+    <TimedPressable onTap={onTap} {...shared} />
+  ) : (
+    <Pressable onPress={() => onPress()} {...shared} />
+  );
+};

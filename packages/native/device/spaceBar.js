@@ -1,0 +1,2 @@
+// React Native reports no hardware keys on phones.
+export const onSpaceBar = () => () => {};

@@ -1,0 +1,17 @@
+const KEEPS_ITS_SPACE = 'input, textarea, [aria-modal]';
+
+/** Reports each press of the space bar, until the result is called. */
+export const onSpaceBar = (listener) => {
+  const listening = new AbortController();
+  const onKey = (event) => {
+    if (event.code !== 'Space' || event.target.closest(KEEPS_ITS_SPACE)) return;
+    // Or it would also press the last button clicked. Enter still does.
+    event.preventDefault();
+    event.stopPropagation();
+    if (event.type === 'keydown' && !event.repeat) listener(event.timeStamp);
+  };
+  const options = { capture: true, signal: listening.signal };
+  window.addEventListener('keydown', onKey, options);
+  window.addEventListener('keyup', onKey, options);
+  return () => listening.abort();
+};

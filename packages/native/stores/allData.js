@@ -1,0 +1,40 @@
+import { SET_ASIDE_FOLDER } from '@unocho/core/storage';
+import { cache, documents } from '../device/files';
+import { hearOtherTabs, tellOtherTabs } from '../device/otherTabs';
+import { shareFile } from '../device/share';
+import { usePractice } from './practice';
+import { useProfile } from './profile';
+import { loadStores, useStorageHealth } from './savedStore';
+import { useSongs } from './songs';
+
+const SAVED_STORES = [
+  // One a line, in alphabetical order.
+  usePractice,
+  useProfile,
+  useSongs,
+];
+
+const ERASED = 'erased';
+
+export const loadAllData = () => loadStores(SAVED_STORES);
+
+hearOtherTabs(ERASED, loadAllData);
+
+export const eraseAllData = async () => {
+  // A save still on its way would otherwise land after the files are gone.
+  await Promise.all(SAVED_STORES.map((store) => store.setState({})));
+  await Promise.all([documents.clear(), cache.clear()]);
+  useStorageHealth.setState(useStorageHealth.getInitialState());
+  await loadAllData();
+  tellOtherTabs(ERASED);
+};
+
+export const listSetAside = () => documents.list(SET_ASIDE_FOLDER);
+
+export const shareSetAside = async () => {
+  const copies = {};
+  for (const { path } of await listSetAside()) {
+    copies[path] = await documents.readText(path);
+  }
+  await shareFile({ name: 'unocho-set-aside.json', text: JSON.stringify(copies) });
+};

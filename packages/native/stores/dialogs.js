@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+export const useDialogs = create(() => ({ question: null, message: null }));
+
+/**
+ * Asks `{ title, text, confirmLabel, cancelLabel }`, and resolves to whether
+ * the user confirmed.
+ */
+export const confirm = (question) =>
+  new Promise((resolve) => {
+    useDialogs.getState().question?.answer(false);
+    const answer = (isConfirmed) => {
+      useDialogs.setState({ question: null });
+      resolve(isConfirmed);
+    };
+    useDialogs.setState({ question: { ...question, answer } });
+  });
+
+export const showMessage = (text) => useDialogs.setState({ message: { text } });
+
+export const hideMessage = () => useDialogs.setState({ message: null });

@@ -1,0 +1,31 @@
+import { SongSchema } from '@unocho/core/songs';
+import * as v from 'valibot';
+import { createSavedStore } from './savedStore';
+
+/** The user's own songs, newest first. */
+export const useSongs = createSavedStore({
+  name: 'songs',
+  schema: v.object({ songs: v.array(SongSchema) }),
+  initial: () => ({ songs: [] }),
+});
+
+export const ownSongById = (id) =>
+  useSongs.getState().songs.find((song) => song.id === id);
+
+/** Adds or replaces songs by id. Throws on one that could not be read back. */
+export const saveSongs = (changed) => {
+  const byId = new Map(changed.map((song) => [song.id, v.parse(SongSchema, song)]));
+  const kept = useSongs.getState().songs.map((song) => {
+    const replacement = byId.get(song.id);
+    byId.delete(song.id);
+    return replacement ?? song;
+  });
+  return useSongs.setState({ songs: [...byId.values(), ...kept] });
+};
+
+export const saveSong = (song) => saveSongs([song]);
+
+export const dropSong = (id) =>
+  useSongs.setState({
+    songs: useSongs.getState().songs.filter((song) => song.id !== id),
+  });
