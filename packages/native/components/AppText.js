@@ -5,7 +5,13 @@ import { useTheme } from '../hooks/useTheme';
 const MOST_GROWTH = { display: 1.2, title: 1.5, heading: 1.6 };
 
 /** `variant` names a style of the type scale, and `tone` a theme colour. */
-export const AppText = ({ variant = 'body', tone = 'text', isCentred, style, ...props }) => {
+export const AppText = ({
+  variant = 'body',
+  tone = 'text',
+  isCentred,
+  style,
+  ...props
+}) => {
   const { type, colors } = useTheme();
   return (
     <Text

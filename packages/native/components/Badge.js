@@ -9,12 +9,23 @@ const styles = StyleSheet.create({
 });
 
 export const Badge = ({ color, size = 40, children }) => (
-  <View aria-hidden style={[styles.round, { width: size, height: size, backgroundColor: color }]}>
+  <View
+    aria-hidden
+    style={[
+      styles.round,
+      { width: size, height: size, backgroundColor: color },
+    ]}>
     {children}
   </View>
 );
 
-export const IconBadge = ({ icon, tone = 'accent', tint = 'selected', size = 40, isFilled }) => (
+export const IconBadge = ({
+  icon,
+  tone = 'accent',
+  tint = 'selected',
+  size = 40,
+  isFilled,
+}) => (
   <Badge color={useTheme().colors[tint]} size={size}>
     <Icon as={icon} tone={tone} size={size / 2} isFilled={isFilled} />
   </Badge>
@@ -22,7 +33,11 @@ export const IconBadge = ({ icon, tone = 'accent', tint = 'selected', size = 40,
 
 export const DanceBadge = ({ dance, size = 40 }) => (
   <Badge color={DANCE_COLORS[dance]} size={size}>
-    <AppText variant="title" tone="onColor" allowFontScaling={false} style={{ fontSize: size * 0.42 }}>
+    <AppText
+      variant="title"
+      tone="onColor"
+      allowFontScaling={false}
+      style={{ fontSize: size * 0.42 }}>
       {dance[0].toUpperCase()}
     </AppText>
   </Badge>

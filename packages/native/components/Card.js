@@ -22,7 +22,12 @@ const useStyles = themedStyles(({ colors }) => ({
 
 export const Card = ({ isSelected, style, ...props }) => {
   const styles = useStyles();
-  return <Column style={[styles.card, isSelected && styles.selected, style]} {...props} />;
+  return (
+    <Column
+      style={[styles.card, isSelected && styles.selected, style]}
+      {...props}
+    />
+  );
 };
 
 /** A card of rows with a rule between them. */

@@ -17,13 +17,18 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.selected },
-  group: { columnGap: 7, rowGap: 1 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -MARGIN },
   scrolled: { paddingHorizontal: MARGIN },
 }));
 
 /** A plain button, or with `isSelected` a checkbox. */
-export const Chip = ({ label, spokenLabel = label, icon, isSelected, ...props }) => {
+export const Chip = ({
+  label,
+  spokenLabel = label,
+  icon,
+  isSelected,
+  ...props
+}) => {
   const styles = useStyles();
   const tone = isSelected ? 'accentText' : 'text';
   return (
@@ -33,7 +38,10 @@ export const Chip = ({ label, spokenLabel = label, icon, isSelected, ...props })
       aria-checked={isSelected}
       style={styles.target}
       {...props}>
-      <Row gap={6} justify="center" style={[styles.chip, isSelected && styles.selected]}>
+      <Row
+        gap={6}
+        justify="center"
+        style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon as={icon} tone={tone} size={16} />}
         <AppText variant="label" tone={tone} numberOfLines={1}>
           {label}
@@ -46,7 +54,16 @@ export const Chip = ({ label, spokenLabel = label, icon, isSelected, ...props })
 /** Chips that wrap, or with `scrolls` run on to the edges of the screen. */
 export const ChipRow = ({ label, scrolls, ...props }) => {
   const styles = useStyles();
-  const row = <Row wraps={!scrolls} role="group" aria-label={label} style={styles.group} {...props} />;
+  const row = (
+    <Row
+      wraps={!scrolls}
+      role="group"
+      aria-label={label}
+      gap={7}
+      rowGap={1}
+      {...props}
+    />
+  );
   return scrolls ? (
     <ScrollView
       horizontal

@@ -30,8 +30,20 @@ const Dot = memo(({ count, isLit }) => {
   const styles = useStyles();
   const isStrong = count === 1 || count === 5;
   return (
-    <View style={[styles.dot, isStrong && styles.strong, count === 5 && styles.secondBar, isLit && styles.lit]}>
-      <Text allowFontScaling={false} style={[styles.number, isStrong && styles.strongNumber, isLit && styles.litNumber]}>
+    <View
+      style={[
+        styles.dot,
+        isStrong && styles.strong,
+        count === 5 && styles.secondBar,
+        isLit && styles.lit,
+      ]}>
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles.number,
+          isStrong && styles.strongNumber,
+          isLit && styles.litNumber,
+        ]}>
         {count}
       </Text>
     </View>
@@ -40,7 +52,12 @@ const Dot = memo(({ count, isLit }) => {
 
 /** The counts in a row, 1 and 5 larger, with the current one lit. */
 export const CountDots = ({ count, length = COUNTS, label }) => (
-  <Row gap={6} justify="center" {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
+  <Row
+    gap={6}
+    justify="center"
+    {...(label
+      ? { role: 'img', 'aria-label': label }
+      : { 'aria-hidden': true })}>
     {range(length).map((index) => (
       <Dot key={index} count={index + 1} isLit={index + 1 === count} />
     ))}

@@ -1,4 +1,9 @@
-import { AlertDialog, AlertDialogBackdrop, AlertDialogContent, Toast } from '@gluestack-ui/themed';
+import {
+  AlertDialog,
+  AlertDialogBackdrop,
+  AlertDialogContent,
+  Toast,
+} from '@gluestack-ui/themed';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,10 +18,28 @@ const MESSAGE_MS = 2500;
 const READING_MS_PER_LETTER = 45;
 
 const useStyles = themedStyles(({ colors }) => ({
-  dialog: { width: '88%', maxWidth: 400, padding: 20, gap: GAP, borderRadius: 24, backgroundColor: colors.card },
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    padding: 20,
+    gap: GAP,
+    borderRadius: 24,
+    backgroundColor: colors.card,
+  },
   confirm: { marginTop: 6 },
-  shelf: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
-  toast: { maxWidth: 480, borderRadius: RADIUS, backgroundColor: colors.text, pointerEvents: 'none' },
+  shelf: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: 480,
+    borderRadius: RADIUS,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
 }));
 
 const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
@@ -25,12 +48,25 @@ const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
   return (
     <AlertDialog isOpen onClose={() => answer(false)}>
       <AlertDialogBackdrop aria-hidden tabIndex={-1} />
-      <AlertDialogContent aria-modal role="alertdialog" aria-label={title} style={styles.dialog}>
-        <AppText role="heading" aria-level={2} variant="heading" numberOfLines={4}>
+      <AlertDialogContent
+        aria-modal
+        role="alertdialog"
+        aria-label={title}
+        style={styles.dialog}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          numberOfLines={4}>
           {title}
         </AppText>
         <AppText tone="note">{text}</AppText>
-        <PillButton kind="outline" label={cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} style={styles.confirm} />
+        <PillButton
+          kind="outline"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={() => answer(false)}
+          style={styles.confirm}
+        />
         <PillButton label={confirmLabel} onPress={() => answer(true)} />
       </AlertDialogContent>
     </AlertDialog>

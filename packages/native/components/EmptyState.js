@@ -5,7 +5,12 @@ import { Column } from './Layout';
 import { PillButton } from './PillButton';
 
 const styles = StyleSheet.create({
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 20,
+  },
   text: { maxWidth: 340 },
   button: { marginTop: 8, minWidth: 200 },
 });

@@ -2,7 +2,13 @@ import { AppText } from './AppText';
 import { Column } from './Layout';
 
 export const GroupTitle = (props) => (
-  <AppText role="heading" aria-level={2} variant="capitals" tone="note" {...props} />
+  <AppText
+    role="heading"
+    aria-level={2}
+    variant="capitals"
+    tone="note"
+    {...props}
+  />
 );
 
 /** Content under a title in grey capitals. */

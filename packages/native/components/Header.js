@@ -17,7 +17,13 @@ const useStyles = themedStyles(({ colors }) => ({
   firstTitle: { marginLeft: MARGIN - 6 },
 }));
 
-export const Header = ({ title, titleVariant = 'heading', hasBack, actions, style }) => {
+export const Header = ({
+  title,
+  titleVariant = 'heading',
+  hasBack,
+  actions,
+  style,
+}) => {
   const t = useTranslator();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -28,7 +34,13 @@ export const Header = ({ title, titleVariant = 'heading', hasBack, actions, styl
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <Row gap={0} style={[styles.bar, style]}>
-        {hasBack && <HeaderAction icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />}
+        {hasBack && (
+          <HeaderAction
+            icon={ChevronLeft}
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+        )}
         <AppText
           role="heading"
           variant={titleVariant}

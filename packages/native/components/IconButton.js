@@ -8,13 +8,29 @@ const useStyles = themedStyles(({ colors }) => ({
   solid: { backgroundColor: colors.button },
 }));
 
-export const IconButton = ({ icon, tone, size = TOUCH, isSolid, isIconFilled, ...props }) => {
+export const IconButton = ({
+  icon,
+  tone,
+  size = TOUCH,
+  isSolid,
+  isIconFilled,
+  ...props
+}) => {
   const styles = useStyles();
   return (
     <Touchable
-      style={[styles.round, isSolid && styles.solid, { width: size, height: size }]}
+      style={[
+        styles.round,
+        isSolid && styles.solid,
+        { width: size, height: size },
+      ]}
       {...props}>
-      <Icon as={icon} tone={isSolid ? 'onColor' : tone} size={24} isFilled={isIconFilled} />
+      <Icon
+        as={icon}
+        tone={isSolid ? 'onColor' : tone}
+        size={24}
+        isFilled={isIconFilled}
+      />
     </Touchable>
   );
 };

@@ -7,13 +7,21 @@ const styles = StyleSheet.create({
   fills: { flex: 1, minWidth: 0 },
 });
 
-export const Column = ({ gap = GAP, fills, style, ...props }) => (
-  <View style={[{ gap }, fills && styles.fills, style]} {...props} />
+export const Column = ({ gap = GAP, rowGap = gap, fills, style, ...props }) => (
+  <View
+    style={[{ columnGap: gap, rowGap }, fills && styles.fills, style]}
+    {...props}
+  />
 );
 
 export const Row = ({ wraps, justify, style, ...props }) => (
   <Column
-    style={[styles.row, wraps && styles.wraps, { justifyContent: justify }, style]}
+    style={[
+      styles.row,
+      wraps && styles.wraps,
+      { justifyContent: justify },
+      style,
+    ]}
     {...props}
   />
 );

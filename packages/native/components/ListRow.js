@@ -21,7 +21,18 @@ const styles = StyleSheet.create({
  * A bold title over a grey note. `trailing` is part of the row, and replaces
  * its chevron; `control` is a button or switch of its own beside it.
  */
-export const ListRow = ({ leading, title, note, tone, lines, trailing, control, children, style, ...props }) => {
+export const ListRow = ({
+  leading,
+  title,
+  note,
+  tone,
+  lines,
+  trailing,
+  control,
+  children,
+  style,
+  ...props
+}) => {
   const Main = props.onPress ? Touchable : View;
   const hasChevron = props.onPress && !control;
   return (
@@ -39,7 +50,8 @@ export const ListRow = ({ leading, title, note, tone, lines, trailing, control, 
           ) : null}
           {children}
         </Column>
-        {trailing ?? (hasChevron && <Icon as={ChevronRight} tone="faint" size={20} />)}
+        {trailing ??
+          (hasChevron && <Icon as={ChevronRight} tone="faint" size={20} />)}
       </Main>
       {control}
     </Row>

@@ -19,8 +19,16 @@ const KINDS = {
 };
 
 const useStyles = themedStyles(({ colors }) => ({
-  notice: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS, rowGap: 2 },
-  tip: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
+  notice: {
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS,
+  },
+  tip: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
   good: { backgroundColor: colors.goodTint },
   warning: { backgroundColor: colors.warningTint },
   danger: { backgroundColor: colors.dangerTint },
@@ -28,11 +36,21 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 /** A sentence with an icon, and with `action` the props of a small button. */
-export const Notice = ({ kind = 'tip', icon = KINDS[kind].icon, text, action }) => {
+export const Notice = ({
+  kind = 'tip',
+  icon = KINDS[kind].icon,
+  text,
+  action,
+}) => {
   const styles = useStyles();
   const { tone, role } = KINDS[kind];
   return (
-    <Row wraps justify="flex-end" role={role} style={[styles.notice, styles[kind]]}>
+    <Row
+      wraps
+      rowGap={2}
+      justify="flex-end"
+      role={role}
+      style={[styles.notice, styles[kind]]}>
       <Row style={styles.sentence}>
         <Icon as={icon} tone={tone} size={20} />
         <AppText variant="note">{text}</AppText>
@@ -49,5 +67,7 @@ export const describeError = (t, error) =>
 
 export const ProblemNotice = ({ error, action }) => {
   const t = useTranslator();
-  return error ? <Notice kind="danger" text={describeError(t, error)} action={action} /> : null;
+  return error ? (
+    <Notice kind="danger" text={describeError(t, error)} action={action} />
+  ) : null;
 };

@@ -35,7 +35,18 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 /** `kind` is solid, outline, accent, tinted or white. */
-export const PillButton = ({ label, spokenLabel = label, kind = 'solid', icon, isIconFilled, isSmall, isBusy, fills, style, ...props }) => {
+export const PillButton = ({
+  label,
+  spokenLabel = label,
+  kind = 'solid',
+  icon,
+  isIconFilled,
+  isSmall,
+  isBusy,
+  fills,
+  style,
+  ...props
+}) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const tone = TONES[kind];
@@ -43,7 +54,13 @@ export const PillButton = ({ label, spokenLabel = label, kind = 'solid', icon, i
     <Touchable
       label={spokenLabel}
       aria-busy={isBusy}
-      style={[styles.pill, styles[kind], isSmall && styles.small, fills && styles.fills, style]}
+      style={[
+        styles.pill,
+        styles[kind],
+        isSmall && styles.small,
+        fills && styles.fills,
+        style,
+      ]}
       {...props}>
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />

@@ -20,7 +20,17 @@ const useStyles = themedStyles(({ colors }) => ({
  * thumb. `isTab` marks a tab's first screen. With `scrolls={false}` the
  * children fill the column, margins included. `banner` replaces the header.
  */
-export const Screen = ({ isTab, isWide, scrolls = true, banner, footer, dock, scrollRef, children, ...header }) => {
+export const Screen = ({
+  isTab,
+  isWide,
+  scrolls = true,
+  banner,
+  footer,
+  dock,
+  scrollRef,
+  children,
+  ...header
+}) => {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const column = [styles.column, isWide && styles.wide];
@@ -41,7 +51,10 @@ export const Screen = ({ isTab, isWide, scrolls = true, banner, footer, dock, sc
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}>
             {banner}
-            <View style={[column, styles.content, footer && { paddingBottom: 4 }]}>{children}</View>
+            <View
+              style={[column, styles.content, footer && { paddingBottom: 4 }]}>
+              {children}
+            </View>
           </ScrollView>
         ) : (
           <View style={[column, styles.fills]}>{children}</View>

@@ -9,29 +9,48 @@ const SHEEN_FROM_HEIGHT = 24;
 
 const styles = StyleSheet.create({
   // A grey that shows the unmapped stretches on any background.
-  track: { position: 'absolute', inset: 0, marginHorizontal: 1, backgroundColor: '#a8a29e26' },
+  track: {
+    position: 'absolute',
+    inset: 0,
+    marginHorizontal: 1,
+    backgroundColor: '#a8a29e26',
+  },
   slot: { position: 'absolute', top: 0, bottom: 0, paddingHorizontal: 1 },
   band: { flex: 1, minWidth: 1, overflow: 'hidden' },
 });
 
 /** A song's map as coloured bands, each as wide as its section is long. */
-export const SectionBands = memo(({ song, height, lengthMs = songLengthMs(song), style }) => {
-  const borderRadius = Math.min(6, height / 2.5);
-  const percentAt = (ms) => clamp(ms / lengthMs, 0, 1) * 100;
-  return (
-    <View aria-hidden style={[{ height }, style]}>
-      <View style={[styles.track, { borderRadius }]} />
-      {song.sections.map((section) => {
-        const { startMs, endMs } = sectionSpan(song, section);
-        const place = { left: `${percentAt(startMs)}%`, right: `${100 - percentAt(endMs)}%` };
-        return (
-          <View key={section.id} style={[styles.slot, place]}>
-            <View style={[styles.band, { borderRadius, backgroundColor: section.color }]}>
-              {height >= SHEEN_FROM_HEIGHT && <LinearGradient colors={SHEEN} style={StyleSheet.absoluteFill} />}
+export const SectionBands = memo(
+  ({ song, height, lengthMs = songLengthMs(song), style }) => {
+    const borderRadius = Math.min(6, height / 2.5);
+    const percentAt = (ms) => clamp(ms / lengthMs, 0, 1) * 100;
+    return (
+      <View aria-hidden style={[{ height }, style]}>
+        <View style={[styles.track, { borderRadius }]} />
+        {song.sections.map((section) => {
+          const { startMs, endMs } = sectionSpan(song, section);
+          const place = {
+            left: `${percentAt(startMs)}%`,
+            right: `${100 - percentAt(endMs)}%`,
+          };
+          return (
+            <View key={section.id} style={[styles.slot, place]}>
+              <View
+                style={[
+                  styles.band,
+                  { borderRadius, backgroundColor: section.color },
+                ]}>
+                {height >= SHEEN_FROM_HEIGHT && (
+                  <LinearGradient
+                    colors={SHEEN}
+                    style={StyleSheet.absoluteFill}
+                  />
+                )}
+              </View>
             </View>
-          </View>
-        );
-      })}
-    </View>
-  );
-});
+          );
+        })}
+      </View>
+    );
+  },
+);

@@ -48,15 +48,27 @@ export const Sheet = ({ title, onClose, children }) => {
             <ActionsheetDragIndicator />
           </ActionsheetDragIndicatorWrapper>
           <Row justify="space-between" style={styles.top}>
-            <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              numberOfLines={2}>
               {title}
             </AppText>
-            <IconButton icon={X} tone="note" label={t('common.close')} onPress={onClose} />
+            <IconButton
+              icon={X}
+              tone="note"
+              label={t('common.close')}
+              onPress={onClose}
+            />
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={{ width: '100%', maxHeight: height * 0.7 }}
-            contentContainerStyle={[styles.body, { paddingBottom: bottom + GAP }]}>
+            contentContainerStyle={[
+              styles.body,
+              { paddingBottom: bottom + GAP },
+            ]}>
             {children}
           </ScrollView>
         </ThemeProvider>

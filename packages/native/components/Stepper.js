@@ -9,21 +9,44 @@ import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
 const useStyles = themedStyles(({ colors }) => ({
-  pill: { minHeight: 48, borderRadius: PILL, borderWidth: 1, borderColor: colors.line },
+  pill: {
+    minHeight: 48,
+    borderRadius: PILL,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
   step: { alignItems: 'center', justifyContent: 'center' },
 }));
 
 /** Shows `text` between − and +, which call `onStep` with -1 and 1. */
-export const Stepper = ({ label, text, onStep, canLower = true, canRaise = true, fills, style }) => {
+export const Stepper = ({
+  label,
+  text,
+  onStep,
+  canLower = true,
+  canRaise = true,
+  fills,
+  style,
+}) => {
   const t = useTranslator();
   const styles = useStyles();
   const button = (step, icon, key, isAllowed) => (
-    <Touchable label={t(key, { label })} isDisabled={!isAllowed} onPress={() => onStep(step)} style={styles.step}>
+    <Touchable
+      label={t(key, { label })}
+      isDisabled={!isAllowed}
+      onPress={() => onStep(step)}
+      style={styles.step}>
       <Icon as={icon} size={18} />
     </Touchable>
   );
   return (
-    <Row role="group" aria-label={label} gap={0} justify="space-between" fills={fills} style={[styles.pill, style]}>
+    <Row
+      role="group"
+      aria-label={label}
+      gap={0}
+      justify="space-between"
+      fills={fills}
+      style={[styles.pill, style]}>
       {button(-1, Minus, 'common.lower', canLower)}
       <AppText variant="strong" aria-live="polite" isCentred>
         {text}

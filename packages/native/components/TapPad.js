@@ -21,14 +21,28 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.dock,
   },
-  tinted: { borderWidth: 2, borderColor: colors.padEdge, backgroundColor: colors.selected },
+  tinted: {
+    borderWidth: 2,
+    borderColor: colors.padEdge,
+    backgroundColor: colors.selected,
+  },
 }));
 
 /**
  * The large target for tapping in time; on web the space bar taps it too. It
  * is tinted, or filled with the colours of `gradient`.
  */
-export const TapPad = ({ title, hint, icon, gradient, titleVariant = 'title', onTap, isDisabled, style, children }) => {
+export const TapPad = ({
+  title,
+  hint,
+  icon,
+  gradient,
+  titleVariant = 'title',
+  onTap,
+  isDisabled,
+  style,
+  children,
+}) => {
   const styles = useStyles();
   const tone = gradient ? 'onColor' : 'accentText';
   const latestOnTap = useRef();
@@ -38,7 +52,12 @@ export const TapPad = ({ title, hint, icon, gradient, titleVariant = 'title', on
     buzzForTap();
     latestOnTap.current(atMs);
   }, []);
-  useFocusEffect(useCallback(() => (isDisabled ? undefined : onSpaceBar(tap)), [isDisabled, tap]));
+  useFocusEffect(
+    useCallback(
+      () => (isDisabled ? undefined : onSpaceBar(tap)),
+      [isDisabled, tap],
+    ),
+  );
 
   return (
     <Touchable
@@ -48,7 +67,12 @@ export const TapPad = ({ title, hint, icon, gradient, titleVariant = 'title', on
       isDisabled={isDisabled}
       style={[styles.pad, !gradient && styles.tinted, style]}>
       {gradient && (
-        <LinearGradient colors={gradient} start={[0.2, 0]} end={[0.8, 1]} style={StyleSheet.absoluteFill} />
+        <LinearGradient
+          colors={gradient}
+          start={[0.2, 0]}
+          end={[0.8, 1]}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {children}
       {icon && <Icon as={icon} tone={tone} size={48} />}

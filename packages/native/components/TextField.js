@@ -38,7 +38,13 @@ export const TextBox = ({ label, leading, trailing, isInvalid, ...props }) => {
   const { colors } = useTheme();
   const [isFocused, setFocused] = useState(false);
   return (
-    <Row gap={10} style={[styles.box, isInvalid && styles.invalid, isFocused && styles.focused]}>
+    <Row
+      gap={10}
+      style={[
+        styles.box,
+        isInvalid && styles.invalid,
+        isFocused && styles.focused,
+      ]}>
       {leading}
       <TextInput
         aria-label={label}
@@ -65,7 +71,10 @@ export const TextField = ({ label, error, hint, ...props }) => {
       </AppText>
       <TextBox label={label} isInvalid={Boolean(error)} {...props} />
       {error || hint ? (
-        <AppText role={error ? 'alert' : undefined} variant="note" tone={error ? 'danger' : 'note'}>
+        <AppText
+          role={error ? 'alert' : undefined}
+          variant="note"
+          tone={error ? 'danger' : 'note'}>
           {error || hint}
         </AppText>
       ) : null}

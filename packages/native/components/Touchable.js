@@ -46,7 +46,15 @@ const TimedPressable = ({ onTap, disabled, style, ...props }) => {
  * What every control is made of. `onPress` fires on release. Where timing
  * matters, `onTap(atMs)` fires at touch-down, with the touch's own time.
  */
-export const Touchable = ({ label, role = 'button', isDisabled, style, onTap, onPress, ...props }) => {
+export const Touchable = ({
+  label,
+  role = 'button',
+  isDisabled,
+  style,
+  onTap,
+  onPress,
+  ...props
+}) => {
   const shared = {
     role,
     'aria-label': label,

@@ -8,8 +8,18 @@ export const UndoRedo = ({ undo, redo, canUndo, canRedo }) => {
   const t = useTranslator();
   return (
     <>
-      <HeaderAction icon={Undo} label={t('common.undo')} isDisabled={!canUndo} onPress={undo} />
-      <HeaderAction icon={Redo} label={t('common.redo')} isDisabled={!canRedo} onPress={redo} />
+      <HeaderAction
+        icon={Undo}
+        label={t('common.undo')}
+        isDisabled={!canUndo}
+        onPress={undo}
+      />
+      <HeaderAction
+        icon={Redo}
+        label={t('common.redo')}
+        isDisabled={!canRedo}
+        onPress={redo}
+      />
     </>
   );
 };

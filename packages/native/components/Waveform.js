@@ -10,7 +10,12 @@ export const Waveform = memo(({ bars, color, height, width = '100%' }) => {
     return `M${index + 0.5} -${reach}V${reach}`;
   });
   return (
-    <Svg aria-hidden width={width} height={height} viewBox={`0 -1 ${bars.length} 2`} preserveAspectRatio="none">
+    <Svg
+      aria-hidden
+      width={width}
+      height={height}
+      viewBox={`0 -1 ${bars.length} 2`}
+      preserveAspectRatio="none">
       <Path d={strokes.join('')} stroke={color} strokeWidth={0.55} />
     </Svg>
   );

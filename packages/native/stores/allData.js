@@ -36,5 +36,8 @@ export const shareSetAside = async () => {
   for (const { path } of await listSetAside()) {
     copies[path] = await documents.readText(path);
   }
-  await shareFile({ name: 'unocho-set-aside.json', text: JSON.stringify(copies) });
+  await shareFile({
+    name: 'unocho-set-aside.json',
+    text: JSON.stringify(copies),
+  });
 };

@@ -14,7 +14,9 @@ export const useStorageHealth = create(() => ({ unsaved: [], fault: null }));
 
 const noteSave = (name, isSaved) =>
   useStorageHealth.setState(({ unsaved }) => ({
-    unsaved: unsaved.filter((each) => each !== name).concat(isSaved ? [] : name),
+    unsaved: unsaved
+      .filter((each) => each !== name)
+      .concat(isSaved ? [] : name),
   }));
 
 const stores = new Map();
@@ -63,7 +65,11 @@ const storageFor = ({ name, initial, ...format }) => {
 export const createSavedStore = (options) => {
   const { name, initial } = options;
   const store = create(
-    persist(immer(initial), { name, skipHydration: true, ...storageFor(options) }),
+    persist(immer(initial), {
+      name,
+      skipHydration: true,
+      ...storageFor(options),
+    }),
   );
   stores.set(name, store);
   hearOtherTabs(name, () => {
@@ -77,12 +83,14 @@ export const createSavedStore = (options) => {
 const hydrate = ({ persist: { setOptions, rehydrate } }) =>
   new Promise((resolve, reject) => {
     setOptions({
-      onRehydrateStorage: () => (_, error) => (error ? reject(error) : resolve()),
+      onRehydrateStorage: () => (_, error) =>
+        error ? reject(error) : resolve(),
     });
     rehydrate();
   });
 
-export const loadStores = (savedStores) => Promise.all(savedStores.map(hydrate));
+export const loadStores = (savedStores) =>
+  Promise.all(savedStores.map(hydrate));
 
 export const saveAgain = () =>
   useStorageHealth

@@ -14,7 +14,9 @@ export const ownSongById = (id) =>
 
 /** Adds or replaces songs by id. Throws on one that could not be read back. */
 export const saveSongs = (changed) => {
-  const byId = new Map(changed.map((song) => [song.id, v.parse(SongSchema, song)]));
+  const byId = new Map(
+    changed.map((song) => [song.id, v.parse(SongSchema, song)]),
+  );
   const kept = useSongs.getState().songs.map((song) => {
     const replacement = byId.get(song.id);
     byId.delete(song.id);

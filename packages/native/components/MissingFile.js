@@ -1,0 +1,42 @@
+import { formatTime, mayBeAnotherEdit } from '@unocho/core/songs';
+import { useAction } from '../hooks/useAction';
+import { useTranslator } from '../hooks/useTranslator';
+import { confirm, showMessage } from '../stores/dialogs';
+import { chooseAudio, replaceAudio } from '../stores/ownSongs';
+import { Notice, ProblemNotice } from './Notice';
+
+/** Offers to give an own song its audio, keeping the map. */
+export const MissingFile = ({ song }) => {
+  const t = useTranslator();
+  const reimport = useAction(async () => {
+    const audio = await chooseAudio();
+    if (!audio) return;
+    const isWanted =
+      !mayBeAnotherEdit(song, audio) ||
+      (await confirm({
+        title: t('songs.missing.otherEdit.title'),
+        text: t('songs.missing.otherEdit.text', {
+          mapped: formatTime(song.durationMs),
+          chosen: formatTime(audio.durationMs),
+        }),
+        confirmLabel: t('songs.missing.otherEdit.use'),
+      }));
+    if (!isWanted) return;
+    await replaceAudio(song.id, audio);
+    showMessage(t('songs.missing.restored'));
+  });
+  const cause = song.fileUri ? 'lost' : 'shared';
+  return (
+    <>
+      <Notice
+        kind="warning"
+        text={t(`songs.missing.${cause}.text`)}
+        action={{
+          label: t(`songs.missing.${cause}.action`),
+          onPress: reimport.run,
+        }}
+      />
+      <ProblemNotice error={reimport.error} />
+    </>
+  );
+};

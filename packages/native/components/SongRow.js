@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { joinFacts, mapStateOf } from '@unocho/core/songs';
+import { useSongFacts } from '../hooks/useSongFacts';
+import { useTranslator } from '../hooks/useTranslator';
+import { DanceBadge } from './Badge';
+import { ListRow } from './ListRow';
+import { PillButton } from './PillButton';
+import { SectionBands } from './SectionBands';
+
+const BANDS = { marginTop: 6, marginLeft: -1 };
+
+export const SongRow = ({ song, ...props }) => {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const { dance, tempo, service } = useSongFacts(song);
+  const state = mapStateOf(song);
+  const open = (screen) => () =>
+    navigation.navigate(screen, { songId: song.id });
+  const note = joinFacts(
+    dance,
+    tempo,
+    state === 'beatsMarked' && t('songs.state.beatsMarked'),
+  );
+  return (
+    <ListRow
+      lines={2}
+      leading={<DanceBadge dance={song.dance} />}
+      title={song.title}
+      note={joinFacts(song.artist ?? service, note)}
+      onPress={open('SongDetail')}
+      control={
+        state === 'unmapped' && (
+          <PillButton
+            isSmall
+            kind="tinted"
+            label={t('songs.addMap')}
+            onPress={open('BeatMarker')}
+          />
+        )
+      }
+      {...props}>
+      {state === 'mapped' && (
+        <SectionBands song={song} height={4} style={BANDS} />
+      )}
+    </ListRow>
+  );
+};
