@@ -1,0 +1,70 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { COLUMN_WIDTH } from '../config/theme';
+import { themedStyles } from '../hooks/useTheme';
+import { useTranslator } from '../hooks/useTranslator';
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  tabs: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+  },
+  // Each tab starts from its label's width, so six fit the narrowest phone.
+  tab: {
+    flexGrow: 1,
+    height: 60,
+    gap: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  label: { fontSize: 11, lineHeight: 15 },
+}));
+
+export const TabBar = ({ tabs, state, navigation, insets }) => {
+  const t = useTranslator();
+  const styles = useStyles();
+  const current = state.routes[state.index];
+  const first = tabs[current.name].links.initialRouteName;
+  if ((getFocusedRouteNameFromRoute(current) ?? first) !== first) return null;
+
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ name }) => {
+          const label = t(`common.tabs.${name}`);
+          const tone = name === current.name ? 'accent' : 'note';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={label}
+              aria-selected={name === current.name}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}>
+              <Icon as={tabs[name].icon} tone={tone} />
+              <AppText
+                variant="label"
+                tone={tone}
+                allowFontScaling={false}
+                style={styles.label}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+};

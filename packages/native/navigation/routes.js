@@ -1,0 +1,32 @@
+import { createStackNavigator } from '@react-navigation/stack';
+
+/*
+ * A route is { path, screen }. `path` is its address on web, and `screen` is a
+ * function, so that a screen's code runs only once somebody opens it.
+ */
+
+// Screens draw their own headers, and scroll within the window on web.
+export const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+export const Stack = createStackNavigator();
+
+export const screensOf = (routes) =>
+  Object.entries(routes).map(([name, { screen }]) => (
+    <Stack.Screen key={name} name={name} getComponent={screen} />
+  ));
+
+export const linksOf = (routes) =>
+  Object.fromEntries(
+    Object.entries(routes).map(([name, { screen, ...link }]) => [name, link]),
+  );
+
+/** A tab's own short stack. Its first route is the one under the tab bar. */
+export const tabStack = (icon, routes) => ({
+  icon,
+  links: { initialRouteName: Object.keys(routes)[0], screens: linksOf(routes) },
+  Navigator: () => (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {screensOf(routes)}
+    </Stack.Navigator>
+  ),
+});

@@ -1,0 +1,95 @@
+import { serviceOf } from '@unocho/core/songs';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useRef, useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { describeError, ProblemNotice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { Screen } from '../../components/Screen';
+import { SongDetailsFields } from '../../components/SongDetailsFields';
+import { TextField } from '../../components/TextField';
+import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useTranslator } from '../../hooks/useTranslator';
+import { addOwnSong } from '../../stores/ownSongs';
+import { AudioField } from './AudioField';
+import { SourcePicker } from './SourcePicker';
+import { useSongForm } from './useSongForm';
+
+export const AddSongScreen = ({ navigation }) => {
+  const t = useTranslator();
+  const scrollRef = useRef();
+  const { input, change, choice, ...form } = useSongForm();
+  const [hasTriedToSave, setTriedToSave] = useState(false);
+  const errors = hasTriedToSave ? form.errors : {};
+  const allowLeaving = useLeaveGuard(form.isStarted);
+
+  const save = useAction(async () => {
+    setTriedToSave(true);
+    if (!form.song) return scrollRef.current?.scrollTo({ y: 0 });
+    // A second press can still land while the screen slides away.
+    if (!navigation.isFocused()) return;
+    const songId = await addOwnSong(form.song);
+    allowLeaving();
+    navigation.replace('BeatMarker', { songId });
+  });
+
+  const footer = (
+    <>
+      <ProblemNotice error={save.error} />
+      <PillButton
+        label={t('songs.add.save')}
+        isBusy={save.isBusy}
+        onPress={save.run}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('songs.add.title')} footer={footer} scrollRef={scrollRef}>
+      <SourcePicker
+        source={input.source}
+        onChange={(source) => change({ source })}
+      />
+      {input.source === 'file' ? (
+        <>
+          <AudioField
+            audio={input.audio}
+            isBusy={choice.isBusy}
+            onPress={choice.run}
+          />
+          <ProblemNotice error={choice.error ?? errors.origin} />
+        </>
+      ) : (
+        <TextField
+          // A one-line field would glue a pasted sentence to its link.
+          multiline
+          label={t('songs.add.linkLabel')}
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={input.pasted}
+          onChangeText={(pasted) => change({ pasted })}
+          error={errors.origin && describeError(t, errors.origin)}
+          hint={
+            form.link
+              ? t('songs.add.playsIn', { service: serviceOf(form.link) })
+              : t('songs.add.linkHint')
+          }
+        />
+      )}
+      <SongDetailsFields
+        details={form.details}
+        errors={errors}
+        onChange={change}
+      />
+      <Row style={{ marginTop: 'auto' }}>
+        <Icon as={ShieldCheck} tone="note" size={18} />
+        <AppText variant="note" tone="note">
+          {t('songs.add.private')}
+        </AppText>
+      </Row>
+    </Screen>
+  );
+};

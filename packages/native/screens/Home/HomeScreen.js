@@ -1,0 +1,61 @@
+import { minutesOn } from '@unocho/core/practice';
+import Plus from 'lucide-react-native/icons/plus';
+import { IconBadge } from '../../components/Badge';
+import { ListCard } from '../../components/Card';
+import { Group } from '../../components/Group';
+import { Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { SongRow } from '../../components/SongRow';
+import { useSong } from '../../hooks/useSong';
+import { useToday } from '../../hooks/useToday';
+import { useTranslator } from '../../hooks/useTranslator';
+import { usePractice } from '../../stores/practice';
+import { useSongs } from '../../stores/songs';
+import { SongHero } from './SongHero';
+import { Tally } from './Tally';
+
+export const HomeScreen = ({ navigation }) => {
+  const t = useTranslator();
+  const today = useToday();
+  const minutes = usePractice(({ msByDay }) => minutesOn(msByDay, today));
+  const lastPlayed = useSong(usePractice(({ lastSongId }) => lastSongId));
+  const ready = useSongs(({ songs }) => songs.find(({ beatMap }) => beatMap));
+  const unmapped = useSongs(({ songs }) =>
+    songs.find(({ beatMap }) => !beatMap),
+  );
+  const featured = lastPlayed ?? ready;
+
+  return (
+    <Screen isTab title="Unocho" titleVariant="title">
+      {featured && (
+        <SongHero
+          song={featured}
+          caption={t(lastPlayed ? 'home.lastPlayed' : 'home.ready')}
+        />
+      )}
+      <Row>
+        <Tally
+          title={t('home.today')}
+          figure={minutes}
+          unit={t('home.minutes')}
+        />
+      </Row>
+      <Group title={t('home.yourMusic')}>
+        <ListCard>
+          <ListRow
+            leading={<IconBadge icon={Plus} />}
+            title={t('songs.add.title')}
+            note={t('home.addNote')}
+            onPress={() => navigation.navigate('AddSong')}
+          />
+        </ListCard>
+        {unmapped && (
+          <ListCard>
+            <SongRow song={unmapped} />
+          </ListCard>
+        )}
+      </Group>
+    </Screen>
+  );
+};

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { joinFacts } from '@unocho/core/songs';
+import { LinearGradient } from 'expo-linear-gradient';
+import Play from 'lucide-react-native/icons/play';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PillButton } from '../../components/PillButton';
+import { SectionBands } from '../../components/SectionBands';
+import { Touchable } from '../../components/Touchable';
+import { GRADIENTS, RADIUS } from '../../config/theme';
+import { useSongFacts } from '../../hooks/useSongFacts';
+import { useTranslator } from '../../hooks/useTranslator';
+
+const styles = StyleSheet.create({
+  hero: { padding: 18, gap: 14, borderRadius: RADIUS },
+});
+
+export const SongHero = ({ song, caption }) => {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const { dance, tempo } = useSongFacts(song);
+  const open = (screen) => () =>
+    navigation.navigate(screen, { songId: song.id });
+  return (
+    <LinearGradient
+      colors={GRADIENTS.deep}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={styles.hero}>
+      <Touchable onPress={open('SongDetail')}>
+        <AppText variant="capitals" tone="onColorNote">
+          {caption}
+        </AppText>
+        <AppText variant="title" tone="onColor" numberOfLines={2}>
+          {song.title}
+        </AppText>
+        <AppText tone="onColorNote">{joinFacts(dance, tempo)}</AppText>
+      </Touchable>
+      {song.sections.length > 0 && <SectionBands song={song} height={14} />}
+      <PillButton
+        isIconFilled
+        kind="white"
+        icon={Play}
+        label={t('songs.countAlong')}
+        onPress={open('CountAlong')}
+      />
+    </LinearGradient>
+  );
+};

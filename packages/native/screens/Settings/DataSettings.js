@@ -1,0 +1,62 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { IconBadge } from '../../components/Badge';
+import { ListCard } from '../../components/Card';
+import { Group } from '../../components/Group';
+import { ListRow } from '../../components/ListRow';
+import { ProblemNotice } from '../../components/Notice';
+import { useAction } from '../../hooks/useAction';
+import { useTranslator } from '../../hooks/useTranslator';
+import {
+  eraseAllData,
+  listSetAside,
+  shareSetAside,
+} from '../../stores/allData';
+import { confirm } from '../../stores/dialogs';
+
+export const DataSettings = () => {
+  const t = useTranslator();
+  const [hasSetAside, setHasSetAside] = useState(false);
+  useEffect(() => {
+    listSetAside().then((files) => setHasSetAside(files.length > 0));
+  }, []);
+
+  const rescue = useAction(shareSetAside);
+  const erase = useAction(async () => {
+    const isAgreed = await confirm({
+      title: t('settings.erase.title'),
+      text: t('settings.erase.text'),
+      confirmLabel: t('settings.erase.confirm'),
+    });
+    if (isAgreed) await eraseAllData();
+  });
+
+  return (
+    <Group title={t('settings.data')}>
+      <ListCard>
+        {hasSetAside && (
+          <ListRow
+            leading={
+              <IconBadge icon={Archive} tone="warning" tint="warningTint" />
+            }
+            title={t('storage.rescue.title')}
+            note={t('storage.rescue.note')}
+            onPress={rescue.run}
+          />
+        )}
+        <ListRow
+          leading={<IconBadge icon={Trash} tone="danger" tint="dangerTint" />}
+          tone="danger"
+          title={t('settings.erase.action')}
+          onPress={erase.run}
+        />
+      </ListCard>
+      <ProblemNotice error={erase.error ?? rescue.error} />
+      <AppText variant="note" tone="note">
+        {t('settings.privacy')}
+      </AppText>
+    </Group>
+  );
+};

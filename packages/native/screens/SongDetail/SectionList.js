@@ -1,0 +1,56 @@
+import { formatTime, sectionSpan } from '@unocho/core/songs';
+import Play from 'lucide-react-native/icons/play';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ListCard } from '../../components/Card';
+import { Group } from '../../components/Group';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { GAP } from '../../config/theme';
+import { useTranslator } from '../../hooks/useTranslator';
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    paddingVertical: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+  },
+  swatch: { width: 12, height: 12, borderRadius: 4 },
+  name: { flex: 1 },
+  time: { minWidth: 36 },
+});
+
+export const SectionList = ({ song, onChoose }) => {
+  const t = useTranslator();
+  return (
+    <Group title={t('songs.detail.sections')}>
+      <ListCard>
+        {song.sections.map((section, index) => {
+          const { id, name, color, startCount, endCount } = section;
+          const time = formatTime(sectionSpan(song, section).startMs);
+          return (
+            <Touchable
+              key={id}
+              label={t('songs.detail.countFrom', { name, time })}
+              onPress={() => onChoose(index)}
+              style={styles.row}>
+              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <AppText variant="strong" style={styles.name}>
+                {name}
+              </AppText>
+              <AppText variant="note" tone="note">
+                {endCount - startCount} × 8
+              </AppText>
+              <AppText variant="note" tone="note" style={styles.time}>
+                {time}
+              </AppText>
+              <Icon as={Play} tone="accent" size={17} />
+            </Touchable>
+          );
+        })}
+      </ListCard>
+    </Group>
+  );
+};

@@ -1,0 +1,39 @@
+import { formatTime, joinFacts, songLengthMs } from '@unocho/core/songs';
+import { AppText } from '../../components/AppText';
+import { DanceBadge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { SectionBands } from '../../components/SectionBands';
+import { useSongFacts } from '../../hooks/useSongFacts';
+
+export const SongSummary = ({ song }) => {
+  const { dance, exactTempo, service } = useSongFacts(song);
+  const length = song.durationMs && formatTime(song.durationMs);
+  return (
+    <>
+      <Row>
+        <DanceBadge dance={song.dance} size={56} />
+        <Column fills gap={0}>
+          <AppText variant="title" numberOfLines={4}>
+            {song.title}
+          </AppText>
+          <AppText variant="note" tone="note">
+            {joinFacts(song.artist, dance, exactTempo, length, service)}
+          </AppText>
+        </Column>
+      </Row>
+      {song.sections.length > 0 && (
+        <Card gap={4}>
+          <SectionBands song={song} height={52} />
+          <Row justify="space-between">
+            {[0, 0.5, 1].map((share) => (
+              <AppText key={share} variant="note" tone="note">
+                {formatTime(songLengthMs(song) * share)}
+              </AppText>
+            ))}
+          </Row>
+        </Card>
+      )}
+    </>
+  );
+};

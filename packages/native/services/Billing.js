@@ -1,0 +1,12 @@
+const unavailable = async () => ({ status: 'unavailable' });
+
+/**
+ * What the app asks of a store's billing, and what it hears when it was given
+ * none. Each answer has a `status`: ok, cancelled, declined or unavailable.
+ */
+export const NO_BILLING = {
+  getProducts: unavailable,
+  purchase: unavailable,
+  restore: unavailable,
+  getActiveEntitlements: unavailable,
+};
