@@ -1,0 +1,13 @@
+const { expo } = require('@unocho/native/app.json');
+
+const { name, slug, description, version, userInterfaceStyle, web } = expo;
+
+module.exports = {
+  name,
+  slug,
+  description,
+  version,
+  userInterfaceStyle,
+  platforms: ['web'],
+  web: { ...web, favicon: `../packages/native/${web.favicon}` },
+};

@@ -1,0 +1,4 @@
+import { App } from '@unocho/native/App';
+import { registerRootComponent } from 'expo';
+
+registerRootComponent(App);

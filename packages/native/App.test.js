@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import { clicksFor, fileSong, linkSong } from '../../test/support/songs';
+import { disk } from './testing/fakeFileSystem';
+import { launch, press, relaunch } from './testing/launch';
+
+test('onboarding is asked for once', async () => {
+  await relaunch();
+  await press('Bachata', 'checkbox');
+  await press(/Improver/, 'radio');
+  await press('Get started');
+  await screen.findByRole('tab', { name: 'Home' });
+  screen.unmount();
+
+  await relaunch();
+  await press('Settings', 'tab');
+  expect(await screen.findByText('Improver · Salsa, Bachata')).toBeVisible();
+});
+
+test('a link that no app opens says to play the song manually', async () => {
+  openURL.mockRejectedValueOnce(new Error('No activity found'));
+  await launch({ songs: [linkSong()] });
+  await press('Library', 'tab');
+  await press(/Son del Puerto/);
+  await press('Open in Spotify');
+  expect(
+    await screen.findByText(/Play “Son del Puerto” manually/),
+  ).toBeVisible();
+});
+
+test('"Delete all my data" leaves no file', async () => {
+  const song = fileSong({ durationMs: 2000 });
+  await launch({ songs: [song], files: clicksFor(song) });
+  await press('Settings', 'tab');
+  await press('Delete all my data');
+  await press('Delete everything');
+  await screen.findByRole('button', { name: 'Get started' });
+  expect([...disk.files.keys()]).toEqual([]);
+});

@@ -1,0 +1,38 @@
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@gluestack-',
+  '@legendapp',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'immer',
+  // music-metadata and what it imports
+  'music-metadata|file-type|strtok3|token-types|uint8array-extras',
+  '@tokenizer|@borewit|win-guid|media-typer|content-type',
+  'standard-navigation',
+];
+
+const on = (platform) => {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  const babel = [
+    'babel-jest',
+    {
+      caller,
+      presets: ['babel-preset-expo'],
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['./testing/setup.js'],
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  };
+};
+
+module.exports = { projects: [on('ios'), on('android')], testTimeout: 180_000 };

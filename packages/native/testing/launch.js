@@ -1,0 +1,46 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { newProfile } from '@unocho/core/profile';
+import { getDocumentAsync } from 'expo-document-picker';
+import { savedCopy } from '../../../test/support/storage';
+import { App } from '../App';
+import { cache, documents } from '../device/files';
+
+/** Starts the whole app on a phone that has used it before. */
+export const launch = async ({
+  profile,
+  songs = [],
+  stores,
+  files = {},
+} = {}) => {
+  const states = {
+    profile: { ...newProfile('en'), id: 'install', ...profile },
+    songs: { songs },
+    ...stores,
+  };
+  for (const [name, state] of Object.entries(states)) {
+    await documents.write(`${name}.a.json`, savedCopy(state));
+  }
+  for (const file of Object.entries(files)) await documents.write(...file);
+  await relaunch();
+};
+
+export const relaunch = async () => {
+  render(<App />);
+  await screen.findAllByRole('heading');
+};
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+/** Touches a timed control, stamped as the phone would stamp it. */
+export const tap = (name, timestamp = performance.now()) =>
+  fireEvent(screen.getByRole('button', { name }), 'responderStart', {
+    nativeEvent: { timestamp },
+  });
+
+/** Makes the system picker answer with a file the next time it opens. */
+export const offerFile = async ({ bytes, ...described }) => {
+  await cache.write('picked', bytes);
+  const assets = [{ uri: await cache.uriOf('picked'), ...described }];
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets });
+};

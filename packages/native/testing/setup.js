@@ -1,0 +1,30 @@
+import { configure } from '@testing-library/react-native';
+import { emptyDisk } from './fakeFileSystem';
+
+jest.mock('expo-file-system', () => require('./fakeFileSystem'));
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing is laid out here, so the list is told the sizes of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(70),
+  };
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(emptyDisk);

@@ -1,0 +1,7 @@
+import { exportApp } from './exportApp.js';
+
+const output = exportApp({
+  folder: 'packages/native',
+  platforms: ['web', 'ios', 'android'],
+});
+console.log(`The release bundles are in ${output}`);

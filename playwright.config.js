@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import { findBrowser } from '@unocho/scripts/tasks/browser.js';
+
+export default defineConfig({
+  testDir: 'test',
+  testMatch: '*.spec.js',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  webServer: {
+    command: 'node dev/start.js',
+    env: { PORT: '0' },
+    // Playwright takes its base address from this variable.
+    wait: { stdout: /Unocho is at (?<playwright_test_base_url>\S+)/ },
+    timeout: 900_000,
+  },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    serviceWorkers: 'block',
+    launchOptions: { executablePath: findBrowser() },
+  },
+});

@@ -1,0 +1,41 @@
+import { range } from '@unocho/core/numbers';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+/**
+ * Taps a control at wall times. Each event is stamped with its time, as a
+ * touch screen does, so a busy machine delivers it late but not wrong.
+ */
+export const tapAt = async (control, epochTimesMs) => {
+  const page = control.page();
+  await control.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await control.boundingBox();
+  const input = await page.context().newCDPSession(page);
+  const sent = [];
+  for (const epochMs of epochTimesMs) {
+    await sleep(Math.max(0, epochMs + 3 - Date.now()));
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      sent.push(
+        input.send('Input.dispatchMouseEvent', {
+          type,
+          x: x + width / 2,
+          y: y + height / 2,
+          button: 'left',
+          clickCount: 1,
+          timestamp: epochMs / 1000,
+        }),
+      );
+    }
+  }
+  await Promise.all(sent);
+  await input.detach();
+};
+
+/** Taps evenly from now, and gives the wall time at which the next would be. */
+export const tapEvenly = async (control, { taps, gapMs }) => {
+  const startMs = Date.now() + 300;
+  await tapAt(
+    control,
+    range(taps).map((tap) => startMs + tap * gapMs),
+  );
+  return startMs + taps * gapMs;
+};
