@@ -1,7 +1,12 @@
 import { AddSongScreen } from '../screens/AddSong/AddSongScreen';
+import { BeatMarkerScreen } from '../screens/BeatMarker/BeatMarkerScreen';
+import { CalibrationDialog } from '../screens/Calibration/CalibrationDialog';
+import { CountAlongScreen } from '../screens/CountAlong/CountAlongScreen';
 import { EditSongDialog } from '../screens/EditSongDialog';
+import { MapEditorScreen } from '../screens/MapEditor/MapEditorScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { SongDetailScreen } from '../screens/SongDetail/SongDetailScreen';
+import { StoreDialog } from '../screens/Store/StoreDialog';
 import { TAB_LINKS, TabNavigator } from './TabNavigator';
 
 export const FIRST_RUN = {
@@ -13,8 +18,17 @@ export const PAGES = {
   Tabs: { screens: TAB_LINKS, screen: () => TabNavigator },
   AddSong: { path: 'add', screen: () => AddSongScreen },
   SongDetail: { path: 'songs/:songId', screen: () => SongDetailScreen },
+  BeatMarker: { path: 'songs/:songId/beats', screen: () => BeatMarkerScreen },
+  MapEditor: { path: 'songs/:songId/map', screen: () => MapEditorScreen },
+  CountAlong: {
+    path: 'songs/:songId/count',
+    parse: { section: Number },
+    screen: () => CountAlongScreen,
+  },
 };
 
 export const DIALOGS = {
   EditSong: { path: 'songs/:songId/details', screen: () => EditSongDialog },
+  Calibration: { path: 'calibration', screen: () => CalibrationDialog },
+  Store: { path: 'store', screen: () => StoreDialog },
 };

@@ -2,15 +2,24 @@ import { SET_ASIDE_FOLDER } from '@unocho/core/storage';
 import { cache, documents } from '../device/files';
 import { hearOtherTabs, tellOtherTabs } from '../device/otherTabs';
 import { shareFile } from '../device/share';
+import { useCatalogue } from './catalogue';
+import { useEntitlements } from './entitlements';
+import { useLabPresets } from './labPresets';
+import { useLessonResults } from './lessonResults';
 import { usePractice } from './practice';
 import { useProfile } from './profile';
 import { loadStores, useStorageHealth } from './savedStore';
+import { useSessions } from './sessions';
 import { useSongs } from './songs';
 
 const SAVED_STORES = [
-  // One a line, in alphabetical order.
+  useCatalogue,
+  useEntitlements,
+  useLabPresets,
+  useLessonResults,
   usePractice,
   useProfile,
+  useSessions,
   useSongs,
 ];
 

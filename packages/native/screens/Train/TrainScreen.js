@@ -1,0 +1,3 @@
+import { Screen } from '../../components/Screen';
+
+export const TrainScreen = () => <Screen isTab title="Unocho" />;
