@@ -12,7 +12,9 @@ export const watchPlayers = (page) =>
       return play.call(this);
     };
     window.audiblePlayers = () =>
-      started.filter((each) => !each.paused && !each.muted && each.volume > 0);
+      started.filter(
+        (each) => !each.paused && !each.muted && each.volume > 0.01,
+      );
   });
 
 /** What is sounding, oldest first, with the wall time of each reading. */

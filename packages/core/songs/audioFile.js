@@ -45,6 +45,7 @@ export const inspectAudio = async ({ name, bytes }) => {
     );
   if (!bytes.length) throw refusal('empty');
 
+  // Pinned: 11.16 imports a default that Metro's bundles do not have.
   const { parseBuffer } = await import('music-metadata');
   const tags = await parseBuffer(bytes, undefined, {
     duration: true,

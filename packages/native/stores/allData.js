@@ -2,6 +2,7 @@ import { SET_ASIDE_FOLDER } from '@unocho/core/storage';
 import { cache, documents } from '../device/files';
 import { hearOtherTabs, tellOtherTabs } from '../device/otherTabs';
 import { shareFile } from '../device/share';
+import { silenceAll } from '../playback';
 import { useCatalogue } from './catalogue';
 import { useEntitlements } from './entitlements';
 import { useLabPresets } from './labPresets';
@@ -30,6 +31,7 @@ export const loadAllData = () => loadStores(SAVED_STORES);
 hearOtherTabs(ERASED, loadAllData);
 
 export const eraseAllData = async () => {
+  silenceAll();
   // A save still on its way would otherwise land after the files are gone.
   await Promise.all(SAVED_STORES.map((store) => store.setState({})));
   await Promise.all([documents.clear(), cache.clear()]);

@@ -3,6 +3,7 @@ import { createSong, inspectAudio, MAX_AUDIO_BYTES } from '@unocho/core/songs';
 import { documents } from '../device/files';
 import { newId } from '../device/ids';
 import { pickFile } from '../device/picker';
+import { forgetSongAudio } from '../playback';
 import { dropSong, ownSongById, saveSong } from './songs';
 
 // Pickers call an m4a all sorts of things, or nothing at all.
@@ -46,6 +47,7 @@ export const addOwnSong = async ({ audio, ...details }) => {
 };
 
 const removeAudio = async (song) => {
+  await forgetSongAudio(song);
   if (song.fileUri) await documents.remove(song.fileUri);
 };
 

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { newProfile } from '@unocho/core/profile';
 import { getDocumentAsync } from 'expo-document-picker';
 import { savedCopy } from '../../../test/support/storage';
@@ -26,11 +26,17 @@ export const launch = async ({
 
 export const relaunch = async () => {
   render(<App />);
+  await wait(0);
   await screen.findAllByRole('heading');
 };
 
-export const press = async (name, role = 'button') =>
+/** Lets time pass on the tests' own clock. */
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const press = async (name, role = 'button') => {
   fireEvent.press(await screen.findByRole(role, { name }));
+  await wait(0);
+};
 
 /** Touches a timed control, stamped as the phone would stamp it. */
 export const tap = (name, timestamp = performance.now()) =>

@@ -2,6 +2,8 @@ import { configure } from '@testing-library/react-native';
 import { emptyDisk } from './fakeFileSystem';
 
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
+jest.mock('expo-audio', () => require('./fakeAudio'));
+jest.mock('react-native-audio-api', () => require('./fakeDecoder'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
@@ -25,6 +27,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-configure({ asyncUtilTimeout: 20_000 });
+jest.useFakeTimers();
+configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(emptyDisk);
