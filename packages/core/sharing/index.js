@@ -1,0 +1,4 @@
+export * from './read.js';
+export { MAX_SHARED_BYTES, SharedSongSchema } from './schema.js';
+export { songFromShared } from './sharedSong.js';
+export * from './write.js';

@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+import { Problem } from '../problems/index.js';
+import { MEGABYTE } from '../songs/index.js';
+import {
+  FORMAT,
+  MAX_SHARED_BYTES,
+  MAX_SHARED_SONGS,
+  SharedSongSchema,
+  VERSION,
+} from './schema.js';
+
+const VersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+
+/** The songs in a shared file, all sound, or else a Problem naming the cause. */
+export const readSharedMaps = ({ name, bytes }) => {
+  const refusal = (reason, details) =>
+    new Problem(`sharing.problems.${reason}`, { name, ...details });
+  const attempt = (step, reason) => {
+    try {
+      return step();
+    } catch {
+      throw refusal(reason);
+    }
+  };
+
+  if (bytes.length > MAX_SHARED_BYTES) {
+    const limit = MAX_SHARED_BYTES / MEGABYTE;
+    throw new Problem('common.problems.fileTooLarge', { name, limit });
+  }
+  const text = attempt(
+    () => new TextDecoder('utf-8', { fatal: true }).decode(bytes),
+    'notText',
+  );
+  if (!text.trim()) throw refusal('empty');
+  if (!text.includes(FORMAT)) throw refusal('notAMap');
+  const file = attempt(() => JSON.parse(text), 'damaged');
+  if (file.format !== FORMAT) throw refusal('notAMap');
+  if (!v.is(VersionSchema, file.version)) throw refusal('damaged');
+  if (file.version > VERSION) throw refusal('newer');
+  if (!Array.isArray(file.songs)) throw refusal('damaged');
+  if (!file.songs.length) throw refusal('empty');
+  if (file.songs.length > MAX_SHARED_SONGS) {
+    throw refusal('tooMany', { limit: MAX_SHARED_SONGS });
+  }
+
+  return file.songs.map((song, index) => {
+    const { success, output, issues } = v.safeParse(SharedSongSchema, song, {
+      abortEarly: true,
+    });
+    if (success) return output;
+    const field = issues[0].path?.[0].key;
+    throw field
+      ? refusal(`song.${field}`, { number: index + 1 })
+      : refusal('damaged');
+  });
+};
