@@ -1,3 +1,4 @@
+export { canPlay } from './canPlay';
 export { useSongOutline, useSongTrack, useTrack } from './hooks';
 export { runInSlices } from './slices';
 export {

@@ -13,11 +13,12 @@ const sweep = async () => {
   await Promise.allSettled(leftovers.map(({ path }) => cache.remove(path)));
 };
 
-const openWavFile = async (wav) => {
+/** Puts bytes in a file that lasts until its `close`. */
+export const openBytes = async (bytes, extension) => {
   await (sweeping ??= sweep());
-  const path = `${FOLDER}/${++filesWritten}.wav`;
+  const path = `${FOLDER}/${++filesWritten}.${extension}`;
   const close = () => cache.remove(path);
-  await cache.write(path, wav).catch(async (cause) => {
+  await cache.write(path, bytes).catch(async (cause) => {
     await close();
     throw new Problem('playback.problems.noRoom', {}, { cause });
   });
@@ -26,6 +27,6 @@ const openWavFile = async (wav) => {
 
 /** The file, `{ uri, close? }`, of a source: `{ wav }`, `{ song }` or `{ uri }`. */
 export const openSource = async ({ wav, song, uri }) => {
-  if (wav) return openWavFile(await wav);
+  if (wav) return openBytes(await wav, 'wav');
   return song ? openSongFile(song) : { uri };
 };

@@ -1,0 +1,94 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { joinFacts } from '@unocho/core/songs';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
+import { themedStyles, useTheme } from '../hooks/useTheme';
+import { useTranslator } from '../hooks/useTranslator';
+import { describePlace } from '../screens/CountAlong/describePlace';
+import { closeCountAlong } from '../stores/countAlong';
+import { countOf, isCounting, useCountAlong } from '../stores/countAlongState';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { PlayButton } from './PlayButton';
+import { Touchable } from './Touchable';
+
+const useStyles = themedStyles(({ colors }) => ({
+  dock: { backgroundColor: colors.dock },
+  bar: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingRight: 6,
+  },
+  song: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingLeft: MARGIN,
+    paddingVertical: 9,
+  },
+}));
+
+const Dock = () => {
+  const t = useTranslator();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const session = useCountAlong();
+  const { song, via, track } = session;
+  const { label, next } = describePlace(t, session);
+  const open = () =>
+    navigation.navigate('CountAlong', {
+      songId: song.id,
+      ...(via === 'link' && { via }),
+    });
+
+  return (
+    <View role="region" aria-label={t('count.dock.label')} style={styles.dock}>
+      <Row gap={0} style={styles.bar}>
+        <Touchable
+          label={t('count.dock.open', { title: song.title })}
+          onPress={open}
+          style={styles.song}>
+          <Badge color={colors.button}>
+            <AppText variant="title" tone="onColor" allowFontScaling={false}>
+              {countOf(session) ?? '·'}
+            </AppText>
+          </Badge>
+          <Column fills gap={0}>
+            <AppText variant="strong" tone="onColor" numberOfLines={1}>
+              {song.title}
+            </AppText>
+            <AppText variant="note" tone="onColorNote" numberOfLines={1}>
+              {joinFacts(label, next && t('count.next', next))}
+            </AppText>
+          </Column>
+        </Touchable>
+        {via === 'app' && (
+          <PlayButton
+            isSolid={false}
+            tone="onColor"
+            isPlaying={isCounting(session)}
+            onPress={track.toggle}
+          />
+        )}
+        <IconButton
+          icon={X}
+          tone="onColor"
+          label={t('count.stop')}
+          onPress={closeCountAlong}
+        />
+      </Row>
+    </View>
+  );
+};
+
+/** The count, carrying on at the foot of a screen once Count-Along is left. */
+export const DockedPlayer = () => {
+  const isDocked = useCountAlong((session) => session.isDocked);
+  return useIsFocused() && isDocked ? <Dock /> : null;
+};

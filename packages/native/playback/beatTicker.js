@@ -1,0 +1,52 @@
+import { createBeatCounter } from '@unocho/core/counting';
+import { setAlarm } from './alarms';
+
+// A change waits for the next frame to be seen, so it is made a little early.
+const FRAME_LEAD_MS = 3;
+const WAITING_MS = 20;
+
+/**
+ * Tells `onPosition` where a clock is in a song, and `onStrike` of each beat as
+ * it falls. It wakes on every frame, and on an alarm for when nothing is drawn.
+ */
+export const createBeatTicker = (clock, { onPosition, onStrike }) => {
+  const counter = createBeatCounter();
+
+  /** Starts afresh. While playing, returns what stops it. */
+  const follow = ({ song, rate, isPlaying }) => {
+    let shown;
+    let frame;
+    let cancelAlarm;
+    const tick = () => {
+      const atMs = performance.now();
+      const ms = clock.timeAt(atMs + FRAME_LEAD_MS);
+      const reading = counter.read(song, { ms, atMs, rate });
+      if (isPlaying && reading.isStruck) onStrike(reading.position);
+      if (reading.position !== shown) onPosition((shown = reading.position));
+      return reading.nextInMs;
+    };
+    const onFrame = () => {
+      frame = requestAnimationFrame(onFrame);
+      tick();
+    };
+    const onAlarm = () => {
+      const nextInMs = tick();
+      cancelAlarm = setAlarm(
+        onAlarm,
+        clock.isRunning() ? nextInMs : WAITING_MS,
+      );
+    };
+
+    counter.reset();
+    tick();
+    if (!isPlaying) return;
+    frame = requestAnimationFrame(onFrame);
+    cancelAlarm = setAlarm(onAlarm, 0);
+    return () => {
+      cancelAlarm();
+      cancelAnimationFrame(frame);
+    };
+  };
+
+  return { follow };
+};

@@ -1,0 +1,116 @@
+import { shallow } from 'zustand/shallow';
+import { sleep } from './alarms';
+import { enterAudioMode } from './audioMode';
+import { INAUDIBLE, startInStep } from './inStep';
+import { openVoiceTake } from './voiceTake';
+
+const FIRST_CHECK_MS = 300;
+const CHECK_EVERY_MS = 600;
+const MOST_TRIES = 3;
+// Further out than this, the voice is cued again. Nearer, it is eased back.
+const OUT_OF_STEP_MS = 22;
+const IN_STEP_MS = 5;
+// Half a semitone for a moment, which nobody hears in speech.
+const EASING = 0.03;
+
+/**
+ * The count voice, a track of its own that is held to a clock. With `mixes`, it
+ * plays over other apps. `onInterrupted` hears of a call or pulled headphones.
+ */
+export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
+  let take = null;
+  let speaking = null;
+  let cueing = null;
+  let turn = 0;
+
+  const takeFor = (script) => {
+    const ms = clock.timeAt(performance.now());
+    if (take && shallow(take.script, script) && take.covers(ms)) return take;
+    if (take !== speaking?.take) take?.release();
+    return (take = openVoiceTake(script, ms));
+  };
+
+  const hush = () => {
+    speaking?.deck.pause();
+    if (speaking && speaking.take !== take) speaking.take.release();
+    speaking = null;
+  };
+
+  const cue = async (deck, targetAt, isWanted) => {
+    cueing = deck;
+    deck.onEvent = (event) => {
+      if (event === 'playing') deck.pause();
+      if (event === 'paused') onInterrupted();
+      if (event === 'failed') onError();
+    };
+    deck.bendRate(1);
+    if (!clock.isRunning()) {
+      // The music is only now starting, so the two can set off together.
+      await deck.seek(targetAt(performance.now()));
+      if (isWanted()) deck.play();
+      return;
+    }
+    deck.setVolume(INAUDIBLE);
+    for (let tries = 1; tries <= MOST_TRIES && isWanted(); tries++) {
+      const aheadMs = await startInStep(deck, targetAt, { rate: 1, isWanted });
+      if (Math.abs(aheadMs) < OUT_OF_STEP_MS) return;
+    }
+  };
+
+  const holdInStep = async (deck, targetAt, isWanted) => {
+    await sleep(FIRST_CHECK_MS);
+    while (isWanted() && take.covers(clock.timeAt(performance.now()))) {
+      const nowMs = performance.now();
+      const aheadMs = deck.clock.timeAt(nowMs) - targetAt(nowMs);
+      const offMs = clock.isRunning() ? Math.abs(aheadMs) : 0;
+      if (offMs > OUT_OF_STEP_MS) return;
+      if (offMs > IN_STEP_MS) {
+        deck.bendRate(1 - Math.sign(aheadMs) * EASING);
+        await sleep(offMs / EASING);
+        if (isWanted()) deck.bendRate(1);
+      }
+      await sleep(CHECK_EVERY_MS);
+    }
+  };
+
+  const speak = async (script, isWanted) => {
+    await enterAudioMode({ mixes });
+    while (isWanted()) {
+      const current = takeFor(script);
+      const decks = await current.decks;
+      if (!isWanted()) return;
+      const deck = decks.find((each) => each !== speaking?.deck);
+      const targetAt = (atMs) => current.placeOf(clock.timeAt(atMs));
+      await cue(deck, targetAt, isWanted);
+      if (!isWanted()) return;
+      deck.setVolume(1);
+      hush();
+      speaking = { deck, take: current };
+      cueing = null;
+      await holdInStep(deck, targetAt, isWanted);
+    }
+  };
+
+  /**
+   * Call whenever the music starts, stops or jumps, or the script changes. A
+   * script is `{ beatMap, endMs, rate, language, pattern }`, or null for none.
+   */
+  const follow = (script, isPlaying) => {
+    const myTurn = ++turn;
+    const isWanted = () => myTurn === turn;
+    cueing?.pause();
+    cueing = null;
+    // Across a loop's seam the count runs on, so the old deck may finish its word.
+    const runsOn = clock.isRunning() && shallow(speaking?.take.script, script);
+    if (!isPlaying || !runsOn) hush();
+    if (!script) {
+      take?.release();
+      take = null;
+      return;
+    }
+    const work = isPlaying ? speak(script, isWanted) : takeFor(script).decks;
+    work.catch((error) => isWanted() && onError(error));
+  };
+
+  return { follow };
+};

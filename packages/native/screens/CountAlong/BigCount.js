@@ -1,0 +1,128 @@
+import { memo, useState } from 'react';
+import { ActivityIndicator, Text, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { FONTS, PILL, ROSE } from '../../config/theme';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { useTranslator } from '../../hooks/useTranslator';
+import { countOf, useCountAlong } from '../../stores/countAlongState';
+
+// These run off the JavaScript thread, so a busy moment cannot make them stutter.
+const pulseFrom = (scale) => ({
+  animationName: {
+    from: { transform: [{ scale }] },
+    to: { transform: [{ scale: 1 }] },
+  },
+  animationDuration: 200,
+  animationTimingFunction: 'ease-out',
+});
+
+const PLAIN = { tone: 'note', size: 0.8, glow: 0, pulse: pulseFrom(1.07) };
+const EMPHASES = {
+  1: { tone: 'onColor', size: 1, glow: 1, pulse: pulseFrom(1.14) },
+  5: { tone: 'accent', size: 0.95, glow: 0.55, pulse: pulseFrom(1.12) },
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  stage: { flexGrow: 1, minHeight: 96 },
+  centre: {
+    position: 'absolute',
+    inset: 0,
+    gap: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  number: { fontFamily: FONTS.extraBold, includeFontPadding: false },
+  warning: {
+    alignSelf: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: 4,
+    borderRadius: PILL,
+    backgroundColor: colors.warningTint,
+  },
+}));
+
+const Glow = memo(({ size }) => (
+  <Svg aria-hidden width={size} height={size} viewBox="0 0 2 2">
+    <Defs>
+      <RadialGradient id="countGlow">
+        <Stop offset="0" stopColor={ROSE[600]} stopOpacity={0.55} />
+        <Stop offset="1" stopColor={ROSE[600]} stopOpacity={0} />
+      </RadialGradient>
+    </Defs>
+    <Circle cx={1} cy={1} r={1} fill="url(#countGlow)" />
+  </Svg>
+));
+
+const ShortPhraseWarning = memo(() => {
+  const t = useTranslator();
+  const styles = useStyles();
+  const text = useCountAlong(({ position }) => {
+    if (!position?.shortPhrase) return null;
+    const { counts, inCounts } = position.shortPhrase;
+    const key = inCounts ? 'coming' : 'now';
+    return t(`count.shortPhrase.${key}`, { count: counts });
+  });
+  return (
+    text && (
+      <View role="status" style={styles.warning}>
+        <AppText variant="strong" tone="warning" isCentred>
+          {text}
+        </AppText>
+      </View>
+    )
+  );
+});
+
+const Numeral = ({ size }) => {
+  const t = useTranslator();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isStill = useReducedMotion();
+  const count = useCountAlong(countOf);
+  const emphasis = EMPHASES[count] ?? PLAIN;
+  const fontSize = Math.round(size * emphasis.size);
+  const face = { fontSize, lineHeight: fontSize, color: colors[emphasis.tone] };
+  return (
+    <>
+      <View style={[styles.centre, { opacity: emphasis.glow }]}>
+        <Glow size={size} />
+      </View>
+      <View role="timer" aria-label={t('count.label')} style={styles.centre}>
+        <Animated.View key={count} style={isStill ? null : emphasis.pulse}>
+          <Text allowFontScaling={false} style={[styles.number, face]}>
+            {count ?? '·'}
+          </Text>
+        </Animated.View>
+      </View>
+    </>
+  );
+};
+
+/** The count, as large as the room that the controls leave it. */
+export const BigCount = () => {
+  const t = useTranslator();
+  const styles = useStyles();
+  const [size, setSize] = useState(96);
+  const isLoading = useCountAlong(
+    ({ playback }) => playback.status === 'loading',
+  );
+  const fit = ({ nativeEvent: { layout } }) =>
+    setSize(Math.max(1, Math.min(layout.height, layout.width * 0.9)));
+
+  return (
+    <View style={styles.stage} onLayout={fit}>
+      {isLoading ? (
+        <View role="status" style={styles.centre}>
+          <ActivityIndicator aria-hidden size="large" color={ROSE[400]} />
+          <AppText tone="note">{t('count.loading')}</AppText>
+        </View>
+      ) : (
+        <Numeral size={size} />
+      )}
+      <ShortPhraseWarning />
+    </View>
+  );
+};

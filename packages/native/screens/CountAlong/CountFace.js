@@ -1,0 +1,31 @@
+import { useWindowDimensions } from 'react-native';
+import { CountDots } from '../../components/CountDots';
+import { Column } from '../../components/Layout';
+import { GAP } from '../../config/theme';
+import { countOf, useCountAlong } from '../../stores/countAlongState';
+import { AppControls } from './AppControls';
+import { BigCount } from './BigCount';
+import { LinkControls } from './LinkControls';
+import { SectionCard } from './SectionCard';
+import { SyncControls } from './SyncControls';
+
+// On a shorter window, the dots and the gaps give their room to the number.
+const ROOMY_HEIGHT = 660;
+
+const Dots = () => <CountDots count={useCountAlong(countOf)} />;
+
+export const CountFace = () => {
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const via = useCountAlong((session) => session.via);
+  return (
+    <Column gap={isRoomy ? GAP : 4} style={{ flexGrow: 1 }}>
+      <SectionCard />
+      <BigCount />
+      {isRoomy && <Dots />}
+      <Column gap={isRoomy ? 10 : 4}>
+        {via === 'app' ? <AppControls /> : <LinkControls />}
+      </Column>
+      <SyncControls />
+    </Column>
+  );
+};

@@ -1,0 +1,54 @@
+import { eightAtTime } from '@unocho/core/beats';
+import Square from 'lucide-react-native/icons/square';
+import { useCallback } from 'react';
+import { Chip, ChipRow } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useSongFacts } from '../../hooks/useSongFacts';
+import { useTranslator } from '../../hooks/useTranslator';
+import { moveByEights, moveToEight } from '../../stores/countAlongControls';
+import { useCountAlong } from '../../stores/countAlongState';
+import { Timeline } from './Timeline';
+import { VoiceChip } from './VoiceChip';
+
+/** The controls of a count whose song plays in another app. */
+export const LinkControls = () => {
+  const t = useTranslator();
+  const song = useCountAlong((session) => session.song);
+  const track = useCountAlong((session) => session.track);
+  const openLink = useOpenLink(song);
+  const moveTo = useCallback(
+    (ms) => moveToEight(eightAtTime(song.beatMap, ms)),
+    [song.beatMap],
+  );
+  const mover = (eights, key) => (
+    <Chip
+      label={t(`count.move.${key}.short`)}
+      spokenLabel={t(`count.move.${key}.label`)}
+      onPress={() => moveByEights(eights)}
+    />
+  );
+
+  return (
+    <>
+      <Timeline caption={useSongFacts(song).tempo} onSeek={moveTo} />
+      <Row gap={18} justify="center">
+        {mover(-1, 'back')}
+        <IconButton
+          isSolid
+          isIconFilled
+          size={60}
+          icon={Square}
+          label={t('count.stop')}
+          onPress={track.pause}
+        />
+        {mover(1, 'on')}
+      </Row>
+      <ChipRow justify="center" label={t('count.options')}>
+        <VoiceChip />
+        {openLink && <Chip {...openLink} />}
+      </ChipRow>
+    </>
+  );
+};

@@ -1,0 +1,43 @@
+import { isOwnSong } from '@unocho/core/songs';
+import { useNavigation } from '@react-navigation/native';
+import { MissingFile } from '../../components/MissingFile';
+import { Notice, ProblemNotice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useCountAlong } from '../../stores/countAlongState';
+
+const Reason = () => {
+  const t = useTranslator();
+  const { song, track, playback } = useCountAlong();
+  if (playback.problem.code !== 'playback.problems.fileMissing') {
+    const onPress = () =>
+      track.load({ song }, { fromMs: track.heardAt(), plays: true });
+    return (
+      <ProblemNotice
+        error={playback.problem}
+        action={{ label: t('common.tryAgain'), onPress }}
+      />
+    );
+  }
+  return isOwnSong(song) ? (
+    <MissingFile song={song} />
+  ) : (
+    <Notice kind="warning" text={t('count.downloadMissing')} />
+  );
+};
+
+/** Why the song does not play, and the ways to count it all the same. */
+export const NoSound = () => {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Reason />
+      <PillButton
+        kind="outline"
+        label={t('count.useMusicApp')}
+        onPress={() => navigation.setParams({ via: 'link' })}
+      />
+    </>
+  );
+};

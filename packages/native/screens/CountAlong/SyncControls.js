@@ -1,0 +1,103 @@
+import {
+  MOST_NUDGE_MS,
+  withOneOnwards,
+  withOneThroughout,
+} from '@unocho/core/counting';
+import { formatTime, isOwnSong } from '@unocho/core/songs';
+import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import { useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { Row } from '../../components/Layout';
+import { PillButton } from '../../components/PillButton';
+import { MenuSheet } from '../../components/Sheet';
+import { Stepper } from '../../components/Stepper';
+import { buzzForTap } from '../../device/haptics';
+import { useTranslator } from '../../hooks/useTranslator';
+import {
+  keepRecount,
+  nudge,
+  recountFrom,
+  rejoinAt,
+  undoRecount,
+} from '../../stores/countAlongControls';
+import { isCounting, useCountAlong } from '../../stores/countAlongState';
+import { showMessage } from '../../stores/dialogs';
+import { useIsNarrow } from './useIsNarrow';
+
+const SIGNS = ['−', '', '+'];
+
+const KeepOffer = ({ resyncedAtMs }) => {
+  const t = useTranslator();
+  const [isAsking, setAsking] = useState(false);
+  const song = useCountAlong((session) => session.song);
+  const choice = (key, icon, withOne) => ({
+    icon,
+    title: t(`count.resync.${key}.title`, { time: formatTime(resyncedAtMs) }),
+    note: t(`count.resync.${key}.note`),
+    onPress: () => {
+      keepRecount(withOne);
+      showMessage(t('count.resync.kept'));
+    },
+  });
+  return (
+    <Row gap={7}>
+      <AppText role="status" variant="label" style={{ flexGrow: 1 }}>
+        {t('count.resync.moved')}
+      </AppText>
+      <Chip label={t('common.undo')} onPress={undoRecount} />
+      {isOwnSong(song) && (
+        <Chip label={t('count.resync.keep')} onPress={() => setAsking(true)} />
+      )}
+      {isAsking && (
+        <MenuSheet
+          title={t('count.resync.question')}
+          items={[
+            choice('throughout', MoveHorizontal, withOneThroughout),
+            choice('onwards', ArrowRightFromLine, withOneOnwards),
+          ]}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Row>
+  );
+};
+
+export const SyncControls = () => {
+  const t = useTranslator();
+  const isNarrow = useIsNarrow();
+  const via = useCountAlong((session) => session.via);
+  const nudgeMs = useCountAlong((session) => session.nudgeMs);
+  const resyncedAtMs = useCountAlong((session) => session.resyncedAtMs);
+  const canResync = useCountAlong(isCounting);
+  const sign = SIGNS[Math.sign(nudgeMs) + 1];
+  const resync = (atMs) => {
+    buzzForTap();
+    (via === 'app' ? recountFrom : rejoinAt)(atMs);
+  };
+
+  return (
+    <>
+      {resyncedAtMs !== null && <KeepOffer resyncedAtMs={resyncedAtMs} />}
+      <Row gap={8} style={{ alignItems: 'stretch' }}>
+        <Stepper
+          label={t('count.nudge.label')}
+          text={t('count.nudge.value', { ms: sign + Math.abs(nudgeMs) })}
+          canLower={nudgeMs > -MOST_NUDGE_MS}
+          canRaise={nudgeMs < MOST_NUDGE_MS}
+          onStep={nudge}
+          style={{ minWidth: 158 }}
+        />
+        <PillButton
+          fills
+          kind="accent"
+          label={t(isNarrow ? 'count.resync.short' : 'count.resync.label')}
+          spokenLabel={t('count.resync.label')}
+          isDisabled={!canResync}
+          onTap={resync}
+        />
+      </Row>
+    </>
+  );
+};

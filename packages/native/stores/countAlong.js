@@ -1,0 +1,71 @@
+import { timeOfEight } from '@unocho/core/beats';
+import { isOwnSong } from '@unocho/core/songs';
+import { mayAutoplay } from '../device/playerTraits';
+import { createTapTrack } from '../playback/tapTrack';
+import { createTrack } from '../playback/track';
+import { runCount } from './countAlongRun';
+import { NO_SESSION, useCountAlong } from './countAlongState';
+import { ownSongById, useSongs } from './songs';
+
+const { getState, setState } = useCountAlong;
+
+export const closeCountAlong = () => getState().track?.release();
+
+// The song was edited, or given its audio again, while it was being counted.
+const adopt = (song) => {
+  const { savedSong, track, via } = getState();
+  if (song === savedSong) return;
+  if (!song?.beatMap) return closeCountAlong();
+  setState({ song, savedSong: song, resyncedAtMs: null, loopedId: null });
+  if (via === 'app' && song.fileUri !== savedSong.fileUri) track.load({ song });
+};
+
+const startSession = (song, via, cue) => {
+  closeCountAlong();
+  const track =
+    via === 'app' ? createTrack({ onLockScreen: true }) : createTapTrack();
+  track.load({ song }, cue);
+  setState({ song, savedSong: song, via, track, playback: track.getState() });
+
+  const stops = [
+    runCount(),
+    useSongs.subscribe(() => isOwnSong(song) && adopt(ownSongById(song.id))),
+    track.subscribe((playback) => {
+      if (playback.status !== 'empty') return setState({ playback });
+      stops.forEach((stop) => stop());
+      setState(NO_SESSION);
+    }),
+  ];
+};
+
+/**
+ * Counts along with a song, `via` 'app' or 'link', from a section if one is
+ * given. A song that is being counted already carries on from where it is.
+ */
+export const openCountAlong = (song, { via, section }) => {
+  const { savedSong, track, playback } = getState();
+  const isOpen = savedSong?.id === song.id && via === getState().via;
+  const fromMs =
+    section || via === 'link'
+      ? timeOfEight(song.beatMap, section?.startCount ?? 0)
+      : 0;
+  if (!isOpen || ['failed', 'ended'].includes(playback.status)) {
+    return startSession(song, via, { fromMs, plays: mayAutoplay() });
+  }
+  adopt(song);
+  setState({ isDocked: false });
+  if (!section) return;
+  // In a music app, only a tap can say when that section comes.
+  if (via === 'link') track.pause();
+  track.seek(fromMs + getState().nudgeMs);
+  if (via === 'app') track.play();
+};
+
+/** Docks the count when its screen is left, unless there is nothing to go on with. */
+export const leaveCountAlong = (songId) => {
+  const { song, via, playback } = getState();
+  if (song?.id !== songId) return;
+  const goesOn = via === 'app' ? ['loading', 'paused', 'playing'] : ['playing'];
+  if (goesOn.includes(playback.status)) setState({ isDocked: true });
+  else closeCountAlong();
+};

@@ -1,0 +1,110 @@
+import { eightAtTime, nearestEight, timeOfEight } from '@unocho/core/beats';
+import {
+  comingEight,
+  loopSpan,
+  MOST_NUDGE_MS,
+  NUDGE_STEP_MS,
+  sameCountIn,
+  sectionAfter,
+  sectionBefore,
+  withOneThroughout,
+} from '@unocho/core/counting';
+import { clamp } from '@unocho/core/numbers';
+import { countClock, loopedSectionOf, useCountAlong } from './countAlongState';
+import { saveSong } from './songs';
+
+const { getState, setState } = useCountAlong;
+
+const mapTimeNow = () => countClock.timeAt(performance.now());
+
+/** Goes to a time in the map. */
+export const seekTo = (ms) => getState().track.seek(ms + getState().nudgeMs);
+
+export const nudge = (steps) => {
+  const nudgeMs = getState().nudgeMs + steps * NUDGE_STEP_MS;
+  setState({ nudgeMs: clamp(nudgeMs, -MOST_NUDGE_MS, MOST_NUDGE_MS) });
+};
+
+// With sound in the app.
+
+/** Where Previous and Next lead. In a loop, they lead out of that section. */
+export const neighboursOf = (session) => {
+  const eight = loopedSectionOf(session)?.startCount ?? session.position.eight;
+  return {
+    previous: sectionBefore(session.song, eight),
+    next: sectionAfter(session.song, eight),
+  };
+};
+
+const loopFromLeadIn = (section) => {
+  seekTo(loopSpan(getState().song, section).startMs);
+  setState({ loopedId: section.id });
+};
+
+/** Goes to a section, taking a loop along, or with none to the start. */
+export const goToSection = (section) => {
+  const looped = loopedSectionOf(getState());
+  const { song, track } = getState();
+  if (looped) loopFromLeadIn(section ?? looped);
+  else if (section) seekTo(timeOfEight(song.beatMap, section.startCount));
+  else track.seek(0);
+};
+
+/** Loops the section that is playing, or else the one that is nearest ahead. */
+export const toggleLoop = () => {
+  const { song, position, loopedId } = getState();
+  if (loopedId) return setState({ loopedId: null });
+  const { section, next } = position;
+  if (section && mapTimeNow() < loopSpan(song, section).endMs) {
+    setState({ loopedId: section.id });
+  } else {
+    loopFromLeadIn(section ?? next?.section ?? song.sections.at(-1));
+  }
+};
+
+export const recountFrom = (atMs) => {
+  const { savedSong } = getState();
+  const ms = countClock.timeAt(atMs);
+  const song = withOneThroughout(savedSong, ms);
+  setState({ song, resyncedAtMs: song === savedSong ? null : ms });
+};
+
+export const undoRecount = () =>
+  setState({ song: getState().savedSong, resyncedAtMs: null });
+
+/** Saves the re-sync, by `withOneThroughout` or by `withOneOnwards`. */
+export const keepRecount = (withOne) =>
+  saveSong(withOne(getState().savedSong, getState().resyncedAtMs));
+
+// With a music app.
+
+/** The eight whose 1 the starting tap will stand for. */
+export const joinEightOf = ({ song }) =>
+  comingEight(song.beatMap, mapTimeNow());
+
+export const cueEight = (eight) =>
+  seekTo(timeOfEight(getState().song.beatMap, Math.max(0, eight)));
+
+// The tap says anew where the 1 is, so an earlier nudge no longer applies.
+const startOnEight = (eight, atMs) => {
+  const { song, track } = getState();
+  setState({ nudgeMs: 0 });
+  track.startAt(timeOfEight(song.beatMap, eight), atMs);
+};
+
+export const joinAt = (atMs) => startOnEight(joinEightOf(getState()), atMs);
+
+export const rejoinAt = (atMs) =>
+  startOnEight(
+    nearestEight(getState().song.beatMap, countClock.timeAt(atMs)),
+    atMs,
+  );
+
+/** Moves the count to another eight without losing the beat. */
+export const moveToEight = (eight) =>
+  seekTo(
+    sameCountIn(getState().song.beatMap, mapTimeNow(), Math.max(-1, eight)),
+  );
+
+export const moveByEights = (eights) =>
+  moveToEight(eightAtTime(getState().song.beatMap, mapTimeNow()) + eights);

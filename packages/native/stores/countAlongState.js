@@ -1,0 +1,43 @@
+import { withNudge } from '@unocho/core/clock';
+import { isCounted } from '@unocho/core/counting';
+import { create } from 'zustand';
+import { EMPTY_TRACK } from '../playback/trackState';
+
+export const NO_SESSION = {
+  // The song as it is counted, which a re-sync makes differ from the saved one.
+  song: null,
+  savedSong: null,
+  resyncedAtMs: null,
+  via: null,
+  track: null,
+  playback: EMPTY_TRACK,
+  position: null,
+  nudgeMs: 0,
+  loopedId: null,
+  isDocked: false,
+};
+
+/** The song being counted. It outlives its screen, in the docked player. */
+export const useCountAlong = create(() => NO_SESSION);
+
+const { getState } = useCountAlong;
+
+export const isCounting = ({ playback }) => playback.status === 'playing';
+
+/** The count to show. There is none before the count-in or after the end. */
+export const countOf = ({ position, playback }) =>
+  position && isCounted(position) && playback.status !== 'ended'
+    ? position.count
+    : null;
+
+export const loopedSectionOf = ({ song, loopedId }) =>
+  song?.sections.find(({ id }) => id === loopedId);
+
+/** The time in the map that the dancer hears. */
+export const countClock = withNudge(
+  {
+    timeAt: (atMs) => getState().track?.heardAt(atMs) ?? 0,
+    isRunning: () => Boolean(getState().track?.clock.isRunning()),
+  },
+  () => getState().nudgeMs,
+);
