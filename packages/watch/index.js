@@ -1,0 +1,1 @@
+export { openWatchLink } from './link';

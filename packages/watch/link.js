@@ -1,0 +1,2 @@
+// Only iOS has a watch face so far.
+export const openWatchLink = () => undefined;
