@@ -1,4 +1,24 @@
 import { App } from '@unocho/native/App';
+import { provideServices } from '@unocho/native/services';
 import { registerRootComponent } from 'expo';
+import { askForStatus, PaymentSheet } from './billing/PaymentSheet';
+import { standInBilling } from './billing/standInBilling';
+import { previewLink } from './watch/previewLink';
+import { recordingWatch } from './watch/recordingWatch';
+import { WatchPreview } from './watch/WatchPreview';
 
-registerRootComponent(App);
+provideServices({
+  billing: standInBilling(askForStatus),
+  watch: recordingWatch(previewLink),
+});
+
+const AppWithStandIns = () => (
+  <>
+    <App />
+    <PaymentSheet />
+  </>
+);
+
+registerRootComponent(
+  location.pathname === '/watch' ? WatchPreview : AppWithStandIns,
+);

@@ -13,6 +13,8 @@ import { ThemeProvider, useTheme } from './hooks/useTheme';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/CrashScreen';
 import { loadAllData } from './stores/allData';
+import { verifyEntitlements } from './stores/entitlements';
+import { feedWatch } from './stores/watch';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -22,8 +24,13 @@ const Unocho = ({ startsAtHome }) => {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const [hasData, setHasData] = useState(false);
   useEffect(() => {
-    loadAllData().then(() => setHasData(true), showBoundary);
+    loadAllData().then(() => {
+      setHasData(true);
+      // The app never waits for the network to open.
+      verifyEntitlements();
+    }, showBoundary);
   }, [showBoundary]);
+  useEffect(feedWatch, []);
 
   if (!hasData || !(hasFonts || fontError)) return null;
   return (

@@ -1,6 +1,7 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
-import { RADIUS } from '../config/theme';
+import { GRADIENTS, RADIUS } from '../config/theme';
 import { themedStyles } from '../hooks/useTheme';
 import { Column } from './Layout';
 
@@ -16,6 +17,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.accent,
     boxShadow: `inset 0 0 0 1px ${colors.accent}`,
   },
+  hero: { padding: 18, gap: 14, borderRadius: RADIUS },
   list: { paddingVertical: 0 },
   rule: { height: 1, backgroundColor: colors.line },
 }));
@@ -44,3 +46,14 @@ export const ListCard = ({ children, ...props }) => {
     </Card>
   );
 };
+
+/** The one card on a screen that asks to be looked at first. */
+export const HeroCard = ({ children }) => (
+  <LinearGradient
+    colors={GRADIENTS.deep}
+    start={[0, 0]}
+    end={[1, 1]}
+    style={useStyles().hero}>
+    {children}
+  </LinearGradient>
+);

@@ -8,7 +8,9 @@ jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () => ({
+  findBestLanguageTag: ([languageTag]) => ({ languageTag }),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,19 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { joinFacts } from '@unocho/core/songs';
-import { LinearGradient } from 'expo-linear-gradient';
 import Play from 'lucide-react-native/icons/play';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { HeroCard } from '../../components/Card';
 import { PillButton } from '../../components/PillButton';
 import { SectionBands } from '../../components/SectionBands';
 import { Touchable } from '../../components/Touchable';
-import { GRADIENTS, RADIUS } from '../../config/theme';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
-
-const styles = StyleSheet.create({
-  hero: { padding: 18, gap: 14, borderRadius: RADIUS },
-});
 
 export const SongHero = ({ song, caption }) => {
   const t = useTranslator();
@@ -22,11 +16,7 @@ export const SongHero = ({ song, caption }) => {
   const open = (screen) => () =>
     navigation.navigate(screen, { songId: song.id });
   return (
-    <LinearGradient
-      colors={GRADIENTS.deep}
-      start={[0, 0]}
-      end={[1, 1]}
-      style={styles.hero}>
+    <HeroCard>
       <Touchable onPress={open('SongDetail')}>
         <AppText variant="capitals" tone="onColorNote">
           {caption}
@@ -44,6 +34,6 @@ export const SongHero = ({ song, caption }) => {
         label={t('songs.countAlong')}
         onPress={open('CountAlong')}
       />
-    </LinearGradient>
+    </HeroCard>
   );
 };

@@ -1,3 +1,77 @@
+import { hasPremium } from '@unocho/core/premium';
+import { useEffect, useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useTranslator } from '../../hooks/useTranslator';
+import {
+  loadOffer,
+  purchase,
+  restorePurchases,
+  useEntitlements,
+} from '../../stores/entitlements';
+import { PremiumPitch } from './PremiumPitch';
 
-export const StoreDialog = () => <Screen title="Unocho" />;
+export const StoreDialog = ({ navigation }) => {
+  const t = useTranslator();
+  const isOwned = useEntitlements(({ entitlements }) =>
+    hasPremium(entitlements),
+  );
+  const [offer, setOffer] = useState(null);
+  const [outcome, setOutcome] = useState(null);
+
+  const findOffer = async () => {
+    const found = await loadOffer();
+    setOffer(found);
+    setOutcome(found ? null : 'unavailable');
+  };
+  useEffect(() => {
+    findOffer();
+  }, []);
+
+  const ask = useAction(async (request) => {
+    setOutcome(null);
+    setOutcome(await request());
+  });
+
+  const owned = (
+    <>
+      <Notice kind="good" text={t('store.owned')} />
+      <PillButton label={t('common.done')} onPress={navigation.goBack} />
+    </>
+  );
+  const onSale = (
+    <>
+      {outcome && (
+        <Notice
+          kind={outcome === 'declined' ? 'danger' : 'warning'}
+          // An ok that leaves Premium locked found nothing to restore.
+          text={t(`store.outcome.${outcome === 'ok' ? 'notOwned' : outcome}`)}
+          action={!offer && { label: t('common.tryAgain'), onPress: findOffer }}
+        />
+      )}
+      {offer && (
+        <PillButton
+          label={t('store.buy', { price: offer.price })}
+          isBusy={ask.isBusy}
+          onPress={() => ask.run(() => purchase(offer.id))}
+        />
+      )}
+      <PillButton
+        kind="outline"
+        label={t('store.restore')}
+        onPress={() => ask.run(restorePurchases)}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('store.title')} footer={isOwned ? owned : onSale}>
+      <PremiumPitch />
+      <AppText variant="note" tone="note" isCentred>
+        {t('store.alwaysFree')}
+      </AppText>
+    </Screen>
+  );
+};
