@@ -1,0 +1,93 @@
+import * as v from 'valibot';
+import { GROOVES } from '../band/index.js';
+import { BpmSchema } from '../beats/index.js';
+import { DANCES } from '../songs/index.js';
+import { hasClave, TRAINER_MODES } from './modes.js';
+import { fitsRound } from './plan.js';
+
+export const CLAVE_DIRECTIONS = ['2-3', '3-2'];
+export const CLAVE_TYPES = ['son', 'rumba'];
+export const ROUND_RATES = [0.5, 0.75, 0.9, 1, 1.1, 1.25];
+
+const SHARE_OF_USUAL_TEMPO = { beginner: 0.8, improver: 0.9, advanced: 1 };
+const VOICE_OF_MODE = { on1: 'oneFive', on2: 'twoSix' };
+
+/** What the dancer has chosen in the Tap Trainer. No song means the band. */
+export const SetupSchema = v.object({
+  mode: v.picklist(TRAINER_MODES),
+  dance: v.picklist(DANCES),
+  bpm: BpmSchema,
+  claveDirection: v.picklist(CLAVE_DIRECTIONS),
+  claveType: v.picklist(CLAVE_TYPES),
+  songId: v.nullable(v.string()),
+  fromEight: v.number(),
+  rate: v.picklist(ROUND_RATES),
+  showsNumbers: v.boolean(),
+  hasVoice: v.boolean(),
+});
+
+/** The band for a dance, with its own clave, at a tempo to suit the level. */
+export const grooveFor = (dance, level) => {
+  const { claveDirection, claveType } =
+    GROOVES[hasClave(dance) ? dance : 'salsa'];
+  const bpm = GROOVES[dance].bpm * SHARE_OF_USUAL_TEMPO[level];
+  return { dance, bpm: Math.round(bpm / 5) * 5, claveDirection, claveType };
+};
+
+export const firstSetup = ({ danceFocus, level, voiceOn }) => ({
+  mode: 'on1',
+  ...grooveFor(danceFocus[0], level),
+  songId: null,
+  fromEight: 0,
+  rate: 1,
+  showsNumbers: true,
+  hasVoice: voiceOn,
+});
+
+/** Where a round can start in a song: its first 1, and its sections. */
+export const startsOf = (song) => {
+  const sections = song.sections.map(({ name, startCount }) => ({
+    name,
+    eight: startCount,
+  }));
+  const top = sections[0]?.eight === 0 ? [] : [{ name: null, eight: 0 }];
+  return [...top, ...sections].filter(({ eight }) => fitsRound(song, eight));
+};
+
+export const suitsMode = (dance, mode) =>
+  mode !== 'claveHits' || hasClave(dance);
+
+/** Why a song that plays in the app cannot be used in a mode, if it cannot. */
+export const obstacleOf = (song, mode) => {
+  if (!fitsRound(song, 0)) return 'tooShort';
+  return suitsMode(song.dance, mode) ? null : 'noClave';
+};
+
+/**
+ * The nearest set-up that can be played, and its song. A song may since have
+ * been deleted or mapped again, and only two dances have a clave.
+ */
+export const playableSetup = (setup, songs) => {
+  const { mode, dance, songId, fromEight } = setup;
+  const song = songs.find((each) => each.id === songId);
+  if (!song || obstacleOf(song, mode)) {
+    const played = suitsMode(dance, mode) ? dance : 'salsa';
+    return { setup: { ...setup, dance: played, songId: null } };
+  }
+  const isStart = startsOf(song).some(({ eight }) => eight === fromEight);
+  return { setup: { ...setup, fromEight: isStart ? fromEight : 0 }, song };
+};
+
+export const roundOf = ({ setup, song }) => {
+  const { mode, dance, bpm, claveDirection, claveType, fromEight, rate } =
+    setup;
+  const clave = { claveDirection, claveType };
+  const voice = setup.hasVoice ? (VOICE_OF_MODE[mode] ?? 'all') : null;
+  return {
+    mode,
+    helps: { numbers: setup.showsNumbers, voice },
+    ...(song
+      ? { song, fromEight, rate, clave }
+      : { piece: { dance, bpm, ...clave } }),
+  };
+};
