@@ -12,6 +12,7 @@ import { useProfile } from './profile';
 import { loadStores, useStorageHealth } from './savedStore';
 import { useSessions } from './sessions';
 import { useSongs } from './songs';
+import { useTrainer } from './trainer';
 
 const SAVED_STORES = [
   useCatalogue,
@@ -22,6 +23,7 @@ const SAVED_STORES = [
   useProfile,
   useSessions,
   useSongs,
+  useTrainer,
 ];
 
 const ERASED = 'erased';
