@@ -1,0 +1,41 @@
+import { colorSections } from '@unocho/core/sections';
+import { joinFacts } from '@unocho/core/songs';
+import { useSongFacts } from '../../hooks/useSongFacts';
+import { useTranslator } from '../../hooks/useTranslator';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { SectionBands } from '../SectionBands';
+
+/** A map at a glance, of an own song or of one still in a shared file. */
+export const MapSummary = ({ title, song }) => {
+  const t = useTranslator();
+  const { dance, exactTempo } = useSongFacts(song);
+  const count = song.sections.length;
+  const sections = colorSections(song.sections).map(({ color }, index) => ({
+    id: index,
+    color,
+    ...song.sections[index],
+  }));
+  return (
+    <Card gap={0}>
+      <AppText variant="strong" numberOfLines={2}>
+        {title}
+      </AppText>
+      <AppText variant="note" tone="note" numberOfLines={2}>
+        {joinFacts(
+          dance,
+          exactTempo,
+          count && t('sharing.sections', { count }),
+          song.artist,
+        )}
+      </AppText>
+      {count > 0 && (
+        <SectionBands
+          song={{ ...song, sections }}
+          height={12}
+          style={{ marginTop: 8 }}
+        />
+      )}
+    </Card>
+  );
+};

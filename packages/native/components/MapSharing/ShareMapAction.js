@@ -1,0 +1,51 @@
+import { isOwnSong } from '@unocho/core/songs';
+import Share from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useTranslator } from '../../hooks/useTranslator';
+import { shareMaps } from '../../stores/sharedMaps';
+import { AppText } from '../AppText';
+import { HeaderAction } from '../IconButton';
+import { ProblemNotice } from '../Notice';
+import { PillButton } from '../PillButton';
+import { Sheet } from '../Sheet';
+import { MapSummary } from './MapSummary';
+
+const ShareSheet = ({ song, onClose }) => {
+  const t = useTranslator();
+  const share = useAction(async () => {
+    await shareMaps([song], song.title);
+    onClose();
+  });
+  return (
+    <Sheet title={t('sharing.share.title')} onClose={onClose}>
+      <MapSummary title={song.title} song={song} />
+      <AppText variant="note" tone="note">
+        {t(song.link ? 'sharing.share.link' : 'sharing.share.file')}
+      </AppText>
+      <ProblemNotice error={share.error} />
+      <PillButton
+        icon={Share}
+        label={t('sharing.share.send')}
+        onPress={share.run}
+      />
+    </Sheet>
+  );
+};
+
+/** A header's button, for an own song that has a map to share. */
+export const ShareMapAction = ({ song }) => {
+  const t = useTranslator();
+  const [isOpen, setOpen] = useState(false);
+  if (!isOwnSong(song) || !song.beatMap) return null;
+  return (
+    <>
+      <HeaderAction
+        icon={Share}
+        label={t('sharing.share.title')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <ShareSheet song={song} onClose={() => setOpen(false)} />}
+    </>
+  );
+};

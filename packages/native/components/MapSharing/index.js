@@ -1,0 +1,3 @@
+export { ExportMapsRow } from './ExportMapsRow';
+export { ImportMapsAction } from './ImportMapsAction';
+export { ShareMapAction } from './ShareMapAction';
