@@ -10,6 +10,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { standInWords } from '../words';
+import { connectPreview } from './previewLink';
 
 const BUZZ_SHOWN_MS = 200;
 

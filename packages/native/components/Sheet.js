@@ -6,7 +6,7 @@ import {
   ActionsheetDragIndicatorWrapper,
 } from '@gluestack-ui/themed';
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
 import { themedStyles, ThemeProvider, useTheme } from '../hooks/useTheme';
@@ -18,7 +18,10 @@ import { Column, Row } from './Layout';
 import { ListRow } from './ListRow';
 
 const useStyles = themedStyles(({ colors }) => ({
+  aboveKeyboard: { width: '100%', height: '100%', pointerEvents: 'box-none' },
+  scroller: { width: '100%', flexGrow: 0 },
   sheet: {
+    maxHeight: '88%',
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
@@ -38,10 +41,10 @@ export const Sheet = ({ title, onClose, children }) => {
   const styles = useStyles();
   const { mode } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   return (
     <Actionsheet isOpen onClose={onClose}>
       <ActionsheetBackdrop aria-hidden tabIndex={-1} />
+<KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
       <ActionsheetContent aria-modal aria-label={title} style={styles.sheet}>
         <ThemeProvider mode={mode}>
           <ActionsheetDragIndicatorWrapper>
@@ -64,7 +67,7 @@ export const Sheet = ({ title, onClose, children }) => {
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            style={{ width: '100%', maxHeight: height * 0.7 }}
+            style={styles.scroller}
             contentContainerStyle={[
               styles.body,
               { paddingBottom: bottom + GAP },
@@ -72,7 +75,7 @@ export const Sheet = ({ title, onClose, children }) => {
             {children}
           </ScrollView>
         </ThemeProvider>
-      </ActionsheetContent>
+      </ActionsheetContent></KeyboardAvoidingView>
     </Actionsheet>
   );
 };

@@ -3,7 +3,7 @@ import { createSong, inspectAudio, MAX_AUDIO_BYTES } from '@unocho/core/songs';
 import { documents } from '../device/files';
 import { newId } from '../device/ids';
 import { pickFile } from '../device/picker';
-import { forgetSongAudio } from '../playback';
+import { canPlay, forgetSongAudio } from '../playback';
 import { dropSong, ownSongById, saveSong } from './songs';
 
 // Pickers call an m4a all sorts of things, or nothing at all.
@@ -15,7 +15,11 @@ export const chooseAudio = async () => {
     types: AUDIO_TYPES,
     maxBytes: MAX_AUDIO_BYTES,
   });
-  return file && { ...file, ...(await inspectAudio(file)) };
+  if (!file) return null;
+  const audio = { ...file, ...(await inspectAudio(file)) };
+  if (await canPlay(audio.bytes, audio.extension)) return audio;
+  const { name, codec } = audio;
+  throw new Problem('songs.problems.file.unplayable', { name, codec });
 };
 
 // Leaves the song and its audio both stored, or else everything as it was.

@@ -1,3 +1,78 @@
+import { rowsOf } from '@unocho/core/band';
+import { COUNTS } from '@unocho/core/beats';
+import { LAB_TEMPO, pieceOfMix, usualMix, withPart, withSolo } from '@unocho/core/lab';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useMemo, useState } from 'react';
+import { Card } from '../../components/Card';
+import { CountDots } from '../../components/CountDots';
+import { HeaderAction } from '../../components/IconButton';
+import { ProblemNotice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
+import { TempoSlider } from '../../components/TempoSlider';
+import { useAwake } from '../../hooks/useAwake';
+import { usePracticeTime } from '../../hooks/usePracticeTime';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useProfile } from '../../stores/profile';
+import { MixChoices } from './MixChoices';
+import { PartRow } from './PartRow';
+import { PresetsSheet } from './PresetsSheet';
+import { useLoop } from './useLoop';
+import { useStep } from './useStep';
 
-export const LabScreen = () => <Screen title="Unocho" />;
+const Count = ({ loop, length }) => {
+  const beat = useStep(loop, COUNTS);
+  return <CountDots length={length} count={beat === null ? null : (beat % length) + 1} />;
+};
+
+export const LabScreen = () => {
+  const t = useTranslator();
+  const { locale, voiceOn, voicePattern } = useProfile();
+  const [mix, setMix] = useState(() => usualMix('salsa'));
+  const [hasVoice, setVoice] = useState(voiceOn);
+  const [showsPresets, setShowsPresets] = useState(false);
+
+  const piece = useMemo(
+    () => pieceOfMix(mix, hasVoice ? { language: locale, pattern: voicePattern } : null),
+    [mix, hasVoice, locale, voicePattern],
+  );
+  const rows = useMemo(() => rowsOf(piece), [piece]);
+  const loop = useLoop(piece);
+  useAwake();
+  usePracticeTime(loop.isPlaying);
+
+  return (
+    <Screen
+      title={t('lab.title')}
+      actions={<HeaderAction icon={Bookmark} label={t('lab.presets.title')} onPress={() => setShowsPresets(true)} />}
+      footer={
+        <PillButton
+          isIconFilled
+          icon={loop.isPlaying ? Pause : Play}
+          label={t(loop.isPlaying ? 'common.pause' : 'common.play')}
+          isDisabled={!loop.isReady}
+          onPress={loop.toggle}
+        />
+      }>
+      <ProblemNotice error={loop.problem} action={{ label: t('common.tryAgain'), onPress: loop.renew }} />
+      <Count loop={loop} length={mix.count} />
+      <Card gap={0} style={{ paddingVertical: 6 }}>
+        {rows.map((row) => (
+          <PartRow
+            key={row.part}
+            {...row}
+            loop={loop}
+            isSolo={mix.solo === row.part}
+            onSolo={() => setMix(withSolo(mix, row.part))}
+            onToggle={(isOn) => setMix(withPart(mix, row.part, isOn))}
+          />
+        ))}
+      </Card>
+      <TempoSlider {...LAB_TEMPO} bpm={mix.bpm} onChange={(bpm) => setMix((before) => ({ ...before, bpm }))} />
+      <MixChoices mix={mix} onChange={setMix} hasVoice={hasVoice} onVoice={setVoice} />
+      {showsPresets && <PresetsSheet mix={mix} onLoad={setMix} onClose={() => setShowsPresets(false)} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,60 @@
+import { instrumentsOf, renderLoop } from '@unocho/core/band';
+import { beatAtTime, COUNTS } from '@unocho/core/beats';
+import { placeInNextLoop } from '@unocho/core/lab';
+import { wrap } from '@unocho/core/numbers';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+import { loadBank, useTrack } from '../../playback';
+
+// A player's own looping leaves a gap, so a long take hands over to the next.
+const TAKE_MS = 60_000;
+const RENEW_WITH_MS_LEFT = 8000;
+// A dragged slider would otherwise call off each change before it is heard.
+const CHANGE_EVERY_MS = 300;
+
+const handOver = (track, piece, bank) => {
+  const { wav, ...take } = renderLoop(piece, bank, TAKE_MS);
+  const next = { piece, ...take };
+  const playing = track.getState().source ?? next;
+  track.handOver({ wav, ...next }, { placeOf: (ms) => placeInNextLoop(playing, next, ms) });
+};
+
+/** Plays an eight of a piece without end, and follows changes to it. */
+export const useLoop = (piece) => {
+  const { track, status, isPlaying, problem } = useTrack();
+  const [error, setError] = useState(null);
+  const wanted = useRef();
+
+  const renew = useThrottledCallback(() => {
+    const asked = wanted.current;
+    loadBank(instrumentsOf(asked))
+      .then((bank) => {
+        if (asked === wanted.current) handOver(track, asked, bank);
+        setError(null);
+      })
+      .catch(setError);
+  }, CHANGE_EVERY_MS);
+  useEffect(() => {
+    wanted.current = piece;
+    renew();
+    return () => {
+      wanted.current = null;
+    };
+  }, [piece, renew]);
+
+  useEffect(() => {
+    if (!isPlaying) return;
+    const timer = setInterval(() => {
+      if (track.getState().durationMs - track.heardAt() < RENEW_WITH_MS_LEFT) renew();
+    }, RENEW_WITH_MS_LEFT / 3);
+    return () => clearInterval(timer);
+  }, [isPlaying, track, renew]);
+
+  /** How far the ear is through the eight, from 0 to 1, or null in silence. */
+  const readPlace = useCallback(() => {
+    const { status, source } = track.getState();
+    return status === 'playing' ? wrap(beatAtTime(source.beatMap, track.heardAt()) / COUNTS, 1) : null;
+  }, [track]);
+
+  return { isPlaying, isReady: !['empty', 'failed'].includes(status), toggle: track.toggle, readPlace, renew, problem: error ?? problem };
+};
