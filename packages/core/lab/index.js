@@ -2,11 +2,12 @@ import * as v from 'valibot';
 import { GROOVES, partsOf } from '../band/index.js';
 import { MAX_BPM } from '../beats/index.js';
 import { DANCES } from '../songs/index.js';
+import { CLAVE_DIRECTIONS, CLAVE_TYPES } from '../training/index.js';
 
 export const LAB_TEMPO = { minBpm: 70, maxBpm: MAX_BPM };
 export const LAB_CHOICES = {
-  claveDirection: ['2-3', '3-2'],
-  claveType: ['son', 'rumba'],
+  claveDirection: CLAVE_DIRECTIONS,
+  claveType: CLAVE_TYPES,
   count: [8, 4],
 };
 export const MAX_PRESET_NAME_LENGTH = 40;
@@ -18,36 +19,59 @@ export const LabPresetSchema = v.pipe(
     dance: v.picklist(DANCES),
     variant: v.string(),
     instruments: v.array(v.string()),
-    bpm: v.pipe(v.number(), v.integer(), v.minValue(LAB_TEMPO.minBpm), v.maxValue(LAB_TEMPO.maxBpm)),
+    bpm: v.pipe(
+      v.number(),
+      v.integer(),
+      v.minValue(LAB_TEMPO.minBpm),
+      v.maxValue(LAB_TEMPO.maxBpm),
+    ),
     count: v.picklist(LAB_CHOICES.count),
     claveDirection: v.picklist(LAB_CHOICES.claveDirection),
     claveType: v.picklist(LAB_CHOICES.claveType),
   }),
   v.check(
     ({ dance, variant, instruments }) =>
-      GROOVES[dance].variants.includes(variant) && instruments.every((part) => partsOf(dance).includes(part)),
+      GROOVES[dance].variants.includes(variant) &&
+      instruments.every((part) => partsOf(dance).includes(part)),
   ),
 );
 
 // A mix is a preset without its id and name, and with a `solo` part or null.
 
 export const usualMix = (dance) => {
-  const { bpm, variants, claveDirection = '2-3', claveType = 'son' } = GROOVES[dance];
-  return { dance, variant: variants[0], instruments: partsOf(dance), solo: null, bpm, count: 8, claveDirection, claveType };
+  const {
+    bpm,
+    variants,
+    claveDirection = '2-3',
+    claveType = 'son',
+  } = GROOVES[dance];
+  return {
+    dance,
+    variant: variants[0],
+    instruments: partsOf(dance),
+    solo: null,
+    bpm,
+    count: 8,
+    claveDirection,
+    claveType,
+  };
 };
-
-export const hasClave = (dance) => partsOf(dance).includes('clave');
 
 const soundingIn = ({ instruments, solo }) => (solo ? [solo] : instruments);
 
 /** Ending a solo brings back whoever played before it. */
-export const withSolo = (mix, part) => ({ ...mix, solo: mix.solo === part ? null : part });
+export const withSolo = (mix, part) => ({
+  ...mix,
+  solo: mix.solo === part ? null : part,
+});
 
 /** A part switched on during a solo joins the soloist: a band is built up. */
 export const withPart = (mix, part, isOn) => ({
   ...mix,
   solo: null,
-  instruments: partsOf(mix.dance).filter((each) => (each === part ? isOn : soundingIn(mix).includes(each))),
+  instruments: partsOf(mix.dance).filter((each) =>
+    each === part ? isOn : soundingIn(mix).includes(each),
+  ),
 });
 
 export const presetOf = ({ solo, ...mix }, id, name) => ({
@@ -61,7 +85,11 @@ export const mixOf = ({ id, name, ...mix }) => ({ ...mix, solo: null });
 
 export const pieceOfMix = (mix, voice) => {
   const { instruments, solo, count, ...piece } = mix;
-  return { ...piece, parts: soundingIn(mix), voice: voice && { ...voice, countTo: count } };
+  return {
+    ...piece,
+    parts: soundingIn(mix),
+    voice: voice && { ...voice, countTo: count },
+  };
 };
 
 /**
@@ -69,6 +97,8 @@ export const pieceOfMix = (mix, voice) => {
  * the same place in the eight, or at bar 1 when the clave has changed.
  */
 export const placeInNextLoop = (playing, next, ms) => {
-  const isSameClave = ['dance', 'claveDirection', 'claveType'].every((name) => playing.piece[name] === next.piece[name]);
+  const isSameClave = ['dance', 'claveDirection', 'claveType'].every(
+    (name) => playing.piece[name] === next.piece[name],
+  );
   return isSameClave ? ((ms / playing.cycleMs) % 1) * next.cycleMs : 0;
 };

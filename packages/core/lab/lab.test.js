@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as v from 'valibot';
 import { DANCES } from '../songs/index.js';
-import { LabPresetSchema, mixOf, pieceOfMix, placeInNextLoop, presetOf, usualMix, withPart, withSolo } from './index.js';
+import {
+  LabPresetSchema,
+  mixOf,
+  pieceOfMix,
+  placeInNextLoop,
+  presetOf,
+  usualMix,
+  withPart,
+  withSolo,
+} from './index.js';
 
 const noBass = withPart(usualMix('salsa'), 'bass', false);
 const claveAlone = withSolo(noBass, 'clave');
@@ -13,7 +22,10 @@ test('a solo silences the rest, and ending it brings them back', () => {
 });
 
 test('a part switched on during a solo joins the soloist', () => {
-  assert.deepEqual(pieceOfMix(withPart(claveAlone, 'bass', true)).parts, ['clave', 'bass']);
+  assert.deepEqual(pieceOfMix(withPart(claveAlone, 'bass', true)).parts, [
+    'clave',
+    'bass',
+  ]);
 });
 
 test('a preset of any dance is valid, and plays what was heard', () => {

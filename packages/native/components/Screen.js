@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GAP, MARGIN, WIDE_COLUMN_WIDTH } from '../config/theme';
 import { themedStyles } from '../hooks/useTheme';
+import { DockedPlayer } from './DockedPlayer';
 import { Header } from './Header';
 import { StorageNotice } from './StorageNotice';
 
@@ -26,7 +27,6 @@ export const Screen = ({
   scrolls = true,
   banner,
   footer,
-  dock,
   scrollRef,
   children,
   ...header
@@ -60,7 +60,7 @@ export const Screen = ({
           <View style={[column, styles.fills]}>{children}</View>
         )}
         {footer && <View style={[column, styles.footer]}>{footer}</View>}
-        {dock}
+        <DockedPlayer />
       </View>
     </KeyboardAvoidingView>
   );

@@ -44,38 +44,39 @@ export const Sheet = ({ title, onClose, children }) => {
   return (
     <Actionsheet isOpen onClose={onClose}>
       <ActionsheetBackdrop aria-hidden tabIndex={-1} />
-<KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
-      <ActionsheetContent aria-modal aria-label={title} style={styles.sheet}>
-        <ThemeProvider mode={mode}>
-          <ActionsheetDragIndicatorWrapper>
-            <ActionsheetDragIndicator />
-          </ActionsheetDragIndicatorWrapper>
-          <Row justify="space-between" style={styles.top}>
-            <AppText
-              role="heading"
-              aria-level={2}
-              variant="heading"
-              numberOfLines={2}>
-              {title}
-            </AppText>
-            <IconButton
-              icon={X}
-              tone="note"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={[
-              styles.body,
-              { paddingBottom: bottom + GAP },
-            ]}>
-            {children}
-          </ScrollView>
-        </ThemeProvider>
-      </ActionsheetContent></KeyboardAvoidingView>
+      <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+        <ActionsheetContent aria-modal aria-label={title} style={styles.sheet}>
+          <ThemeProvider mode={mode}>
+            <ActionsheetDragIndicatorWrapper>
+              <ActionsheetDragIndicator />
+            </ActionsheetDragIndicatorWrapper>
+            <Row justify="space-between" style={styles.top}>
+              <AppText
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                numberOfLines={2}>
+                {title}
+              </AppText>
+              <IconButton
+                icon={X}
+                tone="note"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={[
+                styles.body,
+                { paddingBottom: bottom + GAP },
+              ]}>
+              {children}
+            </ScrollView>
+          </ThemeProvider>
+        </ActionsheetContent>
+      </KeyboardAvoidingView>
     </Actionsheet>
   );
 };

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SongRow } from '../../components/SongRow';
 import { useSong } from '../../hooks/useSong';
+import { useStreak } from '../../hooks/useStreak';
 import { useToday } from '../../hooks/useToday';
 import { useTranslator } from '../../hooks/useTranslator';
 import { usePractice } from '../../stores/practice';
@@ -19,6 +20,7 @@ export const HomeScreen = ({ navigation }) => {
   const t = useTranslator();
   const today = useToday();
   const minutes = usePractice(({ msByDay }) => minutesOn(msByDay, today));
+  const streak = useStreak().current;
   const lastPlayed = useSong(usePractice(({ lastSongId }) => lastSongId));
   const ready = useSongs(({ songs }) => songs.find(({ beatMap }) => beatMap));
   const unmapped = useSongs(({ songs }) =>
@@ -39,6 +41,11 @@ export const HomeScreen = ({ navigation }) => {
           title={t('home.today')}
           figure={minutes}
           unit={t('home.minutes')}
+        />
+        <Tally
+          title={t('home.streak')}
+          figure={streak}
+          unit={t('home.days', { count: streak })}
         />
       </Row>
       <Group title={t('home.yourMusic')}>

@@ -1,6 +1,12 @@
 import { rowsOf } from '@unocho/core/band';
 import { COUNTS } from '@unocho/core/beats';
-import { LAB_TEMPO, pieceOfMix, usualMix, withPart, withSolo } from '@unocho/core/lab';
+import {
+  LAB_TEMPO,
+  pieceOfMix,
+  usualMix,
+  withPart,
+  withSolo,
+} from '@unocho/core/lab';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -24,7 +30,12 @@ import { useStep } from './useStep';
 
 const Count = ({ loop, length }) => {
   const beat = useStep(loop, COUNTS);
-  return <CountDots length={length} count={beat === null ? null : (beat % length) + 1} />;
+  return (
+    <CountDots
+      length={length}
+      count={beat === null ? null : (beat % length) + 1}
+    />
+  );
 };
 
 export const LabScreen = () => {
@@ -35,7 +46,11 @@ export const LabScreen = () => {
   const [showsPresets, setShowsPresets] = useState(false);
 
   const piece = useMemo(
-    () => pieceOfMix(mix, hasVoice ? { language: locale, pattern: voicePattern } : null),
+    () =>
+      pieceOfMix(
+        mix,
+        hasVoice ? { language: locale, pattern: voicePattern } : null,
+      ),
     [mix, hasVoice, locale, voicePattern],
   );
   const rows = useMemo(() => rowsOf(piece), [piece]);
@@ -46,7 +61,13 @@ export const LabScreen = () => {
   return (
     <Screen
       title={t('lab.title')}
-      actions={<HeaderAction icon={Bookmark} label={t('lab.presets.title')} onPress={() => setShowsPresets(true)} />}
+      actions={
+        <HeaderAction
+          icon={Bookmark}
+          label={t('lab.presets.title')}
+          onPress={() => setShowsPresets(true)}
+        />
+      }
       footer={
         <PillButton
           isIconFilled
@@ -56,7 +77,10 @@ export const LabScreen = () => {
           onPress={loop.toggle}
         />
       }>
-      <ProblemNotice error={loop.problem} action={{ label: t('common.tryAgain'), onPress: loop.renew }} />
+      <ProblemNotice
+        error={loop.problem}
+        action={{ label: t('common.tryAgain'), onPress: loop.renew }}
+      />
       <Count loop={loop} length={mix.count} />
       <Card gap={0} style={{ paddingVertical: 6 }}>
         {rows.map((row) => (
@@ -70,9 +94,24 @@ export const LabScreen = () => {
           />
         ))}
       </Card>
-      <TempoSlider {...LAB_TEMPO} bpm={mix.bpm} onChange={(bpm) => setMix((before) => ({ ...before, bpm }))} />
-      <MixChoices mix={mix} onChange={setMix} hasVoice={hasVoice} onVoice={setVoice} />
-      {showsPresets && <PresetsSheet mix={mix} onLoad={setMix} onClose={() => setShowsPresets(false)} />}
+      <TempoSlider
+        {...LAB_TEMPO}
+        bpm={mix.bpm}
+        onChange={(bpm) => setMix((before) => ({ ...before, bpm }))}
+      />
+      <MixChoices
+        mix={mix}
+        onChange={setMix}
+        hasVoice={hasVoice}
+        onVoice={setVoice}
+      />
+      {showsPresets && (
+        <PresetsSheet
+          mix={mix}
+          onLoad={setMix}
+          onClose={() => setShowsPresets(false)}
+        />
+      )}
     </Screen>
   );
 };

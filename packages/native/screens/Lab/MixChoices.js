@@ -1,6 +1,7 @@
 import { GROOVES } from '@unocho/core/band';
-import { hasClave, LAB_CHOICES, usualMix } from '@unocho/core/lab';
+import { LAB_CHOICES, usualMix } from '@unocho/core/lab';
 import { DANCES } from '@unocho/core/songs';
+import { hasClave } from '@unocho/core/training';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Volume from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
@@ -10,14 +11,20 @@ import { Column, Row } from '../../components/Layout';
 import { MenuSheet } from '../../components/Sheet';
 import { useTranslator } from '../../hooks/useTranslator';
 
-const Spread = (props) => <Row wraps rowGap={2} justify="space-between" {...props} />;
+const Spread = (props) => (
+  <Row wraps rowGap={2} justify="space-between" {...props} />
+);
 
 export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
   const t = useTranslator();
   const [isChoosingDance, setChoosingDance] = useState(false);
   const { variants } = GROOVES[mix.dance];
 
-  const choice = (name, options = LAB_CHOICES[name], labels = `lab.${name}`) => (
+  const choice = (
+    name,
+    options = LAB_CHOICES[name],
+    labels = `lab.${name}`,
+  ) => (
     <ChipChoice
       label={t(`lab.${name}.label`)}
       options={options}
@@ -29,7 +36,8 @@ export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
   const dances = DANCES.map((dance) => ({
     leading: <DanceBadge dance={dance} size={32} />,
     title: t(`common.dances.${dance}`),
-    onPress: () => dance === mix.dance || onChange({ ...usualMix(dance), count: mix.count }),
+    onPress: () =>
+      dance === mix.dance || onChange({ ...usualMix(dance), count: mix.count }),
   }));
 
   return (
@@ -42,7 +50,12 @@ export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
       )}
       <Spread>
         {choice('count')}
-        <Chip icon={Volume} label={t('lab.voice')} isSelected={hasVoice} onPress={() => onVoice(!hasVoice)} />
+        <Chip
+          icon={Volume}
+          label={t('lab.voice')}
+          isSelected={hasVoice}
+          onPress={() => onVoice(!hasVoice)}
+        />
       </Spread>
       <Spread>
         {variants.length > 1 && choice('variant', variants, 'band.variants')}
@@ -53,7 +66,13 @@ export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
           onPress={() => setChoosingDance(true)}
         />
       </Spread>
-      {isChoosingDance && <MenuSheet title={t('songs.fields.dance')} items={dances} onClose={() => setChoosingDance(false)} />}
+      {isChoosingDance && (
+        <MenuSheet
+          title={t('songs.fields.dance')}
+          items={dances}
+          onClose={() => setChoosingDance(false)}
+        />
+      )}
     </Column>
   );
 };

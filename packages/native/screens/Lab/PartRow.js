@@ -9,9 +9,19 @@ import { useStep } from './useStep';
 
 const styles = StyleSheet.create({ row: { paddingVertical: 4 } });
 
-const Strokes = ({ slots, isOn, loop }) => <StrokeRow slots={slots} isOn={isOn} cursor={useStep(loop, slots.length)} />;
+const Strokes = ({ slots, isOn, loop }) => (
+  <StrokeRow slots={slots} isOn={isOn} cursor={useStep(loop, slots.length)} />
+);
 
-export const PartRow = ({ part, slots, isOn, isSolo, loop, onSolo, onToggle }) => {
+export const PartRow = ({
+  part,
+  slots,
+  isOn,
+  isSolo,
+  loop,
+  onSolo,
+  onToggle,
+}) => {
   const t = useTranslator();
   const name = t(`band.parts.${part}`);
   return (
@@ -20,7 +30,12 @@ export const PartRow = ({ part, slots, isOn, isSolo, loop, onSolo, onToggle }) =
         <AppText variant="label">{name}</AppText>
         <Strokes slots={slots} isOn={isOn} loop={loop} />
       </Column>
-      <Chip label={t('lab.solo')} spokenLabel={t('lab.soloOf', { name })} isSelected={isSolo} onPress={onSolo} />
+      <Chip
+        label={t('lab.solo')}
+        spokenLabel={t('lab.soloOf', { name })}
+        isSelected={isSolo}
+        onPress={onSolo}
+      />
       <Toggle label={name} isOn={isOn} onChange={onToggle} />
     </Row>
   );

@@ -11,18 +11,26 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useTranslator } from '../../hooks/useTranslator';
 import { confirm, showMessage } from '../../stores/dialogs';
-import { deletePreset, savePreset, useLabPresets } from '../../stores/labPresets';
+import {
+  deletePreset,
+  savePreset,
+  useLabPresets,
+} from '../../stores/labPresets';
 
 export const PresetsSheet = ({ mix, onLoad, onClose }) => {
   const t = useTranslator();
   const { presets } = useLabPresets();
   const [typed, setTyped] = useState('');
-  const suggested = joinFacts(t(`common.dances.${mix.dance}`), t('common.bpm', { bpm: mix.bpm }));
+  const suggested = joinFacts(
+    t(`common.dances.${mix.dance}`),
+    t('common.bpm', { bpm: mix.bpm }),
+  );
 
   const save = async () => {
     const name = typed.trim() || suggested;
     onClose();
-    if (await savePreset(mix, name)) showMessage(t('lab.presets.saved', { name }));
+    if (await savePreset(mix, name))
+      showMessage(t('lab.presets.saved', { name }));
   };
   const askToDelete = async ({ id, name }) => {
     onClose();
@@ -34,7 +42,10 @@ export const PresetsSheet = ({ mix, onLoad, onClose }) => {
     if (isAgreed) deletePreset(id);
   };
   const noteOn = ({ bpm, instruments }) =>
-    joinFacts(t('common.bpm', { bpm }), instruments.map((part) => t(`band.parts.${part}`)).join(', '));
+    joinFacts(
+      t('common.bpm', { bpm }),
+      instruments.map((part) => t(`band.parts.${part}`)).join(', '),
+    );
 
   return (
     <Sheet title={t('lab.presets.title')} onClose={onClose}>
@@ -59,7 +70,12 @@ export const PresetsSheet = ({ mix, onLoad, onClose }) => {
               onLoad(mixOf(preset));
             }}
             control={
-              <IconButton icon={Trash} tone="note" label={t('lab.presets.delete', { name: preset.name })} onPress={() => askToDelete(preset)} />
+              <IconButton
+                icon={Trash}
+                tone="note"
+                label={t('lab.presets.delete', { name: preset.name })}
+                onPress={() => askToDelete(preset)}
+              />
             }
           />
         ))}

@@ -16,7 +16,10 @@ const handOver = (track, piece, bank) => {
   const { wav, ...take } = renderLoop(piece, bank, TAKE_MS);
   const next = { piece, ...take };
   const playing = track.getState().source ?? next;
-  track.handOver({ wav, ...next }, { placeOf: (ms) => placeInNextLoop(playing, next, ms) });
+  track.handOver(
+    { wav, ...next },
+    { placeOf: (ms) => placeInNextLoop(playing, next, ms) },
+  );
 };
 
 /** Plays an eight of a piece without end, and follows changes to it. */
@@ -45,7 +48,8 @@ export const useLoop = (piece) => {
   useEffect(() => {
     if (!isPlaying) return;
     const timer = setInterval(() => {
-      if (track.getState().durationMs - track.heardAt() < RENEW_WITH_MS_LEFT) renew();
+      if (track.getState().durationMs - track.heardAt() < RENEW_WITH_MS_LEFT)
+        renew();
     }, RENEW_WITH_MS_LEFT / 3);
     return () => clearInterval(timer);
   }, [isPlaying, track, renew]);
@@ -53,8 +57,17 @@ export const useLoop = (piece) => {
   /** How far the ear is through the eight, from 0 to 1, or null in silence. */
   const readPlace = useCallback(() => {
     const { status, source } = track.getState();
-    return status === 'playing' ? wrap(beatAtTime(source.beatMap, track.heardAt()) / COUNTS, 1) : null;
+    return status === 'playing'
+      ? wrap(beatAtTime(source.beatMap, track.heardAt()) / COUNTS, 1)
+      : null;
   }, [track]);
 
-  return { isPlaying, isReady: !['empty', 'failed'].includes(status), toggle: track.toggle, readPlace, renew, problem: error ?? problem };
+  return {
+    isPlaying,
+    isReady: !['empty', 'failed'].includes(status),
+    toggle: track.toggle,
+    readPlace,
+    renew,
+    problem: error ?? problem,
+  };
 };

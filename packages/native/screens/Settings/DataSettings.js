@@ -6,6 +6,7 @@ import { IconBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
+import { ExportMapsRow } from '../../components/MapSharing';
 import { ProblemNotice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -36,6 +37,7 @@ export const DataSettings = () => {
   return (
     <Group title={t('settings.data')}>
       <ListCard>
+        <ExportMapsRow />
         {hasSetAside && (
           <ListRow
             leading={

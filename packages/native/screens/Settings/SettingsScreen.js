@@ -23,18 +23,35 @@ import { DataSettings } from './DataSettings';
 export const SettingsScreen = ({ navigation }) => {
   const t = useTranslator();
   const { danceFocus, level, latencyMs, locale } = useProfile();
-  const isPremium = useEntitlements(({ entitlements }) => hasPremium(entitlements));
+  const isPremium = useEntitlements(({ entitlements }) =>
+    hasPremium(entitlements),
+  );
   const watchStatus = useWatchStatus();
   const dances = danceFocus.map((dance) => t(`common.dances.${dance}`));
 
   const row = (icon, title, note, screen) => (
-    <ListRow leading={<IconBadge icon={icon} />} title={title} note={note} onPress={screen && (() => navigation.navigate(screen))} />
+    <ListRow
+      leading={<IconBadge icon={icon} />}
+      title={title}
+      note={note}
+      onPress={screen && (() => navigation.navigate(screen))}
+    />
   );
   return (
     <Screen isTab title={t('common.tabs.SettingsTab')}>
       <ListCard>
-        {row(Footprints, t('settings.dancer.title'), joinFacts(t(`common.levels.${level}`), dances.join(', ')), 'Dancer')}
-        {row(Sparkles, t('store.title'), t(isPremium ? 'settings.hasPremium' : 'settings.getPremium'), 'Store')}
+        {row(
+          Footprints,
+          t('settings.dancer.title'),
+          joinFacts(t(`common.levels.${level}`), dances.join(', ')),
+          'Dancer',
+        )}
+        {row(
+          Sparkles,
+          t('store.title'),
+          t(isPremium ? 'settings.hasPremium' : 'settings.getPremium'),
+          'Store',
+        )}
       </ListCard>
       <Group title={t('settings.language')}>
         <ChipChoice
@@ -50,13 +67,23 @@ export const SettingsScreen = ({ navigation }) => {
           <VoiceOptions />
         </ListCard>
         <ListCard>
-          {row(Headphones, t('trainer.calibration.title'), t('settings.latency', { ms: latencyMs }), 'Calibration')}
+          {row(
+            Headphones,
+            t('trainer.calibration.title'),
+            t('settings.latency', { ms: latencyMs }),
+            'Calibration',
+          )}
           {row(Watch, t('watch.title'), t(`watch.status.${watchStatus}`))}
         </ListCard>
       </Group>
       <DataSettings />
       <ListCard>
-        {row(Info, t('settings.credits.title'), t('settings.version', { version: Constants.expoConfig?.version }), 'Credits')}
+        {row(
+          Info,
+          t('settings.credits.title'),
+          t('settings.version', { version: Constants.expoConfig?.version }),
+          'Credits',
+        )}
       </ListCard>
     </Screen>
   );
