@@ -1,7 +1,7 @@
 export { mixRound } from './audio.js';
 export { markTaps, ON_TIME_MS, withoutBounces } from './marks.js';
 export * from './modes.js';
-export { isMutedBeat, planRound } from './plan.js';
+export { planRound, stageAt } from './plan.js';
 export * from './score.js';
 export * from './session.js';
 export * from './setup.js';

@@ -1,5 +1,6 @@
 import { eightsOf, layoutOf } from '../band/index.js';
 import {
+  beatAtTime,
   beatLengthMs,
   beatOfEight,
   bpmOf,
@@ -131,4 +132,15 @@ export const planRound = (round, random = Math.random) => {
     closesMs: msOf(Math.max(endBeat - 1, targets.at(-1).beat) + 0.5),
     durationMs: endMs + RING_OUT_MS,
   };
+};
+
+/**
+ * 'countIn', 'tapping', 'muted' or 'over'. With no count-in it is 'finding'
+ * throughout, since a change on the screen would show where the 1 is.
+ */
+export const stageAt = (plan, ms) => {
+  if (ms >= plan.endMs) return 'over';
+  if (isMutedBeat(plan, beatAtTime(plan.beatMap, ms))) return 'muted';
+  if (!plan.isCountedIn) return 'finding';
+  return ms < Math.min(plan.opensMs, plan.startMs) ? 'countIn' : 'tapping';
 };

@@ -40,6 +40,8 @@ const misplacement = ({ mode, counts, beatMap }, marks) => {
   }
   return {
     code: shift < 0 ? 'beatsAhead' : 'beatsBehind',
+    mode,
+    wanted: counts,
     played: shifted(counts, shift),
     beats: Math.abs(shift),
   };
@@ -70,7 +72,7 @@ const feelOf = ({ meanOffsetMs, steadinessMs, accuracy }) => {
   return accuracy < 1 ? 'slips' : 'spotOn';
 };
 
-/** What a teacher would say first: `{ code }`, with `played` and `beats`. */
+/** What a teacher would say first: a `code`, and the details of its sentence. */
 export const verdictOf = (plan, figures) => {
   const { marks } = figures;
   const { length } = plan.targets;

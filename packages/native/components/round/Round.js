@@ -1,0 +1,116 @@
+import { voiceInstrument } from '@unocho/core/audio';
+import { instrumentsOf, renderPiece } from '@unocho/core/band';
+import { COUNTS, positionAt } from '@unocho/core/beats';
+import {
+  mixRound,
+  planRound,
+  scoreRound,
+  stageAt,
+} from '@unocho/core/training';
+import Ear from 'lucide-react-native/icons/ear';
+import Pointer from 'lucide-react-native/icons/pointer';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { createStore } from 'zustand';
+import { useFrameValue } from '../../hooks/useFrameValue';
+import { usePracticeTime } from '../../hooks/usePracticeTime';
+import { useLocale, useTranslator } from '../../hooks/useTranslator';
+import { loadBank, loadSongWav } from '../../playback';
+import { CountDots } from '../CountDots';
+import { HeaderAction } from '../IconButton';
+import { Screen } from '../Screen';
+import { TapPad } from '../TapPad';
+import { LiveMeter } from './LiveMeter';
+import { PlayedBar } from './PlayedBar';
+import { usePlayThrough } from './usePlayThrough';
+import { listCounts } from './words';
+
+const PAD_ICONS = { countIn: Ear, muted: VolumeX };
+
+const wavOf = async (plan, language) => {
+  const { song, piece } = plan.source;
+  const bank = await loadBank([
+    ...(piece ? instrumentsOf(piece) : []),
+    ...(plan.helps.voice ? [voiceInstrument(language)] : []),
+  ]);
+  // With the sounds already loaded, mixing would hold up the first frame.
+  await new Promise((resume) =>
+    requestAnimationFrame(() => setTimeout(resume)),
+  );
+  const music = song ? await loadSongWav(song) : renderPiece(piece, bank).wav;
+  return mixRound(plan, music, { language, bank });
+};
+
+const LiveCount = ({ plan, timeAt }) => {
+  const count = useFrameValue(() => {
+    const ms = timeAt();
+    const position = positionAt(plan, ms);
+    const isShown =
+      position.beat >= plan.firstBeat &&
+      !['muted', 'over'].includes(stageAt(plan, ms));
+    return isShown ? position.count : null;
+  });
+  return <CountDots count={count} />;
+};
+
+/**
+ * A whole screen that plays a round from the moment it is mounted, and saves
+ * nothing. `onFinish` gets the score, or why there is none.
+ */
+export const Round = ({ round, title, onFinish }) => {
+  const t = useTranslator();
+  const language = useLocale();
+  const [plan] = useState(() => planRound(round));
+  // Outside this component's state, so that a tap renders only the meter.
+  const [taps] = useState(() => createStore(() => ({ tapsMs: [] })));
+  const { track, isPlaying, stop } = usePlayThrough({
+    makeWav: () => wavOf(plan, language),
+    rate: plan.rate,
+    onEnd: (ending) =>
+      onFinish(
+        ending.status === 'ended'
+          ? scoreRound(plan, taps.getState().tapsMs)
+          : ending,
+      ),
+  });
+  usePracticeTime(isPlaying);
+
+  const timeAt = (atMs) => track.heardAt(atMs) / plan.rate;
+  const stage = useFrameValue(() => stageAt(plan, timeAt()));
+  // A bar that is cut into eights, or sets off on a 1, would give the count away.
+  const showsEights = plan.helps.numbers && plan.mode !== 'silent';
+  const fromMs = showsEights ? plan.startMs : 0;
+
+  return (
+    <Screen
+      title={title}
+      hasBack={false}
+      actions={
+        <HeaderAction icon={X} label={t('trainer.round.stop')} onPress={stop} />
+      }>
+      <PlayedBar
+        parts={
+          showsEights ? Math.round((plan.endBeat - plan.startBeat) / COUNTS) : 1
+        }
+        readShare={() => (timeAt() - fromMs) / (plan.endMs - fromMs)}
+      />
+      {plan.helps.numbers && <LiveCount plan={plan} timeAt={timeAt} />}
+      <LiveMeter
+        plan={plan}
+        taps={taps}
+        stage={isPlaying ? stage : 'loading'}
+      />
+      <TapPad
+        icon={PAD_ICONS[stage] ?? Pointer}
+        title={t(`trainer.pad.${plan.mode}`, {
+          counts: listCounts(t, plan.counts),
+        })}
+        buzzes={stage !== 'muted'}
+        onTap={(atMs) =>
+          taps.setState(({ tapsMs }) => ({ tapsMs: [...tapsMs, timeAt(atMs)] }))
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,139 @@
+import { LEAST_TAPS } from '@unocho/core/training';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useProfile } from '../../stores/profile';
+import { AppText } from '../AppText';
+import { IconBadge } from '../Badge';
+import { Card } from '../Card';
+import { GroupTitle } from '../Group';
+import { Column, Row } from '../Layout';
+import { describeError } from '../Notice';
+import { Screen } from '../Screen';
+import { CalibrationNotice } from './CalibrationOffer';
+import { TapPlot } from './TapPlot';
+import { listCounts, sideOf } from './words';
+
+// The buttons appear where the pad was, under a thumb that may still be tapping.
+const STRAY_TAP_MS = 600;
+
+const styles = StyleSheet.create({
+  score: { fontSize: 92, lineHeight: 98 },
+  sentence: { fontSize: 18, lineHeight: 25 },
+  figures: { alignItems: 'stretch' },
+  figure: { paddingHorizontal: 4, paddingVertical: 12 },
+  incomplete: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  reason: { maxWidth: 340 },
+  deaf: { pointerEvents: 'none' },
+});
+
+const sentenceOf = (t, { code, played, wanted, mode, beats }) =>
+  t(
+    `trainer.verdicts.${code}`,
+    played && {
+      count: beats,
+      played: listCounts(t, played),
+      wanted: t(`trainer.subjects.${mode}`, { counts: listCounts(t, wanted) }),
+    },
+  );
+
+const Figure = ({ value, unit }) => (
+  <Card
+    fills
+    accessible
+    role="group"
+    aria-label={`${value} ${unit}`}
+    gap={0}
+    style={styles.figure}>
+    <AppText variant="title" isCentred>
+      {value}
+    </AppText>
+    <AppText variant="note" tone="note" isCentred>
+      {unit}
+    </AppText>
+  </Card>
+);
+
+const Scored = ({ result, score, tip, children }) => {
+  const t = useTranslator();
+  const latencyMs = useProfile((profile) => profile.latencyMs);
+  const [scoredWithMs] = useState(latencyMs);
+  const { ms, side } = sideOf(result.meanOffsetMs);
+  return (
+    <>
+      <Column accessible role="status" gap={0}>
+        <GroupTitle isCentred>{t('trainer.result.score')}</GroupTitle>
+        <AppText variant="display" tone="accent" isCentred style={styles.score}>
+          {score}
+        </AppText>
+        <AppText isCentred style={styles.sentence}>
+          {sentenceOf(t, result.verdict)}
+        </AppText>
+      </Column>
+      {children}
+      {result.suspectsLatency && latencyMs === scoredWithMs && (
+        <CalibrationNotice
+          kind="warning"
+          text={t('trainer.calibration.suspected')}
+        />
+      )}
+      <Row gap={8} style={styles.figures}>
+        <Figure value={ms} unit={t(`trainer.offset.${side}`)} />
+        <Figure
+          value={Math.round(result.steadinessMs)}
+          unit={t('trainer.result.spread')}
+        />
+        <Figure
+          value={t('trainer.percent', {
+            percent: Math.round(result.beatAccuracyPct),
+          })}
+          unit={t('trainer.result.accuracy')}
+        />
+      </Row>
+      <TapPlot marks={result.marks} targets={result.targets} />
+      {tip}
+    </>
+  );
+};
+
+const Incomplete = ({ result: { status, taps, problem }, children }) => {
+  const t = useTranslator();
+  const reason = problem
+    ? describeError(t, problem)
+    : t(`trainer.incomplete.${status}`, { count: taps, least: LEAST_TAPS });
+  return (
+    <>
+      <Column role="status" style={styles.incomplete}>
+        <IconBadge icon={CircleDashed} size={84} />
+        <AppText role="heading" aria-level={2} variant="title" isCentred>
+          {t('trainer.incomplete.title')}
+        </AppText>
+        <AppText tone="note" isCentred style={styles.reason}>
+          {reason} {t('trainer.incomplete.unsaved')}
+        </AppText>
+      </Column>
+      {children}
+    </>
+  );
+};
+
+/**
+ * A whole screen for what a `Round` ended with. `score` replaces the formula's,
+ * the children follow the teacher's sentence, and `tip` follows the plot.
+ */
+export const RoundResult = ({ title, footer, result, score, ...rest }) => {
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), STRAY_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const Outcome = result.status === 'complete' ? Scored : Incomplete;
+  return (
+    <Screen
+      title={title}
+      footer={<Column style={!isSettled && styles.deaf}>{footer}</Column>}>
+      <Outcome result={result} score={score ?? result.score} {...rest} />
+    </Screen>
+  );
+};

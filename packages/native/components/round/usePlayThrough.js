@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { AppState } from 'react-native';
+import { useAwake } from '../../hooks/useAwake';
+import { useTrack } from '../../playback';
+
+const ENDINGS = { ended: 'ended', paused: 'interrupted', failed: 'failed' };
+
+/**
+ * Plays a wav once, from mounting. `onEnd({ status, problem })` is called once,
+ * with 'ended', 'stopped', 'interrupted' or 'failed'.
+ */
+export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
+  const { track, status, isPlaying, problem } = useTrack();
+  const isOver = useRef(false);
+  useAwake();
+
+  const end = (ending) => {
+    if (isOver.current) return;
+    isOver.current = true;
+    track.pause();
+    onEnd({ status: ending, problem });
+  };
+  const endUnasked = useEffectEvent(end);
+  const begin = useEffectEvent(() => {
+    track.setRate(rate);
+    track.load({ wav: makeWav() }, { plays: true });
+  });
+
+  useEffect(() => {
+    begin();
+    // The sound would play on in the background, where nobody can tap.
+    const leaving = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') endUnasked('interrupted');
+    });
+    return () => leaving.remove();
+  }, []);
+
+  useEffect(() => {
+    if (status in ENDINGS) endUnasked(ENDINGS[status]);
+  }, [status]);
+
+  return { track, isPlaying, stop: () => end('stopped') };
+};

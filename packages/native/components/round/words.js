@@ -1,0 +1,26 @@
+export const TIMING_TONES = {
+  onTime: 'good',
+  early: 'info',
+  late: 'warning',
+  off: 'danger',
+};
+
+export const sideOf = (offsetMs) => {
+  const ms = Math.round(Math.abs(offsetMs));
+  if (!ms) return { ms, side: 'exact' };
+  return { ms, side: offsetMs < 0 ? 'early' : 'late' };
+};
+
+export const nameCount = (t, count) =>
+  Number.isInteger(count)
+    ? String(count)
+    : t('trainer.andOf', { number: Math.floor(count) });
+
+/** "2, 4 and 6". */
+export const listCounts = (t, counts) => {
+  const names = counts.map((count) => nameCount(t, count));
+  const last = names.pop();
+  return names.length
+    ? t('trainer.list', { first: names.join(', '), last })
+    : last;
+};
