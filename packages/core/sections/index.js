@@ -1,2 +1,5 @@
 export * from './colors.js';
+export * from './edits.js';
+export * from './extent.js';
+export * from './names.js';
 export * from './overlaps.js';

@@ -1,3 +1,82 @@
+import { nameFault, overlapsIn } from '@unocho/core/sections';
+import { withSections } from '@unocho/core/songs';
+import Plus from 'lucide-react-native/icons/plus';
+import { Notice, ProblemNotice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
+import { songScreen } from '../../components/songScreen';
+import { UndoRedo } from '../../components/UndoRedo';
+import { useAction } from '../../hooks/useAction';
+import { useAwake } from '../../hooks/useAwake';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useTranslator } from '../../hooks/useTranslator';
+import { saveSong } from '../../stores/songs';
+import { NameNotice, OverlapNotice } from './FaultNotices';
+import { SectionCard } from './SectionCard';
+import { Timeline } from './Timeline/Timeline';
+import { Transport } from './Transport';
+import { useDraft } from './useDraft';
+import { usePlayer } from './usePlayer';
 
-export const MapEditorScreen = () => <Screen title="Unocho" />;
+const MapEditor = ({ song, navigation }) => {
+  const t = useTranslator();
+  const draft = useDraft(song);
+  const player = usePlayer(song, draft.reach);
+  const allowLeaving = useLeaveGuard(draft.isChanged);
+  useAwake();
+
+  const overlaps = overlapsIn(draft.sections);
+  const misnamed = draft.sections.filter(({ name }) => nameFault(name));
+  // The selected section's own field says what is wrong with its name.
+  const unseen = misnamed.find((section) => section !== draft.selected);
+
+  const save = useAction(async () => {
+    // Every screen tells of a failed save; the draft stays, to be saved again.
+    if (!(await saveSong(withSections(song, draft.sections)))) return;
+    allowLeaving();
+    navigation.popTo('SongDetail', { songId: song.id });
+  });
+
+  const footer = (
+    <>
+      {overlaps.length > 0 ? (
+        <OverlapNotice overlaps={overlaps} draft={draft} />
+      ) : (
+        unseen && <NameNotice section={unseen} onShow={draft.select} />
+      )}
+      <ProblemNotice error={save.error} />
+      <PillButton
+        label={t('editor.save')}
+        isDisabled={overlaps.length > 0 || misnamed.length > 0}
+        onPress={save.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isWide
+      title={t('songs.detail.editMap')}
+      actions={<UndoRedo {...draft.history} />}
+      footer={footer}>
+      <Timeline song={song} draft={draft} player={player} />
+      <Transport song={song} player={player} onCut={draft.cut} />
+      {draft.selected ? (
+        <SectionCard song={song} draft={draft} />
+      ) : (
+        <Notice text={t('editor.empty')} />
+      )}
+      <PillButton
+        kind="outline"
+        icon={Plus}
+        label={t('editor.add')}
+        onPress={() => draft.add(player.track.heardAt())}
+      />
+    </Screen>
+  );
+};
+
+export const MapEditorScreen = songScreen(MapEditor, {
+  needsBeats: true,
+  needsOwnSong: true,
+});

@@ -1,0 +1,2 @@
+// React Native reports no wheel on phones.
+export const onWheel = () => () => {};

@@ -1,0 +1,48 @@
+import { nameFault, trimFor } from '@unocho/core/sections';
+import { Notice } from '../../components/Notice';
+import { useTranslator } from '../../hooks/useTranslator';
+
+/** Names an overlap, the selected section's first, and offers to end it. */
+export const OverlapNotice = ({ overlaps, draft }) => {
+  const t = useTranslator();
+  const overlap =
+    overlaps.find(({ first, second }) =>
+      [first, second].includes(draft.selected),
+    ) ?? overlaps[0];
+  const trim = trimFor(overlap, draft.selected);
+  const text = t('editor.overlap.text', {
+    first: overlap.first.name,
+    second: overlap.second.name,
+    start: overlap.startCount,
+    end: overlap.endCount,
+  });
+  const count = overlaps.length - 1;
+  return (
+    <Notice
+      kind="danger"
+      text={count ? `${text} ${t('editor.overlap.more', { count })}` : text}
+      action={
+        trim && {
+          label: t('editor.overlap.trim', { name: trim.section.name }),
+          onPress: () => draft.trim(trim),
+        }
+      }
+    />
+  );
+};
+
+export const NameNotice = ({ section, onShow }) => {
+  const t = useTranslator();
+  return (
+    <Notice
+      kind="danger"
+      text={t(`editor.misnamed.${nameFault(section.name)}`, {
+        eight: section.startCount,
+      })}
+      action={{
+        label: t('editor.misnamed.show'),
+        onPress: () => onShow(section),
+      }}
+    />
+  );
+};

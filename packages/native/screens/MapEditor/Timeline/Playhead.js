@@ -1,0 +1,61 @@
+import { useLayoutEffect, useRef } from 'react';
+import { PixelRatio, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { useFrameValue } from '../../../hooks/useFrameValue';
+import { themedStyles } from '../../../hooks/useTheme';
+import { isInView, pxOf } from './viewport';
+
+const useStyles = themedStyles(({ colors }) => ({
+  playhead: {
+    position: 'absolute',
+    top: 26,
+    bottom: 0,
+    left: -1,
+    width: 3,
+    borderRadius: 2,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+}));
+
+/**
+ * Where the song is. From the middle of the view on, it takes the view along;
+ * once the user has scrolled it out of sight, it leaves them there.
+ */
+export const Playhead = ({ viewport, player: { track, isPlaying, jumps } }) => {
+  const styles = useStyles();
+  const turnsPages = useReducedMotion();
+  useStore(viewport, ({ pxPerMs }) => pxPerMs);
+  const px = useFrameValue(
+    () =>
+      PixelRatio.roundToNearestPixel(
+        pxOf(viewport.getState(), track.heardAt()),
+      ),
+    isPlaying,
+  );
+
+  const shownMs = useRef(0);
+  useLayoutEffect(() => {
+    shownMs.current = track.heardAt();
+    viewport.reveal(shownMs.current);
+  }, [viewport, track, jumps]);
+  useLayoutEffect(() => {
+    if (isPlaying) viewport.reveal(track.heardAt());
+  }, [viewport, track, isPlaying]);
+
+  useLayoutEffect(() => {
+    const view = viewport.getState();
+    const [beforeMs, ms] = [shownMs.current, track.heardAt()];
+    shownMs.current = ms;
+    if (view.isHeld || !isInView(view, beforeMs)) return;
+    if (!turnsPages && pxOf(view, beforeMs) > view.scrollPx + view.width / 2) {
+      viewport.scrollBy((ms - beforeMs) * view.pxPerMs);
+    }
+    viewport.reveal(ms);
+  }, [viewport, track, turnsPages, px]);
+
+  return (
+    <View style={[styles.playhead, { transform: [{ translateX: px }] }]} />
+  );
+};

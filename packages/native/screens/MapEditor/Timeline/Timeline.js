@@ -1,0 +1,135 @@
+import { sectionSpan } from '@unocho/core/songs';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import {
+  PixelRatio,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { Card } from '../../../components/Card';
+import { onWheel } from '../../../device/wheel';
+import { useSongOutline } from '../../../playback';
+import { Lane } from './Lane';
+import { Overview } from './Overview';
+import { Playhead } from './Playhead';
+import { Ruler } from './Ruler';
+import { LANE_HEIGHT, RULER_HEIGHT } from './sizes';
+import { Toolbar } from './Toolbar';
+import { useGestures } from './useGestures';
+import { createViewport } from './viewport';
+
+const WAVE_HEIGHT = 64;
+const LOW_WAVE_HEIGHT = 32;
+const NO_WAVE_HEIGHT = 14;
+const LOW_WINDOW = 700;
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  window: { overflow: 'hidden', cursor: 'pointer' },
+  sheet: { flex: 1, pointerEvents: 'box-none' },
+});
+
+// Its children are made elsewhere, so scrolling does not render them.
+const Scrolled = ({ viewport, children }) => {
+  const translateX = useStore(
+    viewport,
+    ({ scrollPx }) => -PixelRatio.roundToNearestPixel(scrollPx),
+  );
+  return (
+    <View style={[styles.sheet, { transform: [{ translateX }] }]}>
+      {children}
+    </View>
+  );
+};
+
+// Shows the edge that has moved, or a section that was picked out of sight.
+const useRevealSelected = (viewport, song, selected) => {
+  const shown = useRef(selected);
+  const reveal = useEffectEvent(() => {
+    const before = shown.current;
+    shown.current = selected;
+    if (!selected || selected === before) return;
+    const { startMs, endMs } = sectionSpan(song, selected);
+    if (selected.id === before?.id) {
+      viewport.reveal(
+        selected.startCount === before.startCount ? endMs : startMs,
+      );
+    } else if (startMs > viewport.msAt(0) || endMs <= viewport.msAt(0)) {
+      viewport.reveal(startMs);
+    }
+  });
+  useEffect(
+    () => reveal(),
+    [selected?.id, selected?.startCount, selected?.endCount],
+  );
+};
+
+/** The whole song at a glance, over a stretch of it to work on. */
+export const Timeline = ({ song, draft, player }) => {
+  const { peaks, problem } = useSongOutline(song);
+  const [viewport] = useState(() => createViewport(draft.extent));
+  const { eights, startMs, endMs } = draft.extent;
+  useLayoutEffect(
+    () => viewport.change({ eights, startMs, endMs }),
+    [viewport, eights, startMs, endMs],
+  );
+  useRevealSelected(viewport, song, draft.selected);
+
+  const isLow = useWindowDimensions().height < LOW_WINDOW;
+  const fullHeight = isLow ? LOW_WAVE_HEIGHT : WAVE_HEIGHT;
+  const waveHeight = song.fileUri && !problem ? fullHeight : NO_WAVE_HEIGHT;
+  const height = RULER_HEIGHT + waveHeight + LANE_HEIGHT;
+  const gestures = useGestures(viewport, ({ x }) =>
+    player.seek(viewport.msAt(x)),
+  );
+
+  const card = useRef(null);
+  useEffect(
+    () =>
+      onWheel(card.current, ({ x, scrollPx, scale }) =>
+        scrollPx ? viewport.scrollBy(scrollPx) : viewport.zoomBy(scale, x),
+      ),
+    [viewport],
+  );
+
+  return (
+    <View>
+      <Overview song={song} draft={draft} player={player} viewport={viewport} />
+      <Card ref={card} gap={0} style={styles.card}>
+        <GestureDetector gesture={gestures.all} touchAction="pan-y">
+          <View
+            // A screen that is covered has no width on web.
+            onLayout={({ nativeEvent: { layout } }) =>
+              layout.width && viewport.change({ width: layout.width })
+            }
+            style={[styles.window, { height }]}>
+            <Scrolled viewport={viewport}>
+              <Ruler
+                viewport={viewport}
+                beatMap={song.beatMap}
+                peaks={peaks}
+                waveHeight={waveHeight}
+              />
+              <Lane
+                viewport={viewport}
+                song={song}
+                draft={draft}
+                scroll={gestures.scroll}
+              />
+              <Playhead viewport={viewport} player={player} />
+            </Scrolled>
+          </View>
+        </GestureDetector>
+        <Toolbar viewport={viewport} song={song} player={player} />
+      </Card>
+    </View>
+  );
+};

@@ -1,0 +1,94 @@
+import { positionAt } from '@unocho/core/beats';
+import { formatTime } from '@unocho/core/songs';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Layout';
+import { useFrameValue } from '../../../hooks/useFrameValue';
+import { useTheme } from '../../../hooks/useTheme';
+import { useTranslator } from '../../../hooks/useTranslator';
+import { isInView, pxOf } from './viewport';
+
+const styles = StyleSheet.create({
+  bar: { paddingLeft: 14, paddingRight: 4 },
+  time: { flex: 1, marginLeft: 8 },
+});
+
+const Count = ({ song, player: { track, isPlaying } }) => {
+  const { colors } = useTheme();
+  const count = useFrameValue(
+    () => (isPlaying ? positionAt(song, track.heardAt()).count : '·'),
+    isPlaying,
+  );
+  return (
+    <Badge size={28} color={count === 1 ? colors.button : colors.selected}>
+      <AppText
+        variant="label"
+        tone={count === 1 ? 'onColor' : 'accentText'}
+        allowFontScaling={false}>
+        {count}
+      </AppText>
+    </Badge>
+  );
+};
+
+const Time = ({ song: { durationMs }, player: { track, isPlaying } }) => {
+  const time = useFrameValue(() => formatTime(track.heardAt()), isPlaying);
+  return (
+    <AppText variant="note" tone="note" numberOfLines={1} style={styles.time}>
+      {durationMs ? `${time} / ${formatTime(durationMs)}` : time}
+    </AppText>
+  );
+};
+
+/** The count and the time at the playhead, and the buttons that move the view. */
+export const Toolbar = ({ viewport, song, player }) => {
+  const t = useTranslator();
+  const { heardAt } = player.track;
+  const canZoomIn = useStore(viewport, (view) => view.canZoomIn);
+  const canZoomOut = useStore(viewport, (view) => view.canZoomOut);
+  const isAway = useStore(
+    viewport,
+    (view) => view.width > 0 && !isInView(view, heardAt()),
+  );
+  const zoom = (scale) => () => {
+    const view = viewport.getState();
+    viewport.zoomBy(
+      scale,
+      isAway ? view.width / 2 : pxOf(view, heardAt()) - view.scrollPx,
+    );
+  };
+  return (
+    <Row gap={0} style={styles.bar}>
+      <Count song={song} player={player} />
+      <Time song={song} player={player} />
+      {isAway && (
+        <IconButton
+          icon={LocateFixed}
+          tone="accent"
+          label={t('editor.timeline.follow')}
+          onPress={() => viewport.centreOn(heardAt())}
+        />
+      )}
+      <IconButton
+        icon={ZoomOut}
+        tone="note"
+        label={t('editor.timeline.zoomOut')}
+        isDisabled={!canZoomOut}
+        onPress={zoom(1 / 2)}
+      />
+      <IconButton
+        icon={ZoomIn}
+        tone="note"
+        label={t('editor.timeline.zoomIn')}
+        isDisabled={!canZoomIn}
+        onPress={zoom(2)}
+      />
+    </Row>
+  );
+};

@@ -1,0 +1,66 @@
+import { useEffect, useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { LANE_HEIGHT } from './sizes';
+import { useSteadyHandler } from './useSteadyHandler';
+
+/** Dragging and pinching the timeline, and tapping above its lane. */
+export const useGestures = (viewport, onTap) => {
+  const tapped = useSteadyHandler(onTap);
+  const glides = !useReducedMotion();
+  useEffect(() => () => viewport.glide(0), [viewport]);
+
+  return useMemo(() => {
+    let lastX;
+    let lastScale;
+    let hasPinched;
+    const hold = () => viewport.change({ isHeld: true });
+    // Not at once: a browser ends a drag with a click on the band under it.
+    const letGo = () =>
+      requestAnimationFrame(() => viewport.change({ isHeld: false }));
+
+    const scroll = Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-6, 6])
+      .failOffsetY([-14, 14])
+      .onBegin(({ absoluteX }) => {
+        viewport.glide(0);
+        lastX = absoluteX;
+        hasPinched = false;
+      })
+      .onStart(hold)
+      .onUpdate(({ absoluteX, numberOfPointers }) => {
+        hasPinched ||= numberOfPointers > 1;
+        if (!hasPinched) viewport.scrollBy(lastX - absoluteX);
+        lastX = absoluteX;
+      })
+      .onEnd(({ velocityX }) => {
+        if (glides && !hasPinched) viewport.glide(-velocityX / 1000);
+        letGo();
+      });
+
+    const pinch = Gesture.Pinch()
+      .runOnJS(true)
+      .onStart(({ scale }) => {
+        hold();
+        lastScale = scale;
+      })
+      .onUpdate(({ scale, focalX }) => {
+        viewport.zoomBy(scale / lastScale, focalX);
+        lastScale = scale;
+      })
+      .onEnd(letGo);
+
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(6)
+      // The lane's taps are its sections' own.
+      .hitSlop({ bottom: -LANE_HEIGHT })
+      .onStart(tapped);
+
+    return {
+      scroll,
+      all: Gesture.Race(Gesture.Simultaneous(scroll, pinch), tap),
+    };
+  }, [viewport, glides, tapped]);
+};

@@ -1,0 +1,116 @@
+import { eightAtTime } from '@unocho/core/beats';
+import { sameCountIn } from '@unocho/core/counting';
+import { formatTime } from '@unocho/core/songs';
+import Pointer from 'lucide-react-native/icons/pointer';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Square from 'lucide-react-native/icons/square';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { MissingFile } from '../../components/MissingFile';
+import { ProblemNotice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { PlayButton } from '../../components/PlayButton';
+import { buzzForTap } from '../../device/haptics';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useTranslator } from '../../hooks/useTranslator';
+
+const ClockButton = ({ isPlaying, join, stop }) => {
+  const t = useTranslator();
+  return (
+    <PillButton
+      icon={isPlaying ? Square : Pointer}
+      isIconFilled={isPlaying}
+      label={t(isPlaying ? 'editor.link.stop' : 'editor.link.join')}
+      onTap={isPlaying ? stop : join}
+      style={{ minWidth: 112 }}
+    />
+  );
+};
+
+const LinkHelp = ({ song, player: { track, isPlaying, cueMs } }) => {
+  const t = useTranslator();
+  const openLink = useOpenLink(song);
+  const mover = (eights, key) => (
+    <Chip
+      label={t(`count.move.${key}.short`)}
+      spokenLabel={t(`count.move.${key}.label`)}
+      onPress={() => {
+        const ms = track.heardAt();
+        const eight = eightAtTime(song.beatMap, ms) + eights;
+        if (eight >= 0) track.seek(sameCountIn(song.beatMap, ms, eight));
+      }}
+    />
+  );
+  const cue = eightAtTime(song.beatMap, cueMs) ? 'cueTime' : 'cueStart';
+  return (
+    <Row gap={7}>
+      <Column fills>
+        <AppText variant="note" tone="note">
+          {t(`editor.link.${isPlaying ? 'running' : cue}`, {
+            time: formatTime(cueMs),
+          })}
+        </AppText>
+      </Column>
+      {isPlaying ? (
+        <>
+          {mover(-1, 'back')}
+          {mover(1, 'on')}
+        </>
+      ) : (
+        <IconButton tone="accent" {...openLink} />
+      )}
+    </Row>
+  );
+};
+
+const NoSound = ({ song, player: { track, problem } }) => {
+  const t = useTranslator();
+  return problem.code === 'playback.problems.fileMissing' ? (
+    <MissingFile song={song} />
+  ) : (
+    <ProblemNotice
+      error={problem}
+      action={{
+        label: t('common.tryAgain'),
+        onPress: () => track.load({ song }),
+      }}
+    />
+  );
+};
+
+/** Plays the song, or follows it in another app, and cuts it as it goes. */
+export const Transport = ({ song, player, onCut }) => {
+  const t = useTranslator();
+  const { track, isLink, isPlaying, problem } = player;
+  const cut = () => {
+    buzzForTap();
+    onCut(track.heardAt());
+  };
+  return (
+    <>
+      <Row gap={10}>
+        {isLink ? (
+          <ClockButton {...player} />
+        ) : (
+          <PlayButton
+            size={52}
+            isPlaying={isPlaying}
+            isDisabled={Boolean(problem)}
+            onPress={track.toggle}
+          />
+        )}
+        <PillButton
+          fills
+          kind="outline"
+          icon={Scissors}
+          label={t('editor.cut')}
+          onPress={cut}
+        />
+      </Row>
+      {isLink && <LinkHelp song={song} player={player} />}
+      {problem && <NoSound song={song} player={player} />}
+    </>
+  );
+};

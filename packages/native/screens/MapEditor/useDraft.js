@@ -1,0 +1,150 @@
+import { eightAtTime, nearestEight } from '@unocho/core/beats';
+import {
+  addSection,
+  applyTrim,
+  canStepEdge,
+  changeSection,
+  colorSections,
+  cutAt,
+  dragEdge,
+  extentOf,
+  ownNamesAmong,
+  stepEdge,
+} from '@unocho/core/sections';
+import { useMemo, useRef, useState } from 'react';
+import useUndo from 'use-undo';
+import { describeError } from '../../components/Notice';
+import { newId } from '../../device/ids';
+import { useTranslator } from '../../hooks/useTranslator';
+import { showMessage } from '../../stores/dialogs';
+
+const byId = (sections, id) => sections.find((section) => section.id === id);
+
+const outlineOf = (sections) =>
+  JSON.stringify(sections, ['name', 'startCount', 'endCount']);
+
+// A link does not say where its song ends, so the section that was cut last
+// stays open: it grows for as long as the song is heard.
+const grownTo = ({ sections, openId }, reached) => {
+  const open = byId(sections, openId);
+  return open && open === sections.at(-1) && open.endCount < reached
+    ? changeSection(sections, open, { endCount: reached })
+    : sections;
+};
+
+/** A song's sections as they are edited, with their history and selection. */
+export const useDraft = (song) => {
+  const t = useTranslator();
+  const [saved] = useState(song.sections);
+  const [{ past, present, future }, history] = useUndo(
+    { sections: saved, selectedId: saved[0]?.id },
+    { useCheckpoints: true },
+  );
+  // Picking a section is no edit, so it must not cost the steps to redo.
+  const [pick, setPick] = useState({});
+  const [reached, setReached] = useState(0);
+  const lastTyped = useRef(null);
+
+  const sections = useMemo(() => grownTo(present, reached), [present, reached]);
+  const selectedId = pick.on === present ? pick.id : present.selectedId;
+  const selected = byId(sections, selectedId);
+  const extent = extentOf(song, sections, reached);
+  const { eights } = extent;
+
+  const edit = (edited, { isNewStep = true, ...changes } = {}) => {
+    // Undo comes back to the map as it looks now, with this selection.
+    const now = { sections, selectedId, openId: present.openId };
+    const next = {
+      ...now,
+      sections: colorSections(edited, sections),
+      ...changes,
+    };
+    if (outlineOf(edited) === outlineOf(sections)) {
+      return setPick({ on: present, id: next.selectedId });
+    }
+    history.set(now);
+    history.set(next, isNewStep);
+    return next;
+  };
+
+  const moveEdge = (edge, edited) => {
+    const closes = edge === 'endCount' && selectedId === present.openId;
+    edit(edited, closes ? { openId: null } : {});
+  };
+
+  const cut = (ms) => {
+    const eight = Math.max(0, nearestEight(song.beatMap, ms));
+    const isOpen =
+      !song.durationMs &&
+      sections.every(
+        ({ id, startCount, endCount }) =>
+          (id === present.openId ? startCount : endCount) <= eight,
+      );
+    const { sections: edited, made } = cutAt(sections, eight, {
+      eights: isOpen ? eight + 1 : eights,
+      newId,
+    });
+    edit(edited, { selectedId: made.id, ...(isOpen && { openId: made.id }) });
+  };
+
+  const add = (ms) => {
+    const eight = eightAtTime(song.beatMap, ms);
+    const added = addSection(sections, eight, { eights, newId });
+    edit(added.sections, { selectedId: added.made.id });
+  };
+
+  const remove = () => {
+    const index = sections.indexOf(selected);
+    const neighbour = sections[index - 1] ?? sections[index + 1];
+    edit(
+      sections.filter((section) => section !== selected),
+      { selectedId: neighbour?.id },
+    );
+  };
+
+  const rename = (name, options) =>
+    edit(changeSection(sections, selected, { name }), options);
+
+  // A name goes into the map letter by letter, and is undone as one step.
+  const type = (name) => {
+    const isNewStep =
+      lastTyped.current !== present || present.selectedId !== selectedId;
+    lastTyped.current = rename(name, { isNewStep });
+  };
+
+  const orSayWhyNot = (action) => (value) => {
+    try {
+      action(value);
+    } catch (error) {
+      showMessage(describeError(t, error));
+    }
+  };
+
+  // The history too, so that a name that was replaced is still on offer.
+  const names = [...past, ...future]
+    .flatMap((step) => byId(step.sections, step.selectedId) ?? [])
+    .concat(sections.filter((section) => section !== selected))
+    .map(({ name }) => name);
+
+  return {
+    sections,
+    selected,
+    extent,
+    history,
+    ownNames: ownNamesAmong(names, song.dance),
+    isChanged: outlineOf(sections) !== outlineOf(saved),
+    select: ({ id }) => setPick({ on: present, id }),
+    reach: (eight) => setReached((before) => Math.max(before, eight)),
+    cut: orSayWhyNot(cut),
+    add: orSayWhyNot(add),
+    trim: orSayWhyNot((trim) => edit(applyTrim(sections, trim, newId))),
+    remove,
+    rename,
+    type,
+    step: (edge, step) =>
+      canStepEdge(selected, edge, step, eights) &&
+      moveEdge(edge, stepEdge(sections, selected, edge, step)),
+    drag: (edge, eight) =>
+      moveEdge(edge, dragEdge(sections, selected, edge, eight, eights)),
+  };
+};

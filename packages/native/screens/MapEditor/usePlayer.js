@@ -1,0 +1,57 @@
+import { nearestEight, timeOfEight } from '@unocho/core/beats';
+import { countEndMs } from '@unocho/core/counting';
+import { useEffect, useEffectEvent } from 'react';
+import { useFrameValue } from '../../hooks/useFrameValue';
+import { useSongTrack } from '../../playback';
+
+/**
+ * The song's track, as the editor moves it. `onReach(eight)` hears how far a
+ * song in another app has played.
+ */
+export const usePlayer = (song, onReach) => {
+  const player = useSongTrack(song);
+  const { track, isPlaying } = player;
+  const isLink = song.source === 'link';
+  const isFollowingApp = isLink && isPlaying;
+
+  const eightNear = (ms) => Math.max(0, nearestEight(song.beatMap, ms));
+  const heardMs = () => Math.min(track.heardAt(), countEndMs(song));
+  // A tap-started clock waits on a 1, since a 1 is what the user will tap.
+  const cue = (ms) => track.seek(timeOfEight(song.beatMap, eightNear(ms)));
+  const stop = () => {
+    track.pause();
+    cue(heardMs());
+  };
+
+  const eight = useFrameValue(
+    () => (isLink ? eightNear(heardMs()) : 0),
+    isFollowingApp,
+  );
+  const cueMs = timeOfEight(song.beatMap, eight);
+  const isOver = useFrameValue(
+    () => isFollowingApp && heardMs() >= countEndMs(song),
+    isFollowingApp,
+  );
+  const onProgress = useEffectEvent(() => {
+    onReach(eight);
+    if (isOver) stop();
+  });
+  useEffect(() => {
+    if (isFollowingApp) onProgress();
+  }, [eight, isOver, isFollowingApp]);
+
+  const seek = (ms) => {
+    if (!isLink) track.seek(Math.max(0, Math.min(ms, countEndMs(song))));
+    // The other app would play on, and the user would lose their place in it.
+    else if (!isPlaying) cue(ms);
+  };
+
+  return {
+    ...player,
+    isLink,
+    cueMs,
+    seek,
+    stop,
+    join: (atMs) => track.startAt(cueMs, atMs),
+  };
+};
