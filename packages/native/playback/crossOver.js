@@ -3,6 +3,9 @@ import { INAUDIBLE, noticeNeededMs, startInStep } from './inStep';
 
 const CLOSE_ENOUGH_MS = 18;
 const MOST_TRIES = 4;
+// With this long to go, another try costs nothing.
+const SPARE_TIME_MS = 800;
+const CLOSE_WITH_TIME_MS = 8;
 
 /**
  * Brings the deck `to` into step with the playing deck `from`, unheard, and
@@ -17,7 +20,7 @@ export const prepareCrossOver = async (from, to, options) => {
       : (atMs - from.clock.timeAt(performance.now())) / rate;
 
   while (isWanted() && !from.clock.isRunning()) await sleep(10);
-  for (let tries = 1; tries <= MOST_TRIES && isWanted(); tries++) {
+  for (let tries = 1; isWanted(); tries++) {
     // At two tempos the decks agree at one instant only, so that is the aim.
     const aimMs = performance.now() + Math.max(untilDueMs(), noticeNeededMs());
     const placeMs = placeOf(from.clock.timeAt(aimMs));
@@ -26,7 +29,10 @@ export const prepareCrossOver = async (from, to, options) => {
     const hasRunUp = placeMs > noticeNeededMs();
     to.setVolume(hasRunUp ? INAUDIBLE : volume);
     const aheadMs = await startInStep(to, targetAt, { rate, isWanted });
-    if (!hasRunUp || Math.abs(aheadMs) <= CLOSE_ENOUGH_MS) break;
+    const hasTime = untilDueMs() > SPARE_TIME_MS;
+    const closeMs = hasTime ? CLOSE_WITH_TIME_MS : CLOSE_ENOUGH_MS;
+    if (!hasRunUp || Math.abs(aheadMs) <= closeMs) break;
+    if (!hasTime && tries >= MOST_TRIES) break;
   }
   // A change of volume takes about as long to be heard as a start does.
   while (isWanted() && untilDueMs() > noticeNeededMs()) {

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { songScreen } from '../../components/songScreen';
 import { VoiceOptions } from '../../components/VoiceOptions';
+import { WatchIndicator } from '../../components/WatchStatus';
 import { useAwake } from '../../hooks/useAwake';
 import { ThemeProvider } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -52,11 +53,14 @@ const CountAlong = ({ song, route, navigation }) => {
         isWide
         title={song.title}
         actions={
-          <HeaderAction
-            icon={SlidersHorizontal}
-            label={t('count.voice.title')}
-            onPress={() => setChoosingVoice(true)}
-          />
+          <>
+            <WatchIndicator />
+            <HeaderAction
+              icon={SlidersHorizontal}
+              label={t('count.voice.title')}
+              onPress={() => setChoosingVoice(true)}
+            />
+          </>
         }>
         {Body && <Body />}
       </Screen>

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { CountDots } from '../../components/CountDots';
 import { Column } from '../../components/Layout';
+import { WatchNotice } from '../../components/WatchStatus';
 import { GAP } from '../../config/theme';
 import { countOf, useCountAlong } from '../../stores/countAlongState';
 import { AppControls } from './AppControls';
@@ -20,6 +21,7 @@ export const CountFace = () => {
   return (
     <Column gap={isRoomy ? GAP : 4} style={{ flexGrow: 1 }}>
       <SectionCard />
+      <WatchNotice />
       <BigCount />
       {isRoomy && <Dots />}
       <Column gap={isRoomy ? 10 : 4}>
