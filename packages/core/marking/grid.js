@@ -72,6 +72,10 @@ export const withTempoScaled = (map, factor, oneMs = timeOfBeat(map, 0)) => {
     : started;
 };
 
+/** How far a time is after its nearest beat: negative when it is before. */
+export const offGridMs = (map, ms) =>
+  Math.round(ms - timeOfBeat(map, nearestBeat(map, ms)));
+
 /**
  * A 1 exactly at a time. The nearest beat moves there and its neighbours
  * stretch. Past the last anchor the beats were a guess, so they follow the pin.
@@ -88,7 +92,7 @@ export const withOnePinned = (map, ms) => {
     [pinned, Math.round(ms)],
     ...(after.length
       ? [onwards[0], ...after]
-      : shifted(onwards, Math.round(ms - timeOfBeat(map, pinned)))),
+      : shifted(onwards, offGridMs(map, ms))),
   ];
   return withOneFrom({ ...map, anchors }, ms);
 };

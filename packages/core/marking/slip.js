@@ -7,6 +7,7 @@ import {
   timeOfBeat,
   timeOfEight,
 } from '../beats/index.js';
+import { PEAKS_PER_SECOND } from '../waveform/index.js';
 
 /*
  * A search for where the count slipped is { right, wrong }: an eight where the
@@ -18,6 +19,8 @@ const EIGHTS_IN_A_LISTEN = 3;
 // Short enough to hear through in one go.
 const NARROW_EIGHTS = 4;
 const RUN_UP_BEATS = 2;
+// Nobody can tell the 1 in what is left of a fade below this.
+const FAINTEST_PEAK = 0.15;
 
 const spanOf = (map, fromEight, toEight) => ({
   fromMs: Math.max(
@@ -31,6 +34,12 @@ const lastListen = (map, endMs) =>
   Math.max(0, eightAtTime(map, endMs) - EIGHTS_IN_A_LISTEN);
 
 const middleOf = ({ right, wrong }) => Math.floor((right + wrong) / 2);
+
+export const musicEndMs = (peaks) => {
+  let end = peaks.length;
+  while (end > 0 && peaks[end - 1] < FAINTEST_PEAK) end--;
+  return (end * 1000) / PEAKS_PER_SECOND;
+};
 
 /** What to play for "Still on 1 at the end?". */
 export const endSpan = (map, endMs) =>

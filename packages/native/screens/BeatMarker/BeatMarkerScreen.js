@@ -1,3 +1,95 @@
+import { hasBeats } from '@unocho/core/marking';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { MissingFile } from '../../components/MissingFile';
+import { ProblemNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { songScreen } from '../../components/songScreen';
+import { UndoRedo } from '../../components/UndoRedo';
+import { useAwake } from '../../hooks/useAwake';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useSongTrack } from '../../playback';
+import { CheckStep } from './CheckStep';
+import { MarkerFooter } from './MarkerFooter';
+import { OneStep } from './OneStep';
+import { StepTabs } from './StepTabs';
+import { TapStep } from './TapStep';
+import { useClick } from './useClick';
+import { useMarking } from './useMarking';
+import { useSaveBeats } from './useSaveBeats';
 
-export const BeatMarkerScreen = () => <Screen title="Unocho" />;
+const STEPS = { tap: TapStep, one: OneStep, check: CheckStep };
+
+const BeatMarker = ({ song }) => {
+  const t = useTranslator();
+  useAwake();
+  const player = useSongTrack(song);
+  const { track } = player;
+
+  // Check has two tasks of its own: 'ones' and 'slip'.
+  const [place, setPlace] = useState({ step: song.beatMap ? 'check' : 'tap' });
+  const marking = useMarking(song, { isTapping: place.step === 'tap' });
+  if (place.step !== 'tap' && !hasBeats(marking.draft)) {
+    setPlace({ step: 'tap' });
+  }
+  const { step, task } = marking.beatMap ? place : { step: 'tap' };
+  const scroller = useRef();
+  const goTo = (toStep, toTask) => {
+    setPlace({ step: toStep, task: toTask });
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  };
+
+  const [hasClick, setClick] = useState(true);
+  // A click would pull the taps towards the beats that they are to replace.
+  const clicks =
+    marking.follower.peaks &&
+    step !== 'tap' &&
+    task !== 'ones' &&
+    (hasClick || step === 'one' || task === 'slip');
+  const clickProblem = useClick(song, track, clicks ? marking.beatMap : null);
+  const save = useSaveBeats(song, marking);
+
+  const playIfUnmarked = useEffectEvent(() => song.beatMap ?? track.play());
+  useEffect(() => {
+    if (song.fileUri) playIfUnmarked();
+  }, [song.fileUri]);
+
+  const isFileMissing =
+    player.problem?.code === 'playback.problems.fileMissing';
+  const parts = { song, player, marking, goTo };
+  const Step = STEPS[step];
+  return (
+    <Screen
+      title={t('songs.markBeats')}
+      actions={<UndoRedo {...marking.history} />}
+      scrollRef={scroller}
+      footer={<MarkerFooter {...parts} step={step} task={task} save={save} />}>
+      {isFileMissing ? (
+        <MissingFile song={song} />
+      ) : (
+        <>
+          <StepTabs
+            steps={Object.keys(STEPS)}
+            step={step}
+            canGoOn={hasBeats(marking.draft)}
+            onChoose={goTo}
+          />
+          <ProblemNotice
+            error={player.problem}
+            action={{
+              label: t('common.tryAgain'),
+              onPress: () => track.load({ song }, { fromMs: track.heardAt() }),
+            }}
+          />
+          <ProblemNotice error={clickProblem} />
+          <Step
+            {...parts}
+            task={task}
+            click={{ isOn: hasClick, onChange: setClick }}
+          />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export const BeatMarkerScreen = songScreen(BeatMarker, { needsOwnSong: true });

@@ -1,0 +1,110 @@
+import {
+  beatAtTime,
+  beatsBetween,
+  COUNTS,
+  timeOfBeat,
+} from '@unocho/core/beats';
+import { barsBetween } from '@unocho/core/waveform';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Waveform } from '../../components/Waveform';
+import { useFrameValue } from '../../hooks/useFrameValue';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { useTranslator } from '../../hooks/useTranslator';
+import { Stretch } from './Stretch';
+
+// A page opens on 7, to show the way into the 1.
+const LEAD_IN_BEATS = 2;
+const MARGIN_BEATS = 0.6;
+const BARS = 110;
+const NUMBERS_HEIGHT = 24;
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { paddingHorizontal: 0, paddingVertical: 10, overflow: 'hidden' },
+  wave: { marginTop: NUMBERS_HEIGHT },
+  beat: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 24,
+    marginLeft: -12,
+    alignItems: 'center',
+  },
+  number: { height: NUMBERS_HEIGHT, flexShrink: 0 },
+  line: { flex: 1, width: 2, opacity: 0.8, backgroundColor: colors.padEdge },
+  five: { backgroundColor: colors.accent },
+  one: { width: 3, opacity: 1, backgroundColor: colors.accent },
+  playhead: { top: NUMBERS_HEIGHT },
+}));
+
+const Page = memo(({ beatMap, peaks, fromMs, toMs, height }) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <View style={[styles.wave, { height }]}>
+        {peaks && (
+          <Waveform
+            bars={barsBetween(peaks, fromMs, toMs, BARS)}
+            color={colors.faint}
+            height={height}
+          />
+        )}
+      </View>
+      {beatsBetween(beatMap, fromMs, toMs).map(({ ms, count }, index) => {
+        const emphasis = { 1: styles.one, 5: styles.five }[count];
+        const left = `${((ms - fromMs) / (toMs - fromMs)) * 100}%`;
+        return (
+          <View key={index} style={[styles.beat, { left }]}>
+            <AppText
+              variant={emphasis ? 'label' : 'note'}
+              tone={emphasis ? 'accent' : 'note'}
+              allowFontScaling={false}
+              style={styles.number}>
+              {count}
+            </AppText>
+            <View style={[styles.line, emphasis]} />
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
+/** The waveform under numbered beat lines, turned like a page every eight. */
+export const BeatStrip = ({ height, ...parts }) => {
+  const t = useTranslator();
+  const styles = useStyles();
+  const { beatMap, follower } = parts.marking;
+  const { track, isPlaying } = parts.player;
+  const page = useFrameValue(
+    () =>
+      Math.floor(
+        (beatAtTime(beatMap, track.heardAt()) + LEAD_IN_BEATS) / COUNTS,
+      ),
+    isPlaying,
+  );
+  const first = page * COUNTS - LEAD_IN_BEATS;
+  const span = {
+    fromMs: timeOfBeat(beatMap, first - MARGIN_BEATS),
+    toMs: timeOfBeat(beatMap, first + COUNTS + MARGIN_BEATS),
+  };
+  return (
+    <Card style={styles.card}>
+      <Stretch
+        {...parts}
+        label={t('marker.check.strip')}
+        span={span}
+        playheadStyle={styles.playhead}>
+        <Page
+          {...span}
+          beatMap={beatMap}
+          peaks={follower.peaks}
+          height={height}
+        />
+      </Stretch>
+    </Card>
+  );
+};

@@ -1,0 +1,68 @@
+import { MAX_BPM, MIN_BPM } from '@unocho/core/beats';
+import { hasBeats, markOne, tapOne } from '@unocho/core/marking';
+import { useDebounce } from 'use-debounce';
+import { Row } from '../../components/Layout';
+import { Notice, ProblemNotice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { buzzForTap } from '../../device/haptics';
+import { useTranslator } from '../../hooks/useTranslator';
+
+// "This is 1" acts at touch-down, and its release must not press what follows it.
+const RELEASE_MS = 500;
+
+const StepButton = ({ song, player, marking, step, task, goTo }) => {
+  const t = useTranslator();
+  const [settledStep] = useDebounce(step, RELEASE_MS);
+  if (step === 'tap') {
+    const onTap = (atMs) => {
+      buzzForTap();
+      const mark = song.source === 'link' ? tapOne : markOne;
+      marking.edit(mark, player.track.heardAt(atMs));
+      if (!marking.isOutOfRange) goTo('one');
+    };
+    return (
+      <PillButton
+        fills
+        label={t('marker.one.pad')}
+        isDisabled={!hasBeats(marking.draft) || !player.isPlaying}
+        onTap={onTap}
+      />
+    );
+  }
+  if (step === 'check' && !task) return null;
+  return (
+    <PillButton
+      fills
+      kind="outline"
+      label={t(task ? 'common.done' : 'marker.steps.check')}
+      isDisabled={settledStep === 'tap'}
+      onPress={() => goTo('check')}
+    />
+  );
+};
+
+export const MarkerFooter = ({ save, ...parts }) => {
+  const t = useTranslator();
+  return (
+    <>
+      {parts.marking.isOutOfRange && (
+        <Notice
+          kind="danger"
+          text={t('marker.tempo.range', { least: MIN_BPM, most: MAX_BPM })}
+        />
+      )}
+      <ProblemNotice error={save.error} />
+      <Row gap={8}>
+        <StepButton {...parts} />
+        <PillButton
+          fills
+          kind={save.isAllowed ? 'solid' : 'outline'}
+          label={t('common.save')}
+          isBusy={save.isBusy}
+          isDisabled={!save.isAllowed}
+          onPress={save.run}
+        />
+      </Row>
+    </>
+  );
+};

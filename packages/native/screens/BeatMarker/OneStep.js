@@ -1,0 +1,64 @@
+import { hasOne, markOne, tapOne } from '@unocho/core/marking';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Ear from 'lucide-react-native/icons/ear';
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { GRADIENTS } from '../../config/theme';
+import { useTranslator } from '../../hooks/useTranslator';
+import { EveryOnePad } from './EveryOnePad';
+import { FollowStatus } from './FollowStatus';
+import { LiveDots } from './LiveDots';
+import { MusicPad } from './MusicPad';
+import { SongPlayer } from './SongPlayer';
+import { TempoHint } from './TempoChips';
+import { useIsShort } from './useIsShort';
+
+export const OneStep = ({ song, player, marking }) => {
+  const t = useTranslator();
+  const isShort = useIsShort();
+  const parts = { song, player, marking };
+  const isLink = song.source === 'link';
+  const isFound = hasOne(marking.draft);
+  const move = (by, icon, name) => (
+    <PillButton
+      fills
+      kind="outline"
+      isSmall={isShort}
+      icon={icon}
+      label={t(`marker.one.${name}`)}
+      onPress={() => marking.repair('moveOnes', { by })}
+    />
+  );
+  return (
+    <>
+      <SongPlayer {...parts} showsTempo />
+      {isLink && isFound ? (
+        <>
+          <Notice text={t('marker.ones.why')} />
+          <EveryOnePad {...parts} />
+        </>
+      ) : (
+        <>
+          <Notice icon={Ear} text={t(`marker.cues.${song.dance}`)} />
+          <MusicPad
+            {...parts}
+            gradient={GRADIENTS.bright}
+            title={t('marker.one.pad')}
+            titleVariant="display"
+            hint={t(isFound ? 'marker.one.again' : 'marker.one.hint')}
+            onTap={(ms) => marking.edit(isLink ? tapOne : markOne, ms)}
+          />
+        </>
+      )}
+      <LiveDots {...parts} />
+      <Row gap={8}>
+        {move(-1, ChevronLeft, 'earlier')}
+        {move(1, ChevronRight, 'later')}
+      </Row>
+      <TempoHint {...parts} hasButton />
+      <FollowStatus marking={marking} />
+    </>
+  );
+};

@@ -1,0 +1,126 @@
+import {
+  answerSearch,
+  endSpan,
+  lastHeardOneMs,
+  listensLeft,
+  musicEndMs,
+  searchSpan,
+  slipAt,
+  startSearch,
+  withOneFrom,
+} from '@unocho/core/marking';
+import { formatTime } from '@unocho/core/songs';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Layout';
+import { PillButton } from '../../components/PillButton';
+import { GRADIENTS } from '../../config/theme';
+import { useFrameValue } from '../../hooks/useFrameValue';
+import { useTranslator } from '../../hooks/useTranslator';
+import { showMessage } from '../../stores/dialogs';
+import { MusicPad } from './MusicPad';
+
+// Plays the span of each new question. Playing on past it would change the answer.
+const useListen = ({ track, isPlaying }, question, { fromMs, toMs }) => {
+  const listen = () => {
+    track.seek(fromMs);
+    track.play();
+  };
+  const onQuestion = useEffectEvent(listen);
+  useEffect(() => onQuestion(), [question]);
+
+  const isOver = useFrameValue(() => track.heardAt() > toMs, isPlaying);
+  const onOver = useEffectEvent(() => track.heardAt() > toMs && track.pause());
+  useEffect(() => {
+    if (isOver) onOver();
+  }, [isOver]);
+  return listen;
+};
+
+const wordsFor = (t, search, span) => {
+  if (!search) return [t('marker.slip.end'), t('marker.slip.how')];
+  const count = listensLeft(search);
+  const [from, to] = [span.fromMs, span.toMs].map(formatTime);
+  return count
+    ? [t('marker.slip.here', { from }), t('marker.slip.left', { count })]
+    : [t('marker.slip.found', { from, to }), t('marker.slip.mend')];
+};
+
+/** "Still on 1 at the end?", and after a no, the search for where it slipped. */
+export const SlipSearch = ({ onHolds, onMended, ...parts }) => {
+  const t = useTranslator();
+  const { player, marking } = parts;
+  const { beatMap, draft, follower } = marking;
+  const [endMs] = useState(() => musicEndMs(follower.peaks));
+  const [search, setSearch] = useState(null);
+  const isFound = Boolean(search) && !listensLeft(search);
+  const span = search ? searchSpan(beatMap, search) : endSpan(beatMap, endMs);
+  const listen = useListen(player, search, {
+    ...span,
+    ...(isFound && { toMs: Infinity }),
+  });
+
+  const answer = (isOnOne) => {
+    if (search) setSearch(answerSearch(search, isOnOne));
+    else if (isOnOne) onHolds();
+    else
+      setSearch(startSearch(beatMap, { oneMs: lastHeardOneMs(draft), endMs }));
+  };
+  const mend = (pressedMs) => {
+    // The user may well press along with the 1s that are still right.
+    if (withOneFrom(beatMap, pressedMs) === beatMap) return;
+    const ms = slipAt(beatMap, search, pressedMs);
+    marking.repair('oneFrom', { ms });
+    showMessage(t('marker.repairs.restarted', { time: formatTime(ms) }));
+    onMended();
+  };
+
+  const [title, text] = wordsFor(t, search, span);
+  return (
+    <>
+      <Card>
+        <Row gap={4}>
+          <Column fills gap={2} aria-live="polite">
+            <AppText role="heading" aria-level={2} variant="heading">
+              {title}
+            </AppText>
+            <AppText variant="note" tone="note">
+              {text}
+            </AppText>
+          </Column>
+          <IconButton
+            icon={RotateCcw}
+            tone="accent"
+            label={t('marker.slip.again')}
+            onPress={listen}
+          />
+        </Row>
+        {!isFound && (
+          <Row gap={8}>
+            {[false, true].map((isOnOne) => (
+              <PillButton
+                key={isOnOne}
+                fills
+                kind="tinted"
+                label={t(isOnOne ? 'marker.slip.yes' : 'marker.slip.no')}
+                onPress={() => answer(isOnOne)}
+              />
+            ))}
+          </Row>
+        )}
+      </Card>
+      {isFound && (
+        <MusicPad
+          {...parts}
+          gradient={GRADIENTS.bright}
+          title={t('marker.one.pad')}
+          titleVariant="display"
+          onTap={mend}
+        />
+      )}
+    </>
+  );
+};

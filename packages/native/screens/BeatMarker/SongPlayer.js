@@ -1,0 +1,134 @@
+import { clamp } from '@unocho/core/numbers';
+import { formatTime, joinFacts } from '@unocho/core/songs';
+import { barsBetween } from '@unocho/core/waveform';
+import Square from 'lucide-react-native/icons/square';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Column } from '../../components/Layout';
+import { PillButton } from '../../components/PillButton';
+import { PlayButton } from '../../components/PlayButton';
+import { SeekArea } from '../../components/SeekArea';
+import { Waveform } from '../../components/Waveform';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useTheme } from '../../hooks/useTheme';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useSecond } from './useSecond';
+
+const BAR_WIDTH = 4;
+const HEIGHT = 44;
+const STEP_MS = 5000;
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
+  wave: { flex: 1, minWidth: 0 },
+  toCome: { opacity: 0.55 },
+  played: { position: 'absolute', overflow: 'hidden' },
+  time: { fontVariant: ['tabular-nums'] },
+});
+
+const barsOf = (peaks, lengthMs, count) => {
+  if (!peaks) return new Array(count).fill(0);
+  const bars = barsBetween(peaks, 0, lengthMs, count);
+  const tallest = Math.max(...bars) || 1;
+  return bars.map((bar) => bar / tallest);
+};
+
+const Overview = ({ peaks, lengthMs, ms }) => {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(BAR_WIDTH);
+  const bars = useMemo(
+    () => barsOf(peaks, lengthMs, Math.ceil(width / BAR_WIDTH)),
+    [peaks, lengthMs, width],
+  );
+  return (
+    <>
+      <View
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={styles.toCome}>
+        <Waveform bars={bars} color={colors.faint} height={HEIGHT} />
+      </View>
+      <View
+        style={[styles.played, { width: clamp(ms / lengthMs, 0, 1) * width }]}>
+        <View style={{ width }}>
+          <Waveform bars={bars} color={colors.accent} height={HEIGHT} />
+        </View>
+      </View>
+    </>
+  );
+};
+
+const FilePlayer = ({ song, player, peaks, tempo }) => {
+  const t = useTranslator();
+  const { track, isPlaying } = player;
+  const ms = useSecond(player);
+  return (
+    <Card style={styles.card}>
+      <PlayButton isPlaying={isPlaying} onPress={track.toggle} />
+      <SeekArea
+        label={t('count.place')}
+        ms={ms}
+        toMs={song.durationMs}
+        onSeek={track.seek}
+        onStep={(step) => track.seek(track.heardAt() + step * STEP_MS)}
+        style={styles.wave}>
+        {(draggedMs) => (
+          <Overview
+            peaks={peaks}
+            lengthMs={song.durationMs}
+            ms={draggedMs ?? ms}
+          />
+        )}
+      </SeekArea>
+      <AppText variant="note" tone="note" style={styles.time}>
+        {tempo ?? formatTime(ms)}
+      </AppText>
+    </Card>
+  );
+};
+
+const LinkPlayer = ({ song, player, tempo }) => {
+  const t = useTranslator();
+  const openLink = useOpenLink(song);
+  const ms = useSecond(player);
+  if (!player.isPlaying && !tempo) {
+    return <PillButton kind="outline" {...openLink} />;
+  }
+  const stop = {
+    icon: Square,
+    label: t('marker.link.stop'),
+    onPress: player.track.pause,
+  };
+  return (
+    <Card style={styles.card}>
+      <Column fills gap={0}>
+        <AppText variant="strong" numberOfLines={1}>
+          {song.title}
+        </AppText>
+        <AppText variant="note" tone="note" style={styles.time}>
+          {joinFacts(player.isPlaying && formatTime(ms), tempo)}
+        </AppText>
+      </Column>
+      <Chip {...(player.isPlaying ? stop : openLink)} />
+    </Card>
+  );
+};
+
+/** Where the song is, and with `showsTempo` its BPM. */
+export const SongPlayer = ({ song, player, marking, showsTempo }) => {
+  const t = useTranslator();
+  const Player = song.source === 'link' ? LinkPlayer : FilePlayer;
+  const tempo = showsTempo
+    ? t('common.bpm', { bpm: marking.bpm.toFixed(1) })
+    : null;
+  return (
+    <Player
+      song={song}
+      player={player}
+      peaks={marking.follower.peaks}
+      tempo={tempo}
+    />
+  );
+};

@@ -1,0 +1,53 @@
+import { eightAtTime, timeOfEight } from '@unocho/core/beats';
+import { View } from 'react-native';
+import { SeekArea } from '../../components/SeekArea';
+import { Playhead } from './Playhead';
+import { useSecond } from './useSecond';
+
+/** Goes to the 1 of a later eight, or of an earlier one. */
+export const skipEights = (track, beatMap, eights) => {
+  // Not the heard time, which after a seek to a 1 is still on the 8 before it.
+  const eight = eightAtTime(beatMap, track.clock.timeAt(performance.now()) + 1);
+  track.seek(timeOfEight(beatMap, eight + eights));
+};
+
+/** A picture of part of the song under a playhead. A file song seeks in it. */
+export const Stretch = ({
+  song,
+  player,
+  marking,
+  label,
+  span,
+  playheadStyle,
+  children,
+}) => {
+  const ms = useSecond(player);
+  const draw = (draggedMs) => (
+    <>
+      {children}
+      <Playhead
+        {...span}
+        player={player}
+        draggedMs={draggedMs}
+        style={playheadStyle}
+      />
+    </>
+  );
+  if (song.source === 'link') {
+    return (
+      <View accessible role="img" aria-label={label}>
+        {draw()}
+      </View>
+    );
+  }
+  return (
+    <SeekArea
+      {...span}
+      label={label}
+      ms={ms}
+      onSeek={player.track.seek}
+      onStep={(eights) => skipEights(player.track, marking.beatMap, eights)}>
+      {draw}
+    </SeekArea>
+  );
+};

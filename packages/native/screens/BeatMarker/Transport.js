@@ -1,0 +1,50 @@
+import { formatTime } from '@unocho/core/songs';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { PlayButton } from '../../components/PlayButton';
+import { useTranslator } from '../../hooks/useTranslator';
+import { skipEights } from './Stretch';
+import { useSecond } from './useSecond';
+
+/** Without a `click` to switch, the BPM takes its place. */
+export const Transport = ({ player, marking, click }) => {
+  const t = useTranslator();
+  const { track, isPlaying } = player;
+  const skip = (eights, icon, name) => (
+    <IconButton
+      icon={icon}
+      label={t(`marker.check.${name}`)}
+      onPress={() => skipEights(track, marking.beatMap, eights)}
+    />
+  );
+  return (
+    <Row gap={4}>
+      <Row fills>
+        <AppText variant="note" tone="note">
+          {formatTime(useSecond(player))}
+        </AppText>
+      </Row>
+      {skip(-1, SkipBack, 'previous')}
+      <PlayButton size={56} isPlaying={isPlaying} onPress={track.toggle} />
+      {skip(1, SkipForward, 'next')}
+      <Row fills justify="flex-end">
+        {click ? (
+          <Chip
+            label={t('marker.check.click')}
+            isSelected={click.isOn}
+            isDisabled={!marking.follower.peaks}
+            onPress={() => click.onChange(!click.isOn)}
+          />
+        ) : (
+          <AppText variant="note" tone="note">
+            {t('common.bpm', { bpm: marking.bpm.toFixed(1) })}
+          </AppText>
+        )}
+      </Row>
+    </Row>
+  );
+};

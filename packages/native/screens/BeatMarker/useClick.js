@@ -1,0 +1,41 @@
+import { clickStrokes, mixOverWav } from '@unocho/core/audio';
+import { beatsBetween } from '@unocho/core/beats';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { loadSongWav } from '../../playback';
+
+// A run of presses on ±10 ms mixes the song once.
+const SETTLE_MS = 200;
+
+/**
+ * Keeps a click on the beats of `beatMap` mixed into the track, or none for
+ * null. Gives what went wrong, if the song could not be mixed.
+ */
+export const useClick = (song, track, beatMap) => {
+  const [clicked] = useDebounce(beatMap, SETTLE_MS);
+  const [problem, setProblem] = useState(null);
+
+  const mix = useEffectEvent(async (signal) => {
+    if ((track.getState().source?.clicked ?? null) === clicked) return;
+    const plain = clicked && (await loadSongWav(song));
+    if (signal.aborted) return;
+    const wav =
+      plain &&
+      mixOverWav(
+        plain,
+        clickStrokes(beatsBetween(clicked, 0, song.durationMs)),
+      );
+    setProblem(null);
+    await track.handOver({ song, wav, clicked });
+  });
+  useEffect(() => {
+    const mixing = new AbortController();
+    mix(mixing.signal).catch(setProblem);
+    return () => {
+      mixing.abort();
+      track.stay();
+    };
+  }, [clicked, track]);
+
+  return clicked && problem;
+};

@@ -1,0 +1,70 @@
+import { isTempoInRange } from '@unocho/core/beats';
+import { fitLine, readTaps } from '@unocho/core/following';
+import {
+  addRepair,
+  applyRepairs,
+  continuesRun,
+  hasBeats,
+  hasOne,
+  hasUnsavedWork,
+  newDraft,
+  scaledBpm,
+} from '@unocho/core/marking';
+import { useDeferredValue, useMemo, useRef } from 'react';
+import useUndo from 'use-undo';
+import { useFollower } from './useFollower';
+
+const useDraft = (savedMap) => {
+  const [{ present: draft }, history] = useUndo(newDraft(savedMap), {
+    useCheckpoints: true,
+  });
+  // Two touches can arrive before the first has been drawn.
+  const latest = useRef();
+  latest.current = draft;
+  const edit = (change, ...values) => {
+    const before = latest.current;
+    latest.current = change(before, ...values);
+    history.set(latest.current, !continuesRun(before, latest.current));
+  };
+  return { draft, edit, history };
+};
+
+/**
+ * A song's draft, and the beats that it comes to. While `isTapping`, there are
+ * none until the user gives a 1, so that a tap costs next to nothing.
+ */
+export const useMarking = (song, { isTapping }) => {
+  const { draft, edit, history } = useDraft(song.beatMap);
+  const settled = useDeferredValue(draft);
+  const { savedMap, taps, oneMs, scale, repairs } = settled;
+
+  const isMarked =
+    !savedMap && hasBeats(settled) && (hasOne(settled) || !isTapping);
+  const marks = useMemo(
+    () => (isMarked ? { taps, oneMs, scale } : null),
+    [isMarked, taps, oneMs, scale],
+  );
+  const follower = useFollower(song, marks);
+  const line = useMemo(() => marks && fitLine(marks), [marks]);
+  const firstMap = savedMap ?? follower.followed?.beatMap ?? line;
+  const beatMap = useMemo(
+    () => firstMap && applyRepairs(firstMap, repairs, follower.onsets),
+    [firstMap, repairs, follower.onsets],
+  );
+
+  const reading = useMemo(() => readTaps(taps), [taps]);
+  const bpm = beatMap?.bpm ?? (reading && scaledBpm(reading.bpm, scale));
+  return {
+    draft,
+    history,
+    follower,
+    beatMap,
+    bpm,
+    isSteady: reading?.isSteady,
+    isOutOfRange: bpm !== null && !isTempoInRange(bpm),
+    isSettled: settled === draft && !(follower.isBusy && hasUnsavedWork(draft)),
+    edit,
+    repair: (kind, values) => edit(addRepair, { kind, ...values }),
+    clear: () => edit(() => newDraft()),
+  };
+};

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasOne, hasUnsavedWork, withNewBeats } from '@unocho/core/marking';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { saveSong } from '../../stores/songs';
+
+/** Save, which waits for the follower, so that haste never costs its work. */
+export const useSaveBeats = (song, marking) => {
+  const { draft, beatMap, isSettled, isOutOfRange } = marking;
+  const navigation = useNavigation();
+  const allowLeaving = useLeaveGuard(hasUnsavedWork(draft));
+  // An edit while Save waits calls it off.
+  const [askedFor, setAskedFor] = useState(null);
+  const isAsked = askedFor === draft;
+  if (askedFor && !isAsked) setAskedFor(null);
+
+  const saving = useAction(async () => {
+    let isSaved = false;
+    try {
+      // A failed write is shown by every screen, and the draft stays.
+      isSaved = await saveSong(withNewBeats(song, beatMap));
+    } finally {
+      if (!isSaved) setAskedFor(null);
+    }
+    if (!isSaved) return;
+    allowLeaving();
+    navigation.popTo('SongDetail', { songId: song.id });
+  });
+  const save = useEffectEvent(saving.run);
+  useEffect(() => {
+    if (isAsked && isSettled) save();
+  }, [isAsked, isSettled]);
+
+  return {
+    error: saving.error,
+    isBusy: isAsked,
+    isAllowed: hasOne(draft) && !isOutOfRange,
+    run: () => setAskedFor(draft),
+  };
+};
