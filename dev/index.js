@@ -1,3 +1,4 @@
+import { createCatalogueClient } from '@unocho/catalogue/client';
 import { App } from '@unocho/native/App';
 import { provideServices } from '@unocho/native/services';
 import { registerRootComponent } from 'expo';
@@ -8,6 +9,9 @@ import { recordingWatch } from './watch/recordingWatch';
 import { WatchPreview } from './watch/WatchPreview';
 
 provideServices({
+  catalogue: createCatalogueClient({
+    url: process.env.EXPO_PUBLIC_CATALOGUE_URL ?? '/catalogue',
+  }),
   billing: standInBilling(askForStatus),
   watch: recordingWatch(previewLink),
 });

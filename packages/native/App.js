@@ -8,11 +8,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Dialogs } from './components/Dialogs';
 import { gluestackConfig } from './config/gluestack';
+import { keepForOffline } from './device/offline';
 import { FONT_FILES } from './fonts';
 import { ThemeProvider, useTheme } from './hooks/useTheme';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/CrashScreen';
 import { loadAllData } from './stores/allData';
+import { followCatalogue } from './stores/catalogueSync';
 import { verifyEntitlements } from './stores/entitlements';
 import { feedWatch } from './stores/watch';
 
@@ -30,7 +32,9 @@ const Unocho = ({ startsAtHome }) => {
       verifyEntitlements();
     }, showBoundary);
   }, [showBoundary]);
+  useEffect(() => (hasData ? followCatalogue() : undefined), [hasData]);
   useEffect(feedWatch, []);
+  useEffect(keepForOffline, []);
 
   if (!hasData || !(hasFonts || fontError)) return null;
   return (

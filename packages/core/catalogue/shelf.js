@@ -29,7 +29,7 @@ export const catchUpDownloads = (downloads, entries) => {
 /**
  * The catalogue's songs by id: the manifest's `entries`, then whatever else the
  * device holds, among its `downloads` or as the app's `bundled` entry.
- * `isBundled` and `hasNewAudio` are set on the songs whose audio is held.
+ * Those also say whether they are bundled, are withdrawn or have new audio.
  */
 export const shelveSongs = ({ entries, downloads, bundled }) => {
   const listed = byId(entries);
@@ -40,12 +40,16 @@ export const shelveSongs = ({ entries, downloads, bundled }) => {
       ...caughtUp(held, entry),
       fileUri: downloads.includes(held) ? audioPathOf(held) : null,
       isBundled: haveSameAudio(held, bundled),
+      isWithdrawn: !entry?.download,
       hasNewAudio: Boolean(entry?.download) && !haveSameAudio(held, entry),
     });
     shelf.set(held.id, song);
   }
   return shelf;
 };
+
+export const isRemovable = ({ downloaded, isBundled }) =>
+  downloaded && !isBundled;
 
 /** What stands between a dancer and a song's sound in the app, if anything. */
 export const availabilityOf = (
@@ -57,4 +61,19 @@ export const availabilityOf = (
   if (song.fileUri || song.isBundled) return 'ready';
   if (!song.download) return 'linkOnly';
   return isOffline ? 'offline' : 'downloadable';
+};
+
+/** The free song to offer first: of one of `dances`, and at hand, if possible. */
+export const starterSongOf = (songs, { dances, isOffline }) => {
+  const choices = ['ready', 'downloadable'].flatMap((wanted) =>
+    songs.filter(
+      (song) =>
+        availabilityOf(song, { isLocked: song.premium, isOffline }) === wanted,
+    ),
+  );
+  return (
+    choices.find(({ dance }) => dances.includes(dance)) ??
+    choices[0] ??
+    songs[0]
+  );
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { joinFacts, mapStateOf } from '@unocho/core/songs';
+import { View } from 'react-native';
 import { useSongFacts } from '../hooks/useSongFacts';
 import { useTranslator } from '../hooks/useTranslator';
 import { DanceBadge } from './Badge';
@@ -8,8 +9,10 @@ import { PillButton } from './PillButton';
 import { SectionBands } from './SectionBands';
 
 const BANDS = { marginTop: 6, marginLeft: -1 };
+const GREYED = { opacity: 0.4, filter: 'grayscale(1)' };
+const GREYED_BANDS = { ...BANDS, ...GREYED };
 
-export const SongRow = ({ song, ...props }) => {
+export const SongRow = ({ song, isGreyed, children, ...props }) => {
   const t = useTranslator();
   const navigation = useNavigation();
   const { dance, tempo, service } = useSongFacts(song);
@@ -24,7 +27,12 @@ export const SongRow = ({ song, ...props }) => {
   return (
     <ListRow
       lines={2}
-      leading={<DanceBadge dance={song.dance} />}
+      leading={
+        <View style={isGreyed && GREYED}>
+          <DanceBadge dance={song.dance} />
+        </View>
+      }
+      tone={isGreyed ? 'note' : 'text'}
       title={song.title}
       note={joinFacts(song.artist ?? service, note)}
       onPress={open('SongDetail')}
@@ -39,8 +47,13 @@ export const SongRow = ({ song, ...props }) => {
         )
       }
       {...props}>
+      {children}
       {state === 'mapped' && (
-        <SectionBands song={song} height={4} style={BANDS} />
+        <SectionBands
+          song={song}
+          height={4}
+          style={isGreyed ? GREYED_BANDS : BANDS}
+        />
       )}
     </ListRow>
   );

@@ -1,8 +1,13 @@
 /**
  * What the app asks of a catalogue, and what it hears when it was given none.
+ * Neither call rejects.
  *
- * - `getManifest()` resolves to `{ status: 'ok', manifest }`.
- * - `downloadSong(id)` resolves to `{ status: 'ok', bytes }`.
+ * - `getManifest({ signal })` resolves to `{ status: 'ok', entries }`.
+ * - `downloadSong(id, { signal, onProgress })` resolves to
+ *   `{ status: 'ok', entry, bytes }`, and reports its progress from 0 to 1.
+ *
+ * Otherwise `status` is unavailable, slow, refused, invalid or cancelled, or
+ * for a song, missing or cutOff.
  */
 export const NO_CATALOGUE = {
   getManifest: async () => ({ status: 'unavailable' }),

@@ -3,7 +3,8 @@ import { cache, documents } from '../device/files';
 import { hearOtherTabs, tellOtherTabs } from '../device/otherTabs';
 import { shareFile } from '../device/share';
 import { silenceAll } from '../playback';
-import { useCatalogue } from './catalogue';
+import { useCatalogue, useDownloads } from './catalogue';
+import { cancelDownloads } from './downloads';
 import { useEntitlements } from './entitlements';
 import { useLabPresets } from './labPresets';
 import { useLessonResults } from './lessonResults';
@@ -16,6 +17,7 @@ import { useTrainer } from './trainer';
 
 const SAVED_STORES = [
   useCatalogue,
+  useDownloads,
   useEntitlements,
   useLabPresets,
   useLessonResults,
@@ -34,6 +36,7 @@ hearOtherTabs(ERASED, loadAllData);
 
 export const eraseAllData = async () => {
   silenceAll();
+  await cancelDownloads();
   // A save still on its way would otherwise land after the files are gone.
   await Promise.all(SAVED_STORES.map((store) => store.setState({})));
   await Promise.all([documents.clear(), cache.clear()]);

@@ -4,7 +4,10 @@ import { emptyDisk } from './fakeFileSystem';
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 jest.mock('expo-audio', () => require('./fakeAudio'));
 jest.mock('react-native-audio-api', () => require('./fakeDecoder'));
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-crypto', () => {
+  const { randomUUID, subtle } = require('node:crypto');
+  return { randomUUID, digest: (...values) => subtle.digest(...values) };
+});
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

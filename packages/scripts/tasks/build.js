@@ -1,6 +1,6 @@
 import { exportApp } from './exportApp.js';
 
-const output = exportApp({
+const output = await exportApp({
   folder: 'packages/native',
   platforms: ['web', 'ios', 'android'],
 });

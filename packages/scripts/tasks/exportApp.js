@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { makeOfflineReady } from './offlineWeb.js';
 import { fromRoot, run } from './run.js';
 
 const NOT_SOURCE =
   /^(\..*|node_modules|dist|ios|android|scripts|.*\.test\.js)$/;
+
+const SERVED_APART = fromRoot('packages/catalogue/content');
 
 // An export needs nothing from Expo's servers.
 const QUIET = {
@@ -18,6 +21,7 @@ const sourcesIn = (folder) =>
     .filter(({ name }) => !NOT_SOURCE.test(name))
     .flatMap((entry) => {
       const path = join(folder, entry.name);
+      if (path === SERVED_APART) return [];
       return entry.isDirectory() ? sourcesIn(path) : [path];
     });
 
@@ -36,7 +40,7 @@ const fingerprintOf = (options) => {
 };
 
 /** Bundles the Expo project in `folder` into its dist/, unless that is fresh. */
-export const exportApp = ({ folder, platforms }) => {
+export const exportApp = async ({ folder, platforms }) => {
   const output = fromRoot(folder, 'dist');
   const stamp = join(output, '.fingerprint');
   const fingerprint = fingerprintOf(platforms);
@@ -48,6 +52,7 @@ export const exportApp = ({ folder, platforms }) => {
   if (process.platform === 'linux' && process.arch !== 'x64')
     flags.push('--no-bytecode');
   run(`npx expo export ${flags.join(' ')}`, { folder, env: QUIET });
+  if (platforms.includes('web')) await makeOfflineReady(output);
   writeFileSync(stamp, fingerprint);
   return output;
 };

@@ -1,0 +1,84 @@
+import { mapStateOf } from '@unocho/core/songs';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Pointer from 'lucide-react-native/icons/pointer';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Layout';
+import { ShareMapAction } from '../../components/MapSharing';
+import { MissingFile } from '../../components/MissingFile';
+import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { Screen } from '../../components/Screen';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useTranslator } from '../../hooks/useTranslator';
+import { OwnSongMenu } from './OwnSongMenu';
+import { SectionList } from './SectionList';
+import { SongSummary } from './SongSummary';
+import { useIsFileMissing } from './useIsFileMissing';
+
+export const OwnSongDetail = ({ song, navigation }) => {
+  const t = useTranslator();
+  const isFileMissing = useIsFileMissing(song);
+  const openLink = useOpenLink(song);
+  const state = mapStateOf(song);
+  const open = (screen, params) =>
+    navigation.navigate(screen, { songId: song.id, ...params });
+
+  return (
+    <Screen
+      title={song.title}
+      actions={
+        <>
+          {song.beatMap && <ShareMapAction song={song} />}
+          <OwnSongMenu song={song} />
+        </>
+      }>
+      <SongSummary song={song} />
+      {isFileMissing && <MissingFile song={song} />}
+      {state === 'unmapped' ? (
+        <EmptyState
+          icon={Pointer}
+          title={t('songs.unmapped.title')}
+          text={t('songs.unmapped.text')}
+          action={{
+            label: t('songs.addMap'),
+            onPress: () => open('BeatMarker'),
+          }}
+        />
+      ) : (
+        <Row wraps>
+          <PillButton
+            isIconFilled
+            icon={Play}
+            label={t('songs.countAlong')}
+            onPress={() => open('CountAlong')}
+            style={{ flexGrow: 4 }}
+          />
+          <PillButton
+            kind="outline"
+            icon={Pencil}
+            label={t('songs.detail.editMap')}
+            onPress={() => open('MapEditor')}
+            style={{ flexGrow: 1 }}
+          />
+        </Row>
+      )}
+      {openLink && <PillButton kind="outline" {...openLink} />}
+      {state === 'beatsMarked' && (
+        <Notice
+          text={t('songs.detail.noSections')}
+          action={{
+            label: t('songs.detail.addSections'),
+            onPress: () => open('MapEditor'),
+          }}
+        />
+      )}
+      {state === 'mapped' && (
+        <SectionList
+          song={song}
+          onChoose={(section) => open('CountAlong', { section })}
+        />
+      )}
+    </Screen>
+  );
+};

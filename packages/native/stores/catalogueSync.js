@@ -1,0 +1,26 @@
+import { AppState } from 'react-native';
+import { onNetworkChange } from '../device/network';
+import { refreshCatalogue } from './catalogue';
+import { cancelDownloads } from './downloads';
+import { useProfile } from './profile';
+
+/** Keeps the manifest fresh in the background, until the result is called. */
+export const followCatalogue = () => {
+  // Nothing is fetched or stored before onboarding, or after erasing.
+  const refresh = () => useProfile.getState().id && refreshCatalogue();
+  const onReturn = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && refresh(),
+  );
+  const stops = [
+    () => onReturn.remove(),
+    onNetworkChange(refresh),
+    useProfile.subscribe(({ id }, before) => {
+      if (id === before.id) return;
+      if (id) refresh();
+      else cancelDownloads();
+    }),
+  ];
+  refresh();
+  return () => stops.forEach((stop) => stop());
+};
