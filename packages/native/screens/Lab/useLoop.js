@@ -56,9 +56,9 @@ export const useLoop = (piece) => {
 
   /** How far the ear is through the eight, from 0 to 1, or null in silence. */
   const readPlace = useCallback(() => {
-    const { status, source } = track.getState();
-    return status === 'playing'
-      ? wrap(beatAtTime(source.beatMap, track.heardAt()) / COUNTS, 1)
+    const now = track.getState();
+    return now.status === 'playing'
+      ? wrap(beatAtTime(now.source.beatMap, track.heardAt()) / COUNTS, 1)
       : null;
   }, [track]);
 
