@@ -24,9 +24,9 @@ export const createCatalogueClient = ({ url, patienceMs = PATIENCE_MS }) => {
       clearTimeout(timer);
       timer = setTimeout(() => giveUp('slow'), patienceMs);
     };
-    const onDownloadProgress = ({ loaded }) => {
+    const onDownloadProgress = ({ loaded, total = loaded }) => {
       if (request.signal.aborted) return;
-      if (loaded > maxBytes) return giveUp('invalid');
+      if (Math.max(loaded, total) > maxBytes) return giveUp('invalid');
       if (!onBytes || !loaded) return;
       // A song may take as long as it needs, while it keeps coming.
       wait();
@@ -63,9 +63,9 @@ export const createCatalogueClient = ({ url, patienceMs = PATIENCE_MS }) => {
     });
     if (status !== 'ok') return { status };
     if (last?.text !== text) last = { text, ...readManifest(text) };
-    const { songs, skipped } = last;
-    const isNonsense = !songs || (!songs.length && skipped.length > 0);
-    return isNonsense ? { status: 'invalid' } : { status, entries: songs };
+    return last.isUsable
+      ? { status, entries: last.songs }
+      : { status: 'invalid' };
   };
 
   const downloadSong = async (id, { signal, onProgress } = {}) => {

@@ -1,3 +1,3 @@
-export * from './entry.js';
+export { audioPathOf, EntrySchema } from './entry.js';
 export * from './manifest.js';
 export * from './shelf.js';

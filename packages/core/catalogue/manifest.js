@@ -42,7 +42,9 @@ export const readManifest = (text) => {
       songs.set(output.id, output);
     }
   });
-  return { songs: [...songs.values()], skipped };
+  // A list with nothing sound in it must not empty the cached one.
+  const isUsable = songs.size > 0 || !skipped.length;
+  return { songs: [...songs.values()], skipped, isUsable };
 };
 
 /** The text of a manifest, a song to a line. */

@@ -36,10 +36,11 @@ export const shelveSongs = ({ entries, downloads, bundled }) => {
   const shelf = new Map(entries.map((entry) => [entry.id, listedSong(entry)]));
   for (const held of [bundled, ...downloads]) {
     const entry = listed.get(held.id);
+    const isBundled = held.id === bundled.id && haveSameAudio(held, bundled);
     const song = songOfEntry({
-      ...caughtUp(held, entry),
+      ...caughtUp(isBundled ? bundled : held, entry),
       fileUri: downloads.includes(held) ? audioPathOf(held) : null,
-      isBundled: haveSameAudio(held, bundled),
+      isBundled,
       isWithdrawn: !entry?.download,
       hasNewAudio: Boolean(entry?.download) && !haveSameAudio(held, entry),
     });
