@@ -39,6 +39,7 @@ export const TapPad = ({
   gradient,
   titleVariant = 'title',
   onTap,
+  buzzes = true,
   isDisabled,
   style,
   children,
@@ -46,12 +47,12 @@ export const TapPad = ({
   const styles = useStyles();
   const tone = gradient ? 'onColor' : 'accentText';
   const latestOnTap = useRef();
-  latestOnTap.current = onTap;
+  latestOnTap.current = (atMs) => {
+    if (buzzes) buzzForTap();
+    onTap(atMs);
+  };
 
-  const tap = useCallback((atMs) => {
-    buzzForTap();
-    latestOnTap.current(atMs);
-  }, []);
+  const tap = useCallback((atMs) => latestOnTap.current(atMs), []);
   useFocusEffect(
     useCallback(
       () => (isDisabled ? undefined : onSpaceBar(tap)),

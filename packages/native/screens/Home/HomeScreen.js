@@ -7,7 +7,7 @@ import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SongRow } from '../../components/SongRow';
-import { useSong } from '../../hooks/useSong';
+import { useSong, useStarterSong } from '../../hooks/useSong';
 import { useStreak } from '../../hooks/useStreak';
 import { useToday } from '../../hooks/useToday';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -26,16 +26,14 @@ export const HomeScreen = ({ navigation }) => {
   const unmapped = useSongs(({ songs }) =>
     songs.find(({ beatMap }) => !beatMap),
   );
-  const featured = lastPlayed ?? ready;
+  const starter = useStarterSong();
 
   return (
     <Screen isTab title="Unocho" titleVariant="title">
-      {featured && (
-        <SongHero
-          song={featured}
-          caption={t(lastPlayed ? 'home.lastPlayed' : 'home.ready')}
-        />
-      )}
+      <SongHero
+        song={lastPlayed ?? ready ?? starter}
+        caption={t(lastPlayed ? 'home.lastPlayed' : 'home.ready')}
+      />
       <Row>
         <Tally
           title={t('home.today')}
