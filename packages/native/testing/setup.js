@@ -10,6 +10,9 @@ jest.mock('expo-crypto', () => {
 });
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-localize', () => ({
   findBestLanguageTag: ([languageTag]) => ({ languageTag }),
