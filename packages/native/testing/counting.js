@@ -1,0 +1,52 @@
+import { steadyBeatMap } from '@unocho/core/beats';
+import { newProfile } from '@unocho/core/profile';
+import { clicksFor } from '../../../test/support/songs';
+import { documents } from '../device/files';
+import { silenceAll } from '../playback';
+import { openCountAlong } from '../stores/countAlong';
+import { onCountedBeat } from '../stores/countAlongBeats';
+import { countOf, useCountAlong } from '../stores/countAlongState';
+import { updateProfile } from '../stores/profile';
+import { saveSong } from '../stores/songs';
+
+/** A beat is 500 ms and an eight 4 s, from a first 1 at 1 s. */
+export const MAP = {
+  beatMap: steadyBeatMap(120, 1000),
+  sections: [
+    ['intro', 0, 2],
+    ['mambo', 4, 6],
+    ['coro', 6, 12],
+  ],
+};
+
+export const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+export const session = useCountAlong.getState;
+
+/** Starts each test afresh, with a log of counts shown and announced. */
+export const watchCounts = () => {
+  const log = { shown: [], announced: [] };
+  const clear = () => Object.assign(log, { shown: [], announced: [] });
+  onCountedBeat((beat) => log.announced.push(beat && beat.count));
+  useCountAlong.subscribe((state, before) => {
+    if (countOf(state) !== countOf(before)) log.shown.push(countOf(state));
+  });
+  beforeEach(() => {
+    updateProfile(newProfile('en'));
+    clear();
+  });
+  afterEach(async () => {
+    silenceAll();
+    await wait(3000);
+  });
+  return Object.assign(log, { clear });
+};
+
+export const countAlong = async (song, section) => {
+  if (song.fileUri) {
+    await documents.write(song.fileUri, clicksFor(song)[song.fileUri]);
+  }
+  saveSong(song);
+  openCountAlong(song, { via: song.fileUri ? 'app' : 'link', section });
+  await wait(300);
+};
