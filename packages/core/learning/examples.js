@@ -1,0 +1,83 @@
+import { VOICE_PATTERNS } from '../audio/index.js';
+import { eightsOf, notesOf, rowsOf } from '../band/index.js';
+import { lettersOf } from '../band/notation.js';
+import { COUNTS } from '../beats/index.js';
+
+/*
+ * An example is a piece for the band whose voice has no language yet, and:
+ *
+ *   marks  the counts that its drawing picks out
+ *   shows  the parts that are drawn, when not all who play
+ */
+
+const BAR_BEATS = COUNTS / 2;
+
+export const COUNTED = { voice: { pattern: 'all' } };
+
+/** "5, 6, 7, 8", and then the band alone. */
+export const COUNTED_IN = {
+  countIn: BAR_BEATS,
+  voice: { pattern: 'all', untilBeat: 0 },
+};
+
+export const WITH_SILENCES = { eights: 5, mutedBars: [2, 3, 6, 7] };
+
+export const BREAK_ON_FIVE = { break: '======== X-......' };
+
+/** Last eights that end on one hit. Each leaves four beats of quiet. */
+export const STOPS = {
+  one: { break: 'X-...... ........', counts: BAR_BEATS },
+  five: BREAK_ON_FIVE,
+};
+
+export const STOP_COUNTS = { one: 1, five: 5 };
+
+export const calling = (pattern) => ({
+  voice: { pattern },
+  marks: VOICE_PATTERNS[pattern],
+});
+
+export const stoppingOn = (stop) => ({
+  ...calling('oneFive'),
+  eights: [{}, {}, STOPS[stop]],
+  marks: [STOP_COUNTS[stop]],
+});
+
+export const exampleOf = (fields) => ({ eights: 4, marks: [], ...fields });
+
+export const pieceOfExample = (example, language) => ({
+  ...example,
+  voice: example.voice && { ...example.voice, language },
+});
+
+const isBreakHit = (eight, share) => {
+  const letters = lettersOf(eight.break ?? '');
+  return letters[share * letters.length] === 'X';
+};
+
+/** What to draw for each eight: `{ rows: [{ part, slots }], hasBreak }`. */
+export const drawingsOf = (example) => {
+  const { mutedBars = [], shows } = example;
+  const notes = notesOf(example).filter(
+    ({ beat }) => !mutedBars.includes(Math.floor(beat / BAR_BEATS)),
+  );
+  const drawn = shows ?? notes.map(({ part }) => part);
+  const struck = new Set(notes.map(({ part, beat }) => `${part} ${beat}`));
+
+  const asHeard = (eight, { part, slots }) => ({
+    part,
+    slots: slots.map((usual, slot) => {
+      const share = slot / slots.length;
+      if (!struck.has(`${part} ${eight.firstBeat + share * COUNTS}`))
+        return null;
+      return isBreakHit(eight, share) ? 'strong' : usual;
+    }),
+  });
+
+  return eightsOf(example).map((eight) => ({
+    hasBreak: Boolean(eight.break),
+    rows: rowsOf({ ...example, eights: [eight] })
+      .filter(({ part }) => drawn.includes(part))
+      .map((row) => asHeard(eight, row)),
+  }));
+};

@@ -1,0 +1,20 @@
+// Help fades in this order along every path.
+const HELPS = {
+  voice: { numbers: true, dot: true, voice: 'all' },
+  guide: { numbers: false, dot: true, voice: null },
+  band: { numbers: false, dot: true, voice: null },
+  arrangement: { numbers: false, dot: false, voice: null },
+};
+
+/** The trainer's round for a lesson. */
+export const roundOfLesson = ({ pathId, help, task }, bpm) => ({
+  mode: task.mode,
+  eights: task.eights,
+  piece: { ...task.piece, dance: pathId, bpm },
+  helps: { ...HELPS[help], voice: task.voice ?? HELPS[help].voice },
+  entersAtRandom: help === 'arrangement',
+});
+
+/** Beginners tap early and unevenly, so at first only the right beat counts. */
+export const markingOf = ({ help }) =>
+  ['voice', 'guide'].includes(help) ? 'accuracy' : 'timing';

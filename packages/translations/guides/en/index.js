@@ -1,0 +1,14 @@
+export { default as bachata } from './bachata.md';
+export { default as bells } from './bells.md';
+export { default as breaks } from './breaks.md';
+export { default as clave } from './clave.md';
+export { default as counting } from './counting.md';
+export { default as kizomba } from './kizomba.md';
+export { default as merengue } from './merengue.md';
+export { default as montuno } from './montuno.md';
+export { default as phrasing } from './phrasing.md';
+export { default as rumba } from './rumba.md';
+export { default as salsa } from './salsa.md';
+export { default as structure } from './structure.md';
+export { default as timings } from './timings.md';
+export { default as tumbao } from './tumbao.md';
