@@ -3,6 +3,7 @@ import { BeatMarkerScreen } from '../screens/BeatMarker/BeatMarkerScreen';
 import { CalibrationDialog } from '../screens/Calibration/CalibrationDialog';
 import { CountAlongScreen } from '../screens/CountAlong/CountAlongScreen';
 import { EditSongDialog } from '../screens/EditSongDialog';
+import { LessonScreen } from '../screens/Lesson/LessonScreen';
 import { MapEditorScreen } from '../screens/MapEditor/MapEditorScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { SongDetailScreen } from '../screens/SongDetail/SongDetailScreen';
@@ -13,9 +14,10 @@ export const FIRST_RUN = {
   Onboarding: { path: 'welcome', screen: () => OnboardingScreen },
 };
 
-// Songs open from several tabs, and Back returns to whichever it was.
+// Songs and lessons open from several tabs, and Back returns to whichever it was.
 export const PAGES = {
   Tabs: { screens: TAB_LINKS, screen: () => TabNavigator },
+  Lesson: { path: 'lessons/:lessonId', screen: () => LessonScreen },
   AddSong: { path: 'add', screen: () => AddSongScreen },
   SongDetail: { path: 'songs/:songId', screen: () => SongDetailScreen },
   BeatMarker: { path: 'songs/:songId/beats', screen: () => BeatMarkerScreen },

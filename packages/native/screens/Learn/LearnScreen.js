@@ -1,3 +1,66 @@
+import { currentDanceOf, guideById, standingOn } from '@unocho/core/learning';
+import { DANCES } from '@unocho/core/songs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { IconBadge } from '../../components/Badge';
+import { ListCard } from '../../components/Card';
+import { ChipChoice } from '../../components/Chip';
+import { Group } from '../../components/Group';
+import { HeaderAction } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { useLearner } from '../../hooks/useLearner';
+import { useTranslator } from '../../hooks/useTranslator';
+import { GuideRow } from '../Guides/GuideRow';
+import { LessonRow } from './LessonRow';
+import { PathSummary } from './PathSummary';
 
-export const LearnScreen = () => <Screen isTab title="Unocho" />;
+export const LearnScreen = ({ navigation, route }) => {
+  const t = useTranslator();
+  const learner = useLearner();
+  const asked = route.params?.dance;
+  const dance = DANCES.includes(asked) ? asked : currentDanceOf(learner);
+  const { steps, next } = standingOn(dance, learner);
+  const openGuides = () => navigation.navigate('Guides');
+
+  return (
+    <Screen
+      isTab
+      title={t('common.tabs.LearnTab')}
+      actions={
+        <HeaderAction
+          icon={BookOpen}
+          label={t('learn.guides.title')}
+          onPress={openGuides}
+        />
+      }>
+      <ChipChoice
+        scrolls
+        label={t('learn.path.dance')}
+        options={[...new Set([...learner.danceFocus, ...DANCES])]}
+        labelOf={(each) => t(`common.dances.${each}`)}
+        value={dance}
+        onChange={(chosen) => navigation.setParams({ dance: chosen })}
+      />
+      <PathSummary dance={dance} steps={steps} />
+      {steps.map((step) => (
+        <LessonRow
+          key={step.lesson.id}
+          {...step}
+          isNext={step.lesson === next}
+          isLocked={learner.isLocked(step.lesson)}
+        />
+      ))}
+      <Group title={t('learn.path.reading')}>
+        <ListCard>
+          <GuideRow guide={guideById(dance)} />
+          <ListRow
+            leading={<IconBadge icon={BookOpen} />}
+            title={t('learn.guides.all')}
+            note={t('learn.guides.allNote')}
+            onPress={openGuides}
+          />
+        </ListCard>
+      </Group>
+    </Screen>
+  );
+};
