@@ -13,6 +13,8 @@ const LONGEST_START_MS = 2000;
 const LONGEST_STALL_MS = 10_000;
 const LONGEST_LOAD_MS = 20_000;
 const END_SLACK_MS = 20;
+// More than a player and its clock ever differ by themselves.
+const FAR_MS = 1000;
 
 /**
  * One player, with a clock that follows it. `deck.onEvent` hears what nobody
@@ -97,7 +99,7 @@ const createDeck = (file, onLoaded) => {
     ringDueAlarms();
   };
 
-  const isAtEnd = () => player.positionMs() > deck.durationMs - 1000;
+  const isAtEnd = () => player.positionMs() > deck.durationMs - FAR_MS;
 
   const noticeOutsideChange = (playing) => {
     if (playing) {
@@ -108,7 +110,7 @@ const createDeck = (file, onLoaded) => {
 
   const noticeOutsideSeek = () => {
     const positionMs = player.positionMs();
-    if (Math.abs(positionMs - clock.timeAt(performance.now())) < 1000) return;
+    if (Math.abs(positionMs - clock.timeAt(performance.now())) < FAR_MS) return;
     clock.jumpTo(positionMs);
     deck.onEvent('moved');
   };
@@ -117,6 +119,7 @@ const createDeck = (file, onLoaded) => {
 
   const deck = {
     clock,
+    file,
     durationMs: 0,
     seeksRoughly: Boolean(file.seeksRoughly),
     onEvent: () => {},
@@ -175,6 +178,6 @@ export const openDeck = async (source) => {
     deck.release();
     throw error;
   }
-  deck.durationMs = player.durationMs() || Infinity;
+  deck.durationMs = file.durationMs || player.durationMs() || Infinity;
   return deck;
 };

@@ -27,6 +27,8 @@ const decode = async (song, isWanted) => {
   });
   const channels = decoded.slice(0, 2);
   const outline = await runInSlices(outlineOf(channels));
+  // A copy from before may be playing at this moment.
+  if (await findCopy(song)) return outline;
   const wav = await encodeWavInTurns({ channels, sampleRate: DECODE_RATE_HZ });
   // With no room for the copy, the song still has its outline and still plays.
   if (isWanted()) await saveCopy(song, wav).catch(() => removeCopies(song));
@@ -81,8 +83,8 @@ export const loadSongWav = async (song) =>
   cache.readBytes(await copyPathOf(song));
 
 /**
- * The file to play a song from. Players only guess at a place in an mp3, so it
- * plays from its decoded copy. Where there can be none, `seeksRoughly` says so.
+ * The file to play a song from. Players only guess at an mp3's length and at a
+ * place in it, so it plays from its decoded copy wherever there can be one.
  */
 export const openSongFile = async (song) => {
   const uri = await originalUriOf(song);
@@ -90,7 +92,7 @@ export const openSongFile = async (song) => {
   try {
     return { uri: await cache.uriOf(await copyPathOf(song)) };
   } catch {
-    return { uri, seeksRoughly: true };
+    return { uri, seeksRoughly: true, durationMs: song.durationMs };
   }
 };
 

@@ -65,6 +65,17 @@ test('a missing file is reported even while its copy is cached', async () => {
   await expect(openSongFile(song)).rejects.toThrow('problems.fileMissing');
 });
 
+test('decoding a song again leaves the copy that may be playing', async () => {
+  const song = await stored('son');
+  await openSongFile(song);
+  await loadSongOutline(await stored('other'));
+  const remove = jest.spyOn(cache, 'remove');
+  await loadSongOutline(song);
+  expect(decodeAudioData).toHaveBeenCalledTimes(3);
+  expect(remove).not.toHaveBeenCalled();
+  remove.mockRestore();
+});
+
 test('a copy that was cut off is made again', async () => {
   const song = await stored('son');
   const wav = await loadSongWav(song);

@@ -25,8 +25,8 @@ export const openBytes = async (bytes, extension) => {
   return { uri: await cache.uriOf(path), close };
 };
 
-/** The file, `{ uri, close? }`, of a source: `{ wav }`, `{ song }` or `{ uri }`. */
-export const openSource = async ({ wav, song, uri }) => {
+/** The file, `{ uri, close? }`, of a source: `{ wav }`, `{ song }` or `{ file }`. */
+export const openSource = async ({ wav, song, file }) => {
   if (wav) return openBytes(await wav, 'wav');
-  return song ? openSongFile(song) : { uri };
+  return song ? openSongFile(song) : file;
 };

@@ -1,5 +1,12 @@
+import { onHeadphonesPulled } from '../device/playerHeadphones';
+
 // Every track that holds something to play.
 const tracks = new Set();
+
+let headphonesWatch;
+
+const pauseAllBut = (kept) =>
+  [...tracks].forEach((track) => track !== kept && track.pause());
 
 const songIdOf = (track) => track.getState().source?.song?.id;
 
@@ -10,7 +17,8 @@ export const leaveStage = (track) => tracks.delete(track);
 /** Only one thing sounds at a time: pauses every track but this one. */
 export const takeStage = (track) => {
   enterStage(track);
-  [...tracks].forEach((other) => other !== track && other.pause());
+  pauseAllBut(track);
+  headphonesWatch ??= onHeadphonesPulled(() => pauseAllBut(null));
 };
 
 export const songIdsOnStage = () => [...tracks].map(songIdOf).filter(Boolean);

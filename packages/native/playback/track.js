@@ -81,7 +81,7 @@ export const createTrack = ({ onLockScreen = false } = {}) => {
     takeStage(track);
     cue.plays = true;
     if (!deck) return;
-    if (is('ended')) seek(0);
+    if (clock.timeAt(performance.now()) >= deck.durationMs) seek(0);
     setState({ status: 'playing' });
     try {
       await enterAudioMode({ mixes: false });
@@ -129,7 +129,11 @@ export const createTrack = ({ onLockScreen = false } = {}) => {
     if (!deck) return load(source, { fromMs: placeNow(), plays: cue.plays });
     const myTurn = ++turn;
     const asked = getState();
-    const next = await openOnTurn(source, myTurn);
+    const isLoop = source.song && source === asked.source;
+    const next = await openOnTurn(
+      isLoop ? { file: deck.file } : source,
+      myTurn,
+    );
     if (!next) return;
 
     // A pause, a seek or a change of speed spoils the aim. A crossing that was

@@ -9,7 +9,9 @@ const CHECK_EVERY_MS = 600;
 const MOST_TRIES = 3;
 // Further out than this, the voice is cued again. Nearer, it is eased back.
 const OUT_OF_STEP_MS = 22;
-const IN_STEP_MS = 5;
+// The same, on a device that has just failed to cue it any closer.
+const LOST_MS = 120;
+const IN_STEP_MS = 4;
 // Half a semitone for a moment, which nobody hears in speech.
 const EASING = 0.03;
 
@@ -48,22 +50,23 @@ export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
       // The music is only now starting, so the two can set off together.
       await deck.seek(targetAt(performance.now()));
       if (isWanted()) deck.play();
-      return;
+      return true;
     }
     deck.setVolume(INAUDIBLE);
     for (let tries = 1; tries <= MOST_TRIES && isWanted(); tries++) {
       const aheadMs = await startInStep(deck, targetAt, { rate: 1, isWanted });
-      if (Math.abs(aheadMs) < OUT_OF_STEP_MS) return;
+      if (Math.abs(aheadMs) < OUT_OF_STEP_MS) return true;
     }
+    return false;
   };
 
-  const holdInStep = async (deck, targetAt, isWanted) => {
+  const holdInStep = async (deck, targetAt, mostOffMs, isWanted) => {
     await sleep(FIRST_CHECK_MS);
     while (isWanted() && take.covers(clock.timeAt(performance.now()))) {
       const nowMs = performance.now();
       const aheadMs = deck.clock.timeAt(nowMs) - targetAt(nowMs);
       const offMs = clock.isRunning() ? Math.abs(aheadMs) : 0;
-      if (offMs > OUT_OF_STEP_MS) return;
+      if (offMs > mostOffMs) return;
       if (offMs > IN_STEP_MS) {
         deck.bendRate(1 - Math.sign(aheadMs) * EASING);
         await sleep(offMs / EASING);
@@ -81,13 +84,14 @@ export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
       if (!isWanted()) return;
       const deck = decks.find((each) => each !== speaking?.deck);
       const targetAt = (atMs) => current.placeOf(clock.timeAt(atMs));
-      await cue(deck, targetAt, isWanted);
+      const isInStep = await cue(deck, targetAt, isWanted);
       if (!isWanted()) return;
       deck.setVolume(1);
       hush();
       speaking = { deck, take: current };
       cueing = null;
-      await holdInStep(deck, targetAt, isWanted);
+      const mostOffMs = isInStep ? OUT_OF_STEP_MS : LOST_MS;
+      await holdInStep(deck, targetAt, mostOffMs, isWanted);
     }
   };
 

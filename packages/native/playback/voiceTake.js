@@ -31,7 +31,9 @@ export const openVoiceTake = (script, aroundMs) => {
   const toMs = fromMs === latestFromMs ? lastMs : fromMs + spanMs;
 
   const file = openSource({ wav: render(script, fromMs, toMs) });
-  const openings = [1, 2].map(async () => openDeck({ uri: (await file).uri }));
+  const openings = [1, 2].map(async () =>
+    openDeck({ file: { uri: (await file).uri } }),
+  );
 
   return {
     script,

@@ -3,6 +3,7 @@ import { sum } from '@unocho/core/numbers';
 import { AppState } from 'react-native';
 import { fileSong, linkSong } from '../../../test/support/songs';
 import { buzzForOne } from '../device/haptics';
+import { onHeadphonesPulled } from '../device/playerHeadphones';
 import { forgetSongAudio } from '../playback';
 import {
   countAlong,
@@ -18,6 +19,7 @@ import { updateProfile } from './profile';
 import { ownSongById, saveSong } from './songs';
 
 jest.mock('../device/haptics');
+jest.mock('../device/playerHeadphones');
 
 const log = watchCounts();
 const place = () => [session().position.eight, session().position.count];
@@ -74,9 +76,12 @@ describe('a song in the app', () => {
     expect([place(), buzzForOne.mock.calls.length]).toEqual([[0, 1], 1]);
   });
 
-  test('a call pauses the song, and the count with it', async () => {
+  test.each([
+    ['a call', fakeAudio.interrupt],
+    ['pulling the headphones', () => onHeadphonesPulled.mock.lastCall[0]()],
+  ])('%s pauses the song, and the count with it', async (_, interrupt) => {
     await countAlong(song, mambo);
-    fakeAudio.interrupt();
+    interrupt();
     await wait(5000);
     expect(session().playback.status).toBe('paused');
     expect(log.announced).toEqual([1, null]);

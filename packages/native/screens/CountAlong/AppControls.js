@@ -1,13 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { PlayButton } from '../../components/PlayButton';
+import { onSpaceBar } from '../../device/spaceBar';
 import { useTranslator } from '../../hooks/useTranslator';
 import {
   goToSection,
@@ -28,6 +30,7 @@ const Transport = () => {
   const status = useCountAlong(({ playback }) => playback.status);
   const previous = useCountAlong((session) => neighboursOf(session).previous);
   const next = useCountAlong((session) => neighboursOf(session).next);
+  useFocusEffect(useCallback(() => onSpaceBar(track.toggle), [track]));
   return (
     <Row gap={22} justify="center">
       <IconButton

@@ -7,9 +7,10 @@ import { formatTime, isOwnSong } from '@unocho/core/songs';
 import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { MenuSheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
@@ -28,6 +29,13 @@ import { useIsNarrow } from './useIsNarrow';
 
 const SIGNS = ['−', '', '+'];
 
+const styles = StyleSheet.create({
+  controls: { width: '100%', maxWidth: 460, alignSelf: 'center' },
+  row: { alignItems: 'stretch' },
+  nudge: { minWidth: 158 },
+  moved: { flexGrow: 1 },
+});
+
 const KeepOffer = ({ resyncedAtMs }) => {
   const t = useTranslator();
   const [isAsking, setAsking] = useState(false);
@@ -43,7 +51,7 @@ const KeepOffer = ({ resyncedAtMs }) => {
   });
   return (
     <Row gap={7}>
-      <AppText role="status" variant="label" style={{ flexGrow: 1 }}>
+      <AppText role="status" variant="label" style={styles.moved}>
         {t('count.resync.moved')}
       </AppText>
       <Chip label={t('common.undo')} onPress={undoRecount} />
@@ -78,16 +86,16 @@ export const SyncControls = () => {
   };
 
   return (
-    <>
+    <Column gap={6} style={styles.controls}>
       {resyncedAtMs !== null && <KeepOffer resyncedAtMs={resyncedAtMs} />}
-      <Row gap={8} style={{ alignItems: 'stretch' }}>
+      <Row gap={8} style={styles.row}>
         <Stepper
           label={t('count.nudge.label')}
           text={t('count.nudge.value', { ms: sign + Math.abs(nudgeMs) })}
           canLower={nudgeMs > -MOST_NUDGE_MS}
           canRaise={nudgeMs < MOST_NUDGE_MS}
           onStep={nudge}
-          style={{ minWidth: 158 }}
+          style={styles.nudge}
         />
         <PillButton
           fills
@@ -98,6 +106,6 @@ export const SyncControls = () => {
           onTap={resync}
         />
       </Row>
-    </>
+    </Column>
   );
 };
