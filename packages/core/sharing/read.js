@@ -18,8 +18,8 @@ export const readSharedMaps = ({ name, bytes }) => {
   const attempt = (step, reason) => {
     try {
       return step();
-    } catch {
-      throw refusal(reason);
+    } catch ({ message }) {
+      throw refusal(reason, { cause: message });
     }
   };
 
@@ -35,10 +35,9 @@ export const readSharedMaps = ({ name, bytes }) => {
   if (!text.includes(FORMAT)) throw refusal('notAMap');
   const file = attempt(() => JSON.parse(text), 'damaged');
   if (file.format !== FORMAT) throw refusal('notAMap');
-  if (!v.is(VersionSchema, file.version)) throw refusal('damaged');
+  if (!v.is(VersionSchema, file.version)) throw refusal('noVersion');
   if (file.version > VERSION) throw refusal('newer');
-  if (!Array.isArray(file.songs)) throw refusal('damaged');
-  if (!file.songs.length) throw refusal('empty');
+  if (!Array.isArray(file.songs) || !file.songs.length) throw refusal('empty');
   if (file.songs.length > MAX_SHARED_SONGS) {
     throw refusal('tooMany', { limit: MAX_SHARED_SONGS });
   }
@@ -48,9 +47,8 @@ export const readSharedMaps = ({ name, bytes }) => {
       abortEarly: true,
     });
     if (success) return output;
-    const field = issues[0].path?.[0].key;
-    throw field
-      ? refusal(`song.${field}`, { number: index + 1 })
-      : refusal('damaged');
+    // What is not a song at all has no title either.
+    const field = issues[0].path?.[0].key ?? 'title';
+    throw refusal(`song.${field}`, { number: index + 1 });
   });
 };

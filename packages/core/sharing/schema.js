@@ -15,6 +15,12 @@ export const MAX_SHARED_BYTES = 32 * MEGABYTE;
 export const MAX_SHARED_SONGS = 5000;
 const MAX_RESTARTS = 2000;
 
+/** Pasted text brings line breaks, tabs and no-break spaces along. */
+export const onOneLine = (text) =>
+  text && text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
+const lineOf = (schema) => v.pipe(v.string(), v.transform(onOneLine), schema);
+
 const LinkSchema = v.pipe(
   v.string(),
   v.trim(),
@@ -25,15 +31,22 @@ const LinkSchema = v.pipe(
 );
 
 const SharedSectionSchema = v.pipe(
-  v.pick(SectionSchema, ['name', 'startCount', 'endCount']),
+  v.object({
+    name: lineOf(SectionSchema.entries.name),
+    ...v.pick(SectionSchema, ['startCount', 'endCount']).entries,
+  }),
   v.check(({ startCount, endCount }) => startCount < endCount),
 );
+
+const { title, artist, dance } = SongDetailsSchema.entries;
 
 /** One song of a shared file. Anything else that it holds is dropped. */
 export const SharedSongSchema = v.pipe(
   v.object({
     id: v.nullish(v.pipe(v.string(), v.uuid(), v.toLowerCase()), null),
-    ...SongDetailsSchema.entries,
+    title: lineOf(title),
+    artist: v.nullish(lineOf(artist), null),
+    dance,
     link: v.nullish(LinkSchema, null),
     durationMs: v.nullish(DurationSchema, null),
     beatMap: v.nullish(

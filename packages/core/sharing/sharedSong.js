@@ -1,14 +1,15 @@
 import * as v from 'valibot';
 import { colorSections } from '../sections/index.js';
 import { createSong, withBeatMap, withSections } from '../songs/index.js';
+import { onOneLine } from './schema.js';
 
 const UuidSchema = v.pipe(v.string(), v.uuid());
 
 /** What leaves the device, field by field, so that nothing else ever does. */
 export const sharedPartOf = ({ beatMap, ...song }) => ({
   id: v.is(UuidSchema, song.id) ? song.id : null,
-  title: song.title,
-  artist: song.artist,
+  title: onOneLine(song.title),
+  artist: onOneLine(song.artist),
   dance: song.dance,
   link: song.link,
   durationMs: song.durationMs,
@@ -18,7 +19,7 @@ export const sharedPartOf = ({ beatMap, ...song }) => ({
     restarts: beatMap.restarts,
   },
   sections: song.sections.map(({ name, startCount, endCount }) => ({
-    name,
+    name: onOneLine(name),
     startCount,
     endCount,
   })),
