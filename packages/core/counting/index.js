@@ -1,3 +1,2 @@
 export * from './beatCounter.js';
 export * from './places.js';
-export * from './resync.js';

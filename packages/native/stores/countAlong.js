@@ -1,5 +1,6 @@
 import { timeOfEight } from '@unocho/core/beats';
 import { isOwnSong } from '@unocho/core/songs';
+import { shallow } from 'zustand/shallow';
 import { mayAutoplay } from '../device/playerTraits';
 import { createTapTrack } from '../playback/tapTrack';
 import { createTrack } from '../playback/track';
@@ -14,7 +15,7 @@ export const closeCountAlong = () => getState().track?.release();
 // The song was edited, or given its audio again, while it was being counted.
 const adopt = (song) => {
   const { savedSong, track, via } = getState();
-  if (song === savedSong) return;
+  if (shallow(song, savedSong)) return;
   if (!song?.beatMap) return closeCountAlong();
   setState({ song, savedSong: song, resyncedAtMs: null, loopedId: null });
   if (via === 'app' && song.fileUri !== savedSong.fileUri) track.load({ song });

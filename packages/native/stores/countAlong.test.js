@@ -1,4 +1,4 @@
-import { withOneThroughout } from '@unocho/core/counting';
+import { withOneThroughout } from '@unocho/core/marking';
 import { sum } from '@unocho/core/numbers';
 import { AppState } from 'react-native';
 import { fileSong, linkSong } from '../../../test/support/songs';

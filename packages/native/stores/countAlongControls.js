@@ -7,15 +7,18 @@ import {
   sameCountIn,
   sectionAfter,
   sectionBefore,
-  withOneThroughout,
 } from '@unocho/core/counting';
+import { withNewBeats, withOneThroughout } from '@unocho/core/marking';
 import { clamp } from '@unocho/core/numbers';
-import { countClock, loopedSectionOf, useCountAlong } from './countAlongState';
+import {
+  countClock,
+  loopedSectionOf,
+  mapTimeNow,
+  useCountAlong,
+} from './countAlongState';
 import { saveSong } from './songs';
 
 const { getState, setState } = useCountAlong;
-
-const mapTimeNow = () => countClock.timeAt(performance.now());
 
 /** Goes to a time in the map. */
 export const seekTo = (ms) => getState().track.seek(ms + getState().nudgeMs);
@@ -62,19 +65,27 @@ export const toggleLoop = () => {
   }
 };
 
-export const recountFrom = (atMs) => {
+// Always from the saved song, so that repeated presses cannot walk its sections.
+const recounted = (withOne, ms) => {
   const { savedSong } = getState();
+  const beatMap = withOne(savedSong.beatMap, ms);
+  return beatMap === savedSong.beatMap
+    ? savedSong
+    : withNewBeats(savedSong, beatMap);
+};
+
+export const recountFrom = (atMs) => {
   const ms = countClock.timeAt(atMs);
-  const song = withOneThroughout(savedSong, ms);
-  setState({ song, resyncedAtMs: song === savedSong ? null : ms });
+  const song = recounted(withOneThroughout, ms);
+  setState({ song, resyncedAtMs: song === getState().savedSong ? null : ms });
 };
 
 export const undoRecount = () =>
   setState({ song: getState().savedSong, resyncedAtMs: null });
 
-/** Saves the re-sync, by `withOneThroughout` or by `withOneOnwards`. */
+/** Saves the re-sync, by `withOneThroughout` or by `withOneFrom`. */
 export const keepRecount = (withOne) =>
-  saveSong(withOne(getState().savedSong, getState().resyncedAtMs));
+  saveSong(recounted(withOne, getState().resyncedAtMs));
 
 // With a music app.
 

@@ -41,3 +41,5 @@ export const countClock = withNudge(
   },
   () => getState().nudgeMs,
 );
+
+export const mapTimeNow = () => countClock.timeAt(performance.now());

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useCallback, useRef, useState } from 'react';
+import { downloadingFirst } from '../../components/downloadingFirst';
 import { HeaderAction } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -15,6 +16,7 @@ import { isCounting, useCountAlong } from '../../stores/countAlongState';
 import { CountFace } from './CountFace';
 import { JoinSong } from './JoinSong';
 import { NoSound } from './NoSound';
+import { SyncControls } from './SyncControls';
 
 const viaOf = ({ source, fileUri }, asked) =>
   asked === 'link' || source === 'link' || (source === 'catalogue' && !fileUri)
@@ -52,6 +54,7 @@ const CountAlong = ({ song, route, navigation }) => {
       <Screen
         isWide
         title={song.title}
+        footer={Body === CountFace && <SyncControls />}
         actions={
           <>
             <WatchIndicator />
@@ -75,4 +78,6 @@ const CountAlong = ({ song, route, navigation }) => {
   );
 };
 
-export const CountAlongScreen = songScreen(CountAlong, { needsBeats: true });
+export const CountAlongScreen = songScreen(downloadingFirst(CountAlong), {
+  needsBeats: true,
+});

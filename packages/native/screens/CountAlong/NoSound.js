@@ -1,7 +1,8 @@
 import { isOwnSong } from '@unocho/core/songs';
 import { useNavigation } from '@react-navigation/native';
+import { MissingDownload } from '../../components/DownloadNotice';
 import { MissingFile } from '../../components/MissingFile';
-import { Notice, ProblemNotice } from '../../components/Notice';
+import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useCountAlong } from '../../stores/countAlongState';
@@ -22,7 +23,7 @@ const Reason = () => {
   return isOwnSong(song) ? (
     <MissingFile song={song} />
   ) : (
-    <Notice kind="warning" text={t('count.downloadMissing')} />
+    <MissingDownload song={song} />
   );
 };
 

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
 import { FONTS, RADIUS } from '../../config/theme';
@@ -8,7 +8,16 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { useCountAlong } from '../../stores/countAlongState';
 import { describePlace } from './describePlace';
 
-const SHADE = ['#00000000', '#00000055'];
+// A name with less of the window than this for each letter takes smaller type.
+const WIDTH_PER_LETTER = 28;
+const SHADE = (
+  <LinearGradient
+    colors={['#00000000', '#00000055']}
+    start={[0.2, 0]}
+    end={[0.8, 1]}
+    style={StyleSheet.absoluteFill}
+  />
+);
 // Marks where the name goes in a sentence. No text field can type it.
 const NAME = '\0';
 
@@ -26,7 +35,6 @@ const useStyles = themedStyles(({ colors, type }) => ({
     fontSize: type.title.fontSize * 1.25,
     lineHeight: type.title.lineHeight * 1.25,
   },
-  noName: { opacity: 0.8 },
   progress: { flexShrink: 0 },
   next: { fontFamily: FONTS.regular, minHeight: type.heading.lineHeight },
 }));
@@ -34,38 +42,39 @@ const useStyles = themedStyles(({ colors, type }) => ({
 export const SectionCard = () => {
   const t = useTranslator();
   const styles = useStyles();
-  const { section, label, progress, next } = describePlace(t, useCountAlong());
+  const session = useCountAlong();
+  const { section, label, progress, next } = describePlace(t, session);
   const [before, after] = next
     ? t('count.next', { ...next, name: NAME }).split(NAME)
     : [];
+  const mostLetters = useWindowDimensions().width / WIDTH_PER_LETTER;
+  const isLarge = section && label.length <= mostLetters;
+  const nextVariant = next?.name.length > mostLetters ? 'label' : 'heading';
 
   return (
     <View style={[styles.card, section && { backgroundColor: section.color }]}>
-      <LinearGradient
-        colors={SHADE}
-        start={[0.2, 0]}
-        end={[0.8, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+      {section && SHADE}
       <Row justify="space-between" style={styles.top}>
         <AppText
-          variant={section ? 'title' : 'heading'}
+          variant={isLarge ? 'title' : 'heading'}
           tone="onColor"
           numberOfLines={1}
-          style={section ? styles.name : styles.noName}>
+          style={isLarge && styles.name}>
           {label}
         </AppText>
         <AppText variant="note" tone="onColor" style={styles.progress}>
           {progress}
         </AppText>
       </Row>
-      <AppText variant="heading" tone="onColor" style={styles.next}>
-        {before}
-        <AppText variant="heading" tone="onColor">
-          {next?.name}
+      {session.song.sections.length > 0 && (
+        <AppText variant={nextVariant} tone="onColor" style={styles.next}>
+          {before}
+          <AppText variant={nextVariant} tone="onColor">
+            {next?.name}
+          </AppText>
+          {after}
         </AppText>
-        {after}
-      </AppText>
+      )}
     </View>
   );
 };

@@ -1,8 +1,5 @@
-import {
-  MOST_NUDGE_MS,
-  withOneOnwards,
-  withOneThroughout,
-} from '@unocho/core/counting';
+import { MOST_NUDGE_MS } from '@unocho/core/counting';
+import { withOneFrom, withOneThroughout } from '@unocho/core/marking';
 import { formatTime, isOwnSong } from '@unocho/core/songs';
 import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
@@ -26,6 +23,7 @@ import {
 import { isCounting, useCountAlong } from '../../stores/countAlongState';
 import { showMessage } from '../../stores/dialogs';
 import { useIsNarrow } from './useIsNarrow';
+import { useTapGuard } from './useTapGuard';
 
 const SIGNS = ['−', '', '+'];
 
@@ -63,7 +61,7 @@ const KeepOffer = ({ resyncedAtMs }) => {
           title={t('count.resync.question')}
           items={[
             choice('throughout', MoveHorizontal, withOneThroughout),
-            choice('onwards', ArrowRightFromLine, withOneOnwards),
+            choice('onwards', ArrowRightFromLine, withOneFrom),
           ]}
           onClose={() => setAsking(false)}
         />
@@ -79,6 +77,7 @@ export const SyncControls = () => {
   const nudgeMs = useCountAlong((session) => session.nudgeMs);
   const resyncedAtMs = useCountAlong((session) => session.resyncedAtMs);
   const canResync = useCountAlong(isCounting);
+  const guard = useTapGuard();
   const sign = SIGNS[Math.sign(nudgeMs) + 1];
   const resync = (atMs) => {
     buzzForTap();
@@ -86,7 +85,7 @@ export const SyncControls = () => {
   };
 
   return (
-    <Column gap={6} style={styles.controls}>
+    <Column gap={6} style={[styles.controls, guard]}>
       {resyncedAtMs !== null && <KeepOffer resyncedAtMs={resyncedAtMs} />}
       <Row gap={8} style={styles.row}>
         <Stepper
