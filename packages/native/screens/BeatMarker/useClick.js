@@ -26,16 +26,14 @@ export const useClick = (song, track, beatMap) => {
         clickStrokes(beatsBetween(clicked, 0, song.durationMs)),
       );
     setProblem(null);
+    signal.addEventListener('abort', track.stay);
     await track.handOver({ song, wav, clicked });
   });
   useEffect(() => {
     const mixing = new AbortController();
     mix(mixing.signal).catch(setProblem);
-    return () => {
-      mixing.abort();
-      track.stay();
-    };
-  }, [clicked, track]);
+    return () => mixing.abort();
+  }, [clicked]);
 
   return clicked && problem;
 };
