@@ -5,9 +5,10 @@ import { DANCES } from '../songs/index.js';
 import { hasClave, TRAINER_MODES } from './modes.js';
 import { fitsRound } from './plan.js';
 
+export const MIN_GROOVE_BPM = 70;
 export const CLAVE_DIRECTIONS = ['2-3', '3-2'];
 export const CLAVE_TYPES = ['son', 'rumba'];
-export const ROUND_RATES = [0.5, 0.75, 0.9, 1, 1.1, 1.25];
+export const ROUND_RATES = [0.5, 0.75, 0.9, 1, 1.25];
 
 const SHARE_OF_USUAL_TEMPO = { beginner: 0.8, improver: 0.9, advanced: 1 };
 const VOICE_OF_MODE = { on1: 'oneFive', on2: 'twoSix' };

@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Row } from '../Layout';
 import { TapDot } from './TapDot';
-import { sideOf, TIMING_TONES } from './words';
+import { describeOffset, TIMING_TONES } from './words';
 
 const REACH_MS = 130;
 const TAPS_SHOWN = 3;
@@ -80,11 +80,10 @@ const readingOf = (t, stage, mark) => {
       note: t(`trainer.stages.${stage}.note`),
     };
   }
-  const { ms, side } = sideOf(mark.offsetMs);
   return {
     tone: TIMING_TONES[mark.timing],
     title: t(`trainer.timing.${mark.timing}`),
-    note: `${ms} ${t(`trainer.offset.${side}`)}`,
+    note: describeOffset(t, mark.offsetMs).join(' '),
   };
 };
 

@@ -1,6 +1,6 @@
 import { LEAST_TAPS } from '@unocho/core/training';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useProfile } from '../../stores/profile';
@@ -11,12 +11,10 @@ import { GroupTitle } from '../Group';
 import { Column, Row } from '../Layout';
 import { describeError } from '../Notice';
 import { Screen } from '../Screen';
+import { AfterTapping } from './AfterTapping';
 import { CalibrationNotice } from './CalibrationOffer';
 import { TapPlot } from './TapPlot';
-import { listCounts, sideOf } from './words';
-
-// The buttons appear where the pad was, under a thumb that may still be tapping.
-const STRAY_TAP_MS = 600;
+import { describeOffset, listCounts } from './words';
 
 const styles = StyleSheet.create({
   score: { fontSize: 92, lineHeight: 98 },
@@ -25,7 +23,6 @@ const styles = StyleSheet.create({
   figure: { paddingHorizontal: 4, paddingVertical: 12 },
   incomplete: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   reason: { maxWidth: 340 },
-  deaf: { pointerEvents: 'none' },
 });
 
 const sentenceOf = (t, { code, played, wanted, mode, beats }) =>
@@ -59,7 +56,7 @@ const Scored = ({ result, score, tip, children }) => {
   const t = useTranslator();
   const latencyMs = useProfile((profile) => profile.latencyMs);
   const [scoredWithMs] = useState(latencyMs);
-  const { ms, side } = sideOf(result.meanOffsetMs);
+  const [offset, offsetUnit] = describeOffset(t, result.meanOffsetMs);
   return (
     <>
       <Column accessible role="status" gap={0}>
@@ -79,7 +76,7 @@ const Scored = ({ result, score, tip, children }) => {
         />
       )}
       <Row gap={8} style={styles.figures}>
-        <Figure value={ms} unit={t(`trainer.offset.${side}`)} />
+        <Figure value={offset} unit={offsetUnit} />
         <Figure
           value={Math.round(result.steadinessMs)}
           unit={t('trainer.result.spread')}
@@ -123,16 +120,9 @@ const Incomplete = ({ result: { status, taps, problem }, children }) => {
  * the children follow the teacher's sentence, and `tip` follows the plot.
  */
 export const RoundResult = ({ title, footer, result, score, ...rest }) => {
-  const [isSettled, setIsSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSettled(true), STRAY_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
   const Outcome = result.status === 'complete' ? Scored : Incomplete;
   return (
-    <Screen
-      title={title}
-      footer={<Column style={!isSettled && styles.deaf}>{footer}</Column>}>
+    <Screen title={title} footer={<AfterTapping>{footer}</AfterTapping>}>
       <Outcome result={result} score={score ?? result.score} {...rest} />
     </Screen>
   );

@@ -5,10 +5,11 @@ export const TIMING_TONES = {
   off: 'danger',
 };
 
-export const sideOf = (offsetMs) => {
+/** An offset as a figure and its unit: `[14, 'ms early']`. */
+export const describeOffset = (t, offsetMs) => {
   const ms = Math.round(Math.abs(offsetMs));
-  if (!ms) return { ms, side: 'exact' };
-  return { ms, side: offsetMs < 0 ? 'early' : 'late' };
+  const side = offsetMs < 0 ? 'early' : 'late';
+  return [ms, t(`trainer.offset.${ms ? side : 'exact'}`)];
 };
 
 export const nameCount = (t, count) =>

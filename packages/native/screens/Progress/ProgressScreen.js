@@ -1,3 +1,59 @@
+import { recentEntries } from '@unocho/core/progress';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useMemo } from 'react';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useStreak } from '../../hooks/useStreak';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useLessonResults } from '../../stores/lessonResults';
+import { useSessions } from '../../stores/sessions';
+import { LatestRounds } from './LatestRounds';
+import { MeasureCard, MEASURES } from './MeasureCard';
+import { StreakCard } from './StreakCard';
+import { useDateFormat } from './useDateFormat';
 
-export const ProgressScreen = () => <Screen isTab title="Unocho" />;
+const DAY_AND_MONTH = { day: 'numeric', month: 'short' };
+
+export const ProgressScreen = ({ navigation }) => {
+  const t = useTranslator();
+  const dates = useDateFormat(DAY_AND_MONTH);
+  const streak = useStreak();
+  const { sessions } = useSessions();
+  const { results } = useLessonResults();
+  const entries = useMemo(
+    () => recentEntries({ sessions, results }),
+    [sessions, results],
+  );
+  const openTrainer = () =>
+    navigation.navigate('TrainTab', {
+      screen: 'Trainer',
+      initial: false,
+      pop: true,
+    });
+
+  return (
+    <Screen isTab title={t('common.tabs.ProgressTab')}>
+      {streak.best > 0 && <StreakCard {...streak} />}
+      {entries.length ? (
+        MEASURES.map((measure) => (
+          <MeasureCard
+            key={measure}
+            measure={measure}
+            entries={entries}
+            dates={dates}
+          />
+        ))
+      ) : (
+        <EmptyState
+          icon={ChartLine}
+          title={t('progress.empty.title')}
+          text={t('progress.empty.text')}
+          action={{ label: t('progress.empty.action'), onPress: openTrainer }}
+        />
+      )}
+      {sessions.length > 0 && (
+        <LatestRounds sessions={sessions} dates={dates} />
+      )}
+    </Screen>
+  );
+};

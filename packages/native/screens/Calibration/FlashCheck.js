@@ -1,0 +1,52 @@
+import { calibrationWav, clickAtTime } from '@unocho/core/calibration';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { IconBadge } from '../../components/Badge';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { ProblemNotice } from '../../components/Notice';
+import { PlayButton } from '../../components/PlayButton';
+import { useFrameValue } from '../../hooks/useFrameValue';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useTrack } from '../../playback';
+
+const LIT_SHARE = 0.15;
+
+const Light = ({ track, isPlaying }) => {
+  const isLit = useFrameValue(() => {
+    const click = clickAtTime(track.heardAt());
+    return isPlaying && click >= 0 && click % 1 < LIT_SHARE;
+  }, isPlaying);
+  return (
+    <IconBadge
+      icon={Lightbulb}
+      size={48}
+      isFilled={isLit}
+      {...(isLit && { tone: 'onColor', tint: 'button' })}
+    />
+  );
+};
+
+/** Flashes when, by the saved delay, each click reaches the ear. */
+export const FlashCheck = () => {
+  const t = useTranslator();
+  const { track, isPlaying, problem } = useTrack();
+  const play = () => track.load({ wav: calibrationWav() }, { plays: true });
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          leading={<Light track={track} isPlaying={isPlaying} />}
+          title={t('trainer.calibration.check.title')}
+          note={t('trainer.calibration.check.note')}
+          control={
+            <PlayButton
+              isPlaying={isPlaying}
+              onPress={isPlaying ? track.pause : play}
+            />
+          }
+        />
+      </ListCard>
+      <ProblemNotice error={problem} />
+    </>
+  );
+};

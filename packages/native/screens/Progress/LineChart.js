@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { Column, Row } from '../../components/Layout';
+import { useTheme } from '../../hooks/useTheme';
+
+export const AXIS_WIDTH = 30;
+
+const HEIGHT = 84;
+const LABEL_HEIGHT = 16;
+const LEVELS = [100, 50, 0];
+const DOT_RADIUS = 4.5;
+
+const styles = StyleSheet.create({
+  axis: { width: AXIS_WIDTH, height: HEIGHT, justifyContent: 'space-between' },
+  level: {
+    marginRight: 6,
+    fontSize: 12,
+    lineHeight: LABEL_HEIGHT,
+    textAlign: 'right',
+  },
+});
+
+const yOf = (value) =>
+  LABEL_HEIGHT / 2 + (1 - value / 100) * (HEIGHT - LABEL_HEIGHT);
+
+const Lines = ({ runs, length, tone, width }) => {
+  const { colors } = useTheme();
+  const xOf = (index) =>
+    DOT_RADIUS +
+    (width - 2 * DOT_RADIUS) * (length > 1 ? index / (length - 1) : 0.5);
+  const pathOf = (lines) =>
+    lines
+      .map((line) => line.map(({ index, value }) => [xOf(index), yOf(value)]))
+      .map((points) => `M${points.join(' ')}`)
+      .join('');
+  const dot = ({ index, value }, radius) => (
+    <Circle
+      key={index}
+      cx={xOf(index)}
+      cy={yOf(value)}
+      r={radius}
+      fill={colors[tone]}
+    />
+  );
+  const pen = {
+    fill: 'none',
+    stroke: colors[tone],
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
+  const gaps = runs.slice(1).map(([next], index) => [runs[index].at(-1), next]);
+  return (
+    <Svg width={width} height={HEIGHT}>
+      <Path
+        d={LEVELS.map((level) => `M0,${yOf(level)}H${width}`).join('')}
+        stroke={colors.line}
+      />
+      <Path {...pen} d={pathOf(gaps)} strokeDasharray="0.5 4" opacity={0.8} />
+      <Path {...pen} d={pathOf(runs)} strokeWidth={2.5} />
+      {runs.map((run) => run.length === 1 && dot(run[0], 2.75))}
+      {runs.length > 0 && dot(runs.at(-1).at(-1), DOT_RADIUS)}
+    </Svg>
+  );
+};
+
+/**
+ * Runs of `{ index, value }`, from 0 to 100 over `length` places. Only a trail
+ * of faint dots crosses the gap between two runs.
+ */
+export const LineChart = (props) => {
+  const [width, setWidth] = useState(0);
+  return (
+    <Row gap={0}>
+      <View style={styles.axis}>
+        {LEVELS.map((level) => (
+          <AppText
+            key={level}
+            tone="note"
+            allowFontScaling={false}
+            style={styles.level}>
+            {level}
+          </AppText>
+        ))}
+      </View>
+      <Column
+        fills
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {width > 0 && <Lines width={width} {...props} />}
+      </Column>
+    </Row>
+  );
+};

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_BPM, timeOfEight } from '@unocho/core/beats';
+import { DANCES, formatTime, joinFacts } from '@unocho/core/songs';
+import {
+  grooveFor,
+  MIN_GROOVE_BPM,
+  ROUND_RATES,
+  startsOf,
+  suitsMode,
+} from '@unocho/core/training';
+import { useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { DanceBadge } from '../../components/Badge';
+import { ListCard } from '../../components/Card';
+import { ChipChoice } from '../../components/Chip';
+import { Group } from '../../components/Group';
+import { ListRow } from '../../components/ListRow';
+import { TempoSlider } from '../../components/TempoSlider';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useProfile } from '../../stores/profile';
+import { changeSetup } from '../../stores/trainer';
+import { SongSheet } from './SongSheet';
+
+const A_SONG = 'song';
+
+const SongOptions = ({ setup, song, onChooseAnother }) => {
+  const t = useTranslator();
+  const names = new Map(startsOf(song).map(({ eight, name }) => [eight, name]));
+  const labelOfStart = (eight) =>
+    `${names.get(eight) ?? t('trainer.setup.firstOne')} ${formatTime(timeOfEight(song.beatMap, eight))}`;
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          lines={2}
+          leading={<DanceBadge dance={song.dance} />}
+          title={song.title}
+          note={joinFacts(
+            song.artist,
+            t('common.bpm', { bpm: Math.round(song.bpm * setup.rate) }),
+          )}
+          onPress={onChooseAnother}
+        />
+      </ListCard>
+      <Group title={t('trainer.setup.from')}>
+        <ChipChoice
+          label={t('trainer.setup.from')}
+          options={[...names.keys()]}
+          labelOf={labelOfStart}
+          value={setup.fromEight}
+          onChange={(fromEight) => changeSetup({ fromEight })}
+        />
+      </Group>
+      <Group title={t('trainer.setup.speed')}>
+        <ChipChoice
+          label={t('trainer.setup.speed')}
+          options={ROUND_RATES}
+          labelOf={(rate) =>
+            t('trainer.percent', { percent: Math.round(rate * 100) })
+          }
+          value={setup.rate}
+          onChange={(rate) => changeSetup({ rate })}
+        />
+      </Group>
+    </>
+  );
+};
+
+/** One of the band's grooves at a tempo, or a song from a place at a speed. */
+export const MusicPicker = ({ setup, song }) => {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const level = useProfile((profile) => profile.level);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const dances = DANCES.filter((dance) => suitsMode(dance, setup.mode));
+  const choose = (music) =>
+    music === A_SONG
+      ? setIsChoosing(true)
+      : changeSetup({
+          ...(music !== setup.dance && grooveFor(music, level)),
+          songId: null,
+        });
+
+  return (
+    <Group title={t('trainer.setup.music')}>
+      <ChipChoice
+        label={t('trainer.setup.music')}
+        options={[...dances, A_SONG]}
+        labelOf={(music) =>
+          t(music === A_SONG ? 'trainer.setup.song' : `common.dances.${music}`)
+        }
+        value={song ? A_SONG : setup.dance}
+        onChange={choose}
+      />
+      {dances.length < DANCES.length && (
+        <AppText variant="note" tone="note">
+          {t('trainer.setup.claveDances')}
+        </AppText>
+      )}
+      {song ? (
+        <SongOptions
+          setup={setup}
+          song={song}
+
+          onChooseAnother={() => setIsChoosing(true)}
+        />
+      ) : (
+        <TempoSlider
+          bpm={setup.bpm}
+          minBpm={MIN_GROOVE_BPM}
+          maxBpm={MAX_BPM}
+          onChange={(bpm) => changeSetup({ bpm })}
+        />
+      )}
+      {isChoosing && (
+        <SongSheet
+          mode={setup.mode}
+          onChoose={({ id }) => changeSetup({ songId: id, fromEight: 0 })}
+          onOpenLibrary={() => navigation.navigate('LibraryTab')}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </Group>
+  );
+};

@@ -1,0 +1,82 @@
+import { joinFacts } from '@unocho/core/songs';
+import { roundOf, tipFor } from '@unocho/core/training';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Target from 'lucide-react-native/icons/target';
+import { useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Layout';
+import { MissingFile } from '../../components/MissingFile';
+import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { Round } from '../../components/round/Round';
+import { RoundResult } from '../../components/round/RoundResult';
+import { Screen } from '../../components/Screen';
+import { useTranslator } from '../../hooks/useTranslator';
+import { saveSession } from '../../stores/sessions';
+import { useSetup } from './useSetup';
+
+const FILE_MISSING = 'playback.problems.fileMissing';
+
+export const RoundScreen = ({ navigation }) => {
+  const t = useTranslator();
+  const { setup, song } = useSetup();
+  // Opened by its address, it waits: a browser makes no sound before a press.
+  const [hasStarted, setHasStarted] = useState(() =>
+    navigation.getState().routes.some(({ name }) => name === 'Trainer'),
+  );
+  const [result, setResult] = useState(null);
+  const round = roundOf({ setup, song });
+  const title = joinFacts(
+    t(`trainer.modes.${setup.mode}.name`),
+    song?.title ?? t('common.bpm', { bpm: setup.bpm }),
+  );
+
+  const finish = (finished) => {
+    if (finished.status === 'complete') saveSession(round, finished);
+    setResult(finished);
+  };
+
+  if (!hasStarted) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon={Target}
+          title={t('trainer.round.ready')}
+          text={t(`trainer.modes.${setup.mode}.line`)}
+          action={{
+            label: t('trainer.setup.start'),
+            onPress: () => setHasStarted(true),
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (!result) return <Round round={round} title={title} onFinish={finish} />;
+  return (
+    <RoundResult
+      result={result}
+      title={title}
+      tip={
+        <Notice icon={Lightbulb} text={t(`trainer.tips.${tipFor(round)}`)} />
+      }
+      footer={
+        <Row>
+          <PillButton
+            fills
+            kind="outline"
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
+          <PillButton
+            fills
+            label={t('trainer.round.again')}
+            onPress={() => setResult(null)}
+          />
+        </Row>
+      }>
+      {song && result.problem?.code === FILE_MISSING && (
+        <MissingFile song={song} />
+      )}
+    </RoundResult>
+  );
+};
