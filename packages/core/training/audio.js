@@ -42,15 +42,26 @@ const soften = (audio, { fromMs, toMs, gain, rampMs = RAMP_MS }) => {
   }
 };
 
-const countStrokes = (plan, beats, { language, bank }) => {
-  const { isCountedIn, startBeat, helps } = plan;
-  const countIn = beats.filter(({ beat }) => isCountedIn && beat < startBeat);
-  if (!helps.voice) return clickStrokes(countIn);
-  const scored = beats.filter(({ beat }) => beat >= startBeat);
+const countStrokes = (plan, { language, bank }) => {
+  const { beatMap, rate, isCountedIn, firstBeat, startBeat, endBeat } = plan;
+  const beatsOf = (from, to) =>
+    beatsBetween(
+      beatMap,
+      timeOfBeat(beatMap, from),
+      timeOfBeat(beatMap, to),
+    ).map((beat) => ({ ...beat, ms: beat.ms * rate }));
+  const say = (pattern, from, to) =>
+    voiceStrokes(beatsOf(from, to), { language, pattern }, bank).map(
+      (word) => ({ ...word, gain: SHARED_GAIN }),
+    );
+  const { voice } = plan.helps;
+  const countInBeat = isCountedIn ? firstBeat : startBeat;
+  if (!voice) return clickStrokes(beatsOf(countInBeat, startBeat));
   return [
-    ...voiceStrokes(countIn, { language, pattern: 'all' }, bank),
-    ...voiceStrokes(scored, { language, pattern: helps.voice }, bank),
-  ].map((word) => ({ ...word, gain: SHARED_GAIN }));
+    // Laid out with the next 1, so that the last word leaves room for it.
+    ...say('all', countInBeat, startBeat + 1).slice(0, -1),
+    ...say(voice, startBeat, endBeat),
+  ];
 };
 
 /**
@@ -58,31 +69,23 @@ const countStrokes = (plan, beats, { language, bank }) => {
  * counted in, with its muted bars silenced. `voice` is `{ language, bank }`.
  */
 export const mixRound = (plan, musicWav, voice) => {
-  const { beatMap, rate, firstBeat, startBeat, endBeat, helps } = plan;
+  const { beatMap, rate, startBeat, endBeat, helps } = plan;
   const lengthMs = plan.durationMs * rate;
-  const beats = beatsBetween(beatMap, 0, plan.endMs)
-    .filter(({ beat }) => beat >= firstBeat)
-    .map((beat) => ({ ...beat, ms: beat.ms * rate }));
-  const isHeard = ({ beat }) => !isMutedBeat(plan, beat);
-  const stretch = (fromBeat, toBeat, gain) => ({
-    fromMs: timeOfBeat(beatMap, fromBeat) * rate - AHEAD_MS,
-    toMs: timeOfBeat(beatMap, toBeat) * rate - AHEAD_MS,
-    gain,
-  });
+  const aheadOf = (beat) => timeOfBeat(beatMap, beat) * rate - AHEAD_MS;
 
-  const audio = excerptOf(musicWav, plan.source.fromMs, lengthMs);
-  soften(audio, { fromMs: 0, toMs: 0, gain: 0 });
+  const music = excerptOf(musicWav, plan.source.fromMs, lengthMs);
   if (plan.isCountedIn || helps.voice) {
-    const untilBeat = helps.voice ? endBeat : startBeat;
-    soften(audio, { ...stretch(firstBeat, untilBeat, SHARED_GAIN), fromMs: 0 });
+    const toMs = aheadOf(helps.voice ? endBeat : startBeat);
+    soften(music, { fromMs: 0, toMs, gain: SHARED_GAIN });
   }
+  const wav = mixOverWav(music.wav, countStrokes(plan, voice));
+
+  const silence = (fromMs, toMs, rampMs) =>
+    soften(readWav(wav), { fromMs, toMs, rampMs, gain: 0 });
+  silence(0, 0);
   for (let beat = startBeat; beat < endBeat; beat += COUNTS) {
-    if (!isHeard({ beat })) soften(audio, stretch(beat, beat + COUNTS, 0));
+    if (isMutedBeat(plan, beat)) silence(aheadOf(beat), aheadOf(beat + COUNTS));
   }
-  const end = { fromMs: lengthMs, toMs: lengthMs };
-  soften(audio, { ...end, gain: 0, rampMs: FADE_OUT_MS * rate });
-  return mixOverWav(
-    audio.wav,
-    countStrokes(plan, beats.filter(isHeard), voice),
-  );
+  silence(lengthMs, lengthMs, FADE_OUT_MS * rate);
+  return wav;
 };

@@ -9,7 +9,7 @@ import { Column, Row } from '../Layout';
 import { TapDot } from './TapDot';
 import { nameCount, TIMING_TONES } from './words';
 
-const HEIGHT = 136;
+const HEIGHT = 160;
 const LEAST_REACH_MS = 100;
 const MOST_LABELS = 12;
 const LABEL_WIDTH = 28;

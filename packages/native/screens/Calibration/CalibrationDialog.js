@@ -21,7 +21,7 @@ import { FlashCheck } from './FlashCheck';
 import { Measuring } from './Measuring';
 
 const STEP_MS = 10;
-const SHORTCUTS_MS = [0, 100, 200, 300];
+const SHORTCUTS_MS = [0, 150, 300];
 const LIMITS = {
   least: LEAST_CALIBRATION_TAPS,
   min: MIN_LATENCY_MS,

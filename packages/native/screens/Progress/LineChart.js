@@ -59,7 +59,7 @@ const Lines = ({ runs, length, tone, width }) => {
       />
       <Path {...pen} d={pathOf(gaps)} strokeDasharray="0.5 4" opacity={0.8} />
       <Path {...pen} d={pathOf(runs)} strokeWidth={2.5} />
-      {runs.map((run) => run.length === 1 && dot(run[0], 2.75))}
+      {runs.slice(0, -1).map((run) => run.length === 1 && dot(run[0], 2.75))}
       {runs.length > 0 && dot(runs.at(-1).at(-1), DOT_RADIUS)}
     </Svg>
   );

@@ -3,8 +3,9 @@ import { roundOf, tipFor } from '@unocho/core/training';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { MissingFile } from '../../components/MissingFile';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
@@ -16,6 +17,7 @@ import { saveSession } from '../../stores/sessions';
 import { useSetup } from './useSetup';
 
 const FILE_MISSING = 'playback.problems.fileMissing';
+const ROOMY_HEIGHT = 780;
 
 export const RoundScreen = ({ navigation }) => {
   const t = useTranslator();
@@ -25,6 +27,8 @@ export const RoundScreen = ({ navigation }) => {
     navigation.getState().routes.some(({ name }) => name === 'Trainer'),
   );
   const [result, setResult] = useState(null);
+  const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
+  const Buttons = isShort ? Row : Column;
   const round = roundOf({ setup, song });
   const title = joinFacts(
     t(`trainer.modes.${setup.mode}.name`),
@@ -60,19 +64,19 @@ export const RoundScreen = ({ navigation }) => {
         <Notice icon={Lightbulb} text={t(`trainer.tips.${tipFor(round)}`)} />
       }
       footer={
-        <Row>
+        <Buttons>
           <PillButton
-            fills
+            fills={isShort}
+            label={t('trainer.round.again')}
+            onPress={() => setResult(null)}
+          />
+          <PillButton
+            fills={isShort}
             kind="outline"
             label={t('common.done')}
             onPress={navigation.goBack}
           />
-          <PillButton
-            fills
-            label={t('trainer.round.again')}
-            onPress={() => setResult(null)}
-          />
-        </Row>
+        </Buttons>
       }>
       {song && result.problem?.code === FILE_MISSING && (
         <MissingFile song={song} />
