@@ -1,7 +1,11 @@
 import { newProfile } from '@unocho/core/profile';
 import { firstSetup, planRound, roundOf } from '@unocho/core/training';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { playbackEpochMs } from './sound.js';
 import { tapAt } from './taps.js';
+
+const AHEAD_MS = 600;
+const BATCH_MS = 2000;
 
 /** The stored state of the Tap Trainer. */
 export const trainerWith = (setup) => ({
@@ -28,10 +32,19 @@ export const storedSession = ({ startedAt, ...fields }) => ({
 /** The plan that the app makes from a stored set-up. */
 export const planFor = ({ setup }, song) => planRound(roundOf({ setup, song }));
 
-/** Waits for the sound, and taps the pad at times counted from its start. */
+/**
+ * Taps the pad at times counted from the start of the sound. A busy machine's
+ * player slips, so it is asked again where it is before every few taps.
+ */
 export const tapPadAt = async (page, timesMs) => {
+  if (!timesMs.length) return;
+  const [firstMs] = timesMs;
+  await sleep((await playbackEpochMs(page)) + firstMs - AHEAD_MS - Date.now());
   const startMs = await playbackEpochMs(page);
-  const epochTimesMs = timesMs.map((ms) => startMs + ms);
-  await tapAt(page.getByRole('button', { name: /^Tap / }), epochTimesMs);
-  return epochTimesMs;
+  const due = timesMs.filter((ms) => ms < firstMs + BATCH_MS);
+  await tapAt(
+    page.getByRole('button', { name: /^Tap / }),
+    due.map((ms) => startMs + ms),
+  );
+  await tapPadAt(page, timesMs.slice(due.length));
 };
