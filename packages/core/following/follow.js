@@ -1,73 +1,97 @@
-import { beatAtTime, timeOfBeat } from '../beats/index.js';
-import { median, range } from '../numbers/index.js';
+import { beatAtTime, COUNTS, timeOfBeat } from '../beats/index.js';
+import { range } from '../numbers/index.js';
 import { firstOneFrom, thinAnchors } from './anchors.js';
-import { LEAD_SPREAD_MS, TAP_LEAD_MS } from './numbering.js';
-import { startPulse } from './pulse.js';
-import { smooth } from './smooth.js';
+import { findDoubts, withoutSilentEnds, worthHearing } from './doubts.js';
+import { reporting } from './generators.js';
+import { gridOf, sharpen } from './grid.js';
+import { listen } from './listen.js';
+import { TAP_LEAD_MS } from './numbering.js';
+import { doTapsFit, placeTaps } from './placeTaps.js';
+import { hasRhythm } from './rhythm.js';
+import { mendSlips } from './slips.js';
 import { lineThrough } from './straightLine.js';
 import { readScaledTaps } from './taps.js';
-import { track, varianceOfMatch } from './track.js';
-import { findUnsure } from './unsure.js';
 
+// A band's tempo is a straight line for about this many taps, and the last ones
+// are those that the person was content with.
+const TAPS_USED = 24;
+const SHORTEST_BEAT_MS = 150;
+const LONGEST_BEAT_MS = 2000;
+const LISTENING_SHARE = 0.9;
+
+// The first 1 may be a rest, as in 2-3 clave, or the file's very first sample.
+const OPENING_REST_BEATS = 1.25;
+const EARLIEST_MS = -25;
+
+const latestFromZero = (points) => {
+  const latest = points.slice(-TAPS_USED);
+  return latest.map(([beat, ms]) => [beat - latest[0][0], ms]);
+};
+
+function* settle(onsets, heard, points, beatMs) {
+  if (heard.length <= COUNTS) return null;
+  const rough = yield* gridOf(heard, beatMs);
+  if (!doTapsFit(rough, points) || !(yield* hasRhythm(onsets, rough))) {
+    return null;
+  }
+  const doubts = yield* findDoubts(heard, rough);
+  const tapped = beatAtTime(rough, points[points.length >> 1][1]);
+  const mended = yield* mendSlips(onsets, rough, doubts, tapped);
+  return { grid: yield* sharpen(onsets, mended, beatMs), doubts };
+}
+
+const anchorsOf = (grid, one, stride) => {
+  const start = Math.max(beatAtTime(grid, EARLIEST_MS), -OPENING_REST_BEATS);
+  const zero = firstOneFrom(start, one, stride);
+  const pickup = Math.floor((zero - start) / stride);
+  const length = Math.max(
+    COUNTS,
+    Math.floor((grid.anchors.length - zero) / stride),
+  );
+  return thinAnchors(
+    range(pickup + length).map((index) => {
+      const beat = index - pickup;
+      return [beat, Math.max(0, timeOfBeat(grid, zero + beat * stride))];
+    }),
+  );
+};
+
+/**
+ * Follows the band through the whole song from taps made anywhere in it, and
+ * yields its progress from 0 to 1. Returns `{ beatMap, unsure }`, or null when
+ * the sound has no pulse that fits the taps. Without `oneMs`, the first tap is
+ * the 1.
+ */
 export function* followBeats(onsets, { taps, oneMs, scale = 1 }) {
   const read = readScaledTaps(taps, scale);
   if (!read) return null;
-  const { bpm, points, stride } = read;
-  const line = lineThrough(points.slice(0, 24));
-  const ahead = yield* track(
-    onsets,
-    startPulse(
-      line.timeOf(-1) + TAP_LEAD_MS,
-      line.beatMs,
-      LEAD_SPREAD_MS * 1.5,
-      0.02,
-    ),
+  const points = latestFromZero(read.points);
+  const { beatMs } = lineThrough(points);
+  if (beatMs < SHORTEST_BEAT_MS || beatMs > LONGEST_BEAT_MS) return null;
+  if (points[0][1] > onsets.durationMs) return null;
+
+  const heard = yield* reporting(
+    (share) => share * LISTENING_SHARE,
+    listen(onsets, points),
   );
-  if (ahead.length < 8) return null;
-  const turn = Math.min(32, ahead.length >> 2);
-  const behind = yield* track(
-    onsets,
-    startPulse(ahead[turn].ms, -ahead[turn].beatMs, 10, 0.01),
-    ahead.slice(turn, turn + 128).reverse(),
+  const settled = yield* reporting(
+    () => LISTENING_SHARE,
+    settle(onsets, withoutSilentEnds(heard), points, beatMs),
   );
-  const heard = [...behind.reverse(), ...ahead.slice(turn)];
-  if (median(heard.map(({ match }) => match)) < 3.2) return null;
-  const grid = {
-    anchors: smooth(
-      heard.map(({ ms }, beat) => [beat, ms + 0]),
-      {
-        varianceOf: (beat) => varianceOfMatch(heard[beat].match),
-        driftMs: line.beatMs * 0.004,
-      },
-    ).points,
-  };
-  const offset = median(
-    points.map(([beat, ms]) => beatAtTime(grid, ms + TAP_LEAD_MS) - beat),
-  );
-  const firstTapped = Math.round(offset * 2) / 2;
-  const one =
-    firstTapped +
-    (oneMs == null
-      ? 0
-      : Math.round(
-          beatAtTime(grid, oneMs + TAP_LEAD_MS) - (offset + firstTapped) / 2,
-        ));
-  const from = Math.max(
-    beatAtTime(grid, 0),
-    heard.findIndex(({ match }) => match > 0) - 0.5,
-  );
-  const first = firstOneFrom(from, one, stride);
-  const pickup = Math.floor((first - from) / stride);
-  const anchors = thinAnchors(
-    range(pickup + Math.max(2, Math.ceil((heard.length - first) / stride))).map(
-      (index) => [
-        index - pickup,
-        timeOfBeat(grid, first + (index - pickup) * stride),
-      ],
-    ),
-  );
+  if (!settled) return null;
+  yield 1;
+
+  const { grid, doubts } = settled;
+  const { firstTapped, leadMs } = placeTaps(onsets, grid, points, beatMs);
+  // A lone press shares only some of the lead that the taps had.
+  const meantMs = (oneMs ?? read.points[0][1]) + (leadMs + TAP_LEAD_MS) / 2;
+  const one = firstTapped + Math.round(beatAtTime(grid, meantMs) - firstTapped);
   return {
-    beatMap: { bpm, anchors, restarts: [] },
-    unsure: findUnsure(heard, grid),
+    beatMap: {
+      bpm: read.bpm,
+      anchors: anchorsOf(grid, one, read.stride),
+      restarts: [],
+    },
+    unsure: worthHearing(doubts, grid),
   };
 }

@@ -1,6 +1,7 @@
-export { finish } from './finish.js';
+export { finish } from './generators.js';
 export { followBeats } from './follow.js';
 export { fitLine } from './line.js';
 export { fitOnes } from './ones.js';
-export { ANALYSIS_RATE, measureOnsets } from './onsets.js';
+export { ANALYSIS_RATE } from './octaves.js';
+export { measureOnsets } from './onsets.js';
 export { readTaps } from './taps.js';

@@ -1,147 +1,111 @@
 import { mean, range } from '../numbers/index.js';
+import { BANDS, createOctaveMeter, frameSamplesAt } from './octaves.js';
 
-/** The sample rate that the analysis is made for, in Hz. */
-export const ANALYSIS_RATE = 11025;
-
-/** Octaves, from the güiro's above 2.8 kHz to the bass's below 170 Hz. */
-export const BANDS = 6;
-
-const FRAME_SAMPLES = 64;
-// The work between two yields, and the stretch that loudness is judged over.
-const BLOCK_FRAMES = 256;
-// Frames compared on each side of an onset. Low notes take longer to show.
-const AFTER_FRAMES = [2, 2, 2, 2, 3, 4];
-const BEFORE_FRAMES = 5;
+// 1.5 s: the work between two yields.
+const BLOCK_FRAMES = 128;
+// An onset is a rise over the sound just before it, which fades in 30 ms.
+const FADE = 0.66;
+// The share of a rise that each neighbouring frame gets.
+const BLUR = 0.28;
 // Sound this far under a band's mean energy is as good as silence.
 const QUIET_SHARE = 0.03;
-const SILENT_ENERGY = 1e-8;
-// A quiet passage is turned up, but not until its hiss looks like drums.
-const SONG_SHARE = 0.25;
-const LEAST_SPREAD = 0.02;
+const SILENT_ENERGY = 1e-7;
+// A dull passage is turned up, but not until its ripples look like drums.
+const WHOLE_SONG_SHARE = 0.25;
+const LEAST_SPREAD = 0.05;
+// The first of the three passes takes about this much of the time.
+const FILTER_SHARE = 0.8;
+
+const totalOf = (values, { from, to }) => {
+  let total = 0;
+  for (let frame = from; frame < to; frame++) total += values[frame];
+  return total;
+};
 
 /*
- * Splits the top octave off `signal` with a half-band filter, adds its energy
- * to the frames, and leaves the rest in `signal` at half the rate.
+ * Writes how sharply a band rises at each frame, from 0 to 1 whatever its
+ * loudness, blurred over three frames since players never strike quite
+ * together. Call the result with each block in turn.
  */
-const splitOctave = (signal, perFrame, memory, energies, from, to) => {
-  let [odd1, odd2, odd3, even1] = memory;
-  let read = 0;
-  let write = 0;
-  for (let frame = from; frame < to; frame++) {
-    let energy = 0;
-    for (const end = read + perFrame; read < end; read += 2) {
-      const odd0 = signal[read + 1];
-      const high =
-        0.5 * even1 - 0.28125 * (odd1 + odd2) + 0.03125 * (odd0 + odd3);
-      const low = even1 - high;
-      even1 = signal[read];
-      signal[write++] = low;
-      energy += high * high;
-      odd3 = odd2;
-      odd2 = odd1;
-      odd1 = odd0;
+const createRiseMeter = (energies, floor, strengths, band) => {
+  let memory = [floor, 0, 0];
+  return ({ from, to }) => {
+    let [before, earlier, middle] = memory;
+    let total = 0;
+    let squares = 0;
+    for (let frame = from; frame < to; frame++) {
+      const energy = energies[frame] + floor;
+      const rise = energy > before ? 1 - Math.sqrt(before / energy) : 0;
+      const strength = middle + BLUR * (earlier - 2 * middle + rise);
+      if (frame > 0) strengths[(frame - 1) * BANDS + band] = strength;
+      total += strength;
+      squares += strength * strength;
+      before = FADE * before + (1 - FADE) * energy;
+      earlier = middle;
+      middle = rise;
     }
-    energies[frame] += energy;
-  }
-  memory.set([odd1, odd2, odd3, even1]);
+    memory = [before, earlier, middle];
+    const centre = total / (to - from);
+    return { centre, variance: squares / (to - from) - centre ** 2 };
+  };
 };
 
-// How sharply the energy rises as each frame begins, from 0 to 1.
-const measureRises = (energies, band, floor, strengths, { from, to }) => {
-  const afterFrames = AFTER_FRAMES[band];
-  // The two lowest bands leave the filters a frame late.
-  const late = band >= BANDS - 2 ? 1 : 0;
-  let before = 0;
-  let after = 0;
-  for (let step = -BEFORE_FRAMES; step < afterFrames; step++) {
-    const energy = energies[from + late + step] ?? 0;
-    if (step < 0) before += energy;
-    else after += energy;
-  }
-  let total = 0;
-  let squares = 0;
-  for (let frame = from; frame < to; frame++) {
-    const ratio =
-      (before / BEFORE_FRAMES + floor) / (after / afterFrames + floor);
-    if (ratio < 1) {
-      const rise = 1 - Math.sqrt(ratio);
-      strengths[frame * BANDS + band] = rise;
-      total += rise;
-      squares += rise * rise;
-    }
-    const at = frame + late;
-    before +=
-      energies[at] - (at < BEFORE_FRAMES ? 0 : energies[at - BEFORE_FRAMES]);
-    after += energies[at + afterFrames] - energies[at];
-  }
-  const centre = total / (to - from);
-  return { centre, variance: squares / (to - from) - centre ** 2 };
-};
-
-const standardise = (strengths, band, centre, spread, { from, to }) => {
+const standardise = (strengths, band, centre, variance, { from, to }) => {
+  const spread = Math.sqrt(Math.max(LEAST_SPREAD ** 2, variance));
   for (let at = from * BANDS + band; at < to * BANDS; at += BANDS) {
     strengths[at] = (strengths[at] - centre) / spread;
   }
 };
 
-const totalOf = (values) => {
-  let total = 0;
-  for (let index = 0; index < values.length; index++) total += values[index];
-  return total;
-};
-
+/**
+ * Finds where notes begin in mono samples, and yields its progress from 0 to
+ * 1. `strengths[frame * BANDS + band]` is in standard deviations of the
+ * seconds around it, so a soft verse counts as much as a loud chorus.
+ */
 export function* measureOnsets(samples, sampleRate) {
-  const extraOctaves = Math.max(
-    0,
-    Math.round(Math.log2(sampleRate / ANALYSIS_RATE)),
-  );
-  const frameSamples = FRAME_SAMPLES << extraOctaves;
-  const frames = Math.floor(samples.length / frameSamples);
-  const blocks = range(Math.ceil(frames / BLOCK_FRAMES)).map((block) => ({
-    from: block * BLOCK_FRAMES,
-    to: Math.min(frames, (block + 1) * BLOCK_FRAMES),
+  const octaves = createOctaveMeter(samples, sampleRate, BLOCK_FRAMES);
+  const frames = octaves.energies[0].length;
+  const blocks = range(Math.ceil(frames / BLOCK_FRAMES)).map((index) => ({
+    index,
+    from: index * BLOCK_FRAMES,
+    to: Math.min(frames, (index + 1) * BLOCK_FRAMES),
   }));
-  const energies = range(BANDS).map(() => new Float32Array(frames + 8));
-  const memories = range(BANDS - 1 + extraOctaves).map(
-    () => new Float64Array(4),
-  );
-  const signal = new Float32Array(BLOCK_FRAMES * frameSamples);
-  for (const { from, to } of blocks) {
-    signal.set(samples.subarray(from * frameSamples, to * frameSamples));
-    memories.forEach((memory, octave) => {
-      const band = energies[Math.max(0, octave - extraOctaves)];
-      splitOctave(signal, frameSamples >> octave, memory, band, from, to);
+  const laterProgress = (pass, { to }) =>
+    FILTER_SHARE + ((1 - FILTER_SHARE) * (pass + to / frames)) / 2;
+
+  const floors = range(BANDS).fill(SILENT_ENERGY);
+  for (const block of blocks) {
+    octaves.measure(block);
+    octaves.energies.forEach((energies, band) => {
+      floors[band] += (QUIET_SHARE * totalOf(energies, block)) / frames;
     });
-    const bass = energies[BANDS - 1];
-    for (let frame = from, at = 0; frame < to; frame++, at += 2) {
-      bass[frame] = signal[at] * signal[at] + signal[at + 1] * signal[at + 1];
-    }
-    yield (0.8 * to) / frames;
+    yield (FILTER_SHARE * block.to) / frames;
   }
+
   const strengths = new Float32Array(frames * BANDS);
-  for (const band of range(BANDS)) {
-    const floor =
-      (QUIET_SHARE * totalOf(energies[band])) / frames + SILENT_ENERGY;
-    const stats = [];
-    for (const block of blocks) {
-      stats.push(measureRises(energies[band], band, floor, strengths, block));
-      if (stats.length % 32 === 0) yield 0.8 + (0.2 * band) / BANDS;
-    }
-    const songVariance = mean(stats.map(({ variance }) => variance));
-    blocks.forEach((block, index) => {
-      const near = stats.slice(Math.max(0, index - 1), index + 2);
-      const variance =
-        SONG_SHARE * songVariance +
-        (1 - SONG_SHARE) * mean(near.map((each) => each.variance));
-      standardise(
-        strengths,
-        band,
-        stats[index].centre,
-        Math.max(LEAST_SPREAD, Math.sqrt(variance)),
-        block,
-      );
-    });
-    yield 0.8 + (0.2 * (band + 1)) / BANDS;
+  const meters = octaves.energies.map((energies, band) =>
+    createRiseMeter(energies, floors[band], strengths, band),
+  );
+  const rises = [];
+  for (const block of blocks) {
+    rises.push(meters.map((measure) => measure(block)));
+    yield laterProgress(0, block);
   }
-  return { strengths, frames, frameMs: (1000 * frameSamples) / sampleRate };
+
+  const varianceIn = (some, band) =>
+    mean(some.map((bands) => bands[band].variance));
+  const songVariances = range(BANDS).map((band) => varianceIn(rises, band));
+  for (const block of blocks) {
+    const near = rises.slice(Math.max(0, block.index - 1), block.index + 2);
+    rises[block.index].forEach(({ centre }, band) => {
+      const variance =
+        WHOLE_SONG_SHARE * songVariances[band] +
+        (1 - WHOLE_SONG_SHARE) * varianceIn(near, band);
+      standardise(strengths, band, centre, variance, block);
+    });
+    yield laterProgress(1, block);
+  }
+
+  const frameMs = (1000 * frameSamplesAt(sampleRate)) / sampleRate;
+  return { strengths, frameMs, durationMs: frames * frameMs };
 }

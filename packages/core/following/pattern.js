@@ -1,53 +1,64 @@
-import { BANDS } from './onsets.js';
+import { COUNTS } from '../beats/index.js';
+import { range } from '../numbers/index.js';
+import { BANDS } from './octaves.js';
+import { placesOf, QUARTERS, SIZE } from './sound.js';
 
 /*
- * The sound of a beat is its onset strength in each band at each of these
- * places in it. A pattern is what one count of the eight has sounded like.
+ * A pattern is the sound that one count of the eight has had, in two halves:
+ * lately, which follows the arrangement, and in the long run, which outlasts a
+ * solo. The rates are how far each moves in one eight.
  */
-const PLACES = [0, 1 / 4, 1 / 2, 3 / 4];
-const SIZE = PLACES.length * BANDS;
+const LATELY_RATE = 0.4;
+const LONG_RUN_RATE = 0.04;
+const LATELY_SHARE = 0.35;
 
-// What any dance music does, whatever this song has done so far.
-const USUAL = [0.4, 0, 0.4, 0];
+// Whatever this song has done so far, dance music strikes its beats and, just
+// as hard, their "ands".
+const USUAL_STRENGTH = 0.45;
+const usualWith = (betweenShare) =>
+  range(SIZE).map(
+    (slot) =>
+      USUAL_STRENGTH * (Math.floor(slot / BANDS) % 2 ? betweenShare : 1),
+  );
+const USUAL = usualWith(0);
+// A slow beat leaves time to strike between those too.
+const SLOW_BEAT_MS = 430;
+const USUAL_WHEN_SLOW = usualWith(0.7);
 
-// A pattern has two halves: lately, which follows the arrangement, and in the
-// long run, which outlasts a solo.
-const LATELY_RATE = 0.35;
-const LONG_RUN_RATE = 0.06;
+// Any stroke lifts all the bands together, so what they share says less about
+// the count than how they differ.
+const SHARED_DISCOUNT = 0.4;
 
-/** How much the beat this many before says about the coming one. */
+// How much the beat this many before says about the coming one.
 const ECHOES = [
-  [2, 0.15],
-  [4, 0.25],
-  [8, 0.6],
+  { beats: 2, weight: 0.12 },
+  { beats: 4, weight: 0.2 },
+  { beats: COUNTS, weight: 0.5 },
 ];
 
-/** Where a beat's places lie in the onset strengths, from its own frame. */
-export const placesOf = ({ frameMs }, beatMs) =>
-  PLACES.map((place) => Math.round((place * beatMs) / frameMs) * BANDS);
-
-const stepBefore = (step, beats) => {
-  let found = step;
-  for (let back = 1; back < beats && found; back++) found = found.before;
-  return found;
+const patternBefore = (latest, beats) => {
+  let step = latest;
+  for (let back = 1; back < beats && step; back++) step = step.before;
+  return step?.pattern;
 };
 
+// Not quite zero, so that engines store patterns as fractions from the start.
+const BLANK = range(2 * SIZE).map(() => Number.EPSILON);
+
 /** The pattern of a step's count, now that the step has been heard too. */
-export const learnPattern = (onsets, step) => {
-  const { strengths, frameMs } = onsets;
-  const pattern =
-    stepBefore(step.before, 8)?.pattern?.slice() ??
-    new Array(2 * SIZE).fill(0.0);
-  const evenRate = 1 / (1 + Math.floor(step.index / 8));
-  const latelyRate = Math.max(LATELY_RATE, Math.min(0.5, evenRate));
-  const longRunRate = Math.max(LONG_RUN_RATE, Math.min(0.5, evenRate));
-  const start = Math.round(step.ms / frameMs) * BANDS;
-  let slot = 0;
-  for (const place of placesOf(onsets, step.pulse.beatMs)) {
-    const at = start + place;
-    const isInSong = at >= 0 && at < strengths.length;
-    for (let band = 0; band < BANDS; band++, slot++) {
-      const strength = isInSong ? strengths[at + band] : 0;
+export const learnPattern = (onsets, { before, index, ms, pulse }) => {
+  const { strengths } = onsets;
+  const pattern = (patternBefore(before, COUNTS) ?? BLANK).slice();
+  // A plain mean, until there are more eights than the rates remember.
+  const evenRate = 1 / (2 + Math.floor(index / COUNTS));
+  const latelyRate = Math.max(LATELY_RATE, evenRate);
+  const longRunRate = Math.max(LONG_RUN_RATE, evenRate);
+  const places = placesOf(onsets, ms, pulse.beatMs);
+  for (let quarter = 0; quarter < QUARTERS; quarter++) {
+    let at = places[quarter];
+    if (at < 0 || at >= strengths.length) continue;
+    for (let slot = quarter * BANDS, end = slot + BANDS; slot < end; slot++) {
+      const strength = strengths[at++];
       pattern[slot] += latelyRate * (strength - pattern[slot]);
       pattern[SIZE + slot] += longRunRate * (strength - pattern[SIZE + slot]);
     }
@@ -56,33 +67,41 @@ export const learnPattern = (onsets, step) => {
 };
 
 /** How the beat after a step should sound, as a vector of length 1. */
-export const expectedAfter = (step) => {
-  const expected = [];
-  for (let slot = 0; slot < SIZE; slot++)
-    expected.push(USUAL[Math.floor(slot / BANDS)]);
-  for (const [beats, weight] of ECHOES) {
-    const pattern = stepBefore(step, beats)?.pattern;
-    if (!pattern) break;
+export const expectedAfter = (step, tappedBeatMs) => {
+  const isSlow = Math.abs(tappedBeatMs) > SLOW_BEAT_MS;
+  const expected = (isSlow ? USUAL_WHEN_SLOW : USUAL).slice();
+  for (const { beats, weight } of ECHOES) {
+    const pattern = patternBefore(step, beats) ?? BLANK;
+    const lately = weight * LATELY_SHARE;
+    const longRun = weight - lately;
     for (let slot = 0; slot < SIZE; slot++) {
-      expected[slot] += (weight / 2) * (pattern[slot] + pattern[SIZE + slot]);
+      expected[slot] += lately * pattern[slot] + longRun * pattern[SIZE + slot];
     }
   }
   let squares = 0;
-  for (let slot = 0; slot < SIZE; slot++)
-    squares += expected[slot] * expected[slot];
-  const length = Math.sqrt(squares);
-  for (let slot = 0; slot < SIZE; slot++) expected[slot] /= length;
+  for (let start = 0; start < SIZE; start += BANDS) {
+    const end = start + BANDS;
+    let total = 0;
+    for (let slot = start; slot < end; slot++) total += expected[slot];
+    const shared = (SHARED_DISCOUNT * total) / BANDS;
+    for (let slot = start; slot < end; slot++) {
+      expected[slot] -= shared;
+      squares += expected[slot] * expected[slot];
+    }
+  }
+  const shrink = 1 / Math.sqrt(squares);
+  for (let slot = 0; slot < SIZE; slot++) expected[slot] *= shrink;
   return expected;
 };
 
-/** How well a beat that starts at a frame matches the expected sound. */
-export const matchAt = ({ strengths }, expected, places, frame) => {
+/** How well a beat matches the expected sound, if it comes some frames late. */
+export const matchOf = ({ strengths }, expected, places, lateFrames) => {
   let match = 0;
-  for (let place = 0, slot = 0; slot < SIZE; place++, slot += BANDS) {
-    const at = frame * BANDS + places[place];
+  for (let quarter = 0; quarter < QUARTERS; quarter++) {
+    let at = places[quarter] + lateFrames * BANDS;
     if (at < 0 || at >= strengths.length) continue;
-    for (let band = 0; band < BANDS; band++) {
-      match += expected[slot + band] * strengths[at + band];
+    for (let slot = quarter * BANDS, end = slot + BANDS; slot < end; slot++) {
+      match += expected[slot] * strengths[at++];
     }
   }
   return match;

@@ -1,9 +1,10 @@
 import { range } from '../numbers/index.js';
+import { cheapest } from './cheapest.js';
 
 // Each round frees the places where the tempo truly turned, and stiffens the
 // rest: the tempo's changes are taken to follow Student's t.
-const ROUNDS = 5;
-const DEGREES_OF_FREEDOM = 2;
+const ROUNDS = 4;
+const DEGREES_OF_FREEDOM = 4;
 
 /*
  * Least squares over terms `{ at, factors, target, weight }`, each of which
@@ -48,15 +49,15 @@ const squaredMiss = ({ at, factors, target }, values) => {
   return miss * miss;
 };
 
-const closenessTerms = (points, varianceOf, carry) =>
+const closenessTerms = (points, variances, carry) =>
   points.map(([, ms], index) =>
     index === 0
-      ? { at: 0, factors: [1], target: ms, weight: 1 / varianceOf(0) }
+      ? { at: 0, factors: [1], target: ms, weight: 1 / variances[0] }
       : {
           at: index - 1,
           factors: [-carry, 1],
           target: ms - carry * points[index - 1][1],
-          weight: 1 / (varianceOf(index) * (1 - carry ** 2)),
+          weight: 1 / (variances[index] * (1 - carry ** 2)),
         },
   );
 
@@ -72,24 +73,19 @@ const bendTerms = (points, driftMs) =>
     };
   });
 
-/**
- * Takes the jitter out of `[beat, ms]` points, and keeps sudden tempo changes.
- * A beat's length wanders by `driftMs` a beat, and the share `carry` of each
- * point's error lives on in the next. The lower the `cost`, the better that
- * drift explains the points.
- */
-export const smooth = (points, { varianceOf, driftMs, carry = 0 }) => {
-  const closeness = closenessTerms(points, varianceOf, carry);
+// The lower the cost, the better this drift explains the points.
+function* fitWith(driftMs, points, closeness) {
   const bends = bendTerms(points, driftMs);
   const stiffness = bends.map(({ weight }) => weight);
   const terms = [...closeness, ...bends];
-  let fit = solve(points.length, terms);
+  let fit;
   const strainOf = (bend) =>
     1 +
     (stiffness[bend.at] * squaredMiss(bend, fit.values)) / DEGREES_OF_FREEDOM;
-  for (let round = 1; round < ROUNDS; round++) {
-    for (const bend of bends) bend.weight = stiffness[bend.at] / strainOf(bend);
+  for (let round = 0; round < ROUNDS; round++) {
+    yield;
     fit = solve(points.length, terms);
+    for (const bend of bends) bend.weight = stiffness[bend.at] / strainOf(bend);
   }
 
   let cost = fit.logDeterminant;
@@ -100,8 +96,20 @@ export const smooth = (points, { varianceOf, driftMs, carry = 0 }) => {
     cost += (DEGREES_OF_FREEDOM + 1) * Math.log(strainOf(bend));
     cost -= Math.log(stiffness[bend.at]);
   }
-  return {
-    points: points.map(([beat], index) => [beat, fit.values[index]]),
-    cost,
-  };
-};
+  return { timesMs: fit.values, cost };
+}
+
+/**
+ * Takes the jitter out of `[beat, ms]` points, and keeps sudden tempo changes.
+ * A beat's length wanders each beat by whichever of `driftsMs` suits the points
+ * best. The share `carry` of each point's error lives on in the next.
+ */
+export function* smooth(points, { variances, driftsMs, carry = 0 }) {
+  const closeness = closenessTerms(points, variances, carry);
+  const fits = [];
+  for (const driftMs of driftsMs) {
+    fits.push(yield* fitWith(driftMs, points, closeness));
+  }
+  const { timesMs } = cheapest(fits);
+  return points.map(([beat], index) => [beat, timesMs[index]]);
+}

@@ -1,0 +1,52 @@
+import { COUNTS } from '../beats/index.js';
+import { finish } from './generators.js';
+import { numberTaps } from './numbering.js';
+import { smooth } from './smooth.js';
+
+export const SHORT_PHRASE = COUNTS / 2;
+
+// In nats. A four-beat phrase is likelier than a stray that happens to land on
+// the 5, but two in a row are not. Other lengths need later taps to agree.
+const MISSED_COST = 2.5;
+const SHORT_PHRASE_COST = 4;
+const EVEN_PHRASE_COST = 9;
+const ODD_PHRASE_COST = 12;
+const IN_A_ROW_COST = 4;
+const STRAY_ONE_COST = 7;
+
+const MAP_TEMPO_SPREAD = 0.02;
+// From a sequencer to a live band. The taps show which kind the song is.
+const DRIFTS = [0.00005, 0.0002, 0.0006, 0.002];
+// Over a whole song a person's lead wanders: whoever is early on one 1 is still
+// half as early on the next.
+const ERROR_SPREAD_MS = 35;
+const ERROR_CARRY = 0.5;
+
+const costOfStep = (beats, beatsBefore) => {
+  const missed = MISSED_COST * Math.sqrt(Math.ceil(beats / COUNTS) - 1);
+  const left = beats % COUNTS;
+  if (left === 0) return missed;
+  const rare = left % 2 ? ODD_PHRASE_COST : EVEN_PHRASE_COST;
+  return (
+    missed +
+    (left === SHORT_PHRASE ? SHORT_PHRASE_COST : rare) +
+    (beatsBefore % COUNTS ? IN_A_ROW_COST : 0)
+  );
+};
+
+/** Taps on 1s as `[beat, ms]` from beat 0, without strays and without jitter. */
+export const readOnes = (taps, beatMs) => {
+  const points = numberTaps(taps, {
+    beatMs,
+    tempoSpread: MAP_TEMPO_SPREAD,
+    costOfStep,
+    strayCost: STRAY_ONE_COST,
+  });
+  return finish(
+    smooth(points, {
+      variances: points.map(() => ERROR_SPREAD_MS ** 2),
+      driftsMs: DRIFTS.map((drift) => drift * beatMs),
+      carry: ERROR_CARRY,
+    }),
+  );
+};
