@@ -174,7 +174,7 @@ const kizomba = {
     },
     keys: {
       ...KEYS,
-      patterns: { always: 'C--- --c- ---- c--- C--- ---- C--- --c-' },
+      patterns: { always: 'C--- -.c- ---. c--. C--- ---. C--- -.c.' },
     },
   },
 };

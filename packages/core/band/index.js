@@ -1,6 +1,6 @@
 export { chordAtBeat, NATURALS } from './chords.js';
 export { GROOVES, partsOf } from './grooves.js';
-export { slotsOfEight, strikesIn } from './notation.js';
+export { lettersOf, slotsOfEight, strikesIn } from './notation.js';
 export { notesOf } from './notes.js';
 export { eightsOf, layoutOf } from './piece.js';
 export * from './render.js';

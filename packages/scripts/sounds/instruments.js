@@ -1,3 +1,4 @@
+import { attackOf, centsOff } from './listening.js';
 import {
   amplify,
   fade,
@@ -15,15 +16,9 @@ const DRUM_PEAK = 0.9;
 const DRUM_DRIVE = 1.8;
 const NOTE_RMS = 0.15;
 const ONSET_SHARE = 0.01;
-const ATTACK_SHARE = 0.5;
-// A horn goes on swelling, but its start is what the ear times and weighs.
-const ATTACK_WITHIN_MS = 80;
+const TUNED_MS = 450;
 const WEIGHED_MS = 200;
 const FADED_SHARE = 0.4;
-
-/** The frame at which a sound has risen to half of its opening peak. */
-export const attackOf = (samples) =>
-  frameReaching(samples.subarray(0, framesOf(ATTACK_WITHIN_MS)), ATTACK_SHARE);
 
 const recordShaped = (record, { effects, lengthMs, ...playing }) => {
   // Twice the length, for the effects that speed a sound up.
@@ -50,7 +45,13 @@ const recordDrum = (record, [note, lengthMs, effects]) => {
 
 const recordNote = (record, { doubledAt, ...recipe }, note) => {
   const notes = doubledAt ? [note, note + doubledAt] : [note];
-  const samples = recordShaped(record, { ...recipe, notes });
+  const trial = recordShaped(record, {
+    ...recipe,
+    notes,
+    lengthMs: Math.min(recipe.lengthMs, TUNED_MS),
+  });
+  const effects = `speed ${-centsOff(trial, note)}c ${recipe.effects ?? ''}`;
+  const samples = recordShaped(record, { ...recipe, notes, effects });
   const rms = rmsOf(samples.subarray(0, framesOf(WEIGHED_MS)));
   return amplify(samples, Math.min(NOTE_RMS / rms, 1 / peakOf(samples)));
 };
