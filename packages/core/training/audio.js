@@ -10,7 +10,7 @@ import { beatsBetween, COUNTS, timeOfBeat } from '../beats/index.js';
 import { isMutedBeat } from './plan.js';
 
 // The music and the count share the level, so that together they never clip.
-const SHARED_GAIN = 0.45;
+const SHARED_GAIN = 0.5;
 const RAMP_MS = 20;
 // A change of level comes this far ahead of a beat, clear of its attack.
 const AHEAD_MS = 40;
@@ -75,7 +75,7 @@ export const mixRound = (plan, musicWav, voice) => {
 
   const music = excerptOf(musicWav, plan.source.fromMs, lengthMs);
   if (plan.isCountedIn || helps.voice) {
-    const toMs = aheadOf(helps.voice ? endBeat : startBeat);
+    const toMs = helps.voice ? lengthMs : aheadOf(startBeat);
     soften(music, { fromMs: 0, toMs, gain: SHARED_GAIN });
   }
   const wav = mixOverWav(music.wav, countStrokes(plan, voice));
