@@ -111,6 +111,19 @@ for (const dance of DANCES) {
       }
     });
 
+    test('has every note for short phrases and breaks anywhere', () => {
+      const changes = range(16).map((slot) => ({
+        ...eights[slot % eights.length],
+        counts: slot % 3 ? 8 : 4,
+        break: `${'='.repeat(slot)}X`.padEnd(16, '.'),
+      }));
+      for (const claveDirection of ['2-3', '3-2']) {
+        assert.doesNotThrow(() =>
+          play({ dance, claveDirection, eights: changes }),
+        );
+      }
+    });
+
     test('sounds different from 1 than from 5', () => {
       const heard = listenTo(renderLoop({ dance, bpm: 120 }, bank, 1));
       const fromFive = heard(4, 8);
