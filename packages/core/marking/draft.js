@@ -6,9 +6,11 @@ import {
   withTempoScaled,
 } from './grid.js';
 import {
+  withOneAndFiveSwapped,
   withOneFrom,
   withOnesMoved,
   withOneThroughout,
+  withoutRestart,
   withStartAt,
 } from './ones.js';
 
@@ -77,21 +79,21 @@ export const markOne = (draft, ms) =>
 /** The taps of "tap every 1", if that is the last thing the user did. */
 export const latestOnes = ({ repairs }) => repairs.at(-1)?.ones ?? [];
 
-/** A tap of "tap every 1". The first of all is also the song's "This is 1". */
+/** A tap of "tap every 1". */
 export const tapOne = (draft, ms) => {
   const run = latestOnes(draft);
   const gapMs = ms - run.at(-1);
   const goesOn = gapMs >= 0 && gapMs <= NEW_RUN_OF_ONES_AFTER_MS;
-  if (!goesOn) {
-    const marked = hasOne(draft) ? draft : markOne(draft, ms);
-    return addRepair(marked, { kind: 'ones', ones: [ms] });
-  }
+  if (!goesOn) return addRepair(draft, { kind: 'ones', ones: [ms] });
   if (gapMs < BOUNCE_MS) return draft;
   return addRepair(
     { ...draft, repairs: draft.repairs.slice(0, -1) },
     { kind: 'ones', ones: [...run, ms] },
   );
 };
+
+/** "This is 1" in a link song, where it also begins "tap every 1". */
+export const startOnes = (draft, ms) => tapOne(markOne(draft, ms), ms);
 
 /** ½× or 2×. The taps are read again, unless a repair rests on their beats. */
 export const scaleTempo = (draft, by) =>
@@ -115,7 +117,9 @@ const REPAIRS = {
   oneFrom: (map, { ms }) => withOneFrom(map, ms),
   pin: (map, { ms }) => withOnePinned(map, ms),
   start: (map, { ms }) => withStartAt(map, ms),
+  countThrough: (map, { restartMs }) => withoutRestart(map, restartMs),
   moveOnes: (map, { by }) => withOnesMoved(map, by),
+  swap: withOneAndFiveSwapped,
   halfBeat: (map, { by }) => withHalfBeat(map, by),
   shift: (map, { by }) => withBeatsShifted(map, by),
   tempo: (map, { by, oneMs }) => withTempoScaled(map, by, oneMs),

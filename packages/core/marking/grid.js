@@ -8,8 +8,8 @@ import {
 import {
   eightsBeforeStart,
   startingAt,
+  withOneAndFiveSwapped,
   withOneFrom,
-  withOnesMoved,
   withRestarts,
 } from './ones.js';
 import { canScale, scaledBpm } from './tempo.js';
@@ -68,7 +68,7 @@ export const withTempoScaled = (map, factor, oneMs = timeOfBeat(map, 0)) => {
   const started = startingAt(scaled, beatOfEight(scaled, first));
   const countIn = (each) => countOfBeat(each, nearestBeat(each, oneMs));
   return countIn(map) === 1 && countIn(started) === 5
-    ? withOnesMoved(started, COUNTS / 2)
+    ? withOneAndFiveSwapped(started)
     : started;
 };
 

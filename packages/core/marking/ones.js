@@ -5,6 +5,7 @@ import {
   COUNTS,
   nearestBeat,
   nearestEight,
+  timeOfBeat,
   timeOfEight,
 } from '../beats/index.js';
 
@@ -37,12 +38,20 @@ export const startingAt = (map, first) =>
 export const eightsBeforeStart = (map) =>
   Math.floor(-beatAtTime(map, 0) / COUNTS);
 
-/** Every 1 some beats later, or earlier. By 4, it swaps 1 and 5. */
+/** Every 1 some beats later, or earlier. */
 export const withOnesMoved = (map, beats) => {
   const moved = { ...map, anchors: renumbered(map.anchors, beats) };
   // Or eight moves would carry the start of the music a whole eight along.
   const first = Math.max(0, eightsBeforeStart(map)) - eightsBeforeStart(moved);
   return startingAt(moved, beatOfEight(moved, first));
+};
+
+/** Goes the way that keeps the start in its eight, so that twice undoes it. */
+export const withOneAndFiveSwapped = (map) => {
+  const later = startingAt(map, COUNTS / 2);
+  const goesBack =
+    eightsBeforeStart(later) > Math.max(0, eightsBeforeStart(map));
+  return withOnesMoved(map, (goesBack ? -COUNTS : COUNTS) / 2);
 };
 
 /**
@@ -67,6 +76,24 @@ export const withOneFrom = (map, ms) => {
     ? startingAt({ ...map, restarts: others }, beat)
     : withRestarts(map, [...others, beat]);
 };
+
+/** Each eight that is cut short: when it starts and ends, and its counts. */
+export const shortPhrases = (map) =>
+  map.restarts.map((beat) => {
+    const counts = countOfBeat(map, beat - 1);
+    return {
+      counts,
+      fromMs: timeOfBeat(map, beat - counts),
+      restartMs: timeOfBeat(map, beat),
+    };
+  });
+
+/** The count runs on through the restart at a time. */
+export const withoutRestart = (map, ms) =>
+  withRestarts(
+    map,
+    map.restarts.filter((beat) => beat !== nearestBeat(map, ms)),
+  );
 
 /** Eight 0 begins on the 1 nearest to a time. */
 export const withStartAt = (map, ms) => {

@@ -59,7 +59,7 @@ const BeatMarker = ({ song }) => {
   const Step = STEPS[step];
   return (
     <Screen
-      title={t('songs.markBeats')}
+      title={t('marker.title')}
       actions={<UndoRedo {...marking.history} />}
       scrollRef={scroller}
       footer={<MarkerFooter {...parts} step={step} task={task} save={save} />}>

@@ -4,7 +4,6 @@ import {
   COUNTS,
   timeOfBeat,
 } from '@unocho/core/beats';
-import { barsBetween } from '@unocho/core/waveform';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -14,6 +13,7 @@ import { useFrameValue } from '../../hooks/useFrameValue';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { Stretch } from './Stretch';
+import { tallBars } from './tallBars';
 
 // A page opens on 7, to show the way into the 1.
 const LEAD_IN_BEATS = 2;
@@ -44,14 +44,12 @@ const Page = memo(({ beatMap, peaks, fromMs, toMs, height }) => {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <View style={[styles.wave, { height }]}>
-        {peaks && (
-          <Waveform
-            bars={barsBetween(peaks, fromMs, toMs, BARS)}
-            color={colors.faint}
-            height={height}
-          />
-        )}
+      <View style={styles.wave}>
+        <Waveform
+          bars={tallBars(peaks, fromMs, toMs, BARS)}
+          color={colors.faint}
+          height={height}
+        />
       </View>
       {beatsBetween(beatMap, fromMs, toMs).map(({ ms, count }, index) => {
         const emphasis = { 1: styles.one, 5: styles.five }[count];

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { BeatStrip } from './BeatStrip';
+import { Doubts } from './Doubts';
 import { EveryOnePad } from './EveryOnePad';
 import { FineRepairs } from './FineRepairs';
 import { FollowStatus } from './FollowStatus';
@@ -55,11 +56,13 @@ export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
           {marking.follower.stage !== 'followed' && (
             <FollowStatus marking={marking} />
           )}
-          <TempoCard
-            {...parts}
-            isEndHeard={heardMap === marking.beatMap}
-            onCheckEnd={() => goTo('check', 'slip')}
-          />
+          <TempoCard {...parts}>
+            <Doubts
+              {...parts}
+              isEndHeard={heardMap === marking.beatMap}
+              onCheckEnd={() => goTo('check', 'slip')}
+            />
+          </TempoCard>
           <Repairs {...parts} goTo={goTo} />
           <FineRepairs {...parts} />
         </>

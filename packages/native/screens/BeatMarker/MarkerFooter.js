@@ -1,5 +1,5 @@
 import { MAX_BPM, MIN_BPM } from '@unocho/core/beats';
-import { hasBeats, markOne, tapOne } from '@unocho/core/marking';
+import { hasBeats, markOne, startOnes } from '@unocho/core/marking';
 import { useDebounce } from 'use-debounce';
 import { Row } from '../../components/Layout';
 import { Notice, ProblemNotice } from '../../components/Notice';
@@ -16,7 +16,7 @@ const StepButton = ({ song, player, marking, step, task, goTo }) => {
   if (step === 'tap') {
     const onTap = (atMs) => {
       buzzForTap();
-      const mark = song.source === 'link' ? tapOne : markOne;
+      const mark = song.source === 'link' ? startOnes : markOne;
       marking.edit(mark, player.track.heardAt(atMs));
       if (!marking.isOutOfRange) goTo('one');
     };

@@ -7,9 +7,16 @@ import { TapPad } from '../../components/TapPad';
 import { GRADIENTS } from '../../config/theme';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useTranslator } from '../../hooks/useTranslator';
+import { useIsShort } from './useIsShort';
 
 // Time enough to reach the phone's own play button.
 const COUNTDOWN_MS = 3000;
+
+const COMPACT = {
+  icon: null,
+  titleVariant: 'title',
+  style: { minHeight: 96, paddingVertical: 8, gap: 2 },
+};
 
 const padForFile = (t, { track, status, isPlaying }) => {
   if (isPlaying) return null;
@@ -63,6 +70,7 @@ const padForLink = (t, { track, isPlaying }, marking, secondsToGo) => {
  */
 export const MusicPad = ({ song, player, marking, onTap, ...pad }) => {
   const t = useTranslator();
+  const isShort = useIsShort();
   const { track, isPlaying } = player;
   const isLink = song.source === 'link';
   const secondsToGo = useFrameValue(
@@ -76,6 +84,7 @@ export const MusicPad = ({ song, player, marking, onTap, ...pad }) => {
       {...(isLink
         ? padForLink(t, player, marking, secondsToGo)
         : padForFile(t, player))}
+      {...(isShort && COMPACT)}
     />
   );
 };

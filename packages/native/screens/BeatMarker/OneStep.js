@@ -1,4 +1,4 @@
-import { hasOne, markOne, tapOne } from '@unocho/core/marking';
+import { hasOne, latestOnes, markOne, startOnes } from '@unocho/core/marking';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ear from 'lucide-react-native/icons/ear';
@@ -20,7 +20,7 @@ export const OneStep = ({ song, player, marking }) => {
   const isShort = useIsShort();
   const parts = { song, player, marking };
   const isLink = song.source === 'link';
-  const isFound = hasOne(marking.draft);
+  const { draft } = marking;
   const move = (by, icon, name) => (
     <PillButton
       fills
@@ -34,7 +34,7 @@ export const OneStep = ({ song, player, marking }) => {
   return (
     <>
       <SongPlayer {...parts} showsTempo />
-      {isLink && isFound ? (
+      {isLink && latestOnes(draft).length ? (
         <>
           <Notice text={t('marker.ones.why')} />
           <EveryOnePad {...parts} />
@@ -47,8 +47,8 @@ export const OneStep = ({ song, player, marking }) => {
             gradient={GRADIENTS.bright}
             title={t('marker.one.pad')}
             titleVariant="display"
-            hint={t(isFound ? 'marker.one.again' : 'marker.one.hint')}
-            onTap={(ms) => marking.edit(isLink ? tapOne : markOne, ms)}
+            hint={t(hasOne(draft) ? 'marker.one.again' : 'marker.one.hint')}
+            onTap={(ms) => marking.edit(isLink ? startOnes : markOne, ms)}
           />
         </>
       )}

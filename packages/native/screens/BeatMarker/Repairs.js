@@ -1,4 +1,3 @@
-import { COUNTS } from '@unocho/core/beats';
 import { offGridMs, withOneFrom } from '@unocho/core/marking';
 import { formatTime } from '@unocho/core/songs';
 import { useRef, useState } from 'react';
@@ -63,7 +62,7 @@ export const Repairs = ({ song, player, marking, goTo }) => {
           fills
           kind="outline"
           label={t('marker.repairs.swap')}
-          onPress={() => repair('moveOnes', { by: COUNTS / 2 })}
+          onPress={() => repair('swap')}
         />
       </Row>
       {pressed && Math.abs(offMs) > pressed.slackMs && (

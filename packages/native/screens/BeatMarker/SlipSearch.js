@@ -81,7 +81,7 @@ export const SlipSearch = ({ onHolds, onMended, ...parts }) => {
   const [title, text] = wordsFor(t, search, span);
   return (
     <>
-      <Card>
+      <Card style={{ marginTop: 'auto' }}>
         <Row gap={4}>
           <Column fills gap={2} aria-live="polite">
             <AppText role="heading" aria-level={2} variant="heading">

@@ -1,6 +1,5 @@
 import { clamp } from '@unocho/core/numbers';
 import { formatTime, joinFacts } from '@unocho/core/songs';
-import { barsBetween } from '@unocho/core/waveform';
 import Square from 'lucide-react-native/icons/square';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { Waveform } from '../../components/Waveform';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
+import { tallBars } from './tallBars';
 import { useSecond } from './useSecond';
 
 const BAR_WIDTH = 4;
@@ -29,18 +29,11 @@ const styles = StyleSheet.create({
   time: { fontVariant: ['tabular-nums'] },
 });
 
-const barsOf = (peaks, lengthMs, count) => {
-  if (!peaks) return new Array(count).fill(0);
-  const bars = barsBetween(peaks, 0, lengthMs, count);
-  const tallest = Math.max(...bars) || 1;
-  return bars.map((bar) => bar / tallest);
-};
-
 const Overview = ({ peaks, lengthMs, ms }) => {
   const { colors } = useTheme();
   const [width, setWidth] = useState(BAR_WIDTH);
   const bars = useMemo(
-    () => barsOf(peaks, lengthMs, Math.ceil(width / BAR_WIDTH)),
+    () => tallBars(peaks, 0, lengthMs, Math.ceil(width / BAR_WIDTH)),
     [peaks, lengthMs, width],
   );
   return (

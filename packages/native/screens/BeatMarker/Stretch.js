@@ -6,8 +6,8 @@ import { useSecond } from './useSecond';
 
 /** Goes to the 1 of a later eight, or of an earlier one. */
 export const skipEights = (track, beatMap, eights) => {
-  // Not the heard time, which after a seek to a 1 is still on the 8 before it.
-  const eight = eightAtTime(beatMap, track.clock.timeAt(performance.now()) + 1);
+  // A player can land a hair before the 1 that it was sent to.
+  const eight = eightAtTime(beatMap, track.heardAt() + 1);
   track.seek(timeOfEight(beatMap, eight + eights));
 };
 

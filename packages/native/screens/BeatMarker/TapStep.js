@@ -45,9 +45,9 @@ export const TapStep = ({ song, player, marking }) => {
         <Row gap={6} justify="center" style={styles.figure}>
           <AppText
             variant="display"
-            tone={bpm ? 'text' : 'faint'}
+            tone={bpm ? 'text' : 'note'}
             style={[styles.digits, isShort ? styles.small : styles.large]}>
-            {bpm?.toFixed(1) ?? '–'}
+            {(bpm ?? 0).toFixed(1)}
           </AppText>
           <AppText tone="note">{t('marker.tempo.unit')}</AppText>
         </Row>

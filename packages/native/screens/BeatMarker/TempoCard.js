@@ -1,16 +1,10 @@
-import { eightAtTime, timeOfEight } from '@unocho/core/beats';
 import { tempoCurve } from '@unocho/core/marking';
-import { formatTime, songLengthMs } from '@unocho/core/songs';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flag from 'lucide-react-native/icons/flag';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { songLengthMs } from '@unocho/core/songs';
 import { memo } from 'react';
 import Svg, { Polyline, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { GroupTitle } from '../../components/Group';
-import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -59,34 +53,10 @@ const TempoLine = memo(({ beatMap, lengthMs, unsure = [] }) => {
   );
 });
 
-const ListenRow = ({ icon, tone, text, onPress }) => {
+export const TempoCard = ({ children, ...parts }) => {
   const t = useTranslator();
-  return (
-    <Row gap={10}>
-      <Icon as={icon} tone={tone} size={18} />
-      <AppText variant="note" style={{ flex: 1 }}>
-        {text}
-      </AppText>
-      <Chip
-        label={t('marker.check.listen')}
-        spokenLabel={`${t('marker.check.listen')}: ${text}`}
-        onPress={onPress}
-      />
-    </Row>
-  );
-};
-
-/** The tempo through the song, and the places that are worth a listen. */
-export const TempoCard = ({ isEndHeard, onCheckEnd, ...parts }) => {
-  const t = useTranslator();
-  const { song, player, marking } = parts;
-  const { beatMap, bpm } = marking;
-  const unsure = marking.follower.followed?.unsure;
-  const lengthMs = songLengthMs({ ...song, beatMap });
-  const listen = (ms) => {
-    player.track.seek(timeOfEight(beatMap, eightAtTime(beatMap, ms) - 1));
-    player.track.play();
-  };
+  const { beatMap, bpm, follower } = parts.marking;
+  const lengthMs = songLengthMs({ ...parts.song, beatMap });
   return (
     <Card gap={2} style={{ paddingVertical: 10 }}>
       <Row justify="space-between">
@@ -100,25 +70,13 @@ export const TempoCard = ({ isEndHeard, onCheckEnd, ...parts }) => {
         label={t('marker.check.tempo')}
         span={{ toMs: lengthMs }}
         playheadStyle={PLAYHEAD}>
-        <TempoLine beatMap={beatMap} lengthMs={lengthMs} unsure={unsure} />
+        <TempoLine
+          beatMap={beatMap}
+          lengthMs={lengthMs}
+          unsure={follower.followed?.unsure}
+        />
       </Stretch>
-      {unsure?.map(({ fromMs, reason }) => (
-        <ListenRow
-          key={fromMs}
-          icon={TriangleAlert}
-          tone="warning"
-          text={t(`marker.unsure.${reason}`, { time: formatTime(fromMs) })}
-          onPress={() => listen(fromMs)}
-        />
-      ))}
-      {marking.follower.peaks && (
-        <ListenRow
-          icon={isEndHeard ? CircleCheck : Flag}
-          tone={isEndHeard ? 'good' : 'accent'}
-          text={t(isEndHeard ? 'marker.slip.holds' : 'marker.slip.end')}
-          onPress={onCheckEnd}
-        />
-      )}
+      {children}
     </Card>
   );
 };

@@ -40,7 +40,7 @@ export const Transport = ({ player, marking, click }) => {
             onPress={() => click.onChange(!click.isOn)}
           />
         ) : (
-          <AppText variant="note" tone="note">
+          <AppText variant="note" tone="note" style={{ textAlign: 'right' }}>
             {t('common.bpm', { bpm: marking.bpm.toFixed(1) })}
           </AppText>
         )}

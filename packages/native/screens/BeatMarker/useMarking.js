@@ -15,7 +15,7 @@ import useUndo from 'use-undo';
 import { useFollower } from './useFollower';
 
 const useDraft = (savedMap) => {
-  const [{ present: draft }, history] = useUndo(newDraft(savedMap), {
+  const [{ past, present: draft }, history] = useUndo(newDraft(savedMap), {
     useCheckpoints: true,
   });
   // Two touches can arrive before the first has been drawn.
@@ -26,7 +26,9 @@ const useDraft = (savedMap) => {
     latest.current = change(before, ...values);
     history.set(latest.current, !continuesRun(before, latest.current));
   };
-  return { draft, edit, history };
+  // One stray tap starts a new draft, with the real work an undo away.
+  const hasWork = [...past, draft].some(hasUnsavedWork);
+  return { draft, edit, history, hasWork };
 };
 
 /**
@@ -34,7 +36,7 @@ const useDraft = (savedMap) => {
  * none until the user gives a 1, so that a tap costs next to nothing.
  */
 export const useMarking = (song, { isTapping }) => {
-  const { draft, edit, history } = useDraft(song.beatMap);
+  const { draft, edit, history, hasWork } = useDraft(song.beatMap);
   const settled = useDeferredValue(draft);
   const { savedMap, taps, oneMs, scale, repairs } = settled;
 
@@ -57,6 +59,7 @@ export const useMarking = (song, { isTapping }) => {
   return {
     draft,
     history,
+    hasWork,
     follower,
     beatMap,
     bpm,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasOne, hasUnsavedWork, withNewBeats } from '@unocho/core/marking';
+import { hasOne, withNewBeats } from '@unocho/core/marking';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -9,7 +9,7 @@ import { saveSong } from '../../stores/songs';
 export const useSaveBeats = (song, marking) => {
   const { draft, beatMap, isSettled, isOutOfRange } = marking;
   const navigation = useNavigation();
-  const allowLeaving = useLeaveGuard(hasUnsavedWork(draft));
+  const allowLeaving = useLeaveGuard(marking.hasWork);
   // An edit while Save waits calls it off.
   const [askedFor, setAskedFor] = useState(null);
   const isAsked = askedFor === draft;
