@@ -5,6 +5,7 @@ import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
+import { NextLesson } from '../../components/NextLesson';
 import { Screen } from '../../components/Screen';
 import { SongRow } from '../../components/SongRow';
 import { useSong, useStarterSong } from '../../hooks/useSong';
@@ -46,6 +47,7 @@ export const HomeScreen = ({ navigation }) => {
           unit={t('home.days', { count: streak })}
         />
       </Row>
+      <NextLesson />
       <Group title={t('home.yourMusic')}>
         <ListCard>
           <ListRow
