@@ -15,6 +15,7 @@ const countAlongWith = async (song, files) => {
 test('a file song is counted, docked and closed', async () => {
   const song = fileSong(MAP);
   await countAlongWith(song, clicksFor(song));
+  await wait(1000);
   await press('Next section');
   await wait(2300);
   expect(screen.getByLabelText('Count')).toHaveTextContent('5');
