@@ -7,7 +7,7 @@ import { COUNTS } from '../beats/index.js';
  */
 
 export const REST = '.';
-export const HOLD = '-';
+const HOLD = '-';
 
 export const lettersOf = (pattern) => [...pattern.replaceAll(' ', '')];
 
