@@ -1,0 +1,172 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import * as v from 'valibot';
+import { makeSong, tapAlong } from '../../../test/support/madeSong.js';
+import { beatsOffCount } from '../../../test/support/onCount.js';
+import { BeatMapSchema, timeOfBeat } from '../beats/index.js';
+import { gapsOf, range, seededRandom } from '../numbers/index.js';
+import { ANALYSIS_RATE, finish, followBeats, measureOnsets } from './index.js';
+
+const follow = ({ samples, sampleRate, beats }, marks) =>
+  finish(
+    followBeats(finish(measureOnsets(samples, sampleRate)), {
+      taps: tapAlong(beats, { from: 8 }),
+      oneMs: beats[24] - 40,
+      ...marks,
+    }),
+  );
+
+const assertFollows = ({ beatMap }, beats, withinMs = 15) => {
+  v.assert(BeatMapSchema, beatMap);
+  assert.deepEqual(beatsOffCount(beatMap, beats, { withinMs }), []);
+};
+
+const reasonAt = ({ unsure }, ms) =>
+  unsure.find(({ fromMs, toMs }) => fromMs <= ms && ms <= toMs)?.reason;
+
+const live = makeSong({ drift: 0.03, looseMs: 8, durationMs: 90_000 });
+
+test('a drifting band is followed both ways, from eight taps anywhere', () => {
+  for (const from of [0, 45, 131, 255]) {
+    const taps = tapAlong(live.beats, { from, count: 8, seed: from });
+    const followed = follow(live, { taps, oneMs: live.beats[160] - 70 });
+    assertFollows(followed, live.beats);
+    assert.deepEqual(followed.unsure, []);
+  }
+});
+
+test('early, late, sloppy and stepping tappers get the same beats', () => {
+  for (const taps of [
+    tapAlong(live.beats, { leadMs: 100 }),
+    tapAlong(live.beats, { leadMs: -25 }),
+    tapAlong(live.beats, { spreadMs: 45 }),
+    tapAlong(live.beats).filter((_, tap) => tap % 4 !== 3),
+    tapAlong(live.beats, { count: 150 }),
+  ]) {
+    assertFollows(follow(live, { taps }), live.beats);
+  }
+});
+
+test('a steady song needs few anchors, and starts at its first 1', () => {
+  for (const firstBeatMs of [0, 7000]) {
+    const song = makeSong({ firstBeatMs });
+    const { beatMap, unsure } = follow(song);
+    assertFollows({ beatMap }, song.beats, 5);
+    assert.ok(beatMap.anchors.length <= 4);
+    assert.ok(beatMap.anchors.flat().every(Number.isInteger));
+    assert.ok(Math.abs(timeOfBeat(beatMap, 0) - firstBeatMs) <= 5);
+    assert.deepEqual(unsure, []);
+  }
+});
+
+test('any tempo, sample rate and loudness will do', () => {
+  for (const [bpm, sampleRate, gain] of [
+    [62, 8000, 1],
+    [128, 48_000, 1],
+    [218, 22_050, 0.01],
+  ]) {
+    const song = makeSong({ bpm, sampleRate, drift: 0.02, durationMs: 40_000 });
+    const samples = song.samples.map((sample) => sample * gain);
+    assertFollows(follow({ ...song, samples }), song.beats);
+  }
+});
+
+test('the count goes on through breaks, and each is reported', () => {
+  const breaks = [
+    { beat: 48, beats: 4 },
+    { beat: 81, beats: 7 },
+    { beat: 120, beats: 16 },
+  ];
+  const song = makeSong({ breaks, drift: 0.02, looseMs: 6 });
+  const followed = follow(song);
+  assertFollows(followed, song.beats, 40);
+  assert.deepEqual(
+    breaks.map(({ beat }) => reasonAt(followed, song.beats[beat + 2])),
+    ['break', 'break', 'break'],
+  );
+});
+
+test('a sudden new tempo is followed, and reported', () => {
+  for (const bpm of [155, 185, 200]) {
+    const song = makeSong({ bpm: 170, changes: [{ beat: 80, bpm }] });
+    const followed = follow(song);
+    assertFollows(followed, song.beats, 40);
+    assert.equal(reasonAt(followed, song.beats[80]), 'tempo');
+  }
+});
+
+test('a passage drowned in noise is crossed, and reported', () => {
+  const random = seededRandom(1);
+  const samples = live.samples.map((sample, index) =>
+    Math.abs(index / ANALYSIS_RATE - 45) < 4
+      ? 0.02 * sample + 0.3 * (random() - 0.5)
+      : sample,
+  );
+  const followed = follow({ ...live, samples });
+  const lost = beatsOffCount(followed.beatMap, live.beats);
+  assert.ok(lost.every((beat) => Math.abs(live.beats[beat] - 45_000) < 4000));
+  assert.ok(reasonAt(followed, 45_000));
+});
+
+test('taps on the "and" stay on the "and"', () => {
+  const ands = gapsOf(live.beats).map(
+    (gapMs, beat) => live.beats[beat] + gapMs / 2,
+  );
+  assertFollows(follow({ ...live, beats: ands }), ands);
+});
+
+test('taps on 1-3-5-7 give half the tempo, until 2× is pressed', () => {
+  const song = makeSong();
+  const odd = song.beats.filter((_, beat) => beat % 2 === 0);
+  const marks = { taps: odd.slice(8, 20), oneMs: null };
+  assert.equal(follow(song, marks).beatMap.bpm, 90);
+  assertFollows(follow(song, marks), odd);
+  assert.equal(follow(song, { ...marks, scale: 2 }).beatMap.bpm, 180);
+  assertFollows(follow(song, { ...marks, scale: 2 }), song.beats);
+  assertFollows(follow(song, { oneMs: odd[16], scale: 0.5 }), odd);
+});
+
+test('silence, noise, a drone and random knocks have no pulse', () => {
+  const random = seededRandom(1);
+  const tone = (hz, index) =>
+    0.3 * Math.sin((2 * Math.PI * hz * index) / ANALYSIS_RATE);
+  let knock = 0;
+  for (const sampleAt of [
+    () => 0,
+    () => random() - 0.5,
+    (_, index) => tone(55, index),
+    (_, index) => tone(220, index) + tone(330, index),
+    () => (knock = random() < 0.0005 ? 1 : knock * 0.99) * (random() - 0.5),
+  ]) {
+    assert.equal(
+      follow({ ...live, samples: live.samples.map(sampleAt) }),
+      null,
+    );
+  }
+  assert.equal(follow({ ...live, samples: new Float32Array(0) }), null);
+});
+
+test('taps that fit nothing in the song give no map', () => {
+  for (const [fromMs, gapMs] of [
+    [5000, 290],
+    [5000, 385],
+    [5000, 5000],
+    [200_000, 333],
+  ]) {
+    const taps = range(16).map((tap) => fromMs + tap * gapMs);
+    assert.equal(follow(live, { taps }), null);
+  }
+});
+
+test('progress climbs from 0 to 1 in small steps', () => {
+  const measuring = () => measureOnsets(live.samples, live.sampleRate);
+  const taps = tapAlong(live.beats, { from: 100 });
+  for (const work of [
+    measuring(),
+    followBeats(finish(measuring()), { taps }),
+  ]) {
+    const shares = [0, ...work];
+    assert.ok(gapsOf(shares).every((step) => step >= 0 && step < 0.11));
+    assert.equal(shares.at(-1), 1);
+  }
+});
