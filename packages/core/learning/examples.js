@@ -1,7 +1,12 @@
 import { VOICE_PATTERNS } from '../audio/index.js';
-import { eightsOf, notesOf, rowsOf } from '../band/index.js';
-import { lettersOf } from '../band/notation.js';
-import { COUNTS } from '../beats/index.js';
+import { eightsOf, lettersOf, notesOf, rowsOf } from '../band/index.js';
+import {
+  beatAtTime,
+  countOfBeat,
+  COUNTS,
+  eightOfBeat,
+} from '../beats/index.js';
+import { clamp } from '../numbers/index.js';
 
 /*
  * An example is a piece for the band whose voice has no language yet, and:
@@ -55,7 +60,7 @@ const isBreakHit = (eight, share) => {
   return letters[share * letters.length] === 'X';
 };
 
-/** What to draw for each eight: `{ rows: [{ part, slots }], hasBreak }`. */
+/** Each eight's drawing: `{ variant, hasBreak, rows: [{ part, slots }] }`. */
 export const drawingsOf = (example) => {
   const { mutedBars = [], shows } = example;
   const notes = notesOf(example).filter(
@@ -75,9 +80,26 @@ export const drawingsOf = (example) => {
   });
 
   return eightsOf(example).map((eight) => ({
+    variant: eight.variant,
     hasBreak: Boolean(eight.break),
     rows: rowsOf({ ...example, eights: [eight] })
       .filter(({ part }) => drawn.includes(part))
       .map((row) => asHeard(eight, row)),
   }));
+};
+
+/**
+ * The eight to draw at a time, the count, and the share of the eight that has
+ * gone. The count is null at the silent ends, and the share in a count-in too.
+ */
+export const placeInExample = ({ beatMap, firstBeat, endBeat }, ms) => {
+  const exactBeat = beatAtTime(beatMap, ms);
+  const beat = Math.floor(exactBeat);
+  const isCounted = firstBeat <= beat && beat < endBeat;
+  const drawnBeat = clamp(beat, Math.max(0, firstBeat), endBeat - 1);
+  return {
+    eight: eightOfBeat(beatMap, drawnBeat),
+    count: isCounted ? countOfBeat(beatMap, beat) : null,
+    share: beat === drawnBeat ? (exactBeat % COUNTS) / COUNTS : null,
+  };
 };

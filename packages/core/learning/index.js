@@ -1,4 +1,4 @@
-export { drawingsOf, pieceOfExample } from './examples.js';
+export { drawingsOf, pieceOfExample, placeInExample } from './examples.js';
 export * from './excerpts.js';
 export * from './guides.js';
 export * from './lessons.js';

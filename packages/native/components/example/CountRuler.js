@@ -30,7 +30,7 @@ const useStyles = themedStyles(({ colors }) => ({
   litNumber: { color: colors.onColor },
 }));
 
-/** The counts, each above the first slot of its beat in a `StrokeRow`. */
+/** The counts, each in line with the first slot of its beat in a `StrokeRow`. */
 export const CountRuler = memo(({ slotsPerBeat, marks, litCount }) => {
   const styles = useStyles();
   const numberOf = (count) => {

@@ -1,8 +1,6 @@
-import { layoutOf } from '@unocho/core/band';
-import { beatAtTime, countOfBeat, COUNTS } from '@unocho/core/beats';
+import { COUNTS } from '@unocho/core/beats';
 import { drawingsOf } from '@unocho/core/learning';
-import { clamp } from '@unocho/core/numbers';
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useTranslator } from '../../hooks/useTranslator';
 import { AppText } from '../AppText';
@@ -10,62 +8,50 @@ import { Column } from '../Layout';
 import { StrokeRow } from '../StrokeRow';
 import { CountRuler } from './CountRuler';
 
-const FINEST_SLOTS_PER_BEAT = 4;
+const BELL_PLAYERS = ['bongo', 'timbales'];
 
-const PartRow = memo(({ part, slots, cursor }) => {
-  const t = useTranslator();
-  return (
-    <Column gap={3}>
-      <StrokeRow slots={slots} cursor={cursor} />
-      <AppText variant="note" tone="note">
-        {t(`band.parts.${part}`)}
-      </AppText>
-    </Column>
-  );
-});
+const nameKeyOf = (part, variant) =>
+  variant === 'bells' && BELL_PLAYERS.includes(part)
+    ? `learn.example.bells.${part}`
+    : `band.parts.${part}`;
+
+const LiveRow = ({ slots, player: { readPlace, isOn } }) => {
+  const cursor = useFrameValue(() => {
+    const { share } = readPlace();
+    return share === null ? null : Math.floor(share * slots.length);
+  }, isOn);
+  return <StrokeRow slots={slots} cursor={cursor} />;
+};
+
+const LiveRuler = ({ player: { readPlace, isOn }, ...props }) => (
+  <CountRuler
+    litCount={useFrameValue(() => readPlace().count, isOn)}
+    {...props}
+  />
+);
 
 /** The eight that is being heard, or at rest the one that matters most. */
-export const Pattern = ({ example, track, isPlaying }) => {
-  const { drawings, beatMap, firstBeat, endBeat } = useMemo(
-    () => ({ drawings: drawingsOf(example), ...layoutOf(example) }),
-    [example],
-  );
-  const beat = useFrameValue(() => {
-    if (!isPlaying) return null;
-    const exact = beatAtTime(beatMap, track.heardAt());
-    return Math.floor(exact * FINEST_SLOTS_PER_BEAT) / FINEST_SLOTS_PER_BEAT;
-  }, isPlaying);
-
-  const isCounting = isPlaying && firstBeat <= beat && beat < endBeat;
-  const { rows } = isPlaying
-    ? drawings[
-        clamp(
-          Math.floor(Math.max(beat, firstBeat) / COUNTS),
-          0,
-          drawings.length - 1,
-        )
-      ]
-    : (drawings.find(({ hasBreak }) => hasBreak) ?? drawings.at(-1));
-  const cursorIn = ({ length }) =>
-    isCounting && beat >= 0
-      ? Math.floor(((beat % COUNTS) / COUNTS) * length)
-      : null;
-
+export const Pattern = ({ example, player }) => {
+  const t = useTranslator();
+  const drawings = useMemo(() => drawingsOf(example), [example]);
+  const eight = useFrameValue(() => player.readPlace().eight, player.isOn);
+  const { rows, variant } =
+    drawings[eight] ??
+    drawings.find(({ hasBreak }) => hasBreak) ??
+    drawings.at(-1);
   return (
-    <Column gap={6}>
-      <CountRuler
-        slotsPerBeat={rows[0].slots.length / COUNTS}
-        marks={example.marks}
-        litCount={isCounting ? countOfBeat(beatMap, Math.floor(beat)) : null}
-      />
+    <Column gap={8}>
       {rows.map(({ part, slots }) => (
-        <PartRow
-          key={part}
-          part={part}
-          slots={slots}
-          cursor={cursorIn(slots)}
-        />
+        <Column key={part} gap={4}>
+          <AppText variant="label">{t(nameKeyOf(part, variant))}</AppText>
+          <LiveRow slots={slots} player={player} />
+        </Column>
       ))}
+      <LiveRuler
+        slotsPerBeat={rows.at(-1).slots.length / COUNTS}
+        marks={example.marks}
+        player={player}
+      />
     </Column>
   );
 };

@@ -1,29 +1,38 @@
-import { instrumentsOf, renderPiece } from '@unocho/core/band';
-import { pieceOfExample } from '@unocho/core/learning';
+import { instrumentsOf, layoutOf, renderPiece } from '@unocho/core/band';
+import { pieceOfExample, placeInExample } from '@unocho/core/learning';
+import { useMemo } from 'react';
+import { afterPaint } from '../../device/afterPaint';
 import { usePracticeTime } from '../../hooks/usePracticeTime';
 import { useLocale } from '../../hooks/useTranslator';
 import { loadBank, useTrack } from '../../playback';
 
-/** A track that plays an example, always from the top so that it counts in. */
+const AT_REST = { eight: null, count: null, share: null };
+
+const wavOf = async (piece) => {
+  const bank = await loadBank(instrumentsOf(piece));
+  await afterPaint();
+  return renderPiece(piece, bank).wav;
+};
+
+/** Plays an example, always from the top so that it counts in. */
 export const useExampleTrack = (example) => {
   const language = useLocale();
   const { track, status, isPlaying, problem } = useTrack();
+  const layout = useMemo(() => layoutOf(example), [example]);
   usePracticeTime(isPlaying);
 
-  const play = () => {
-    const piece = pieceOfExample(example, language);
-    const wav = loadBank(instrumentsOf(piece)).then(
-      (bank) => renderPiece(piece, bank).wav,
+  const play = () =>
+    track.load(
+      { wav: wavOf(pieceOfExample(example, language)) },
+      { plays: true },
     );
-    track.load({ wav }, { plays: true });
-  };
   const isOn = isPlaying || status === 'loading';
   return {
-    track,
-    isPlaying,
     isOn,
     problem,
     play,
     toggle: isOn ? track.release : play,
+    readPlace: () =>
+      isPlaying ? placeInExample(layout, track.heardAt()) : AT_REST,
   };
 };

@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 import { AppText } from '../../components/AppText';
-import { BandExample } from '../../components/example/BandExample';
 import { Column, Row } from '../../components/Layout';
 import { FONTS } from '../../config/theme';
+import { BandExample } from './BandExample';
 import { SongExcerpt } from './SongExcerpt';
 
 // From here, so that the list of files is split off with the reader.

@@ -5,7 +5,6 @@ import { joinFacts } from '@unocho/core/songs';
 import { useEffect } from 'react';
 import { CountDots } from '../../components/CountDots';
 import { DownloadNotice } from '../../components/DownloadNotice';
-import { ExampleCard } from '../../components/example/ExampleCard';
 import { Notice } from '../../components/Notice';
 import { useIsOffline } from '../../hooks/useAvailability';
 import { useFrameValue } from '../../hooks/useFrameValue';
@@ -15,6 +14,7 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { useTrack } from '../../playback';
 import { useCatalogueHealth } from '../../stores/catalogue';
 import { downloadSong } from '../../stores/downloads';
+import { ExampleCard } from './ExampleCard';
 
 const useExcerptTrack = (song, span) => {
   const navigation = useNavigation();

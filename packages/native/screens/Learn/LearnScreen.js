@@ -41,7 +41,7 @@ export const LearnScreen = ({ navigation, route }) => {
         value={dance}
         onChange={(chosen) => navigation.setParams({ dance: chosen })}
       />
-      <PathSummary dance={dance} steps={steps} />
+      <PathSummary dance={dance} steps={steps} next={next} />
       {steps.map((step) => (
         <LessonRow
           key={step.lesson.id}

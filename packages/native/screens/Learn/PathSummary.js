@@ -1,10 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
+import { PillButton } from '../../components/PillButton';
 import { PILL } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
+
+// Rows further down than this are out of sight on a small phone.
+const ROWS_IN_SIGHT = 4;
 
 const useStyles = themedStyles(({ colors }) => ({
   whole: {
@@ -15,9 +20,10 @@ const useStyles = themedStyles(({ colors }) => ({
   passed: { height: 8, backgroundColor: colors.accent },
 }));
 
-export const PathSummary = ({ dance, steps }) => {
+export const PathSummary = ({ dance, steps, next }) => {
   const t = useTranslator();
   const styles = useStyles();
+  const navigation = useNavigation();
   const passed = steps.filter(({ isPassed }) => isPassed).length;
   const total = steps.length;
   return (
@@ -35,6 +41,14 @@ export const PathSummary = ({ dance, steps }) => {
           style={[styles.passed, { width: `${(100 * passed) / total}%` }]}
         />
       </View>
+      {next?.order > ROWS_IN_SIGHT && (
+        <PillButton
+          isSmall
+          kind="tinted"
+          label={t('learn.path.goTo', { order: next.order })}
+          onPress={() => navigation.navigate('Lesson', { lessonId: next.id })}
+        />
+      )}
       {passed === total && (
         <AppText variant="note" tone="note">
           {t('learn.path.finished')}

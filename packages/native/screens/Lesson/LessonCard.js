@@ -1,11 +1,11 @@
 import { exampleOfCard } from '@unocho/core/learning';
 import { useMemo, useRef } from 'react';
 import { AppText } from '../../components/AppText';
-import { BandExample } from '../../components/example/BandExample';
 import { Screen } from '../../components/Screen';
 import { useLessonText } from '../../hooks/useLessonText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { PageButtons } from './PageButtons';
+import { Stage } from './Stage';
 import { StepHeading } from './StepHeading';
 
 export const LessonCard = ({ lesson, tempos, page, onTurn }) => {
@@ -45,11 +45,7 @@ export const LessonCard = ({ lesson, tempos, page, onTurn }) => {
         title={cards[page].title}
       />
       <AppText>{cards[page].text}</AppText>
-      <BandExample
-        key={page}
-        example={example}
-        caption={t('learn.lesson.listen')}
-      />
+      <Stage key={page} example={example} caption={t('learn.lesson.listen')} />
     </Screen>
   );
 };

@@ -1,12 +1,9 @@
 import { drawQuiz } from '@unocho/core/learning';
+import { joinFacts } from '@unocho/core/songs';
 import Check from 'lucide-react-native/icons/check';
-import Ear from 'lucide-react-native/icons/ear';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { AppText } from '../../components/AppText';
-import { IconBadge } from '../../components/Badge';
-import { BandExample } from '../../components/example/BandExample';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
@@ -14,18 +11,8 @@ import { useAwake } from '../../hooks/useAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLessonText } from '../../hooks/useLessonText';
 import { useTranslator } from '../../hooks/useTranslator';
+import { Stage } from './Stage';
 import { StepHeading } from './StepHeading';
-
-const EARS_ONLY = { alignItems: 'center', paddingVertical: 8 };
-
-const EarsOnly = () => (
-  <Column gap={8} style={EARS_ONLY}>
-    <IconBadge icon={Ear} size={64} />
-    <AppText variant="note" tone="note" isCentred>
-      {useTranslator()('learn.quiz.earsOnly')}
-    </AppText>
-  </Column>
-);
 
 const Verdict = ({ isRight, reason }) => {
   const t = useTranslator();
@@ -57,9 +44,12 @@ export const Quiz = ({ lesson, bpm, onFinish }) => {
   const { answer, clip, replay } = questions[index];
   const chosen = choices[index];
   const isLast = index === questions.length - 1;
+  const right = choices.filter(
+    (each, at) => each === questions[at].answer,
+  ).length;
   const finish = () =>
     onFinish({
-      right: questions.filter((each, at) => each.answer === choices[at]).length,
+      right,
       total: questions.length,
       durationMs: Math.round(performance.now() - startMs),
     });
@@ -90,21 +80,24 @@ export const Quiz = ({ lesson, bpm, onFinish }) => {
       <StepHeading
         index={index}
         total={questions.length}
-        caption={t('learn.quiz.step', {
-          step: index + 1,
-          total: questions.length,
-        })}
+        caption={joinFacts(
+          t('learn.quiz.step', {
+            step: index + 1,
+            total: questions.length,
+          }),
+          right > 0 && t('learn.quiz.rightSoFar', { count: right }),
+        )}
         title={question}
       />
       {chosen && (
         <Verdict isRight={chosen === answer} reason={answers[answer].reason} />
       )}
-      <BandExample
+      <Stage
         playsAtOnce
+        isByEar={!chosen}
         example={chosen ? replay : clip}
-        caption={t(chosen ? 'learn.quiz.replay' : 'learn.quiz.listen')}>
-        {!chosen && <EarsOnly />}
-      </BandExample>
+        caption={t(chosen ? 'learn.quiz.replay' : 'learn.quiz.listen')}
+      />
     </Screen>
   );
 };

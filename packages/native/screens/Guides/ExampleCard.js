@@ -1,9 +1,9 @@
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { ProblemNotice } from '../../components/Notice';
+import { PlayButton } from '../../components/PlayButton';
 import { useTranslator } from '../../hooks/useTranslator';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Column, Row } from '../Layout';
-import { ProblemNotice } from '../Notice';
-import { PlayButton } from '../PlayButton';
 
 /** Something to hear, above something to see. */
 export const ExampleCard = ({

@@ -1,0 +1,109 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import Ear from 'lucide-react-native/icons/ear';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconBadge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Pattern } from '../../components/example/Pattern';
+import { useExampleTrack } from '../../components/example/useExampleTrack';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { ProblemNotice } from '../../components/Notice';
+import { Touchable } from '../../components/Touchable';
+import { GRADIENTS, RADIUS } from '../../config/theme';
+import { useFrameValue } from '../../hooks/useFrameValue';
+import { useTranslator } from '../../hooks/useTranslator';
+
+const TALL_WINDOW = 800;
+const SIZES = {
+  short: { count: 64, icon: 56 },
+  tall: { count: 128, icon: 88 },
+};
+
+const styles = StyleSheet.create({
+  stage: {
+    flexGrow: 1,
+    padding: 10,
+    gap: 6,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  capped: { maxHeight: 320 },
+  sign: { justifyContent: 'center' },
+});
+
+const LiveCount = ({ readPlace, size }) => (
+  <AppText
+    variant="display"
+    tone="onColor"
+    allowFontScaling={false}
+    style={{ fontSize: size * 0.95, lineHeight: size }}>
+    {useFrameValue(() => readPlace().count)}
+  </AppText>
+);
+
+const Sign = ({ player: { isOn, readPlace }, isByEar }) => {
+  const { count, icon } =
+    SIZES[useWindowDimensions().height < TALL_WINDOW ? 'short' : 'tall'];
+  return (
+    <Column aria-hidden style={[styles.sign, { height: count }]}>
+      {!isOn && (
+        <IconBadge
+          isFilled
+          icon={Play}
+          tone="onWhite"
+          tint="onColor"
+          size={icon}
+        />
+      )}
+      {isOn && isByEar && <Icon as={Ear} tone="onColor" size={icon} />}
+      {isOn && !isByEar && <LiveCount readPlace={readPlace} size={count} />}
+    </Column>
+  );
+};
+
+/** A large play button. Unless `isByEar`, it counts and shows the pattern. */
+export const Stage = ({ example, caption, playsAtOnce, isByEar }) => {
+  const t = useTranslator();
+  const player = useExampleTrack(example);
+  const play = useEffectEvent(player.play);
+  useEffect(() => {
+    if (playsAtOnce) play();
+  }, [example, playsAtOnce]);
+
+  return (
+    <>
+      <Touchable
+        label={t(`learn.example.${player.isOn ? 'pause' : 'play'}`, {
+          caption,
+        })}
+        onPress={player.toggle}
+        style={[styles.stage, !isByEar && styles.capped]}>
+        <LinearGradient
+          colors={GRADIENTS.deep}
+          style={StyleSheet.absoluteFill}
+        />
+        <Sign player={player} isByEar={isByEar} />
+        <Row gap={6}>
+          {player.isOn && (
+            <Icon isFilled as={Pause} tone="onColorNote" size={14} />
+          )}
+          <AppText variant="strong" tone="onColorNote">
+            {caption}
+          </AppText>
+        </Row>
+      </Touchable>
+      <ProblemNotice error={player.problem} />
+      {!isByEar && (
+        <Card>
+          <Pattern example={example} player={player} />
+        </Card>
+      )}
+    </>
+  );
+};
