@@ -23,12 +23,10 @@ const FIXED_COUNTS = {
 export const hasClave = (dance) => Boolean(GROOVES[dance].claveDirection);
 
 /** The counts to tap on. 2.5 is the "and" of 2. */
-export const targetCounts = ({ mode, clave, counts }) => {
-  if (mode === 'chosenCounts') return counts;
-  return mode === 'claveHits'
-    ? claveBeats(clave ?? {}).map((beat) => beat + 1)
+export const targetCounts = ({ mode, clave = {} }) =>
+  mode === 'claveHits'
+    ? claveBeats(clave).map((beat) => beat + 1)
     : FIXED_COUNTS[mode];
-};
 
 /** What to listen for: the dance's cue for 1 and 5, or advice for the mode. */
 export const tipFor = ({ mode, song, piece }) => {

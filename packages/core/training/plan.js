@@ -14,7 +14,7 @@ import { targetCounts } from './modes.js';
 /*
  * A round is plain data.
  *
- *   mode            picks the targets. 'chosenCounts' takes them from `counts`
+ *   mode            picks the targets
  *   piece           what the band plays. Its `eights` repeat to fill the round
  *   song            in place of a piece, with fromEight, rate and clave
  *   eights          how many are scored
@@ -113,7 +113,7 @@ export const planRound = (round, random = Math.random) => {
   const { firstBeat, startBeat, endBeat } = music;
   const fromMs = timeOfBeat(music.beatMap, firstBeat) - LEAD_IN_MS * rate;
   const beatMap = asHeard(music.beatMap, fromMs, rate);
-  const counts = targetCounts({ ...round, clave: music.clave });
+  const counts = targetCounts({ mode, clave: music.clave });
   const frame = { mode, counts, beatMap, firstBeat, startBeat, endBeat };
   const targets = targetsOf(frame);
   const msOf = (beat) => timeOfBeat(beatMap, beat);

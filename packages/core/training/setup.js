@@ -5,7 +5,6 @@ import { DANCES } from '../songs/index.js';
 import { hasClave, TRAINER_MODES } from './modes.js';
 import { fitsRound } from './plan.js';
 
-export const MIN_GROOVE_BPM = 70;
 export const CLAVE_DIRECTIONS = ['2-3', '3-2'];
 export const CLAVE_TYPES = ['son', 'rumba'];
 export const ROUND_RATES = [0.5, 0.75, 0.9, 1, 1.25];

@@ -41,7 +41,6 @@ const misplacement = ({ mode, counts, beatMap }, marks) => {
   return {
     code: shift < 0 ? 'beatsAhead' : 'beatsBehind',
     mode,
-    wanted: counts,
     played: shifted(counts, shift),
     beats: Math.abs(shift),
   };

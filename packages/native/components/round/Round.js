@@ -24,7 +24,6 @@ import { TapPad } from '../TapPad';
 import { LiveMeter } from './LiveMeter';
 import { PlayedBar } from './PlayedBar';
 import { usePlayThrough } from './usePlayThrough';
-import { listCounts } from './words';
 
 const PAD_ICONS = { countIn: Ear, muted: VolumeX };
 
@@ -64,7 +63,7 @@ export const Round = ({ round, title, onFinish }) => {
   const [plan] = useState(() => planRound(round));
   // Outside this component's state, so that a tap renders only the meter.
   const [taps] = useState(() => createStore(() => ({ tapsMs: [] })));
-  const { track, isPlaying, stop } = usePlayThrough({
+  const { track, isLoading, stop } = usePlayThrough({
     makeWav: () => wavOf(plan, language),
     rate: plan.rate,
     onEnd: (ending) =>
@@ -74,7 +73,7 @@ export const Round = ({ round, title, onFinish }) => {
           : ending,
       ),
   });
-  usePracticeTime(isPlaying);
+  usePracticeTime(!isLoading);
 
   const timeAt = (atMs) => track.heardAt(atMs) / plan.rate;
   const stage = useFrameValue(() => stageAt(plan, timeAt()));
@@ -99,13 +98,11 @@ export const Round = ({ round, title, onFinish }) => {
       <LiveMeter
         plan={plan}
         taps={taps}
-        stage={isPlaying ? stage : 'loading'}
+        stage={isLoading ? 'loading' : stage}
       />
       <TapPad
         icon={PAD_ICONS[stage] ?? Pointer}
-        title={t(`trainer.pad.${plan.mode}`, {
-          counts: listCounts(t, plan.counts),
-        })}
+        title={t(`trainer.pad.${plan.mode}`)}
         buzzes={stage !== 'muted'}
         onTap={(atMs) =>
           taps.setState(({ tapsMs }) => ({ tapsMs: [...tapsMs, timeAt(atMs)] }))

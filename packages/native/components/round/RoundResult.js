@@ -25,13 +25,13 @@ const styles = StyleSheet.create({
   reason: { maxWidth: 340 },
 });
 
-const sentenceOf = (t, { code, played, wanted, mode, beats }) =>
+const sentenceOf = (t, { code, played, mode, beats }) =>
   t(
     `trainer.verdicts.${code}`,
     played && {
       count: beats,
       played: listCounts(t, played),
-      wanted: t(`trainer.subjects.${mode}`, { counts: listCounts(t, wanted) }),
+      wanted: t(`trainer.subjects.${mode}`),
     },
   );
 

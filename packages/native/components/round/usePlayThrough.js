@@ -10,7 +10,7 @@ const ENDINGS = { ended: 'ended', paused: 'interrupted', failed: 'failed' };
  * with 'ended', 'stopped', 'interrupted' or 'failed'.
  */
 export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
-  const { track, status, isPlaying, problem } = useTrack();
+  const { track, status, problem } = useTrack();
   const isOver = useRef(false);
   useAwake();
 
@@ -39,5 +39,6 @@ export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
     if (status in ENDINGS) endUnasked(ENDINGS[status]);
   }, [status]);
 
-  return { track, isPlaying, stop: () => end('stopped') };
+  const isLoading = status === 'empty' || status === 'loading';
+  return { track, isLoading, stop: () => end('stopped') };
 };

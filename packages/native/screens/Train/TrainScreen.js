@@ -66,7 +66,7 @@ export const TrainScreen = ({ navigation }) => {
       <ListCard>
         <ListRow
           leading={<IconBadge icon={Drum} />}
-          title={t('trainer.train.lab')}
+          title={t('lab.title')}
           note={t('trainer.train.labNote')}
           onPress={() => navigation.navigate('Lab')}>
           <Column gap={3} style={styles.picture}>

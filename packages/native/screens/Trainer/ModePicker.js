@@ -19,16 +19,16 @@ const ClaveChoice = ({ setup, song }) => {
     <>
       <Row wraps rowGap={1} justify="space-between">
         <ChipChoice
-          label={t('trainer.setup.claveDirection')}
+          label={t('lab.claveDirection.label')}
           options={CLAVE_DIRECTIONS}
           labelOf={String}
           value={setup.claveDirection}
           onChange={(claveDirection) => changeSetup({ claveDirection })}
         />
         <ChipChoice
-          label={t('trainer.setup.claveType')}
+          label={t('lab.claveType.label')}
           options={CLAVE_TYPES}
-          labelOf={(type) => t(`trainer.setup.claveTypes.${type}`)}
+          labelOf={(type) => t(`lab.claveType.${type}`)}
           value={setup.claveType}
           onChange={(claveType) => changeSetup({ claveType })}
         />

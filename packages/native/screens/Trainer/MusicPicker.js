@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_BPM, timeOfEight } from '@unocho/core/beats';
+import { timeOfEight } from '@unocho/core/beats';
+import { LAB_TEMPO } from '@unocho/core/lab';
 import { DANCES, formatTime, joinFacts } from '@unocho/core/songs';
 import {
   grooveFor,
-  MIN_GROOVE_BPM,
   ROUND_RATES,
   startsOf,
   suitsMode,
@@ -107,8 +107,7 @@ export const MusicPicker = ({ setup, song }) => {
       ) : (
         <TempoSlider
           bpm={setup.bpm}
-          minBpm={MIN_GROOVE_BPM}
-          maxBpm={MAX_BPM}
+          {...LAB_TEMPO}
           onChange={(bpm) => changeSetup({ bpm })}
         />
       )}

@@ -1,0 +1,42 @@
+import { act, screen } from '@testing-library/react-native';
+import { newProfile } from '@unocho/core/profile';
+import { firstSetup, planRound, roundOf } from '@unocho/core/training';
+import { useSessions } from '../../stores/sessions';
+import { fakeAudio } from '../../testing/fakeAudio';
+import { launch, press, tap, wait } from '../../testing/launch';
+
+const plan = planRound(roundOf({ setup: firstSetup(newProfile('en')) }));
+
+const tapThroughRound = async (offsetMs) => {
+  await wait(1000);
+  for (const { ms } of plan.targets) {
+    await wait(ms + offsetMs - fakeAudio.audible()[0].positionMs);
+    tap('Tap on 1 and 5');
+  }
+};
+
+test('a call spoils a round, and the next one reaches Progress', async () => {
+  await launch();
+  await press('Train', 'tab');
+  await press('Open the Tap Trainer');
+  await press('Start');
+  await tapThroughRound(0);
+  act(() => fakeAudio.interrupt());
+  await wait(500);
+  expect(screen.getByText(/The music was interrupted/)).toBeVisible();
+  expect(useSessions.getState().sessions).toEqual([]);
+
+  await wait(1000);
+  await press('Go again');
+  await tapThroughRound(-20);
+  await wait(4000);
+  expect(screen.getByText('Steady, and a little early.')).toBeVisible();
+
+  await wait(1000);
+  await press('Done');
+  await wait(1000);
+  await press('Back');
+  await press('Progress', 'tab');
+  expect(await screen.findByText('1-day streak')).toBeVisible();
+  expect(screen.getByLabelText('Oldest first: 90')).toBeVisible();
+});
