@@ -17,7 +17,7 @@ export const changeSection = (sections, { id }, changes) =>
     sections.map((each) => (each.id === id ? { ...each, ...changes } : each)),
   );
 
-const sectionAt = (sections, eight) =>
+export const sectionAt = (sections, eight) =>
   sections.findLast(
     ({ startCount, endCount }) => startCount <= eight && eight < endCount,
   );

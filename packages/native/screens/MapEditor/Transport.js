@@ -6,7 +6,6 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Square from 'lucide-react-native/icons/square';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { MissingFile } from '../../components/MissingFile';
 import { ProblemNotice } from '../../components/Notice';
@@ -15,16 +14,18 @@ import { PlayButton } from '../../components/PlayButton';
 import { buzzForTap } from '../../device/haptics';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslator } from '../../hooks/useTranslator';
+import { useIsNarrow } from '../CountAlong/useIsNarrow';
 
 const ClockButton = ({ isPlaying, join, stop }) => {
   const t = useTranslator();
+  const isNarrow = useIsNarrow();
   return (
     <PillButton
-      icon={isPlaying ? Square : Pointer}
+      icon={!isNarrow && (isPlaying ? Square : Pointer)}
       isIconFilled={isPlaying}
       label={t(isPlaying ? 'editor.link.stop' : 'editor.link.join')}
       onTap={isPlaying ? stop : join}
-      style={{ minWidth: 112 }}
+      style={{ minWidth: isNarrow ? 84 : 112 }}
     />
   );
 };
@@ -59,7 +60,11 @@ const LinkHelp = ({ song, player: { track, isPlaying, cueMs } }) => {
           {mover(1, 'on')}
         </>
       ) : (
-        <IconButton tone="accent" {...openLink} />
+        <Chip
+          {...openLink}
+          label={t('editor.link.open')}
+          spokenLabel={openLink.label}
+        />
       )}
     </Row>
   );
@@ -83,6 +88,7 @@ const NoSound = ({ song, player: { track, problem } }) => {
 /** Plays the song, or follows it in another app, and cuts it as it goes. */
 export const Transport = ({ song, player, onCut }) => {
   const t = useTranslator();
+  const isNarrow = useIsNarrow();
   const { track, isLink, isPlaying, problem } = player;
   const cut = () => {
     buzzForTap();
@@ -104,7 +110,7 @@ export const Transport = ({ song, player, onCut }) => {
         <PillButton
           fills
           kind="outline"
-          icon={Scissors}
+          icon={!isNarrow && Scissors}
           label={t('editor.cut')}
           onPress={cut}
         />

@@ -80,7 +80,8 @@ export const useDraft = (song) => {
         ({ id, startCount, endCount }) =>
           (id === present.openId ? startCount : endCount) <= eight,
       );
-    const { sections: edited, made } = cutAt(sections, eight, {
+    const heard = grownTo(present, Math.max(reached, eight));
+    const { sections: edited, made } = cutAt(heard, eight, {
       eights: isOpen ? eight + 1 : eights,
       newId,
     });
@@ -131,6 +132,8 @@ export const useDraft = (song) => {
     selected,
     extent,
     history,
+    /** Changes with each edit, but not as an open section grows. */
+    revision: present,
     ownNames: ownNamesAmong(names, song.dance),
     isChanged: outlineOf(sections) !== outlineOf(saved),
     select: ({ id }) => setPick({ on: present, id }),

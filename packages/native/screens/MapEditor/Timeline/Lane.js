@@ -1,4 +1,4 @@
-import { dragEdge, overlapsIn } from '@unocho/core/sections';
+import { dragEdge, overlapsIn, sectionAt } from '@unocho/core/sections';
 import { sectionSpan } from '@unocho/core/songs';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useState } from 'react';
@@ -34,7 +34,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingTop: 1,
     borderWidth: 2,
     borderColor: colors.danger,
-    backgroundColor: colors.dangerTint,
+    // Clear enough for a name to be read through it.
+    backgroundColor: `${colors.button}b3`,
     pointerEvents: 'none',
   },
 }));
@@ -86,7 +87,7 @@ const Overlap = ({ viewport, song, overlap }) => {
         accessible
         role="img"
         aria-label={t('editor.timeline.overlap', { start, end })}>
-        <Icon as={TriangleAlert} tone="danger" size={14} />
+        <Icon as={TriangleAlert} tone="onColor" size={14} />
       </View>
     </Stretch>
   );
@@ -103,7 +104,7 @@ export const Lane = ({ viewport, song, draft, scroll }) => {
       : draft.sections;
   const selected = sections.find(({ id }) => id === draft.selected?.id);
   const select = useSteadyHandler((section) => {
-    if (!viewport.getState().isHeld) draft.select(section);
+    if (section && !viewport.getState().isHeld) draft.select(section);
   });
 
   return (
@@ -136,6 +137,7 @@ export const Lane = ({ viewport, song, draft, scroll }) => {
             section={selected}
             edge={edge}
             eights={eights}
+            onTap={(eight) => select(sectionAt(sections, eight))}
             onStep={(step) => draft.step(edge, step)}
             onDrag={(eight) => setDrag({ edge, eight })}
             onDrop={(eight) => {

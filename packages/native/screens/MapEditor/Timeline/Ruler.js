@@ -1,7 +1,7 @@
 import { eightAtTime, timeOfEight } from '@unocho/core/beats';
 import { range } from '@unocho/core/numbers';
-import { barsBetween } from '@unocho/core/waveform';
-import { memo } from 'react';
+import { barsBetween, PEAKS_PER_SECOND } from '@unocho/core/waveform';
+import { memo, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -15,6 +15,7 @@ const TILE_PX = 128;
 const BARS_PER_TILE = 32;
 const LABEL_PX = 40;
 const LANE_GAP = 6;
+const USUAL_BAR_MS = 400;
 
 const useStyles = themedStyles(({ colors }) => ({
   ruler: { position: 'absolute', inset: 0, pointerEvents: 'none' },
@@ -50,7 +51,7 @@ const Mark = memo(({ eight, left }) => {
   );
 });
 
-const WaveTile = memo(({ left, peaks, height, ...scale }) => {
+const WaveTile = memo(({ left, peaks, loudest, height, ...scale }) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const bars = barsBetween(
@@ -58,7 +59,7 @@ const WaveTile = memo(({ left, peaks, height, ...scale }) => {
     msOf(scale, left),
     msOf(scale, left + TILE_PX),
     BARS_PER_TILE,
-  );
+  ).map((bar) => Math.min(1, bar / loudest));
   return (
     <View style={[styles.wave, { left }]}>
       <Waveform
@@ -70,6 +71,16 @@ const WaveTile = memo(({ left, peaks, height, ...scale }) => {
     </View>
   );
 });
+
+// Bars are averages, far below the song's one highest peak.
+const loudestBarOf = (peaks) => {
+  const lengthMs = (peaks.length / PEAKS_PER_SECOND) * 1000;
+  return (
+    Math.max(
+      ...barsBetween(peaks, 0, lengthMs, Math.ceil(lengthMs / USUAL_BAR_MS)),
+    ) || 1
+  );
+};
 
 const tilesInView = ({
   scrollPx,
@@ -95,6 +106,7 @@ export const Ruler = memo(({ viewport, beatMap, peaks, waveHeight }) => {
     viewport,
     useShallow(tilesInView),
   );
+  const loudest = useMemo(() => peaks && loudestBarOf(peaks), [peaks]);
   const markAt = (tile) =>
     eightAtTime(beatMap, msOf(scale, tile * TILE_PX)) / stride;
   const firstMark = Math.max(0, Math.floor(markAt(firstTile)));
@@ -114,6 +126,7 @@ export const Ruler = memo(({ viewport, beatMap, peaks, waveHeight }) => {
               key={left}
               left={left}
               peaks={peaks}
+              loudest={loudest}
               height={waveHeight - LANE_GAP}
               {...scale}
             />

@@ -51,25 +51,21 @@ const Scrolled = ({ viewport, children }) => {
 };
 
 // Shows the edge that has moved, or a section that was picked out of sight.
-const useRevealSelected = (viewport, song, selected) => {
+const useRevealSelected = (viewport, song, { selected, revision }) => {
   const shown = useRef(selected);
   const reveal = useEffectEvent(() => {
     const before = shown.current;
     shown.current = selected;
-    if (!selected || selected === before) return;
+    if (!selected) return;
     const { startMs, endMs } = sectionSpan(song, selected);
     if (selected.id === before?.id) {
-      viewport.reveal(
-        selected.startCount === before.startCount ? endMs : startMs,
-      );
+      if (selected.startCount !== before.startCount) viewport.reveal(startMs);
+      else if (selected.endCount !== before.endCount) viewport.reveal(endMs);
     } else if (startMs > viewport.msAt(0) || endMs <= viewport.msAt(0)) {
       viewport.reveal(startMs);
     }
   });
-  useEffect(
-    () => reveal(),
-    [selected?.id, selected?.startCount, selected?.endCount],
-  );
+  useEffect(() => reveal(), [selected?.id, revision]);
 };
 
 /** The whole song at a glance, over a stretch of it to work on. */
@@ -81,7 +77,7 @@ export const Timeline = ({ song, draft, player }) => {
     () => viewport.change({ eights, startMs, endMs }),
     [viewport, eights, startMs, endMs],
   );
-  useRevealSelected(viewport, song, draft.selected);
+  useRevealSelected(viewport, song, draft);
 
   const isLow = useWindowDimensions().height < LOW_WINDOW;
   const fullHeight = isLow ? LOW_WAVE_HEIGHT : WAVE_HEIGHT;

@@ -1,3 +1,4 @@
+import { mean } from '@unocho/core/numbers';
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,7 +13,7 @@ export const useGestures = (viewport, onTap) => {
 
   return useMemo(() => {
     let lastX;
-    let lastScale;
+    let pinched;
     let hasPinched;
     const hold = () => viewport.change({ isHeld: true });
     // Not at once: a browser ends a drag with a click on the band under it.
@@ -41,14 +42,20 @@ export const useGestures = (viewport, onTap) => {
 
     const pinch = Gesture.Pinch()
       .runOnJS(true)
-      .onStart(({ scale }) => {
-        hold();
-        lastScale = scale;
+      // The pinch's own focal point is in the view on phones, but in the window on web.
+      .onTouchesDown(({ allTouches }) => {
+        pinched = {
+          x: mean(allTouches.map(({ x }) => x)),
+          eightPx: viewport.getState().eightPx,
+        };
       })
-      .onUpdate(({ scale, focalX }) => {
-        viewport.zoomBy(scale / lastScale, focalX);
-        lastScale = scale;
-      })
+      .onStart(hold)
+      .onUpdate(({ scale }) =>
+        viewport.zoomBy(
+          (pinched.eightPx * scale) / viewport.getState().eightPx,
+          pinched.x,
+        ),
+      )
       .onEnd(letGo);
 
     const tap = Gesture.Tap()
