@@ -12,9 +12,8 @@ export const useGestures = (viewport, onTap) => {
   useEffect(() => () => viewport.glide(0), [viewport]);
 
   return useMemo(() => {
-    let lastX;
-    let pinched;
-    let hasPinched;
+    // One object, since Babel gives each gesture callback its own copy of a `let`.
+    const touch = {};
     const hold = () => viewport.change({ isHeld: true });
     // Not at once: a browser ends a drag with a click on the band under it.
     const letGo = () =>
@@ -26,17 +25,17 @@ export const useGestures = (viewport, onTap) => {
       .failOffsetY([-14, 14])
       .onBegin(({ absoluteX }) => {
         viewport.glide(0);
-        lastX = absoluteX;
-        hasPinched = false;
+        touch.lastX = absoluteX;
+        touch.hasPinched = false;
       })
       .onStart(hold)
       .onUpdate(({ absoluteX, numberOfPointers }) => {
-        hasPinched ||= numberOfPointers > 1;
-        if (!hasPinched) viewport.scrollBy(lastX - absoluteX);
-        lastX = absoluteX;
+        touch.hasPinched ||= numberOfPointers > 1;
+        if (!touch.hasPinched) viewport.scrollBy(touch.lastX - absoluteX);
+        touch.lastX = absoluteX;
       })
       .onEnd(({ velocityX }) => {
-        if (glides && !hasPinched) viewport.glide(-velocityX / 1000);
+        if (glides && !touch.hasPinched) viewport.glide(-velocityX / 1000);
         letGo();
       });
 
@@ -44,7 +43,7 @@ export const useGestures = (viewport, onTap) => {
       .runOnJS(true)
       // The pinch's own focal point is in the view on phones, but in the window on web.
       .onTouchesDown(({ allTouches }) => {
-        pinched = {
+        touch.pinched = {
           x: mean(allTouches.map(({ x }) => x)),
           eightPx: viewport.getState().eightPx,
         };
@@ -52,8 +51,8 @@ export const useGestures = (viewport, onTap) => {
       .onStart(hold)
       .onUpdate(({ scale }) =>
         viewport.zoomBy(
-          (pinched.eightPx * scale) / viewport.getState().eightPx,
-          pinched.x,
+          (touch.pinched.eightPx * scale) / viewport.getState().eightPx,
+          touch.pinched.x,
         ),
       )
       .onEnd(letGo);
