@@ -3,7 +3,7 @@ import Ear from 'lucide-react-native/icons/ear';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badge';
 import { Card } from '../../components/Card';
