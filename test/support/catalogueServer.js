@@ -19,6 +19,19 @@ const listen = async (app) => {
 const sendHalf = (response, file) =>
   response.write(file.subarray(0, file.length / 2));
 
+const sendOver = (durationMs) => (response, file) => {
+  const PAUSE_MS = 100;
+  const size = Math.ceil((file.length * PAUSE_MS) / durationMs);
+  let sent = 0;
+  const timer = setInterval(() => {
+    response.write(file.subarray(sent, (sent += size)));
+    if (sent < file.length) return;
+    clearInterval(timer);
+    response.end();
+  }, PAUSE_MS);
+  response.on('close', () => clearInterval(timer));
+};
+
 // Each answers in the real server's place, given the file that was asked for.
 const FAULTS = {
   silent: () => {},
@@ -37,16 +50,8 @@ const FAULTS = {
   },
   oversized: (response, file) => response.end(Buffer.concat([file, file])),
   scrambled: (response, file) => response.end(file.reverse()),
-  trickling: (response, file) => {
-    const PIECES = 40;
-    const size = Math.ceil(file.length / PIECES);
-    let sent = 0;
-    const timer = setInterval(() => {
-      response.write(file.subarray(sent, (sent += size)));
-      if (sent >= file.length) response.end();
-    }, 100);
-    response.on('close', () => clearInterval(timer));
-  },
+  trickling: sendOver(4000),
+  crawling: sendOver(600_000),
 };
 
 /**
