@@ -10,5 +10,5 @@ export const useIsFileMissing = ({ source, fileUri }) => {
         documents.uriOf(fileUri).then((uri) => uri || setLostFile(fileUri));
     }, [fileUri]),
   );
-  return source === 'file' && (!fileUri || fileUri === lostFile);
+  return fileUri ? fileUri === lostFile : source === 'file';
 };
