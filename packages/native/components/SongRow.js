@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { joinFacts, mapStateOf } from '@unocho/core/songs';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSongFacts } from '../hooks/useSongFacts';
 import { useTranslator } from '../hooks/useTranslator';
 import { DanceBadge } from './Badge';
 import { ListRow } from './ListRow';
 import { PillButton } from './PillButton';
-import { SectionBands } from './SectionBands';
+import { SectionStrip } from './SectionStrip';
 
-const BANDS = { marginTop: 6, marginLeft: -1 };
-const GREYED = { opacity: 0.4, filter: 'grayscale(1)' };
-const GREYED_BANDS = { ...BANDS, ...GREYED };
+const styles = StyleSheet.create({
+  strip: { height: 4, marginTop: 6, borderRadius: 2 },
+  greyed: { opacity: 0.4, filter: 'grayscale(1)' },
+});
 
 export const SongRow = ({ song, isGreyed, children, ...props }) => {
   const t = useTranslator();
@@ -28,7 +29,7 @@ export const SongRow = ({ song, isGreyed, children, ...props }) => {
     <ListRow
       lines={2}
       leading={
-        <View style={isGreyed && GREYED}>
+        <View style={isGreyed && styles.greyed}>
           <DanceBadge dance={song.dance} />
         </View>
       }
@@ -49,10 +50,9 @@ export const SongRow = ({ song, isGreyed, children, ...props }) => {
       {...props}>
       {children}
       {state === 'mapped' && (
-        <SectionBands
+        <SectionStrip
           song={song}
-          height={4}
-          style={isGreyed ? GREYED_BANDS : BANDS}
+          style={[styles.strip, isGreyed && styles.greyed]}
         />
       )}
     </ListRow>

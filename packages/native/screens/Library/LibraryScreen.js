@@ -1,58 +1,26 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { joinFacts, searchSongs } from '@unocho/core/songs';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderAction } from '../../components/IconButton';
 import { ImportMapsAction } from '../../components/MapSharing';
 import { Screen } from '../../components/Screen';
-import { useIsOffline } from '../../hooks/useAvailability';
-import { useCatalogueSongs } from '../../hooks/useSong';
 import { useTranslator } from '../../hooks/useTranslator';
 import { retryCatalogue } from '../../stores/catalogue';
-import { useSongs } from '../../stores/songs';
 import { LibraryFilters } from './LibraryFilters';
 import { kindOf, LibraryItem } from './LibraryItem';
+import { useLibraryItems } from './useLibraryItems';
 
 const LIST = {
   renderItem: ({ item }) => <LibraryItem item={item} />,
   keyExtractor: ({ kind, source, id }) => `${kind ?? source}/${id}`,
   getItemType: kindOf,
+  // A keystroke redraws the rows beyond the screen's edge too.
+  drawDistance: 150,
   maintainVisibleContentPosition: { disabled: true },
   keyboardShouldPersistTaps: 'handled',
-};
-
-const FIRST_SONG = { id: 'own', kind: 'firstSong' };
-const OFFLINE = { id: 'catalogue', kind: 'offline' };
-
-const useLibraryItems = (query, dance) => {
-  const t = useTranslator();
-  const ownSongs = useSongs(({ songs }) => songs);
-  const catalogue = useCatalogueSongs();
-  const isOffline = useIsOffline();
-
-  return useMemo(() => {
-    const heading = (key, count) => ({
-      id: key,
-      kind: 'heading',
-      text: joinFacts(t(key), count),
-    });
-    const group = (key, songs, notices = []) => {
-      const found = searchSongs(songs, { query, dance });
-      return found.length
-        ? [heading(key, found.length)].concat(notices, found)
-        : [];
-    };
-    const own =
-      ownSongs.length || query || dance
-        ? group('songs.library.own', ownSongs)
-        : [heading('songs.library.own'), FIRST_SONG];
-    return own.concat(
-      group('catalogue.title', catalogue, isOffline ? [OFFLINE] : []),
-    );
-  }, [ownSongs, catalogue, isOffline, query, dance, t]);
 };
 
 export const LibraryScreen = ({ navigation }) => {

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState } from 'react';
+import { createContext, memo, use, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/AppText';
@@ -12,51 +12,69 @@ const useStyles = themedStyles(({ colors }) => ({
   action: { flex: 1, gap: 2, alignItems: 'center', justifyContent: 'center' },
 }));
 
+// Swipeable is slow to render, so a reused row's parts reach past it.
+const Parts = createContext(null);
+const Part = ({ name }) => use(Parts)[name];
+
+const Swiper = memo(({ ref, onSwiped }) => {
+  const styles = useStyles();
+  return (
+    <Swipeable
+      ref={ref}
+      overshootRight={false}
+      renderRightActions={() => (
+        <View style={styles.tray}>
+          <Part name="action" />
+        </View>
+      )}
+      onSwipeableOpenStartDrag={() => onSwiped(true)}
+      onSwipeableClose={() => onSwiped(false)}>
+      <Part name="row" />
+    </Swipeable>
+  );
+});
+
 /** A song's row, drawn `as` a component, that a swipe offers to remove. */
 export const SwipeToRemove = ({ as: Row, song, label, onRemove, style }) => {
   const styles = useStyles();
-  const swipeable = useRef();
-  const [swipedId, setSwipedId] = useState(null);
-  const isSwiped = swipedId === song.id;
+  const swiper = useRef();
+  const shownId = useRef(song.id);
+  const [isSwiped, setSwiped] = useState(false);
 
   // The list reuses a row for other songs, which must not come up swiped.
   useEffect(() => {
-    if (swipedId === null || isSwiped) return;
-    swipeable.current.reset();
-    setSwipedId(null);
-  }, [swipedId, isSwiped]);
+    if (isSwiped && shownId.current !== song.id) {
+      swiper.current.reset();
+      setSwiped(false);
+    }
+    shownId.current = song.id;
+  }, [isSwiped, song.id]);
 
   const askToRemove = () => {
-    swipeable.current.close();
+    swiper.current.close();
     onRemove(song);
   };
-  const tray = () => (
-    <View style={styles.tray}>
-      {isSwiped && (
-        <Touchable label={label} onPress={askToRemove} style={styles.action}>
-          <Icon as={Trash} tone="onColor" />
-          <AppText variant="label" tone="onColor">
-            {label}
-          </AppText>
-        </Touchable>
-      )}
-    </View>
+  const action = isSwiped && (
+    <Touchable label={label} onPress={askToRemove} style={styles.action}>
+      <Icon as={Trash} tone="onColor" />
+      <AppText variant="label" tone="onColor">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+  const row = (
+    <Row
+      song={song}
+      style={style}
+      // With a mouse, the end of a swipe is also a click.
+      {...(isSwiped && { onPress: () => {} })}
+      accessibilityActions={[{ name: 'delete', label }]}
+      onAccessibilityAction={askToRemove}
+    />
   );
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={tray}
-      onSwipeableOpenStartDrag={() => setSwipedId(song.id)}
-      onSwipeableClose={() => setSwipedId(null)}>
-      <Row
-        song={song}
-        style={style}
-        // With a mouse, the end of a swipe is also a click.
-        {...(isSwiped && { onPress: () => {} })}
-        accessibilityActions={[{ name: 'delete', label }]}
-        onAccessibilityAction={askToRemove}
-      />
-    </Swipeable>
+    <Parts value={{ action, row }}>
+      <Swiper ref={swiper} onSwiped={setSwiped} />
+    </Parts>
   );
 };

@@ -1,0 +1,31 @@
+import { clamp } from '@unocho/core/numbers';
+import { sectionSpan, songLengthMs } from '@unocho/core/songs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
+
+const HALF_GAP = 0.004;
+const ACROSS = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
+
+/** A map as a thin line. One view, since a search redraws every row's. */
+export const SectionStrip = memo(({ song, style }) => {
+  const lengthMs = songLengthMs(song);
+  const colors = [];
+  const locations = [];
+  for (const section of song.sections) {
+    const { startMs, endMs } = sectionSpan(song, section);
+    const from = clamp(startMs / lengthMs + HALF_GAP, 0, 1);
+    const to = clamp(endMs / lengthMs - HALF_GAP, from, 1);
+    const clear = `${section.color}00`;
+    colors.push(clear, section.color, section.color, clear);
+    locations.push(from, from, to, to);
+  }
+  return (
+    <LinearGradient
+      aria-hidden
+      colors={colors}
+      locations={locations}
+      style={style}
+      {...ACROSS}
+    />
+  );
+});
