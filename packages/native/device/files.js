@@ -1,5 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+// iOS refuses text that was cut off inside a letter such as “ó”.
+const textOf = (file) =>
+  file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
+
 // Paths are relative and resolved on each use: iOS moves the app's folders.
 const filesUnder = (systemFolder) => {
   const folderAt = (...path) =>
@@ -12,9 +16,11 @@ const filesUnder = (systemFolder) => {
     write: async (path, content) => {
       const file = fileAt(path);
       file.parentDirectory.create({ intermediates: true, idempotent: true });
-      await file.write(content);
+      file.write(content);
+      // Android writes as many bytes as there is room for, and says nothing.
+      if (file.size < content.length) throw new Error('The disk is full');
     },
-    readText: (path) => ifPresent(fileAt(path), (file) => file.text()),
+    readText: (path) => ifPresent(fileAt(path), textOf),
     readBytes: (path) => ifPresent(fileAt(path), (file) => file.bytes()),
     uriOf: (path) => ifPresent(fileAt(path), (file) => file.uri),
     list: async (path) => {

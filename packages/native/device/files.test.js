@@ -1,6 +1,7 @@
 import 'fake-indexeddb/auto';
 import { Blob } from 'node:buffer';
 import { URL as NodeUrl } from 'node:url';
+import { disk } from '../testing/fakeFileSystem';
 
 // What a browser has and the phone presets lack. Stored entries are immutable.
 Object.assign(globalThis, {
@@ -34,6 +35,13 @@ describe.each([
     expect(await files.uriOf('songs/a.mp3')).toMatch(/^(file|blob):/);
   });
 
+  test('keep a name with spaces, accents and signs', async () => {
+    const path = 'shared/100% canción #1?.json';
+    await files.write(path, '{}');
+    expect(await files.list('shared')).toMatchObject([{ path }]);
+    expect(await files.readText(path)).toBe('{}');
+  });
+
   test('answer null for a file that is gone', async () => {
     await files.write('songs/a.mp3', 'x');
     await files.remove('songs/a.mp3');
@@ -52,4 +60,17 @@ describe.each([
     await files.clear();
     expect(await files.list('songs')).toEqual([]);
   });
+});
+
+test('bytes that only half fit on a phone are a failed write', async () => {
+  disk.roomBytes = 50;
+  await expect(
+    phone.documents.write('songs/a.mp3', new Uint8Array(100)),
+  ).rejects.toThrow();
+});
+
+test('a phone reads a save that was cut off inside a letter', async () => {
+  disk.roomBytes = 6;
+  await expect(phone.documents.write('a.json', 'canción')).rejects.toThrow();
+  expect(await phone.documents.readText('a.json')).toMatch(/^canci/);
 });

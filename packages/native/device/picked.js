@@ -1,4 +1,12 @@
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-/** The picker's copy of a file, which is ours to delete. */
-export const openPicked = ({ uri }) => new File(uri);
+export const openPicked = ({ uri }) => {
+  const file = new File(uri);
+  return {
+    size: file.size,
+    bytes: () => file.bytes(),
+    // iOS hands over a copy. Android hands over the user's own file.
+    close: () => Platform.OS === 'ios' && file.delete(),
+  };
+};

@@ -1,5 +1,5 @@
 export const openPicked = ({ uri, file }) => ({
   size: file.size,
   bytes: async () => new Uint8Array(await file.arrayBuffer()),
-  delete: () => URL.revokeObjectURL(uri),
+  close: () => URL.revokeObjectURL(uri),
 });

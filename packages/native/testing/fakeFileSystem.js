@@ -1,4 +1,7 @@
-// Stands in for expo-file-system, and refuses what its native code refuses.
+import { isUtf8 } from 'node:buffer';
+import { Platform } from 'react-native';
+
+// Stands in for expo-file-system, with the habits of its iOS and Android code.
 
 export const disk = {
   files: new Map(),
@@ -23,12 +26,23 @@ export const moveContainer = (container) => {
   disk.container = container;
 };
 
+/** Every file in the app's folders, by its path there. */
+export const appFiles = () =>
+  [...disk.files.keys()]
+    .filter((uri) => uri.startsWith(disk.container))
+    .map((uri) => decodeURIComponent(uri.slice(disk.container.length + 1)));
+
 class Entry {
-  constructor(...parts) {
-    this.uri = parts.map((part) => part.uri ?? part).join('/');
+  // The first part is an address already. The rest are plain names.
+  constructor(base, ...paths) {
+    const names = paths.flatMap((path) => path.split('/'));
+    this.uri = [base.uri ?? base, ...names.map(encodeURIComponent)].join('/');
+    // The library leaves these as they are, and java.net.URI refuses them.
+    if (Platform.OS === 'android' && /[[\]|]/.test(paths.join('')))
+      throw new Error(`Illegal character in path: ${paths.join('/')}`);
   }
   get name() {
-    return this.uri.split('/').at(-1);
+    return decodeURIComponent(this.uri.split('/').at(-1));
   }
   get parentDirectory() {
     return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
@@ -70,7 +84,8 @@ export class File extends Entry {
     return disk.files.has(this.uri);
   }
   get size() {
-    return disk.files.get(this.uri)?.content.length ?? 0;
+    const file = disk.files.get(this.uri);
+    return file?.isSizeUnknown ? 0 : (file?.content.length ?? null);
   }
   get lastModified() {
     return disk.files.get(this.uri)?.writtenAt ?? null;
@@ -78,12 +93,15 @@ export class File extends Entry {
   // A write that fails leaves behind as much as there was room for.
   write(textOrBytes) {
     this.parentDirectory.mustExist();
-    const content = Buffer.from(textOrBytes);
-    disk.files.set(this.uri, {
-      content: content.subarray(0, disk.roomBytes),
-      writtenAt: Date.now(),
-    });
-    if (content.length > disk.roomBytes)
+    const whole = Buffer.from(textOrBytes);
+    const content = whole.subarray(0, disk.roomBytes);
+    disk.files.set(this.uri, { content, writtenAt: Date.now() });
+    // Android ignores the count that its one FileChannel.write returns.
+    const isUnnoticed =
+      Platform.OS === 'android' &&
+      typeof textOrBytes !== 'string' &&
+      content.length > 0;
+    if (content.length < whole.length && !isUnnoticed)
       throw new Error('No space left on device');
   }
   async bytes() {
@@ -91,7 +109,10 @@ export class File extends Entry {
     return new Uint8Array(disk.files.get(this.uri).content);
   }
   async text() {
-    return Buffer.from(await this.bytes()).toString();
+    const content = Buffer.from(await this.bytes());
+    if (Platform.OS === 'ios' && !isUtf8(content))
+      throw new Error('The text encoding of the contents can’t be determined');
+    return content.toString();
   }
 }
 

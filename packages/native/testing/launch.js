@@ -1,9 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { newProfile } from '@unocho/core/profile';
-import { getDocumentAsync } from 'expo-document-picker';
 import { savedCopy } from '../../../test/support/storage';
 import { App } from '../App';
-import { cache, documents } from '../device/files';
+import { documents } from '../device/files';
 
 /** Starts the whole app on a phone that has used it before. */
 export const launch = async ({
@@ -43,10 +42,3 @@ export const tap = (name, timestamp = performance.now()) =>
   fireEvent(screen.getByRole('button', { name }), 'responderStart', {
     nativeEvent: { timestamp },
   });
-
-/** Makes the system picker answer with a file the next time it opens. */
-export const offerFile = async ({ bytes, ...described }) => {
-  await cache.write('picked', bytes);
-  const assets = [{ uri: await cache.uriOf('picked'), ...described }];
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets });
-};

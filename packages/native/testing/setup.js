@@ -8,7 +8,7 @@ jest.mock('expo-crypto', () => {
   const { randomUUID, subtle } = require('node:crypto');
   return { randomUUID, digest: (...values) => subtle.digest(...values) };
 });
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => require('./fakePicker'));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),
