@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { DANCE_COLORS, PILL } from '../config/theme';
+import { DANCE_COLORS, PILL, tightLine } from '../config/theme';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -37,7 +37,7 @@ export const DanceBadge = ({ dance, size = 40 }) => (
       variant="title"
       tone="onColor"
       allowFontScaling={false}
-      style={{ fontSize: size * 0.42 }}>
+      style={tightLine(size * 0.42)}>
       {dance[0].toUpperCase()}
     </AppText>
   </Badge>

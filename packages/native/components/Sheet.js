@@ -34,7 +34,8 @@ const useStyles = themedStyles(({ colors }) => ({
 
 /**
  * An action sheet, open for as long as it is rendered. It is drawn outside the
- * navigator, so its children cannot use navigation hooks.
+ * navigator, so its children cannot use navigation hooks, and a render late, so
+ * a text field takes no `value`: a phone would put the old text back at each key.
  */
 export const Sheet = ({ title, onClose, children }) => {
   const t = useTranslator();
@@ -45,7 +46,11 @@ export const Sheet = ({ title, onClose, children }) => {
     <Actionsheet isOpen onClose={onClose}>
       <ActionsheetBackdrop aria-hidden tabIndex={-1} />
       <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
-        <ActionsheetContent aria-modal aria-label={title} style={styles.sheet}>
+        <ActionsheetContent
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={styles.sheet}>
           <ThemeProvider mode={mode}>
             <ActionsheetDragIndicatorWrapper>
               <ActionsheetDragIndicator />

@@ -51,6 +51,8 @@ export const TextBox = ({ label, leading, trailing, isInvalid, ...props }) => {
         aria-invalid={isInvalid}
         placeholderTextColor={colors.note}
         cursorColor={colors.accent}
+        maxFontSizeMultiplier={2}
+        submitBehavior="blurAndSubmit"
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={styles.input}

@@ -94,6 +94,15 @@ export const COLUMN_WIDTH = 640;
 export const WIDE_COLUMN_WIDTH = 960;
 export const TABLET_WIDTH = 700;
 
+/** The font's own line, in ems. iOS takes what a shorter one lacks off the top. */
+export const FONT_LINE = 1.212;
+
+/** One line of large type that takes up only `height`, and is centred in it. */
+export const tightLine = (fontSize, height = fontSize) => {
+  const lineHeight = Math.ceil(fontSize * FONT_LINE);
+  return { fontSize, lineHeight, marginVertical: (height - lineHeight) / 2 };
+};
+
 const typeAt = (scale) => {
   const face = (fontFamily, size, lineHeight) => ({
     fontFamily,
@@ -101,7 +110,7 @@ const typeAt = (scale) => {
     lineHeight: Math.round(lineHeight * scale),
   });
   return {
-    display: face(FONTS.extraBold, 46, 54),
+    display: face(FONTS.extraBold, 46, 56),
     title: face(FONTS.extraBold, 24, 30),
     heading: face(FONTS.semiBold, 19, 25),
     strong: face(FONTS.semiBold, 16, 22),
