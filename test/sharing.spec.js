@@ -109,6 +109,7 @@ test('an import asks before it touches a song that is here', async ({
   await openApp(page, { path: '/library', songs });
   await importFile(page, V1);
   await expect(text(page, 'Yours: My own map')).toBeVisible();
+  await expect(text(page, '180.0 BPM · 3 sections')).toBeVisible();
   await button(page, 'Close').click();
   expect(await storedSongs(page)).toEqual(songs);
 

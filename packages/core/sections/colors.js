@@ -9,10 +9,10 @@ const FIXED_COLORS = [
 ];
 const SPARE_COLORS = [
   '#6d28d9',
-  '#be185d',
-  '#4d7c0f',
   '#475569',
+  '#4d7c0f',
   '#1d4ed8',
+  '#9d174d',
   '#854d0e',
   '#0e7490',
   '#9a3412',

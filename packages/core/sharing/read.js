@@ -18,8 +18,8 @@ export const readSharedMaps = ({ name, bytes }) => {
   const attempt = (step, reason) => {
     try {
       return step();
-    } catch ({ message }) {
-      throw refusal(reason, { cause: message });
+    } catch {
+      throw refusal(reason);
     }
   };
 

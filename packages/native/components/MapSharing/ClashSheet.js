@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Replace from 'lucide-react-native/icons/replace';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { useTranslator } from '../../hooks/useTranslator';
 import { Icon } from '../Icon';
 import { Column } from '../Layout';
@@ -12,6 +13,7 @@ import { Sheet } from '../Sheet';
 import { Toggle } from '../Toggle';
 import { MapSummary } from './MapSummary';
 
+const DOUBLE_PRESS_MS = 500;
 const ICONS = { keepMine: ShieldCheck, keepBoth: Copy, replace: Replace };
 
 /** Asks about each clash in turn, then gives `onSettled` all the choices. */
@@ -23,11 +25,13 @@ export const ClashSheet = ({ clashes, onSettled, onClose }) => {
   const left = clashes.length - choices.length;
   const forAll = t('sharing.clash.forAll', { count: left - 1 });
 
-  const choose = (choice) => {
+  const choose = useAction(async (choice) => {
     const made = [...choices, ...Array(isForAll ? left : 1).fill(choice)];
-    if (made.length < clashes.length) setChoices(made);
-    else onSettled(made);
-  };
+    if (made.length === clashes.length) return onSettled(made);
+    setChoices(made);
+    // Or a double press would answer for the next song as well.
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_PRESS_MS));
+  });
 
   return (
     <Sheet title={t('sharing.clash.title')} onClose={onClose}>
@@ -64,7 +68,8 @@ export const ClashSheet = ({ clashes, onSettled, onClose }) => {
             title={t(`sharing.clash.${choice}.title`)}
             note={t(`sharing.clash.${choice}.note`)}
             trailing={false}
-            onPress={() => choose(choice)}
+            isDisabled={choose.isBusy}
+            onPress={() => choose.run(choice)}
           />
         ))}
       </Column>

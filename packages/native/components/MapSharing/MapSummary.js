@@ -9,7 +9,10 @@ import { SectionBands } from '../SectionBands';
 /** A map at a glance, of an own song or of one still in a shared file. */
 export const MapSummary = ({ title, song }) => {
   const t = useTranslator();
-  const { dance, exactTempo } = useSongFacts(song);
+  const { dance, exactTempo } = useSongFacts({
+    ...song,
+    bpm: song.beatMap?.bpm,
+  });
   const count = song.sections.length;
   const sections = colorSections(song.sections).map(({ color }, index) => ({
     id: index,

@@ -1,6 +1,7 @@
 import { nameFault, overlapsIn } from '@unocho/core/sections';
 import { withSections } from '@unocho/core/songs';
 import Plus from 'lucide-react-native/icons/plus';
+import { AppText } from '../../components/AppText';
 import { Notice, ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
@@ -27,6 +28,7 @@ const MapEditor = ({ song, navigation }) => {
 
   const overlaps = overlapsIn(draft.sections);
   const misnamed = draft.sections.filter(({ name }) => nameFault(name));
+  const blocker = (overlaps[0] && 'overlap') ?? (misnamed[0] && 'name');
   // The selected section's own field says what is wrong with its name.
   const unseen = misnamed.find((section) => section !== draft.selected);
 
@@ -39,15 +41,19 @@ const MapEditor = ({ song, navigation }) => {
 
   const footer = (
     <>
-      {overlaps.length > 0 ? (
-        <OverlapNotice overlaps={overlaps} draft={draft} />
-      ) : (
-        unseen && <NameNotice section={unseen} onShow={draft.select} />
+      {blocker && (
+        <AppText
+          variant="note"
+          tone="danger"
+          isCentred
+          style={{ marginVertical: -6 }}>
+          {t(`editor.blocked.${blocker}`)}
+        </AppText>
       )}
       <ProblemNotice error={save.error} />
       <PillButton
         label={t('editor.save')}
-        isDisabled={overlaps.length > 0 || misnamed.length > 0}
+        isDisabled={Boolean(blocker)}
         onPress={save.run}
       />
     </>
@@ -66,6 +72,10 @@ const MapEditor = ({ song, navigation }) => {
       ) : (
         <Notice text={t('editor.empty')} />
       )}
+      {overlaps.length > 0 && (
+        <OverlapNotice overlaps={overlaps} draft={draft} />
+      )}
+      {unseen && <NameNotice section={unseen} onShow={draft.select} />}
       <PillButton
         kind="outline"
         icon={Plus}
