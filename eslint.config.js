@@ -37,6 +37,40 @@ const importsPointDown = LAYERS.slice(1).map((name, index) => ({
   },
 }));
 
+// Of the globals that Node and browsers share, those that phones have too.
+const ON_PHONES =
+  /^(Abort\w+|Text(De|En)coder|URL(SearchParams)?|(set|clear)(Timeout|Interval)|atob|btoa|console|fetch|performance|queueMicrotask|structuredClone)$/;
+
+// Every test runs on V8, so only this notices what Hermes lacks.
+const message = 'Phones do not have this.';
+const runsOnHermes = {
+  files: [
+    'packages/{native,watch,translations,core}/**/*.js',
+    'packages/catalogue/client.js',
+  ],
+  ignores: ['**/*.{web,test,config}.js', 'packages/native/testing/**'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...Object.keys(globals['shared-node-browser'])
+        .filter((name) => !ON_PHONES.test(name))
+        .concat('Iterator', 'FinalizationRegistry', 'SharedArrayBuffer')
+        .map((name) => ({ name, message })),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...[
+        'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted|formatRange|(to|from)(Base64|Hex))$/]',
+        'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+        'MemberExpression[object.name="signal"][property.name="reason"]',
+        // Iterator helpers, as in map.values().filter(…).
+        'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+        'Literal[regex.flags=/v/]',
+      ].map((selector) => ({ selector, message })),
+    ],
+  },
+};
+
 export default [
   {
     ignores: [
@@ -98,4 +132,5 @@ export default [
     languageOptions: { globals: globals.jest },
   },
   ...importsPointDown,
+  runsOnHermes,
 ];
