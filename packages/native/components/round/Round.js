@@ -13,6 +13,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { createStore } from 'zustand';
+import { afterPaint } from '../../device/afterPaint';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { usePracticeTime } from '../../hooks/usePracticeTime';
 import { useLocale, useTranslator } from '../../hooks/useTranslator';
@@ -33,10 +34,7 @@ const wavOf = async (plan, language) => {
     ...(piece ? instrumentsOf(piece) : []),
     ...(plan.helps.voice ? [voiceInstrument(language)] : []),
   ]);
-  // With the sounds already loaded, mixing would hold up the first frame.
-  await new Promise((resume) =>
-    requestAnimationFrame(() => setTimeout(resume)),
-  );
+  await afterPaint();
   const music = song ? await loadSongWav(song) : renderPiece(piece, bank).wav;
   return mixRound(plan, music, { language, bank });
 };

@@ -7,22 +7,20 @@ import { useProfile } from '../../stores/profile';
 import { AppText } from '../AppText';
 import { IconBadge } from '../Badge';
 import { Card } from '../Card';
-import { GroupTitle } from '../Group';
 import { Column, Row } from '../Layout';
 import { describeError } from '../Notice';
 import { Screen } from '../Screen';
 import { AfterTapping } from './AfterTapping';
+import { BigScore } from './BigScore';
 import { CalibrationNotice } from './CalibrationOffer';
 import { TapPlot } from './TapPlot';
 import { describeOffset, listCounts } from './words';
 
 const styles = StyleSheet.create({
-  score: { fontSize: 92, lineHeight: 98 },
-  sentence: { fontSize: 18, lineHeight: 25 },
   figures: { alignItems: 'stretch' },
   figure: { paddingHorizontal: 4, paddingVertical: 12 },
   incomplete: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  reason: { maxWidth: 340 },
+  reason: { maxWidth: 290 },
 });
 
 const sentenceOf = (t, { code, played, mode, beats }) =>
@@ -59,15 +57,7 @@ const Scored = ({ result, score, tip, children }) => {
   const [offset, offsetUnit] = describeOffset(t, result.meanOffsetMs);
   return (
     <>
-      <Column accessible role="status" gap={0}>
-        <GroupTitle isCentred>{t('trainer.result.score')}</GroupTitle>
-        <AppText variant="display" tone="accent" isCentred style={styles.score}>
-          {score}
-        </AppText>
-        <AppText isCentred style={styles.sentence}>
-          {sentenceOf(t, result.verdict)}
-        </AppText>
-      </Column>
+      <BigScore score={score} sentence={sentenceOf(t, result.verdict)} />
       {children}
       {result.suspectsLatency && latencyMs === scoredWithMs && (
         <CalibrationNotice

@@ -1,6 +1,7 @@
 import { recentEntries } from '@unocho/core/progress';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useStreak } from '../../hooks/useStreak';
@@ -14,7 +15,7 @@ import { useDateFormat } from './useDateFormat';
 
 const DAY_AND_MONTH = { day: 'numeric', month: 'short' };
 
-export const ProgressScreen = ({ navigation }) => {
+const History = ({ navigation }) => {
   const t = useTranslator();
   const dates = useDateFormat(DAY_AND_MONTH);
   const streak = useStreak();
@@ -32,7 +33,7 @@ export const ProgressScreen = ({ navigation }) => {
     });
 
   return (
-    <Screen isTab title={t('common.tabs.ProgressTab')}>
+    <>
       {streak.best > 0 && <StreakCard {...streak} />}
       {entries.length ? (
         MEASURES.map((measure) => (
@@ -54,6 +55,17 @@ export const ProgressScreen = ({ navigation }) => {
       {sessions.length > 0 && (
         <LatestRounds sessions={sessions} dates={dates} />
       )}
+    </>
+  );
+};
+
+export const ProgressScreen = ({ navigation }) => {
+  const t = useTranslator();
+  return (
+    <Screen isTab title={t('common.tabs.ProgressTab')}>
+      <Deferred>
+        <History navigation={navigation} />
+      </Deferred>
     </Screen>
   );
 };

@@ -39,7 +39,10 @@ export const SongSheet = ({ mode, onChoose, onOpenLibrary, onClose }) => {
   const t = useTranslator();
   const songs = usePlayableSongs();
   const [query, setQuery] = useState('');
-  const found = searchSongs(songs, { query });
+  const rankOf = (song) => (obstacleOf(song, mode) ? 1 : 0);
+  const found = searchSongs(songs, { query }).sort(
+    (a, b) => rankOf(a) - rankOf(b),
+  );
   const closeAnd = (action) => () => {
     onClose();
     action();
@@ -55,7 +58,6 @@ export const SongSheet = ({ mode, onChoose, onOpenLibrary, onClose }) => {
           label={t('trainer.songs.search')}
           placeholder={t('trainer.songs.search')}
           autoCorrect={false}
-          value={query}
           onChangeText={setQuery}
         />
       )}

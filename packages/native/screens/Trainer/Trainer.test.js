@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { newProfile } from '@unocho/core/profile';
-import { firstSetup, planRound, roundOf } from '@unocho/core/training';
+import { planRound } from '@unocho/core/training';
+import { clicksFor, fileSong } from '../../../../test/support/songs';
 import { useSessions } from '../../stores/sessions';
 import { fakeAudio } from '../../testing/fakeAudio';
 import { launch, press, tap, wait } from '../../testing/launch';
 
-const plan = planRound(roundOf({ setup: firstSetup(newProfile('en')) }));
+const song = fileSong({ durationMs: 20_000 });
+const plan = planRound({ mode: 'on1', song });
 
 const tapThroughRound = async (offsetMs) => {
   await wait(1000);
@@ -16,9 +17,11 @@ const tapThroughRound = async (offsetMs) => {
 };
 
 test('a call spoils a round, and the next one reaches Progress', async () => {
-  await launch();
+  await launch({ songs: [song], files: clicksFor(song) });
   await press('Train', 'tab');
   await press('Open the Tap Trainer');
+  await press('A song', 'radio');
+  await press(/Son del Puerto/);
   await press('Start');
   await tapThroughRound(0);
   act(() => fakeAudio.interrupt());
