@@ -3,7 +3,7 @@ import { ActivityIndicator, Text, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { FONTS, PILL, ROSE } from '../../config/theme';
+import { FONTS, PILL, ROSE, tightLine } from '../../config/theme';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { countOf, useCountAlong } from '../../stores/countAlongState';
@@ -84,7 +84,7 @@ const Numeral = ({ size }) => {
   const count = useCountAlong(countOf);
   const emphasis = EMPHASES[count] ?? PLAIN;
   const fontSize = Math.round(size * emphasis.size);
-  const face = { fontSize, lineHeight: fontSize, color: colors[emphasis.tone] };
+  const face = { ...tightLine(fontSize), color: colors[emphasis.tone] };
   return (
     <>
       <View style={[styles.centre, { opacity: emphasis.glow }]}>

@@ -9,7 +9,7 @@ import { Column } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { Stepper } from '../../components/Stepper';
 import { TapPad } from '../../components/TapPad';
-import { FONTS, GRADIENTS } from '../../config/theme';
+import { FONTS, GRADIENTS, tightLine } from '../../config/theme';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -82,7 +82,7 @@ export const JoinSong = () => {
         style={styles.pad}>
         <Text
           allowFontScaling={false}
-          style={[styles.one, { fontSize, lineHeight: fontSize }]}>
+          style={[styles.one, tightLine(fontSize)]}>
           1
         </Text>
       </TapPad>
