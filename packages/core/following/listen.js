@@ -11,7 +11,7 @@ import { track } from './track.js';
 // How well eight taps know the tempo.
 const TAPPED_TEMPO_SPREAD = 0.015;
 // Enough to settle the tempo and to learn the pattern.
-const SCOUTED_BEATS = 6 * COUNTS;
+const SCOUTED_BEATS = 8 * COUNTS;
 const SCOUTED_SPREAD_MS = 15;
 const SCOUTED_TEMPO_SPREAD = 0.01;
 

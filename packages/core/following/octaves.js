@@ -1,7 +1,8 @@
 import { range } from '../numbers/index.js';
+import { MONO_RATE_HZ } from '../waveform/index.js';
 
 /** The sample rate that the analysis is made for, in Hz. */
-export const ANALYSIS_RATE = 11025;
+export const ANALYSIS_RATE = MONO_RATE_HZ;
 
 /** Octaves, from the güiro's above 2.8 kHz to the bass's below 170 Hz. */
 export const BANDS = 6;

@@ -8,9 +8,10 @@ import {
   nearestEight,
   timeOfBeat,
 } from '../beats/index.js';
+import { median, range } from '../numbers/index.js';
 import { thinAnchors } from './anchors.js';
 import { lockToSound, SAME_BEAT_MS } from './lock.js';
-import { TAP_LEAD_MS, TAP_SPREAD_MS, withoutBounces } from './numbering.js';
+import { TAP_SPREAD_MS, withoutBounces } from './numbering.js';
 import { QUARTERS } from './sound.js';
 import { readOnes, SHORT_PHRASE } from './tappedOnes.js';
 
@@ -21,11 +22,11 @@ const DRIFTED_BEATS = 0.65;
 
 const anchorOn = (map, beat) => [beat, Math.round(timeOfBeat(map, beat)) + 0];
 
+// The median, because the map is often wrong just here.
 const beatMsAround = (map, ms) => {
-  const beat = beatAtTime(map, ms);
-  return (
-    (timeOfBeat(map, beat + COUNTS) - timeOfBeat(map, beat - COUNTS)) /
-    (2 * COUNTS)
+  const first = nearestBeat(map, ms) - COUNTS;
+  return median(
+    range(2 * COUNTS).map((beat) => beatLengthMs(map, first + beat)),
   );
 };
 
@@ -60,11 +61,8 @@ const fitStretch = (map, taps, onsets) => {
   const points = readOnes(taps, mapBeatMs);
   const [last, lastMs] = points.at(-1);
   const onwardMs = COUNTS * onwardBeatMs(points, mapBeatMs);
-  let curve = [...points, [last + COUNTS, lastMs + onwardMs]];
-  if (onsets) {
-    const oldBeat = nearestBeat(map, points[0][1] + TAP_LEAD_MS);
-    curve = lockToSound(onsets, curve, timeOfBeat(map, oldBeat));
-  }
+  const tapped = [...points, [last + COUNTS, lastMs + onwardMs]];
+  const curve = onsets ? lockToSound(onsets, tapped, map) : tapped;
   const first = beatMeantAt(map, curve[0][1]);
   return {
     anchors: curve.map(([beat, ms]) => [first + beat, ms]),

@@ -14,7 +14,7 @@ const LATELY_SHARE = 0.35;
 
 // Whatever this song has done so far, dance music strikes its beats and, just
 // as hard, their "ands".
-const USUAL_STRENGTH = 0.45;
+const USUAL_STRENGTH = 0.35;
 const usualWith = (betweenShare) =>
   range(SIZE).map(
     (slot) =>

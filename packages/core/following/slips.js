@@ -21,9 +21,17 @@ const ENOUGH_TO_MOVE = 0.5;
 const CLEARLY_BETTER = 0.3;
 const COST_A_QUARTER = 0.02;
 
-// In quarters, up to two beats. Four would be a short phrase, which is no slip.
+// Shifts are in quarters of a beat. A slip is up to two beats. A shift of four
+// is no slip: the band has played a short phrase, or turned the clave.
 const FARTHEST = 2 * QUARTERS;
-const SHIFTS = range(2 * FARTHEST + 1).map((index) => index - FARTHEST);
+const HALF_EIGHT = (COUNTS / 2) * QUARTERS;
+const READINGS = range(2 * FARTHEST + 1).flatMap((index) =>
+  [0, HALF_EIGHT].map((turn) => ({
+    slip: index - FARTHEST,
+    shift: index - FARTHEST + turn,
+  })),
+);
+const IN_PLACE = { slip: 0, shift: 0 };
 // Making up a slip changes the tempo by no more than this share.
 const STEEPEST = 0.15;
 
@@ -45,26 +53,31 @@ const shifted = (groove, quarters) => {
   return turned;
 };
 
-const dot = (one, other) =>
-  one.reduce((total, value, slot) => total + value * other[slot], 0);
+const dot = (one, other) => {
+  let total = 0;
+  for (let slot = 0; slot < one.length; slot++)
+    total += one[slot] * other[slot];
+  return total;
+};
 
-// How many quarters late a groove is, or null if it is too unlike to tell.
-const latenessOf = (groove, trusted) => {
+// How a groove lies against the trusted one, or null if they are too unlike.
+const readGroove = (groove, trusted) => {
   const lengths = Math.sqrt(dot(groove, groove) * dot(trusted, trusted));
-  if (lengths === 0) return 0;
-  const likenessAt = (quarters) =>
-    dot(shifted(groove, quarters), trusted) / lengths;
-  const best = cheapest(
-    SHIFTS.map((quarters) => ({
-      quarters,
-      cost: COST_A_QUARTER * Math.abs(quarters) - likenessAt(quarters),
-    })),
-  ).quarters;
-  const asItIs = likenessAt(0);
-  if (likenessAt(best) >= Math.max(ENOUGH_TO_MOVE, asItIs + CLEARLY_BETTER)) {
-    return best;
-  }
-  return asItIs >= ENOUGH_TO_STAY ? 0 : null;
+  if (lengths === 0) return IN_PLACE;
+  const readings = READINGS.map(({ slip, shift }) => {
+    const likeness = dot(shifted(groove, shift), trusted) / lengths;
+    return {
+      slip,
+      shift,
+      likeness,
+      cost: COST_A_QUARTER * Math.abs(slip) - likeness,
+    };
+  });
+  const best = cheapest(readings);
+  const unmoved = cheapest(readings.filter(({ slip }) => slip === 0));
+  const enough = Math.max(ENOUGH_TO_MOVE, unmoved.likeness + CLEARLY_BETTER);
+  if (best.likeness >= enough) return best;
+  return unmoved.likeness >= ENOUGH_TO_STAY ? unmoved : null;
 };
 
 const passagesBetween = (doubts, lastBeat) =>
@@ -97,18 +110,14 @@ function* findSlips({ onsets, grid, doubts, tapped, trusted }, passages) {
           to > Math.min(sureAt, middle) && from < Math.max(sureAt, middle),
       ),
     );
-    const quarters = doubt ? latenessOf(groove, trusted) : 0;
-    if (quarters === null) continue;
-    if (quarters !== 0) {
-      slips.push({
-        doubt,
-        beats: quarters / QUARTERS,
-        way: Math.sign(middle - tapped),
-      });
-    }
-    late += quarters;
+    const reading = doubt ? readGroove(groove, trusted) : IN_PLACE;
+    if (!reading) continue;
+    const { slip, shift } = reading;
+    const way = Math.sign(middle - tapped);
+    if (slip !== 0) slips.push({ doubt, beats: slip / QUARTERS, way });
+    late += shift;
     sureAt = middle;
-    shifted(groove, quarters).forEach((strength, slot) => {
+    shifted(groove, shift).forEach((strength, slot) => {
       trusted[slot] += strength * (passage.to - passage.from);
     });
   }

@@ -11,12 +11,12 @@ import { peakBetween, placesOf } from './sound.js';
 
 // Shares of a beat by which a live band's tempo and timing wander each beat.
 const BAND_DRIFT = 0.003;
-const SWAY = { time: 0.018 };
+const SWAY = { time: 0.013 };
 
 // The best path also tries a sudden new tempo, as when a montuno takes off.
 const LEAPS = [0.88, 0.94, 1.06, 1.13];
 const LEAP_SPREAD = { tempo: 0.025 };
-const LEAP_COST = 8;
+const LEAP_COST = 10;
 // Each beat away from the tapped tempo costs a little, or a passage of triplets
 // would lead the search away for good.
 const TEMPO_PULL = 5;
@@ -25,7 +25,7 @@ const CHANCE_MATCH = 0.5;
 // So that a few loud hits in a break cannot outvote the tempo.
 const MOST_GAIN = 6;
 // How far a match of 1 may lie from the beat. Better matches lie closer.
-const MATCH_SPREAD_MS = 35;
+const MATCH_SPREAD_MS = 30;
 const FAINTEST_MATCH = 0.001;
 // In standard deviations of when the beat is due.
 const REACH = 3;
