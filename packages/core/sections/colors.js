@@ -24,9 +24,13 @@ const SPARE_COLORS = [
  * not repaint the rest of the map.
  */
 export const colorSections = (sections, earlier = []) => {
-  const keys = new Set(sections.map(({ name }) => plainText(name)));
+  const names = new Set([...sections, ...earlier].map(({ name }) => name));
+  const keyOf = new Map(
+    [...names].map((name) => [name, plainText(name.trim())]),
+  );
+  const keys = new Set(sections.map(({ name }) => keyOf.get(name)));
   const kept = earlier
-    .map(({ name, color }) => [plainText(name), color])
+    .map(({ name, color }) => [keyOf.get(name), color])
     .filter(([key]) => keys.has(key));
   const colors = new Map([...kept, ...FIXED_COLORS]);
   const taken = new Set(colors.values());
@@ -39,7 +43,7 @@ export const colorSections = (sections, earlier = []) => {
     taken.add(color);
   }
   return sections.map((section) => {
-    const color = colors.get(plainText(section.name));
+    const color = colors.get(keyOf.get(section.name));
     return color === section.color ? section : { ...section, color };
   });
 };

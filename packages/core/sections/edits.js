@@ -70,7 +70,7 @@ export const addSection = (sections, eight, { eights, newId }) => {
   return insert(sections, { startCount, endCount }, newId);
 };
 
-// An edge is 'startCount' or 'endCount'.
+export const EDGES = ['startCount', 'endCount'];
 const OTHER_EDGE = { startCount: 'endCount', endCount: 'startCount' };
 
 /** Moves one edge alone, into a neighbour too. It pushes its other edge along. */

@@ -33,6 +33,13 @@ export const presetsFor = (dance) => [
 export const nameFault = (name) =>
   v.safeParse(SectionNameSchema, name).issues?.[0].message ?? null;
 
+export const misnamedIn = (sections) => {
+  const faulty = [...new Set(sections.map(({ name }) => name))].filter(
+    nameFault,
+  );
+  return sections.filter(({ name }) => faulty.includes(name));
+};
+
 /** The names that are not presets, once each, as they were last spelt. */
 export const ownNamesAmong = (names, dance) => {
   const presets = presetsFor(dance);

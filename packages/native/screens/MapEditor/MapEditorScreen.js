@@ -1,4 +1,4 @@
-import { nameFault, overlapsIn } from '@unocho/core/sections';
+import { misnamedIn, overlapsIn } from '@unocho/core/sections';
 import { withSections } from '@unocho/core/songs';
 import Plus from 'lucide-react-native/icons/plus';
 import { AppText } from '../../components/AppText';
@@ -18,16 +18,18 @@ import { Timeline } from './Timeline/Timeline';
 import { Transport } from './Transport';
 import { useDraft } from './useDraft';
 import { usePlayer } from './usePlayer';
+import { useSteadyHandler } from './useSteadyHandler';
 
 const MapEditor = ({ song, navigation }) => {
   const t = useTranslator();
   const draft = useDraft(song);
   const player = usePlayer(song, draft.reach);
+  const cut = useSteadyHandler(draft.cut);
   const allowLeaving = useLeaveGuard(draft.isChanged);
   useAwake();
 
   const overlaps = overlapsIn(draft.sections);
-  const misnamed = draft.sections.filter(({ name }) => nameFault(name));
+  const misnamed = misnamedIn(draft.sections);
   const blocker = (overlaps[0] && 'overlap') ?? (misnamed[0] && 'name');
   // The selected section's own field says what is wrong with its name.
   const unseen = misnamed.find((section) => section !== draft.selected);
@@ -66,7 +68,7 @@ const MapEditor = ({ song, navigation }) => {
       actions={<UndoRedo {...draft.history} />}
       footer={footer}>
       <Timeline song={song} draft={draft} player={player} />
-      <Transport song={song} player={player} onCut={draft.cut} />
+      <Transport song={song} player={player} onCut={cut} />
       {draft.selected ? (
         <SectionCard song={song} draft={draft} />
       ) : (

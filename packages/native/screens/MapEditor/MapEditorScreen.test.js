@@ -3,7 +3,8 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { clicksFor, fileSong } from '../../../../test/support/songs';
 import { emptyDisk } from '../../testing/fakeFileSystem';
-import { launch, offerFile, press, wait } from '../../testing/launch';
+import { offerFile } from '../../testing/fakePicker';
+import { launch, press, wait } from '../../testing/launch';
 
 test('a map made in one listen reaches another phone', async () => {
   const song = fileSong({ durationMs: 12_000 });
@@ -26,7 +27,7 @@ test('a map made in one listen reaches another phone', async () => {
 
   await launch();
   await press('Library', 'tab');
-  await offerFile({ name: 'DOC-0001', bytes });
+  offerFile({ name: 'DOC-0001', bytes });
   await press('Import maps');
   expect(
     await screen.findByLabelText('Count from mambo, at 0:04'),

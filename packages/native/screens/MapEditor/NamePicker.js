@@ -1,12 +1,18 @@
 import { nameFault, presetsFor } from '@unocho/core/sections';
 import { MAX_SECTION_NAME_LENGTH } from '@unocho/core/songs';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Chip, ChipRow } from '../../components/Chip';
 import { TextField } from '../../components/TextField';
 import { useTranslator } from '../../hooks/useTranslator';
+import { useSteadyHandler } from './useSteadyHandler';
 
 const MOST_OWN_NAMES = 8;
+
+// There are a dozen, and an edit changes two at most.
+const NameChip = memo(({ onChoose, ...props }) => (
+  <Chip role="radio" onPress={() => onChoose(props.label)} {...props} />
+));
 
 /** The dance's presets, the names already typed, and a field for another. */
 export const NamePicker = ({ dance, draft }) => {
@@ -21,12 +27,13 @@ export const NamePicker = ({ dance, draft }) => {
   const hasField = field.id === id || !presets.includes(name);
   const fault = nameFault(name);
 
-  const choose = (option) => {
+  const choose = useSteadyHandler((option) => {
     setField({});
     draft.rename(option);
-  };
-  const openField = () =>
-    hasField ? input.current.focus() : setField({ id, replaces: name });
+  });
+  const openField = useSteadyHandler(() =>
+    hasField ? input.current.focus() : setField({ id, replaces: name }),
+  );
   const type = (text) => {
     setField({ id });
     draft.type(text);
@@ -37,21 +44,19 @@ export const NamePicker = ({ dance, draft }) => {
       <ChipRow role="radiogroup" label={t('editor.name.label')}>
         {[...presets, ...draft.ownNames.slice(-MOST_OWN_NAMES)].map(
           (option) => (
-            <Chip
+            <NameChip
               key={option}
-              role="radio"
               label={option}
               isSelected={!hasField && option === name}
-              onPress={() => choose(option)}
+              onChoose={choose}
             />
           ),
         )}
-        <Chip
-          role="radio"
+        <NameChip
           icon={Pencil}
           label={t('editor.name.own')}
           isSelected={hasField}
-          onPress={openField}
+          onChoose={openField}
         />
       </ChipRow>
       {hasField && (

@@ -1,9 +1,10 @@
 import { timeOfEight } from '@unocho/core/beats';
-import { canStepEdge, lengthOf } from '@unocho/core/sections';
+import { canStepEdge, EDGES, lengthOf } from '@unocho/core/sections';
 import { formatTime, joinFacts } from '@unocho/core/songs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -13,66 +14,90 @@ import { Column, Row } from '../../components/Layout';
 import { Stepper } from '../../components/Stepper';
 import { useTranslator } from '../../hooks/useTranslator';
 import { NamePicker } from './NamePicker';
+import { useSteadyHandler } from './useSteadyHandler';
 
 const styles = StyleSheet.create({
   top: { marginTop: -12, marginBottom: -10, marginRight: -10 },
   title: { flex: 1 },
 });
 
-const EdgeStepper = ({ edge, beatMap, draft: { selected, extent, step } }) => {
+const EdgeStepper = memo(({ edge, eight, beatMap, onStep, ...limits }) => {
   const t = useTranslator();
   const label = t(`editor.edges.${edge}`);
   return (
     <Column fills gap={4}>
       <AppText variant="note" tone="note">
-        {joinFacts(label, formatTime(timeOfEight(beatMap, selected[edge])))}
+        {joinFacts(label, formatTime(timeOfEight(beatMap, eight)))}
       </AppText>
       <Stepper
         label={label}
-        text={selected[edge]}
-        canLower={canStepEdge(selected, edge, -1, extent.eights)}
-        canRaise={canStepEdge(selected, edge, 1, extent.eights)}
-        onStep={(by) => step(edge, by)}
+        text={eight}
+        onStep={(step) => onStep(edge, step)}
+        {...limits}
       />
     </Column>
   );
-};
+});
+
+const Actions = memo(({ isFirst, isLast, onGo, onDelete }) => {
+  const t = useTranslator();
+  const action = (icon, key, props) => (
+    <IconButton
+      icon={icon}
+      tone="note"
+      label={t(`editor.section.${key}`)}
+      {...props}
+    />
+  );
+  return (
+    <>
+      {action(ChevronLeft, 'previous', {
+        isDisabled: isFirst,
+        onPress: () => onGo(-1),
+      })}
+      {action(ChevronRight, 'next', {
+        isDisabled: isLast,
+        onPress: () => onGo(1),
+      })}
+      {action(Trash, 'delete', { onPress: onDelete })}
+    </>
+  );
+});
 
 /** The selected section: its name, its edges, and the way to its neighbours. */
 export const SectionCard = ({ song, draft }) => {
   const t = useTranslator();
-  const { sections, selected } = draft;
-  const goTo = (step, icon, label) => {
-    const neighbour = sections[sections.indexOf(selected) + step];
-    return (
-      <IconButton
-        icon={icon}
-        tone="note"
-        label={label}
-        isDisabled={!neighbour}
-        onPress={() => draft.select(neighbour)}
-      />
-    );
-  };
+  const { sections, selected, extent } = draft;
+  const index = sections.indexOf(selected);
+  const go = useSteadyHandler((by) => draft.select(sections[index + by]));
+  const remove = useSteadyHandler(draft.remove);
+  const step = useSteadyHandler(draft.step);
   return (
     <Card gap={8}>
       <Row gap={0} style={styles.top}>
         <GroupTitle style={styles.title}>
           {t('editor.section.title', { eights: lengthOf(selected) })}
         </GroupTitle>
-        {goTo(-1, ChevronLeft, t('editor.section.previous'))}
-        {goTo(1, ChevronRight, t('editor.section.next'))}
-        <IconButton
-          icon={Trash}
-          tone="note"
-          label={t('editor.section.delete')}
-          onPress={draft.remove}
+        <Actions
+          isFirst={index === 0}
+          isLast={index === sections.length - 1}
+          onGo={go}
+          onDelete={remove}
         />
       </Row>
       <NamePicker dance={song.dance} draft={draft} />
       <Row>
-        <EdgeStepper edge="startCount" beatMap={song.beatMap} draft={draft} />
-        <EdgeStepper edge="endCount" beatMap={song.beatMap} draft={draft} />
+        {EDGES.map((edge) => (
+          <EdgeStepper
+            key={edge}
+            edge={edge}
+            eight={selected[edge]}
+            beatMap={song.beatMap}
+            canLower={canStepEdge(selected, edge, -1, extent.eights)}
+            canRaise={canStepEdge(selected, edge, 1, extent.eights)}
+            onStep={step}
+          />
+        ))}
       </Row>
     </Card>
   );

@@ -4,6 +4,7 @@ import { formatTime } from '@unocho/core/songs';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Square from 'lucide-react-native/icons/square';
+import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
@@ -86,7 +87,7 @@ const NoSound = ({ song, player: { track, problem } }) => {
 };
 
 /** Plays the song, or follows it in another app, and cuts it as it goes. */
-export const Transport = ({ song, player, onCut }) => {
+export const Transport = memo(({ song, player, onCut }) => {
   const t = useTranslator();
   const isNarrow = useIsNarrow();
   const { track, isLink, isPlaying, problem } = player;
@@ -119,4 +120,4 @@ export const Transport = ({ song, player, onCut }) => {
       {problem && <NoSound song={song} player={player} />}
     </>
   );
-};
+});

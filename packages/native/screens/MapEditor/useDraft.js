@@ -20,8 +20,13 @@ import { showMessage } from '../../stores/dialogs';
 
 const byId = (sections, id) => sections.find((section) => section.id === id);
 
-const outlineOf = (sections) =>
-  JSON.stringify(sections, ['name', 'startCount', 'endCount']);
+const EDITED = ['name', 'startCount', 'endCount'];
+
+const areAlike = (sections, others) =>
+  sections.length === others.length &&
+  sections.every((section, index) =>
+    EDITED.every((field) => section[field] === others[index][field]),
+  );
 
 // A link does not say where its song ends, so the section that was cut last
 // stays open: it grows for as long as the song is heard.
@@ -59,7 +64,7 @@ export const useDraft = (song) => {
       sections: colorSections(edited, sections),
       ...changes,
     };
-    if (outlineOf(edited) === outlineOf(sections)) {
+    if (areAlike(edited, sections)) {
       return setPick({ on: present, id: next.selectedId });
     }
     history.set(now);
@@ -135,7 +140,7 @@ export const useDraft = (song) => {
     /** Changes with each edit, but not as an open section grows. */
     revision: present,
     ownNames: ownNamesAmong(names, song.dance),
-    isChanged: outlineOf(sections) !== outlineOf(saved),
+    isChanged: !areAlike(sections, saved),
     select: ({ id }) => setPick({ on: present, id }),
     reach: (eight) => setReached((before) => Math.max(before, eight)),
     cut: orSayWhyNot(cut),

@@ -1,16 +1,16 @@
 import { nearestEight, timeOfEight } from '@unocho/core/beats';
 import { countEndMs } from '@unocho/core/counting';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useSongTrack } from '../../playback';
+import { useSteadyHandler } from './useSteadyHandler';
 
 /**
  * The song's track, as the editor moves it. `onReach(eight)` hears how far a
  * song in another app has played.
  */
 export const usePlayer = (song, onReach) => {
-  const player = useSongTrack(song);
-  const { track, isPlaying } = player;
+  const { track, isPlaying, problem, jumps } = useSongTrack(song);
   const isLink = song.source === 'link';
   const isFollowingApp = isLink && isPlaying;
 
@@ -18,10 +18,10 @@ export const usePlayer = (song, onReach) => {
   const heardMs = () => Math.min(track.heardAt(), countEndMs(song));
   // A tap-started clock waits on a 1, since a 1 is what the user will tap.
   const cue = (ms) => track.seek(timeOfEight(song.beatMap, eightNear(ms)));
-  const stop = () => {
+  const stop = useSteadyHandler(() => {
     track.pause();
     cue(heardMs());
-  };
+  });
 
   const eight = useFrameValue(
     () => (isLink ? eightNear(heardMs()) : 0),
@@ -40,18 +40,25 @@ export const usePlayer = (song, onReach) => {
     if (isFollowingApp) onProgress();
   }, [eight, isOver, isFollowingApp]);
 
-  const seek = (ms) => {
+  const seek = useSteadyHandler((ms) => {
     if (!isLink) track.seek(Math.max(0, Math.min(ms, countEndMs(song))));
     // The other app would play on, and the user would lose their place in it.
     else if (!isPlaying) cue(ms);
-  };
+  });
+  const join = useSteadyHandler((atMs) => track.startAt(cueMs, atMs));
 
-  return {
-    ...player,
-    isLink,
-    cueMs,
-    seek,
-    stop,
-    join: (atMs) => track.startAt(cueMs, atMs),
-  };
+  return useMemo(
+    () => ({
+      track,
+      isPlaying,
+      problem,
+      jumps,
+      isLink,
+      cueMs,
+      seek,
+      stop,
+      join,
+    }),
+    [track, isPlaying, problem, jumps, isLink, cueMs, seek, stop, join],
+  );
 };

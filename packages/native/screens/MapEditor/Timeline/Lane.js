@@ -1,4 +1,4 @@
-import { dragEdge, overlapsIn, sectionAt } from '@unocho/core/sections';
+import { dragEdge, EDGES, overlapsIn, sectionAt } from '@unocho/core/sections';
 import { sectionSpan } from '@unocho/core/songs';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useState } from 'react';
@@ -12,7 +12,7 @@ import { useTranslator } from '../../../hooks/useTranslator';
 import { Handle } from './Handle';
 import { LANE_HEIGHT } from './sizes';
 import { Stretch } from './Stretch';
-import { useSteadyHandler } from './useSteadyHandler';
+import { useSteadyHandler } from '../useSteadyHandler';
 
 const NARROWEST_NAMED_PX = 42;
 
@@ -128,7 +128,7 @@ export const Lane = ({ viewport, song, draft, scroll }) => {
         />
       ))}
       {selected &&
-        ['startCount', 'endCount'].map((edge) => (
+        EDGES.map((edge) => (
           <Handle
             key={edge}
             viewport={viewport}

@@ -9,7 +9,7 @@ import { GAP } from '../../../config/theme';
 import { useFrameValue } from '../../../hooks/useFrameValue';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
-import { useSteadyHandler } from './useSteadyHandler';
+import { useSteadyHandler } from '../useSteadyHandler';
 
 const useStyles = themedStyles(({ colors }) => ({
   overview: { marginTop: -GAP },

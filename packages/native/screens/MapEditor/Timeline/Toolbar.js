@@ -3,6 +3,7 @@ import { formatTime } from '@unocho/core/songs';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
@@ -47,7 +48,7 @@ const Time = ({ song: { durationMs }, player: { track, isPlaying } }) => {
 };
 
 /** The count and the time at the playhead, and the buttons that move the view. */
-export const Toolbar = ({ viewport, song, player }) => {
+export const Toolbar = memo(({ viewport, song, player }) => {
   const t = useTranslator();
   const { heardAt } = player.track;
   const canZoomIn = useStore(viewport, (view) => view.canZoomIn);
@@ -91,4 +92,4 @@ export const Toolbar = ({ viewport, song, player }) => {
       />
     </Row>
   );
-};
+});

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { LANE_HEIGHT } from './sizes';
-import { useSteadyHandler } from './useSteadyHandler';
+import { useSteadyHandler } from '../useSteadyHandler';
 
 /** Dragging and pinching the timeline, and tapping above its lane. */
 export const useGestures = (viewport, onTap) => {
