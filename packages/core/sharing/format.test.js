@@ -13,9 +13,9 @@ import {
   MAX_SHARED_BYTES,
   readSharedMaps,
   sharedFileName,
-  songFromShared,
   writeSharedMaps,
 } from './index.js';
+import { songFromShared } from './sharedSong.js';
 
 const V1 = readFileSync(
   new URL('../../../test/fixtures/shared-map-v1.json', import.meta.url),

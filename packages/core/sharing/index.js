@@ -1,5 +1,4 @@
 export * from './merge.js';
 export * from './read.js';
 export { MAX_SHARED_BYTES, SharedSongSchema } from './schema.js';
-export { songFromShared } from './sharedSong.js';
 export * from './write.js';

@@ -57,8 +57,10 @@ export const SharedSongSchema = v.pipe(
       null,
     ),
     sections: v.pipe(
-      v.nullish(v.array(SharedSectionSchema), []),
+      v.nullish(v.custom(Array.isArray), []),
+      // Counted first, so that a huge list is refused at once.
       v.maxLength(MAX_SECTIONS),
+      v.array(SharedSectionSchema),
       v.check((sections) => !overlapsIn(sections).length),
       v.transform(inSongOrder),
     ),

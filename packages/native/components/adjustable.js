@@ -5,14 +5,14 @@ const STEPS = { increment: 1, ArrowRight: 1, decrement: -1, ArrowLeft: -1 };
  * The props that make a dragged view a slider for arrow keys and screen
  * readers too. They call `onStep` with -1 and 1.
  */
-export const adjustable = ({ label, max, now, text, onStep }) => {
+export const adjustable = ({ label, min = 0, max, now, text, onStep }) => {
   const step = (name) => STEPS[name] && onStep(STEPS[name]);
   return {
     accessible: true,
     role: 'slider',
     tabIndex: 0,
     'aria-label': label,
-    'aria-valuemin': 0,
+    'aria-valuemin': min,
     'aria-valuemax': max,
     'aria-valuenow': now,
     'aria-valuetext': text,
