@@ -1,12 +1,18 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { MARGIN } from '../config/theme';
 
 /*
  * A route is { path, screen }. `path` is its address on web, and `screen` is a
  * function, so that a screen's code runs only once somebody opens it.
  */
 
-// Screens draw their own headers, and scroll within the window on web.
-export const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+export const STACK_OPTIONS = {
+  // Screens draw their own headers, and scroll within the window on web.
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  // Any further in, iOS's swipe back would take drags from timelines and pads.
+  gestureResponseDistance: MARGIN,
+};
 
 export const Stack = createStackNavigator();
 

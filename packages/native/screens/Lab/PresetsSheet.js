@@ -53,7 +53,6 @@ export const PresetsSheet = ({ mix, onLoad, onClose }) => {
         label={t('lab.presets.name')}
         placeholder={suggested}
         maxLength={MAX_PRESET_NAME_LENGTH}
-        value={typed}
         onChangeText={setTyped}
         onSubmitEditing={save}
       />
