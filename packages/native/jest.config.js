@@ -27,7 +27,7 @@ const on = (platform) => {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: './testing/resolver.cjs',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['./testing/setup.js'],
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },

@@ -35,6 +35,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Merely importing gluestack and the stack navigator causes these two.
+const NOT_OURS = /^(SafeAreaView|InteractionManager) has been deprecated/;
+const { warn } = console;
+console.warn = (text, ...rest) => NOT_OURS.test(text) || warn(text, ...rest);
+
 jest.useFakeTimers();
 configure({ asyncUtilTimeout: 5000 });
 
