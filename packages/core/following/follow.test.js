@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import * as v from 'valibot';
 import { makeSong, tapAlong } from '../../../test/support/madeSong.js';
 import { beatsOffCount } from '../../../test/support/onCount.js';
@@ -156,6 +157,32 @@ test('taps that fit nothing in the song give no map', () => {
     const taps = range(16).map((tap) => fromMs + tap * gapMs);
     assert.equal(follow(live, { taps }), null);
   }
+});
+
+test('any taps give a valid map or none', () => {
+  const { samples, sampleRate } = makeSong({
+    durationMs: 12_000,
+    breaks: [{ beat: 16, beats: 8 }],
+  });
+  const onsets = finish(measureOnsets(samples, sampleRate));
+  const anyMarks = fc.record({
+    fromMs: fc.integer({ min: -3000, max: 14_000 }),
+    gapMs: fc.oneof(fc.constant(333), fc.nat(2500)),
+    slipsMs: fc.array(fc.nat(150), { maxLength: 20, size: 'max' }),
+    oneMs: fc.option(fc.nat(20_000)),
+    scale: fc.constantFrom(0.25, 0.5, 1, 2),
+  });
+  fc.assert(
+    fc.property(anyMarks, ({ fromMs, gapMs, slipsMs, ...marks }) => {
+      const taps = slipsMs.map((slipMs, tap) => fromMs + tap * gapMs + slipMs);
+      const followed = finish(followBeats(onsets, { taps, ...marks }));
+      if (!followed) return;
+      v.assert(BeatMapSchema.entries.anchors, followed.beatMap.anchors);
+      assert.ok(timeOfBeat(followed.beatMap, 0) >= 0);
+      assert.ok(followed.unsure.every((each) => each.fromMs < each.toMs));
+    }),
+    { seed: 1, numRuns: 100 },
+  );
 });
 
 test('progress climbs from 0 to 1 in small steps', () => {

@@ -28,6 +28,7 @@ export const withoutBounces = (taps) => {
 
 const readingsWithTap = (reading, ms, costOfStep) => {
   const exact = (ms - reading.pulse.ms) / reading.pulse.beatMs;
+  // The nearest whole beats, and the nearest bars in case the tempo has leapt.
   const steps = new Set(
     [1, 4].flatMap((unit) => [
       Math.floor(exact / unit) * unit,

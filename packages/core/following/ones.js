@@ -1,9 +1,9 @@
 import {
   beatAtTime,
   beatLengthMs,
+  beatOfEight,
   countOfBeat,
   COUNTS,
-  beatOfEight,
   nearestBeat,
   nearestEight,
   timeOfBeat,
@@ -138,8 +138,9 @@ export const fitOnes = (map, ones, { onsets } = {}) => {
 
   const restarts = map.restarts.filter((beat) => beat < first);
   for (const beat of [...stretch.ones, ...(rest?.restarts ?? [])]) {
-    if (countOfBeat({ restarts }, beat - zero) !== 1)
+    if (countOfBeat({ restarts }, beat - zero) !== 1) {
       restarts.push(beat - zero);
+    }
   }
   return {
     bpm: map.bpm,

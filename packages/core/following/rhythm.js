@@ -2,8 +2,8 @@ import { COUNTS } from '../beats/index.js';
 import { strengthAt } from './sound.js';
 
 // Noise and speech correlate from one eight to the next by less than this,
-// however hard the search tried to make them.
-const LEAST_REPETITION = 0.11;
+// however hard the search tried to make them. A short clip has more luck.
+const leastRepetition = (beats) => 0.05 + 0.5 / Math.sqrt(beats);
 // A drone's ripples repeat too, but they rise no farther than they fall.
 const LEAST_SKEW = 0.85;
 const LEAST_VARIANCE = 0.1;
@@ -33,7 +33,7 @@ export function* hasRhythm(onsets, { anchors }) {
   const variance = squares / count;
   return (
     variance >= LEAST_VARIANCE &&
-    echoes / squares >= LEAST_REPETITION &&
+    echoes / squares >= leastRepetition(anchors.length) &&
     cubes / count / variance ** 1.5 >= LEAST_SKEW
   );
 }
