@@ -31,6 +31,8 @@ export const createPlayer = (uri, onStatus) => {
     positionMs: () => player.currentTime * 1000,
     play: () => player.play(),
     pause: () => player.pause(),
+    // Android lets go of the audio focus while a seek buffers.
+    retakeFocus: () => Platform.OS === 'android' && player.play(),
     // Left out, the tolerances are infinite on iOS.
     seek: (ms) => player.seekTo(ms / 1000, 0, 0),
     // Browsers keep the pitch only when asked for 'high'.

@@ -143,6 +143,7 @@ const createDeck = (file, onLoaded) => {
         if (!isReleased) stopBecause('failed');
       });
       seeksPending--;
+      if (isPlaying && !isReleased) player.retakeFocus();
     },
     setRate: (rate) => {
       player.setRate(rate);

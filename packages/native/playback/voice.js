@@ -4,7 +4,8 @@ import { enterAudioMode } from './audioMode';
 import { INAUDIBLE, startInStep } from './inStep';
 import { openVoiceTake } from './voiceTake';
 
-const FIRST_CHECK_MS = 300;
+const FIRST_CHECK_MS = 40;
+const LONGEST_START_MS = 600;
 const CHECK_EVERY_MS = 600;
 const MOST_TRIES = 3;
 // Further out than this, the voice is cued again. Nearer, it is eased back.
@@ -61,7 +62,11 @@ export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
   };
 
   const holdInStep = async (deck, targetAt, mostOffMs, isWanted) => {
-    await sleep(FIRST_CHECK_MS);
+    const untilMs = performance.now() + LONGEST_START_MS;
+    const areBothRunning = () => clock.isRunning() && deck.clock.isRunning();
+    do await sleep(FIRST_CHECK_MS);
+    while (!areBothRunning() && performance.now() < untilMs);
+
     while (isWanted() && take.covers(clock.timeAt(performance.now()))) {
       const nowMs = performance.now();
       const aheadMs = deck.clock.timeAt(nowMs) - targetAt(nowMs);

@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { PlayButton } from '../../components/PlayButton';
 import { onSpaceBar } from '../../device/spaceBar';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
 import {
   goToSection,
@@ -21,7 +22,6 @@ import { useCountAlong } from '../../stores/countAlongState';
 import { showMessage } from '../../stores/dialogs';
 import { SpeedSheet } from './SpeedSheet';
 import { Timeline } from './Timeline';
-import { useIsNarrow } from './useIsNarrow';
 import { VoiceChip } from './VoiceChip';
 
 const Transport = () => {

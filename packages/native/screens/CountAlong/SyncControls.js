@@ -12,6 +12,7 @@ import { PillButton } from '../../components/PillButton';
 import { MenuSheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { buzzForTap } from '../../device/haptics';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
 import {
   keepRecount,
@@ -22,7 +23,6 @@ import {
 } from '../../stores/countAlongControls';
 import { isCounting, useCountAlong } from '../../stores/countAlongState';
 import { showMessage } from '../../stores/dialogs';
-import { useIsNarrow } from './useIsNarrow';
 import { useTapGuard } from './useTapGuard';
 
 const SIGNS = ['−', '', '+'];

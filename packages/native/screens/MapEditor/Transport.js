@@ -15,7 +15,7 @@ import { PlayButton } from '../../components/PlayButton';
 import { buzzForTap } from '../../device/haptics';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useIsNarrow } from '../CountAlong/useIsNarrow';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 const ClockButton = ({ isPlaying, join, stop }) => {
   const t = useTranslator();
