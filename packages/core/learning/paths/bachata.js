@@ -58,7 +58,11 @@ export const bachata = {
         { ...COUNTED_IN, ...MAJAO, parts: PERCUSSION },
         { eights: [{}, {}, MAJAO, MAJAO], shows: PERCUSSION },
       ],
-      task: { quiz: 'variant', answers: ['derecho', 'majao'] },
+      task: {
+        quiz: 'variant',
+        answers: ['derecho', 'majao'],
+        piece: { shows: PERCUSSION },
+      },
     },
     {
       name: 'silence',

@@ -46,7 +46,7 @@ export const merengue = {
         { ...HARMONY, ...stoppingOn('one') },
         { ...HARMONY, ...stoppingOn('five') },
       ],
-      task: { quiz: 'stop', answers: ['one', 'five'] },
+      task: { quiz: 'stop', answers: ['one', 'five'], piece: HARMONY },
     },
     {
       name: 'silence',

@@ -55,7 +55,7 @@ export const rumba = {
         { ...stoppingOn('one'), shows: DRUMS },
         { ...stoppingOn('five'), shows: DRUMS },
       ],
-      task: { quiz: 'stop', answers: ['one', 'five'] },
+      task: { quiz: 'stop', answers: ['one', 'five'], piece: { shows: DRUMS } },
     },
     {
       name: 'silence',

@@ -133,7 +133,11 @@ export const salsa = {
         { ...calling('one'), shows: ['clave', 'piano'] },
         { ...THREE_TWO, ...calling('one'), shows: ['clave', 'piano'] },
       ],
-      task: { quiz: 'claveDirection', answers: ['2-3', '3-2'] },
+      task: {
+        quiz: 'claveDirection',
+        answers: ['2-3', '3-2'],
+        piece: { shows: ['clave', 'piano'] },
+      },
     },
     {
       name: 'mid-song',

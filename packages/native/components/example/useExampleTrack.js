@@ -9,8 +9,8 @@ import { loadBank, useTrack } from '../../playback';
 const AT_REST = { eight: null, count: null, share: null };
 
 const wavOf = async (piece) => {
-  const bank = await loadBank(instrumentsOf(piece));
   await afterPaint();
+  const bank = await loadBank(instrumentsOf(piece));
   return renderPiece(piece, bank).wav;
 };
 

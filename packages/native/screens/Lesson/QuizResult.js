@@ -3,11 +3,12 @@ import { AppText } from '../../components/AppText';
 import { GroupTitle } from '../../components/Group';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
+import { tightLine } from '../../config/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, justifyContent: 'center' },
-  score: { fontSize: 92, lineHeight: 98 },
+  score: tightLine(92, 98),
 });
 
 export const QuizResult = ({

@@ -13,7 +13,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { ProblemNotice } from '../../components/Notice';
 import { Touchable } from '../../components/Touchable';
-import { GRADIENTS, RADIUS } from '../../config/theme';
+import { GRADIENTS, RADIUS, tightLine } from '../../config/theme';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useTranslator } from '../../hooks/useTranslator';
 
@@ -42,7 +42,7 @@ const LiveCount = ({ readPlace, size }) => (
     variant="display"
     tone="onColor"
     allowFontScaling={false}
-    style={{ fontSize: size * 0.95, lineHeight: size }}>
+    style={tightLine(size * 0.95, size)}>
     {useFrameValue(() => readPlace().count)}
   </AppText>
 );
