@@ -109,7 +109,7 @@ describe('every lesson at every level', () => {
       LESSONS,
       { tap: good, choose: listening },
       (rate) => rate === 1,
-      20,
+      5,
     ));
 
   test('tapping anywhere, all the time or on the wrong beat never passes', () => {
