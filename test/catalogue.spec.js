@@ -176,6 +176,16 @@ test('a download keeps its own map until it is updated, and outlasts the manifes
   await expectCounting(page);
 });
 
+test('a four-beat phrase is not listed as a whole eight', async ({
+  page,
+  server,
+}) => {
+  const beatMap = { bpm: 120, anchors: [[0, 500]], restarts: [12] };
+  await server.content.publish({ title: 'Cuatro', beatMap });
+  await openApp(page, { path: '/songs/cuatro' });
+  await expect(text(page, '2 × 8 + 1 × 4')).toBeVisible();
+});
+
 test('a missing file offers to download it again', async ({ page, server }) => {
   await openApp(page, {
     path: '/songs/tambora',

@@ -89,12 +89,7 @@ const publishedIn = async (path) => {
   return manifest.songs;
 };
 
-/**
- * Adds a song to the catalogue in `folder`, or replaces the one whose `id` is
- * given. `map` and `audio` are `{ name, bytes }`. With `bundleInto`, it is also
- * the song that ships in the app. A refusal throws before anything is written.
- */
-export const publishSong = async ({ folder, bundleInto, ...song }) => {
+const addSong = async ({ folder, bundleInto, ...song }) => {
   const entry = await entryOf(song);
   const manifestPath = join(folder, MANIFEST_NAME);
   const published = await publishedIn(manifestPath);
@@ -137,4 +132,19 @@ export const publishSong = async ({ folder, bundleInto, ...song }) => {
     await writeWhole(join(bundleInto, 'song.json'), JSON.stringify(entry));
   }
   return entry;
+};
+
+/**
+ * Adds a song to the catalogue in `folder`, or replaces the one whose `id` is
+ * given. `map` and `audio` are `{ name, bytes }`. With `bundleInto`, it is also
+ * the song that ships in the app. A refusal throws, and changes nothing.
+ */
+export const publishSong = async (song) => {
+  // Two at once would each write a manifest without the other's song.
+  const lock = join(song.folder, '.publishing');
+  demand(
+    await mkdir(lock, { recursive: true }),
+    `Another song is being published. If none is, remove ${lock}.`,
+  );
+  return addSong(song).finally(() => rm(lock, { recursive: true }));
 };

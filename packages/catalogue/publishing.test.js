@@ -110,6 +110,16 @@ test('will not drop an entry that it cannot read', async () => {
   await assert.rejects(content.publish(), /Song 4 .* would be lost/);
 });
 
+test('of two songs published at once, none is lost in silence', async () => {
+  const results = await Promise.allSettled(
+    ['Uno', 'Dos'].map((title) => content.publish({ title })),
+  );
+  assert.deepEqual(
+    content.entries().slice(3),
+    results.flatMap(({ value }) => value ?? []),
+  );
+});
+
 test('every song that ships is sound, and has the audio that it names', () => {
   const { songs, skipped } = readManifest(
     readFileSync(join(CONTENT_FOLDER, MANIFEST_NAME), 'utf8'),

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { availabilityOf } from '@unocho/core/catalogue';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -16,6 +17,7 @@ import {
   useAvailability,
   useDownloadProblem,
   useDownloadProgress,
+  useIsOffline,
 } from '../../hooks/useAvailability';
 import { useTranslator } from '../../hooks/useTranslator';
 import { cancelDownload, downloadSong } from '../../stores/downloads';
@@ -65,6 +67,7 @@ export const CatalogueRow = memo(({ song, ...props }) => {
   const t = useTranslator();
   const navigation = useNavigation();
   const availability = useAvailability(song);
+  const isOffline = useIsOffline();
   const problem = useDownloadProblem(song);
   const open = () =>
     availability === 'locked'
@@ -73,7 +76,7 @@ export const CatalogueRow = memo(({ song, ...props }) => {
   return (
     <SongRow
       song={song}
-      isGreyed={availability === 'offline'}
+      isGreyed={availabilityOf(song, { isOffline }) === 'offline'}
       onPress={open}
       trailing={
         SIGNS[availability] && (

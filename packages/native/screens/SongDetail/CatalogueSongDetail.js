@@ -129,7 +129,12 @@ export const CatalogueSongDetail = ({ song, navigation }) => {
         <HeldAudio song={song} onGone={navigation.goBack} />
       )}
       {song.sections.length > 0 && (
-        <SectionList song={song} onChoose={(section) => open({ section })} />
+        <SectionList
+          song={song}
+          onChoose={(section) =>
+            open(playsInApp ? { section } : { section, via: 'link' })
+          }
+        />
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { beatOfEight, COUNTS } from '@unocho/core/beats';
 import { formatTime, sectionSpan } from '@unocho/core/songs';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
@@ -22,13 +23,24 @@ const styles = StyleSheet.create({
   time: { minWidth: 36 },
 });
 
+// As dancers write it: "4 × 8", or with a short phrase "3 × 8 + 1 × 4".
+const lengthOf = ({ beatMap }, { startCount, endCount }) => {
+  const beats =
+    beatOfEight(beatMap, endCount) - beatOfEight(beatMap, startCount);
+  const eights = Math.floor(beats / COUNTS);
+  const rest = beats % COUNTS;
+  return [eights && `${eights} × ${COUNTS}`, rest && `1 × ${rest}`]
+    .filter(Boolean)
+    .join(' + ');
+};
+
 export const SectionList = ({ song, onChoose }) => {
   const t = useTranslator();
   return (
     <Group title={t('songs.detail.sections')}>
       <ListCard>
         {song.sections.map((section, index) => {
-          const { id, name, color, startCount, endCount } = section;
+          const { id, name, color } = section;
           const time = formatTime(sectionSpan(song, section).startMs);
           return (
             <Touchable
@@ -41,7 +53,7 @@ export const SectionList = ({ song, onChoose }) => {
                 {name}
               </AppText>
               <AppText variant="note" tone="note">
-                {endCount - startCount} × 8
+                {lengthOf(song, section)}
               </AppText>
               <AppText variant="note" tone="note" style={styles.time}>
                 {time}
