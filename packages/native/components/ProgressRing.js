@@ -19,6 +19,7 @@ export const ProgressRing = ({ label, share, size, children }) => {
   const length = 2 * Math.PI * r;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -80,7 +80,10 @@ export const CatalogueRow = memo(({ song, ...props }) => {
       onPress={open}
       trailing={
         SIGNS[availability] && (
-          <View role="img" aria-label={t(`catalogue.signs.${availability}`)}>
+          <View
+            accessible
+            role="img"
+            aria-label={t(`catalogue.signs.${availability}`)}>
             <Icon as={SIGNS[availability]} tone="note" size={20} />
           </View>
         )
