@@ -9,4 +9,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Metro's cache does not notice a change in the settings that it inlines.
+config.cacheVersion += [
+  process.env.EXPO_PUBLIC_CATALOGUE_URL,
+  process.env.EXPO_PUBLIC_WATCH,
+].join('');
+
 module.exports = config;
