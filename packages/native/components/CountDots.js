@@ -56,7 +56,7 @@ export const CountDots = ({ count, length = COUNTS, label }) => (
     gap={6}
     justify="center"
     {...(label
-      ? { role: 'img', 'aria-label': label }
+      ? { accessible: true, role: 'img', 'aria-label': label }
       : { 'aria-hidden': true })}>
     {range(length).map((index) => (
       <Dot key={index} count={index + 1} isLit={index + 1 === count} />

@@ -17,7 +17,6 @@ const styles = StyleSheet.create({
  * The other props are those of `adjustable`.
  */
 export const SliderArea = ({
-  min,
   onDrag,
   onChoose,
   style,
@@ -47,7 +46,6 @@ export const SliderArea = ({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         {...adjustable(slider)}
-        aria-valuemin={min}
         onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
         style={[styles.target, style]}>
         {children}
