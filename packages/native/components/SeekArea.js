@@ -1,17 +1,7 @@
 import { clamp } from '@unocho/core/numbers';
 import { formatTime } from '@unocho/core/songs';
-import { useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { TOUCH } from '../config/theme';
-
-const ADJUST = [{ name: 'increment' }, { name: 'decrement' }];
-const STEPS = { increment: 1, ArrowRight: 1, decrement: -1, ArrowLeft: -1 };
-const DRAG_SLOP = 6;
-
-const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, justifyContent: 'center', cursor: 'pointer' },
-});
+import { useState } from 'react';
+import { SliderArea } from './SliderArea';
 
 /**
  * A picture of a stretch of a song. A press or a drag calls `onSeek(ms)`; arrow
@@ -29,42 +19,19 @@ export const SeekArea = ({
   children,
 }) => {
   const [draggedMs, setDraggedMs] = useState(null);
-  const width = useRef(1);
-  const gesture = useMemo(() => {
-    const timeAt = ({ x }) =>
-      fromMs + clamp(x / width.current, 0, 1) * (toMs - fromMs);
-    const seek = (touch, isDone) => isDone && onSeek(timeAt(touch));
-    return Gesture.Race(
-      Gesture.Pan()
-        .runOnJS(true)
-        // A finger that goes up or down is scrolling the screen.
-        .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
-        .onUpdate((touch) => setDraggedMs(timeAt(touch)))
-        .onEnd(seek)
-        .onFinalize(() => setDraggedMs(null)),
-      Gesture.Tap().runOnJS(true).onEnd(seek),
-    );
-  }, [fromMs, toMs, onSeek]);
-  const step = (name) => STEPS[name] && onStep(STEPS[name]);
-
+  const timeAt = (share) => fromMs + share * (toMs - fromMs);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        tabIndex={0}
-        aria-label={label}
-        aria-valuemin={Math.floor(fromMs / 1000)}
-        aria-valuemax={Math.ceil(toMs / 1000)}
-        aria-valuenow={Math.floor(clamp(ms, fromMs, toMs) / 1000)}
-        aria-valuetext={formatTime(ms)}
-        accessibilityActions={ADJUST}
-        onAccessibilityAction={(event) => step(event.nativeEvent.actionName)}
-        onKeyDown={({ key }) => step(key)}
-        onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
-        style={[styles.target, style]}>
-        {children(draggedMs)}
-      </View>
-    </GestureDetector>
+    <SliderArea
+      label={label}
+      min={Math.floor(fromMs / 1000)}
+      max={Math.ceil(toMs / 1000)}
+      now={Math.floor(clamp(ms, fromMs, toMs) / 1000)}
+      text={formatTime(ms)}
+      onStep={onStep}
+      onDrag={(share) => setDraggedMs(share === null ? null : timeAt(share))}
+      onChoose={(share) => onSeek(timeAt(share))}
+      style={style}>
+      {children(draggedMs)}
+    </SliderArea>
   );
 };

@@ -41,6 +41,7 @@ export const FollowStatus = ({ marking: { draft, follower } }) => {
       </AppText>
       {isBusy && (
         <View
+          accessible
           role="progressbar"
           aria-label={text}
           aria-valuemin={0}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
+import { tightLine } from '../../config/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { FollowStatus } from './FollowStatus';
 import { MusicPad } from './MusicPad';
@@ -16,8 +17,8 @@ import { useIsShort } from './useIsShort';
 const styles = StyleSheet.create({
   figure: { alignItems: 'baseline' },
   digits: { fontVariant: ['tabular-nums'] },
-  large: { fontSize: 64, lineHeight: 72 },
-  small: { fontSize: 38, lineHeight: 40 },
+  large: tightLine(64, 72),
+  small: tightLine(38, 40),
 });
 
 const describeTaps = (t, { draft, isSteady }) => {

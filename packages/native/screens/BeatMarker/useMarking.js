@@ -10,7 +10,7 @@ import {
   newDraft,
   scaledBpm,
 } from '@unocho/core/marking';
-import { useDeferredValue, useMemo, useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import useUndo from 'use-undo';
 import { useFollower } from './useFollower';
 
@@ -37,11 +37,10 @@ const useDraft = (savedMap) => {
  */
 export const useMarking = (song, { isTapping }) => {
   const { draft, edit, history, hasWork } = useDraft(song.beatMap);
-  const settled = useDeferredValue(draft);
-  const { savedMap, taps, oneMs, scale, repairs } = settled;
+  const { savedMap, taps, oneMs, scale, repairs } = draft;
 
   const isMarked =
-    !savedMap && hasBeats(settled) && (hasOne(settled) || !isTapping);
+    !savedMap && hasBeats(draft) && (hasOne(draft) || !isTapping);
   const marks = useMemo(
     () => (isMarked ? { taps, oneMs, scale } : null),
     [isMarked, taps, oneMs, scale],
@@ -65,7 +64,7 @@ export const useMarking = (song, { isTapping }) => {
     bpm,
     isSteady: reading?.isSteady,
     isOutOfRange: bpm !== null && !isTempoInRange(bpm),
-    isSettled: settled === draft && !(follower.isBusy && hasUnsavedWork(draft)),
+    isSettled: !(follower.isBusy && hasUnsavedWork(draft)),
     edit,
     repair: (kind, values) => edit(addRepair, { kind, ...values }),
     clear: () => edit(() => newDraft()),
