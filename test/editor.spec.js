@@ -98,6 +98,8 @@ test('a typed name is never lost', async ({ page }) => {
   await expect(band(page, 'cuerpo', 4, 8)).toBeVisible();
   await button(page, 'Next section').click();
   await button(page, 'Redo').click();
+  await expect(chip(page, 'presión')).toBeChecked();
+  await chip(page, 'Own name').click();
   await expect(nameField(page)).toHaveValue('presión');
 
   await chip(page, 'mambo').click();

@@ -7,7 +7,7 @@ import { TextField } from '../../components/TextField';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useSteadyHandler } from './useSteadyHandler';
 
-const MOST_OWN_NAMES = 8;
+const MOST_OWN_NAMES = 12;
 
 // There are a dozen, and an edit changes two at most.
 const NameChip = memo(({ onChoose, ...props }) => (
@@ -19,12 +19,19 @@ export const NamePicker = ({ dance, draft }) => {
   const t = useTranslator();
   const { id, name } = draft.selected;
   const input = useRef(null);
-  // The field opens empty, and the name it `replaces` stands until a letter comes.
+  // Over a preset the field opens empty, and `replaces` it at the first letter.
   const [field, setField] = useState({});
   if (field.id && field.id !== id) setField({});
 
   const presets = presetsFor(dance);
-  const hasField = field.id === id || !presets.includes(name);
+  const isTyping = field.id === id;
+  // Sorted, so that no chip moves as the history grows.
+  const ownNames = draft.ownNames
+    .filter((own) => !isTyping || own !== name.trim())
+    .sort()
+    .slice(0, MOST_OWN_NAMES);
+  const options = [...presets, ...ownNames];
+  const hasField = isTyping || !options.includes(name);
   const fault = nameFault(name);
 
   const choose = useSteadyHandler((option) => {
@@ -32,7 +39,9 @@ export const NamePicker = ({ dance, draft }) => {
     draft.rename(option);
   });
   const openField = useSteadyHandler(() =>
-    hasField ? input.current.focus() : setField({ id, replaces: name }),
+    hasField
+      ? input.current.focus()
+      : setField({ id, replaces: presets.find((preset) => preset === name) }),
   );
   const type = (text) => {
     setField({ id });
@@ -42,16 +51,14 @@ export const NamePicker = ({ dance, draft }) => {
   return (
     <>
       <ChipRow role="radiogroup" label={t('editor.name.label')}>
-        {[...presets, ...draft.ownNames.slice(-MOST_OWN_NAMES)].map(
-          (option) => (
-            <NameChip
-              key={option}
-              label={option}
-              isSelected={!hasField && option === name}
-              onChoose={choose}
-            />
-          ),
-        )}
+        {options.map((option) => (
+          <NameChip
+            key={option}
+            label={option}
+            isSelected={!hasField && option === name}
+            onChoose={choose}
+          />
+        ))}
         <NameChip
           icon={Pencil}
           label={t('editor.name.own')}
@@ -62,7 +69,7 @@ export const NamePicker = ({ dance, draft }) => {
       {hasField && (
         <TextField
           ref={input}
-          autoFocus={field.id === id}
+          autoFocus={isTyping}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"

@@ -129,7 +129,7 @@ export const useDraft = (song) => {
   // The history too, so that a name that was replaced is still on offer.
   const names = [...past, ...future]
     .flatMap((step) => byId(step.sections, step.selectedId) ?? [])
-    .concat(sections.filter((section) => section !== selected))
+    .concat(sections)
     .map(({ name }) => name);
 
   return {
