@@ -1,4 +1,4 @@
-export const CHARTED_SESSIONS = 30;
+const CHARTED_SESSIONS = 30;
 
 const percentOf = (tally) =>
   tally?.total ? Math.round((100 * tally.right) / tally.total) : null;
