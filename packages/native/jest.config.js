@@ -15,7 +15,12 @@ const UNCOMPILED = [
 ];
 
 const on = (platform) => {
-  const caller = { name: 'metro', bundler: 'metro', platform };
+  const caller = {
+    name: 'metro',
+    bundler: 'metro',
+    engine: 'hermes',
+    platform,
+  };
   const babel = [
     'babel-jest',
     {
@@ -28,6 +33,8 @@ const on = (platform) => {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: './testing/resolver.cjs',
+    // Sound is mixed in hot loops, and jest's sandbox is slow to find a global.
+    sandboxInjectedGlobals: ['Math'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['./testing/setup.js'],
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },

@@ -8,6 +8,7 @@ import { onCountedBeat } from '../stores/countAlongBeats';
 import { countOf, useCountAlong } from '../stores/countAlongState';
 import { updateProfile } from '../stores/profile';
 import { saveSong } from '../stores/songs';
+import { passTime } from './time';
 
 /** A beat is 500 ms and an eight 4 s, from a first 1 at 1 s. */
 export const MAP = {
@@ -19,7 +20,7 @@ export const MAP = {
   ],
 };
 
-export const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+export const wait = passTime;
 
 export const session = useCountAlong.getState;
 

@@ -3,6 +3,8 @@ import { newProfile } from '@unocho/core/profile';
 import { savedCopy } from '../../../test/support/storage';
 import { App } from '../App';
 import { documents } from '../device/files';
+import { phoneFaultsIn } from './phoneFaults';
+import { passTime } from './time';
 
 /** Starts the whole app on a phone that has used it before. */
 export const launch = async ({
@@ -29,11 +31,13 @@ export const relaunch = async () => {
   await screen.findAllByRole('heading');
 };
 
-/** Lets time pass on the tests' own clock. */
-export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const wait = (ms) => act(() => passTime(ms));
 
+/** Presses a control, once its screen has been checked for a phone's faults. */
 export const press = async (name, role = 'button') => {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  expect(phoneFaultsIn(screen.toJSON())).toEqual([]);
+  fireEvent.press(control);
   await wait(0);
 };
 

@@ -1,8 +1,12 @@
 const resolve = require('react-native-worklets/jest/resolver.js');
 
-// music-metadata and file-type have an entry for this, and none for `require`.
+// Finds the files that Metro bundles, where jest would take others or none.
 module.exports = (request, options) =>
   resolve(request, {
     ...options,
     conditions: options.conditions?.concat('module-sync'),
+    packageFilter: ({ 'react-native': forPhones, ...manifest }) =>
+      typeof forPhones === 'string'
+        ? { ...manifest, main: forPhones }
+        : manifest,
   });

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { emptyDisk } from './fakeFileSystem';
 
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
@@ -34,6 +35,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(70),
   };
 });
+
+// A phone reports where an animation ended. Without that, Android's screens never fade in.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+  (id, node, { toValue }, onEnd) =>
+    setTimeout(() => onEnd({ finished: true, value: toValue }), 16),
+);
 
 // Merely importing gluestack and the stack navigator causes these two.
 const NOT_OURS = /^(SafeAreaView|InteractionManager) has been deprecated/;
