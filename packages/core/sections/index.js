@@ -1,5 +1,6 @@
 export * from './colors.js';
 export * from './edits.js';
 export * from './extent.js';
+export * from './format.js';
 export * from './names.js';
 export * from './overlaps.js';

@@ -12,6 +12,7 @@ import {
   cutAt,
   dragEdge,
   extentOf,
+  formatLength,
   lengthOf,
   likelyName,
   MAX_SECTIONS,
@@ -171,6 +172,16 @@ test('a name has 1 to 24 characters', () => {
   assert.deepEqual(
     ownNamesAmong(['majao', 'presion', '', 'presión '], 'bachata'),
     ['presión'],
+  );
+});
+
+test('a four-beat phrase is not called an eight', () => {
+  const beatMap = { ...steadyBeatMap(120, 0), restarts: [20] };
+  assert.deepEqual(
+    mapOf('a 0-2, b 2-3, c 0-4').map((section) =>
+      formatLength({ beatMap }, section),
+    ),
+    ['2 × 8', '1 × 4', '3 × 8 + 1 × 4'],
   );
 });
 

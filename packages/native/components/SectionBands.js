@@ -19,6 +19,17 @@ const styles = StyleSheet.create({
   band: { flex: 1, minWidth: 1, overflow: 'hidden' },
 });
 
+// Memoised, so that an edit of a long map draws only the bands it changes.
+const Band = memo(({ left, right, color, borderRadius, hasSheen }) => (
+  <View style={[styles.slot, { left, right }]}>
+    <View style={[styles.band, { borderRadius, backgroundColor: color }]}>
+      {hasSheen && (
+        <LinearGradient colors={SHEEN} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  </View>
+));
+
 /** A song's map as coloured bands, each as wide as its section is long. */
 export const SectionBands = memo(
   ({ song, height, lengthMs = songLengthMs(song), style }) => {
@@ -29,25 +40,15 @@ export const SectionBands = memo(
         <View style={[styles.track, { borderRadius }]} />
         {song.sections.map((section) => {
           const { startMs, endMs } = sectionSpan(song, section);
-          const place = {
-            left: `${percentAt(startMs)}%`,
-            right: `${100 - percentAt(endMs)}%`,
-          };
           return (
-            <View key={section.id} style={[styles.slot, place]}>
-              <View
-                style={[
-                  styles.band,
-                  { borderRadius, backgroundColor: section.color },
-                ]}>
-                {height >= SHEEN_FROM_HEIGHT && (
-                  <LinearGradient
-                    colors={SHEEN}
-                    style={StyleSheet.absoluteFill}
-                  />
-                )}
-              </View>
-            </View>
+            <Band
+              key={section.id}
+              left={`${percentAt(startMs)}%`}
+              right={`${100 - percentAt(endMs)}%`}
+              color={section.color}
+              borderRadius={borderRadius}
+              hasSheen={height >= SHEEN_FROM_HEIGHT}
+            />
           );
         })}
       </View>

@@ -1,5 +1,5 @@
 import { timeOfEight } from '@unocho/core/beats';
-import { canStepEdge, EDGES, lengthOf } from '@unocho/core/sections';
+import { canStepEdge, EDGES, formatLength } from '@unocho/core/sections';
 import { formatTime, joinFacts } from '@unocho/core/songs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -76,7 +76,7 @@ export const SectionCard = ({ song, draft }) => {
     <Card gap={8}>
       <Row gap={0} style={styles.top}>
         <GroupTitle style={styles.title}>
-          {t('editor.section.title', { eights: lengthOf(selected) })}
+          {t('editor.section.title', { length: formatLength(song, selected) })}
         </GroupTitle>
         <Actions
           isFirst={index === 0}

@@ -1,4 +1,4 @@
-import { beatOfEight, COUNTS } from '@unocho/core/beats';
+import { formatLength } from '@unocho/core/sections';
 import { formatTime, sectionSpan } from '@unocho/core/songs';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
@@ -23,17 +23,6 @@ const styles = StyleSheet.create({
   time: { minWidth: 36 },
 });
 
-// As dancers write it: "4 × 8", or with a short phrase "3 × 8 + 1 × 4".
-const lengthOf = ({ beatMap }, { startCount, endCount }) => {
-  const beats =
-    beatOfEight(beatMap, endCount) - beatOfEight(beatMap, startCount);
-  const eights = Math.floor(beats / COUNTS);
-  const rest = beats % COUNTS;
-  return [eights && `${eights} × ${COUNTS}`, rest && `1 × ${rest}`]
-    .filter(Boolean)
-    .join(' + ');
-};
-
 export const SectionList = ({ song, onChoose }) => {
   const t = useTranslator();
   return (
@@ -53,7 +42,7 @@ export const SectionList = ({ song, onChoose }) => {
                 {name}
               </AppText>
               <AppText variant="note" tone="note">
-                {lengthOf(song, section)}
+                {formatLength(song, section)}
               </AppText>
               <AppText variant="note" tone="note" style={styles.time}>
                 {time}

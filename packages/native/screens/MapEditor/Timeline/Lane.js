@@ -1,9 +1,11 @@
+import { eightAtTime } from '@unocho/core/beats';
 import { dragEdge, EDGES, overlapsIn, sectionAt } from '@unocho/core/sections';
 import { sectionSpan } from '@unocho/core/songs';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
@@ -12,8 +14,10 @@ import { useTranslator } from '../../../hooks/useTranslator';
 import { Handle } from './Handle';
 import { LANE_HEIGHT } from './sizes';
 import { Stretch } from './Stretch';
+import { msOf } from './viewport';
 import { useSteadyHandler } from '../useSteadyHandler';
 
+const NEAR_PX = 256;
 const NARROWEST_NAMED_PX = 42;
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -93,6 +97,17 @@ const Overlap = ({ viewport, song, overlap }) => {
   );
 };
 
+// Well past the view, since a browser ends a drag whose target is removed.
+const sectionsNear = (view, beatMap, sections) => {
+  const page = Math.round(view.scrollPx / NEAR_PX) * NEAR_PX;
+  const [first, last] = [page - NEAR_PX, page + view.width + NEAR_PX].map(
+    (px) => eightAtTime(beatMap, msOf(view, px)),
+  );
+  return sections.filter(
+    ({ startCount, endCount }) => endCount > first && startCount <= last,
+  );
+};
+
 /** The sections. A drag shows here alone, and becomes one edit as it ends. */
 export const Lane = ({ viewport, song, draft, scroll }) => {
   const styles = useStyles();
@@ -103,13 +118,17 @@ export const Lane = ({ viewport, song, draft, scroll }) => {
       ? dragEdge(draft.sections, draft.selected, drag.edge, drag.eight, eights)
       : draft.sections;
   const selected = sections.find(({ id }) => id === draft.selected?.id);
+  const near = useStore(
+    viewport,
+    useShallow((view) => sectionsNear(view, song.beatMap, sections)),
+  );
   const select = useSteadyHandler((section) => {
     if (section && !viewport.getState().isHeld) draft.select(section);
   });
 
   return (
     <View style={styles.lane}>
-      {sections.map((section) => (
+      {near.map((section) => (
         <Band
           key={section.id}
           viewport={viewport}

@@ -1,8 +1,9 @@
 import { nearestEight, timeOfEight } from '@unocho/core/beats';
 import { clamp } from '@unocho/core/numbers';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { SectionBands } from '../../../components/SectionBands';
 import { SeekArea } from '../../../components/SeekArea';
 import { GAP } from '../../../config/theme';
@@ -31,15 +32,25 @@ const useStyles = themedStyles(({ colors }) => ({
   },
 }));
 
-const percentOf = (ms, lengthMs) => clamp(ms / lengthMs, 0, 1) * 100;
+const CARD_EDGES_PX = 2;
+
+const shareOf = (ms, lengthMs) => clamp(ms / lengthMs, 0, 1);
 
 const Frame = ({ viewport }) => {
   const styles = useStyles();
-  const { width, endMs } = useStore(viewport);
-  const [from, to] = [0, width].map((x) => percentOf(viewport.msAt(x), endMs));
+
+  // In whole points, so that a long song's frame seldom moves.
+  const [from, to] = useStore(
+    viewport,
+    useShallow(({ width, endMs }) =>
+      [0, width].map((x) =>
+        Math.round(shareOf(viewport.msAt(x), endMs) * width),
+      ),
+    ),
+  );
   return (
     <View
-      style={[styles.frame, { left: `${from}%`, width: `${to - from}%` }]}
+      style={[styles.frame, { left: from, width: to - from + CARD_EDGES_PX }]}
     />
   );
 };
@@ -52,7 +63,10 @@ const Place = ({ viewport, ms, draggedMs, endMs }) => {
   }, [viewport, draggedMs]);
   return (
     <View
-      style={[styles.place, { left: `${percentOf(draggedMs ?? ms, endMs)}%` }]}
+      style={[
+        styles.place,
+        { left: `${100 * shareOf(draggedMs ?? ms, endMs)}%` },
+      ]}
     />
   );
 };
@@ -63,8 +77,7 @@ export const Overview = ({ song: { beatMap }, draft, player, viewport }) => {
   const styles = useStyles();
   const { heardAt } = player.track;
   const { endMs } = draft.extent;
-  // A long song has many bands here, and a press need not wait for them.
-  const sections = useDeferredValue(draft.sections);
+  const { sections } = draft;
   const map = useMemo(() => ({ beatMap, sections }), [beatMap, sections]);
   const ms = useFrameValue(
     () => Math.floor(heardAt() / 1000) * 1000,

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { pxOf } from './viewport';
@@ -47,10 +46,6 @@ export const Stretch = ({ viewport, startMs, endMs, style, children }) => {
     ({ scrollPx, width }) => isSeen && Math.min(end - 1, scrollPx + width),
   );
 
-  // Once seen it stays mounted: a browser ends a drag whose target is removed.
-  const wasSeen = useRef(false);
-  wasSeen.current ||= isSeen;
-  if (!wasSeen.current) return null;
   return (
     <View
       style={[

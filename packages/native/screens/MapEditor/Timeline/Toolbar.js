@@ -47,49 +47,61 @@ const Time = ({ song: { durationMs }, player: { track, isPlaying } }) => {
   );
 };
 
-/** The count and the time at the playhead, and the buttons that move the view. */
-export const Toolbar = memo(({ viewport, song, player }) => {
+const FollowButton = ({ viewport, heardAt }) => {
   const t = useTranslator();
-  const { heardAt } = player.track;
-  const canZoomIn = useStore(viewport, (view) => view.canZoomIn);
-  const canZoomOut = useStore(viewport, (view) => view.canZoomOut);
   const isAway = useStore(
     viewport,
     (view) => view.width > 0 && !isInView(view, heardAt()),
   );
-  const zoom = (scale) => () => {
-    const view = viewport.getState();
+  return (
+    isAway && (
+      <IconButton
+        icon={LocateFixed}
+        tone="accent"
+        label={t('editor.timeline.follow')}
+        onPress={() => viewport.centreOn(heardAt())}
+      />
+    )
+  );
+};
+
+const ZOOMS = {
+  zoomOut: { icon: ZoomOut, scale: 1 / 2, can: (view) => view.canZoomOut },
+  zoomIn: { icon: ZoomIn, scale: 2, can: (view) => view.canZoomIn },
+};
+
+const ZoomButton = ({ viewport, heardAt, way }) => {
+  const t = useTranslator();
+  const { icon, scale, can } = ZOOMS[way];
+  const isAllowed = useStore(viewport, can);
+  const zoom = () => {
+    const [view, ms] = [viewport.getState(), heardAt()];
     viewport.zoomBy(
       scale,
-      isAway ? view.width / 2 : pxOf(view, heardAt()) - view.scrollPx,
+      isInView(view, ms) ? pxOf(view, ms) - view.scrollPx : view.width / 2,
     );
   };
+  return (
+    <IconButton
+      icon={icon}
+      tone="note"
+      label={t(`editor.timeline.${way}`)}
+      isDisabled={!isAllowed}
+      onPress={zoom}
+    />
+  );
+};
+
+/** The count and the time at the playhead, and the buttons that move the view. */
+export const Toolbar = memo(({ viewport, song, player }) => {
+  const moving = { viewport, heardAt: player.track.heardAt };
   return (
     <Row gap={0} style={styles.bar}>
       <Count song={song} player={player} />
       <Time song={song} player={player} />
-      {isAway && (
-        <IconButton
-          icon={LocateFixed}
-          tone="accent"
-          label={t('editor.timeline.follow')}
-          onPress={() => viewport.centreOn(heardAt())}
-        />
-      )}
-      <IconButton
-        icon={ZoomOut}
-        tone="note"
-        label={t('editor.timeline.zoomOut')}
-        isDisabled={!canZoomOut}
-        onPress={zoom(1 / 2)}
-      />
-      <IconButton
-        icon={ZoomIn}
-        tone="note"
-        label={t('editor.timeline.zoomIn')}
-        isDisabled={!canZoomIn}
-        onPress={zoom(2)}
-      />
+      <FollowButton {...moving} />
+      <ZoomButton way="zoomOut" {...moving} />
+      <ZoomButton way="zoomIn" {...moving} />
     </Row>
   );
 });
