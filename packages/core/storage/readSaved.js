@@ -14,14 +14,25 @@ const EnvelopeSchema = v.pipe(
 export const sequenceOf = (text) =>
   Number(text.match(/"sequence":\s*(\d+)/)?.[1] ?? Number.MAX_SAFE_INTEGER);
 
+const migrated = ({ version, state }, migrations) => {
+  try {
+    return migrations
+      .slice(version - 1)
+      .reduce((older, migrate) => migrate(older), state);
+  } catch {
+    // A migration expects a sound state, so this one is damaged.
+    return null;
+  }
+};
+
 /** Gives `{ state }`, or a `fault`: 'damaged' or 'newer'. */
 export const readSaved = (text, { schema, migrations, version }) => {
   const envelope = v.safeParse(EnvelopeSchema, text);
   if (!envelope.success) return { fault: 'damaged' };
-  if (envelope.output.version > version) return { fault: 'newer' };
-  const current = migrations
-    .slice(envelope.output.version - 1)
-    .reduce((state, migrate) => migrate(state), envelope.output.state);
+  const saved = envelope.output;
+  if (saved.version > version)
+    return { fault: 'newer', version: saved.version };
+  const current = migrated(saved, migrations);
   const { success, output, issues } = v.safeParse(schema, current);
   return success ? { state: output } : { fault: 'damaged', current, issues };
 };

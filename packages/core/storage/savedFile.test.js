@@ -18,6 +18,10 @@ const diskWith = (contents = {}) => {
       if (text.length > disk.room) throw new Error('Cut off');
     },
     remove: async (path) => delete contents[path],
+    list: async (folder) =>
+      Object.keys(contents)
+        .filter((path) => path.startsWith(`${folder}/`))
+        .map((path) => ({ path })),
     setAside: () =>
       Object.keys(contents)
         .filter((path) => path.startsWith('set-aside/'))
@@ -88,11 +92,22 @@ test('one damaged record does not hide the others', async () => {
   assert.equal(disk.setAside().length, 2);
 });
 
-test('with no room to set a copy aside, it stays where it is', async () => {
-  const disk = diskWith({ 'songs.a.json': 'not JSON' });
-  disk.room = 0;
-  await assert.rejects(launch(disk));
+test('with no room to set a copy aside, it stays where it is and the other opens', async () => {
+  const disk = diskWith({
+    'songs.a.json': 'not JSON',
+    'songs.b.json': copyOf(1, library('kept')),
+  });
+  disk.room = 3;
+  const { state, save } = await launch(disk);
+  assert.deepEqual(state, library('kept'));
+  await assert.rejects(save(library()));
   assert.equal(disk.contents['songs.a.json'], 'not JSON');
+  assert.deepEqual(disk.setAside(), []);
+
+  disk.room = Infinity;
+  await save(library('new'));
+  assert.deepEqual(disk.setAside(), ['not JSON']);
+  assert.deepEqual((await launch(disk)).state, library('new'));
 });
 
 test('an older version goes through each later migration', async () => {
@@ -109,5 +124,77 @@ test('an older version goes through each later migration', async () => {
       migrations,
     );
     assert.deepEqual(state, library('Son'));
+  }
+});
+
+const TO_VERSION_2 = [({ songs }) => ({ songs: [...songs] })];
+
+test('a state that its migration cannot take is damaged', async () => {
+  const disk = diskWith({ 'songs.a.json': copyOf(1, { songs: 7 }) });
+  assert.equal((await launch(disk, TO_VERSION_2)).fault, 'damaged');
+});
+
+const savedByVersion2 = (olderVersion) =>
+  diskWith({
+    'songs.a.json': copyOf(5, library('first', 'deleted'), olderVersion),
+    'songs.b.json': copyOf(6, library('first'), 2),
+  });
+
+test('what an older version set aside opens whole once the newer is back', async () => {
+  for (const disk of [1, 2].map(savedByVersion2)) {
+    assert.equal((await launch(disk)).fault, 'newer');
+    await launch(disk);
+    const { state, fault } = await launch(disk, TO_VERSION_2);
+    assert.deepEqual([state, fault], [library('first'), null]);
+    assert.deepEqual(disk.setAside(), []);
+  }
+});
+
+test('it is joined to what was saved meanwhile, and only once', async () => {
+  const disk = savedByVersion2(2);
+  await (await launch(disk)).save(library('meanwhile'));
+  const { state, save } = await launch(disk, TO_VERSION_2);
+  assert.deepEqual(state, library('first', 'meanwhile'));
+  assert.ok(disk.setAside().includes(copyOf(6, library('first'), 2)));
+
+  await save(library());
+  assert.deepEqual((await launch(disk, TO_VERSION_2)).state, library());
+});
+
+// The app is killed in the middle of its nth change to the disk.
+const killedAt = (disk, nth) => {
+  let changes = 0;
+  const dying =
+    (change, halfDone) =>
+    async (...values) => {
+      if (++changes < nth) return change(...values);
+      if (changes === nth) await halfDone?.(...values);
+      throw new Error('Killed');
+    };
+  return {
+    ...disk,
+    write: dying(disk.write, (path, text) =>
+      disk.write(path, text.slice(0, 30)),
+    ),
+    remove: dying(disk.remove),
+  };
+};
+
+test('a launch that is killed at any step of its repairs loses nothing', async () => {
+  for (let nth = 1; nth < 9; nth++) {
+    const damaged = diskWith({
+      'songs.a.json': copyOf(2, library('first', 7, 'third')),
+      'songs.b.json': copyOf(1, library('first', 7)),
+    });
+    await launch(killedAt(damaged, nth));
+    assert.deepEqual((await launch(damaged)).state, library('first', 'third'));
+
+    for (let later = 1; later < 9; later++) {
+      const newer = savedByVersion2(2);
+      await launch(killedAt(newer, nth));
+      await launch(killedAt(newer, later), TO_VERSION_2);
+      const { state } = await launch(newer, TO_VERSION_2);
+      assert.deepEqual(state.songs[0], { title: 'first' });
+    }
   }
 });
