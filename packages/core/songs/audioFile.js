@@ -1,15 +1,23 @@
+import * as v from 'valibot';
 import { Problem } from '../problems/index.js';
+import {
+  isMp4,
+  isMp4CutOff,
+  mp3DurationMs,
+  withoutLeadingJunk,
+  withTrueWavLength,
+} from './containers.js';
 import { MEGABYTE } from './format.js';
-import { MAX_TITLE_LENGTH } from './schema.js';
+import { DurationSchema, MAX_TITLE_LENGTH } from './schema.js';
 
 export const MAX_AUDIO_BYTES = 50 * MEGABYTE;
 
-const extensionOf = ({ container = '', codec = '' }) => {
+const TAG_OPTIONS = { duration: true, skipCovers: true };
+
+const extensionOf = (bytes, { container, codec = '' }) => {
   if (container === 'WAVE') return 'wav';
   if (container === 'MPEG' && codec.endsWith('Layer 3')) return 'mp3';
-  // An MPEG-4 file's container is given as the list of its brands.
-  if (/M4A|mp4[12]|iso[m2-9]/.test(container)) return 'm4a';
-  return null;
+  return isMp4(bytes) ? 'm4a' : null;
 };
 
 const tidy = (text = '') =>
@@ -35,36 +43,55 @@ const artistIn = ({ common: { artist }, native }) =>
     ({ id, value }) => id === 'IART' && value.startsWith(artist),
   )?.value ?? artist;
 
-/** Judges a file by its content, never by its name, and reads its tags. */
-export const inspectAudio = async ({ name, bytes }) => {
+const readTags = async (bytes) => {
+  // Pinned: 11.16 imports a default that Metro's bundles do not have.
+  const { parseBuffer } = await import('music-metadata');
+  // Voice recorders give their m4a a brand that would be taken for a video's.
+  const mimeType = isMp4(bytes) ? 'audio/mp4' : undefined;
+  try {
+    return { bytes, ...(await parseBuffer(bytes, mimeType, TAG_OPTIONS)) };
+  } catch (error) {
+    const isUnknown = error.name === 'CouldNotDetermineFileTypeError';
+    const clean = isUnknown && withoutLeadingJunk(bytes);
+    if (!clean) throw error;
+    return readTags(clean);
+  }
+};
+
+/**
+ * Judges a file by its content, never by its name, and reads its tags. The
+ * `bytes` that it gives are the ones to store: mended, where they had to be.
+ */
+export const inspectAudio = async ({ name, bytes: picked }) => {
   const refusal = (reason, details, cause) =>
     new Problem(
       `songs.problems.file.${reason}`,
       { name, ...details },
       { cause },
     );
-  if (!bytes.length) throw refusal('empty');
+  if (!picked.length) throw refusal('empty');
+  if (isMp4(picked) && isMp4CutOff(picked)) throw refusal('cutOff');
 
-  // Pinned: 11.16 imports a default that Metro's bundles do not have.
-  const { parseBuffer } = await import('music-metadata');
-  const tags = await parseBuffer(bytes, undefined, {
-    duration: true,
-    skipCovers: true,
-  }).catch((cause) => {
+  const tags = await readTags(withTrueWavLength(picked)).catch((cause) => {
     throw refusal('notAudio', {}, cause);
   });
-  const { format } = tags;
+  const { bytes, format } = tags;
   if (format.hasVideo) throw refusal('video');
   if (!format.container) throw refusal('notAudio');
-  const extension = extensionOf(format);
+  const extension = extensionOf(bytes, format);
   if (!extension) throw refusal('unsupported', { format: format.container });
-  if (!(format.duration > 0)) throw refusal('notAudio');
+  const durationMs =
+    extension === 'mp3'
+      ? Math.round(mp3DurationMs(bytes))
+      : Math.ceil(format.duration * 1000);
+  if (!v.is(DurationSchema, durationMs)) throw refusal('notAudio');
 
   const named = detailsInName(name);
   return {
+    bytes,
     extension,
     codec: format.codec,
-    durationMs: Math.ceil(format.duration * 1000),
+    durationMs,
     title: tidy(tags.common.title) || tidy(named.title),
     artist: tidy(artistIn(tags)) || tidy(named.artist),
   };
