@@ -2,7 +2,7 @@ import { createBeatCounter } from '@unocho/core/counting';
 import { setAlarm } from './alarms';
 
 // A change waits for the next frame to be seen, so it is made a little early.
-const FRAME_LEAD_MS = 10;
+const FRAME_LEAD_MS = 12;
 const WAITING_MS = 20;
 
 /**
