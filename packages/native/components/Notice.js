@@ -3,9 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { RADIUS } from '../config/theme';
+import { useSpoken } from '../hooks/useSpoken';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
@@ -46,10 +45,7 @@ export const Notice = ({
 }) => {
   const styles = useStyles();
   const { tone, role } = KINDS[kind];
-  // Only a browser reads an alert out by itself.
-  useEffect(() => {
-    if (role === 'alert') AccessibilityInfo.announceForAccessibility(text);
-  }, [role, text]);
+  useSpoken(role === 'alert' && text);
   return (
     <Row
       wraps

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { useSpoken } from '../hooks/useSpoken';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
@@ -66,6 +67,7 @@ export const TextBox = ({ label, leading, trailing, isInvalid, ...props }) => {
 /** A text box under its label, with its error or its hint beneath. */
 export const TextField = ({ label, error, hint, ...props }) => {
   const styles = useStyles();
+  useSpoken(error);
   return (
     <Column gap={6} style={styles.field}>
       <AppText aria-hidden variant="capitals" tone="note">

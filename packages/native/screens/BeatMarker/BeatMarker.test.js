@@ -12,6 +12,7 @@ const markShortWay = async (song, files) => {
     await wait(500);
     tap(name);
   }
+  await wait(0);
 };
 
 test('eight taps, "This is 1" and Save mark a song', async () => {
