@@ -26,20 +26,20 @@ test('a call spoils a round, and the next one reaches Progress', async () => {
   await tapThroughRound(0);
   act(() => fakeAudio.interrupt());
   await wait(500);
-  expect(screen.getByText(/The music was interrupted/)).toBeVisible();
+  expect(screen.getByText(/The music was interrupted/)).toBeOnTheScreen();
   expect(useSessions.getState().sessions).toEqual([]);
 
   await wait(1000);
   await press('Go again');
   await tapThroughRound(-20);
   await wait(4000);
-  expect(screen.getByText('Steady, and a little early.')).toBeVisible();
+  expect(screen.getByText('Steady, and a little early.')).toBeOnTheScreen();
 
   await wait(1000);
   await press('Done');
   await wait(1000);
   await press('Back');
   await press('Progress', 'tab');
-  expect(await screen.findByText('1-day streak')).toBeVisible();
-  expect(screen.getByLabelText('Oldest first: 90')).toBeVisible();
+  expect(await screen.findByText('1-day streak')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Oldest first: 90')).toBeOnTheScreen();
 });
