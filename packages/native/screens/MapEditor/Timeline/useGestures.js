@@ -5,6 +5,20 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { LANE_HEIGHT } from './sizes';
 import { useSteadyHandler } from '../useSteadyHandler';
 
+// Touches can come faster than frames, and only the newest is worth drawing.
+const oncePerFrame = (draw) => {
+  let newest = null;
+  return (event) => {
+    if (!newest) {
+      requestAnimationFrame(() => {
+        draw(newest);
+        newest = null;
+      });
+    }
+    newest = event;
+  };
+};
+
 /** Dragging and pinching the timeline, and tapping above its lane. */
 export const useGestures = (viewport, onTap) => {
   const tapped = useSteadyHandler(onTap);
@@ -29,11 +43,13 @@ export const useGestures = (viewport, onTap) => {
         touch.hasPinched = false;
       })
       .onStart(hold)
-      .onUpdate(({ absoluteX, numberOfPointers }) => {
-        touch.hasPinched ||= numberOfPointers > 1;
-        if (!touch.hasPinched) viewport.scrollBy(touch.lastX - absoluteX);
-        touch.lastX = absoluteX;
-      })
+      .onUpdate(
+        oncePerFrame(({ absoluteX, numberOfPointers }) => {
+          touch.hasPinched ||= numberOfPointers > 1;
+          if (!touch.hasPinched) viewport.scrollBy(touch.lastX - absoluteX);
+          touch.lastX = absoluteX;
+        }),
+      )
       .onEnd(({ velocityX }) => {
         if (glides && !touch.hasPinched) viewport.glide(-velocityX / 1000);
         letGo();
@@ -49,10 +65,12 @@ export const useGestures = (viewport, onTap) => {
         };
       })
       .onStart(hold)
-      .onUpdate(({ scale }) =>
-        viewport.zoomBy(
-          (touch.pinched.eightPx * scale) / viewport.getState().eightPx,
-          touch.pinched.x,
+      .onUpdate(
+        oncePerFrame(({ scale }) =>
+          viewport.zoomBy(
+            (touch.pinched.eightPx * scale) / viewport.getState().eightPx,
+            touch.pinched.x,
+          ),
         ),
       )
       .onEnd(letGo);
