@@ -4,11 +4,14 @@ export const watchPlayers = (page) =>
   page.addInitScript(() => {
     const { play } = HTMLMediaElement.prototype;
     let started = [];
+    const noteSetOff = ({ target }) => (target.setOffAt = target.currentTime);
     HTMLMediaElement.prototype.play = function watchedPlay() {
       started = [
         ...started.filter((each) => each !== this && !each.paused),
         this,
       ];
+      if (this.paused) noteSetOff({ target: this });
+      this.addEventListener('seeking', noteSetOff);
       return play.call(this);
     };
     window.audiblePlayers = () =>
@@ -30,11 +33,11 @@ export const audiblePlayers = (page) =>
 
 /** Waits for sound, and gives the wall time at which its file was at 0. */
 export const playbackEpochMs = async (page) => {
+  // A player's position is only steady some way past a start or a seek.
   await page.waitForFunction(() => {
     const [player] = window.audiblePlayers();
-    const last = player?.played.length - 1;
     return (
-      last >= 0 && player.played.end(last) - player.played.start(last) > 0.4
+      player && !player.seeking && player.currentTime - player.setOffAt > 0.4
     );
   });
   const [{ epochMs, positionMs, rate }] = await audiblePlayers(page);
