@@ -1,9 +1,11 @@
 import { button, expect, openApp, openTab, test, text } from './support/app.js';
+import { ownPremium } from './support/premium.js';
 import { clicksFor, fileSong, linkSong } from './support/songs.js';
-import { playbackEpochMs } from './support/sound.js';
+import { audiblePlayers, playbackEpochMs } from './support/sound.js';
 import {
   fillDisk,
   savedCopy,
+  STORES,
   storedPaths,
   storedSongs,
 } from './support/storage.js';
@@ -50,12 +52,62 @@ for (const [what, content, report] of [
   });
 }
 
+test('with every store damaged, the app starts afresh and keeps them all', async ({
+  page,
+}) => {
+  const files = Object.fromEntries(
+    STORES.map((name) => [`${name}.a.json`, savedCopy({ [name]: 7 })]),
+  );
+  await openApp(page, { files });
+  await expect(text(page, 'could not be read')).toBeVisible();
+  await button(page, 'Get started').click();
+  await expect(button(page, 'Count along')).toBeVisible();
+  const aside = (await storedPaths(page)).filter((path) =>
+    path.startsWith('set-aside/'),
+  );
+  expect(aside).toHaveLength(STORES.length);
+});
+
+test('storage that cannot be opened is explained, and left alone', async ({
+  page,
+}) => {
+  await openApp(page, { songs: [linkSong()] });
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new DOMException('Access is denied', 'SecurityError');
+    };
+  });
+  await page.reload();
+  await expect(text(page, 'could not be opened')).toBeVisible();
+  await page.evaluate(() => delete indexedDB.open);
+  await button(page, 'Try again').click();
+  await expect(text(page, 'Son del Puerto')).toBeVisible();
+});
+
+test('audio whose song was never saved is removed at a later launch', async ({
+  page,
+}) => {
+  const song = fileSong({ durationMs: 2000 });
+  await openApp(page, {
+    songs: [song],
+    files: { ...clicksFor(song), 'songs/stray.mp3': 'half a song' },
+  });
+  expect(await storedPaths(page)).toContain('songs/stray.mp3');
+  await page.clock.setSystemTime(Date.now() + 3_600_000);
+  await page.reload();
+  await expect.poll(() => storedPaths(page)).not.toContain('songs/stray.mp3');
+  expect(await storedPaths(page)).toContain(song.fileUri);
+});
+
 test('a failed save is shown until it succeeds', async ({ page }) => {
   await openApp(page, { path: '/songs/son/details', songs: [linkSong()] });
   await fillDisk(page, /./);
   await rename(page, 'Renamed');
   await expect(page.getByRole('alert')).toContainText('could not be saved');
   expect(await storedTitles(page)).toEqual(['Son del Puerto']);
+  const asking = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asking).dismiss();
 
   await fillDisk(page, null);
   await button(page, 'Try again').click();
@@ -74,6 +126,68 @@ test("two tabs keep each other's work", async ({ page, context }) => {
     'From the first',
     'From the second',
   ]);
+});
+
+test("a save that is tried again keeps the other tab's work too", async ({
+  page,
+  context,
+}) => {
+  const songs = [linkSong({ id: 'a' }), linkSong({ id: 'b' })];
+  await openApp(page, { path: '/songs/a/details', songs });
+  await fillDisk(page, /^songs\./);
+  await rename(page, 'Held up');
+  const other = await context.newPage();
+  await other.goto('/songs/b/details');
+  await rename(other, 'Meanwhile');
+  await fillDisk(page, null);
+  await button(page, 'Try again').click();
+  await expect.poll(() => storedTitles(page)).toEqual(['Held up', 'Meanwhile']);
+});
+
+test('a song deleted in another tab stops, and does not come back', async ({
+  page,
+  context,
+}) => {
+  const song = fileSong();
+  await openApp(page, {
+    path: '/songs/son/map',
+    songs: [song],
+    files: clicksFor(song),
+  });
+  await button(page, 'Add section').click();
+  await button(page, 'Play').click();
+  await playbackEpochMs(page);
+  const other = await context.newPage();
+  await other.goto('/songs/son');
+  for (const name of ['More', 'Delete song', 'Delete'])
+    await button(other, name).click();
+
+  await button(page, /Library/).click();
+  expect(await audiblePlayers(page)).toEqual([]);
+  expect(await storedSongs(page)).toEqual([]);
+});
+
+test('"Delete all my data" stops another tab, which writes nothing back', async ({
+  page,
+  context,
+}) => {
+  await ownPremium(page);
+  await openApp(page);
+  await button(page, 'Count along').click();
+  await playbackEpochMs(page);
+  await button(page, 'Back').click();
+  const other = await context.newPage();
+  await other.goto('/settings');
+  await button(other, 'Delete all my data').click();
+  await button(other, 'Delete everything').click();
+
+  await expect(button(page, 'Get started')).toBeVisible();
+  expect(await audiblePlayers(page)).toEqual([]);
+  // The catalogue and the store both answer at a launch.
+  await other.reload({ waitUntil: 'networkidle' });
+  await expect(button(other, 'Get started')).toBeVisible();
+  await page.waitForTimeout(2000);
+  expect(await storedPaths(page)).toEqual([]);
 });
 
 test('"Delete all my data" leaves nothing, even with a song playing', async ({

@@ -12,10 +12,13 @@ import { keepForOffline } from './device/offline';
 import { FONT_FILES } from './fonts';
 import { ThemeProvider, useTheme } from './hooks/useTheme';
 import { RootNavigator } from './navigation/RootNavigator';
+import { silenceAll } from './playback';
 import { CrashScreen } from './screens/CrashScreen';
 import { loadAllData } from './stores/allData';
 import { followCatalogue } from './stores/catalogueSync';
 import { verifyEntitlements } from './stores/entitlements';
+import { useProfile } from './stores/profile';
+import { sweepStrayAudio } from './stores/strayAudio';
 import { feedWatch } from './stores/watch';
 
 SplashScreen.preventAutoHideAsync();
@@ -26,12 +29,13 @@ const Unocho = ({ startsAtHome }) => {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const [hasData, setHasData] = useState(false);
   useEffect(() => {
-    loadAllData().then(() => {
-      setHasData(true);
-      // The app never waits for the network to open.
-      verifyEntitlements();
-    }, showBoundary);
+    loadAllData().then(() => setHasData(true), showBoundary);
   }, [showBoundary]);
+  // Nothing is stored before onboarding, and the first screen waits for neither.
+  const isInUse = useProfile(({ id }) => id !== null) && hasData;
+  useEffect(() => {
+    if (isInUse) Promise.allSettled([verifyEntitlements(), sweepStrayAudio()]);
+  }, [isInUse]);
   useEffect(() => (hasData ? followCatalogue() : undefined), [hasData]);
   useEffect(feedWatch, []);
   useEffect(keepForOffline, []);
@@ -45,6 +49,12 @@ const Unocho = ({ startsAtHome }) => {
   );
 };
 
+const onCrash = () => {
+  SplashScreen.hide();
+  // The screen that follows has nothing to pause a song with.
+  silenceAll();
+};
+
 export const App = () => {
   const [hasCrashed, setCrashed] = useState(false);
   return (
@@ -54,7 +64,7 @@ export const App = () => {
           <StatusBar style="light" />
           <ErrorBoundary
             FallbackComponent={CrashScreen}
-            onError={() => SplashScreen.hide()}
+            onError={onCrash}
             onReset={() => setCrashed(true)}>
             <Unocho startsAtHome={hasCrashed} />
           </ErrorBoundary>

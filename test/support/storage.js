@@ -1,5 +1,18 @@
 // Reads and writes the browser's stored files from outside the app.
 
+export const STORES = [
+  'catalogue',
+  'downloads',
+  'entitlements',
+  'labPresets',
+  'lessonResults',
+  'practice',
+  'profile',
+  'sessions',
+  'songs',
+  'trainer',
+];
+
 export const savedCopy = (state, { sequence = 1, version = 1 } = {}) =>
   JSON.stringify({ sequence, version, state });
 

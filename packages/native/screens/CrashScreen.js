@@ -1,3 +1,4 @@
+import { Problem } from '@unocho/core/problems';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ScrollView } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
@@ -7,6 +8,7 @@ import { useTranslator } from '../hooks/useTranslator';
 export const CrashScreen = ({ error, resetErrorBoundary }) => {
   const t = useTranslator();
   const { colors } = useTheme();
+  const isKnown = error instanceof Problem;
   return (
     <ScrollView
       style={{ backgroundColor: colors.page }}
@@ -14,9 +16,13 @@ export const CrashScreen = ({ error, resetErrorBoundary }) => {
       <EmptyState
         icon={TriangleAlert}
         title={t('common.crash.title')}
-        text={t('common.crash.text', { cause: error.message })}
+        text={
+          isKnown
+            ? t(error.code, error.details)
+            : t('common.crash.text', { cause: error.message })
+        }
         action={{
-          label: t('common.crash.action'),
+          label: t(isKnown ? 'common.tryAgain' : 'common.crash.action'),
           onPress: resetErrorBoundary,
         }}
       />

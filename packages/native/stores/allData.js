@@ -1,3 +1,4 @@
+import { Problem } from '@unocho/core/problems';
 import { SET_ASIDE_FOLDER } from '@unocho/core/storage';
 import { cache, documents } from '../device/files';
 import { hearOtherTabs, tellOtherTabs } from '../device/otherTabs';
@@ -8,9 +9,9 @@ import { cancelDownloads } from './downloads';
 import { useEntitlements } from './entitlements';
 import { useLabPresets } from './labPresets';
 import { useLessonResults } from './lessonResults';
-import { usePractice } from './practice';
+import { dropPractice, usePractice } from './practice';
 import { useProfile } from './profile';
-import { loadStores, useStorageHealth } from './savedStore';
+import { loadStores, withoutSaving } from './savedStore';
 import { useSessions } from './sessions';
 import { useSongs } from './songs';
 import { useTrainer } from './trainer';
@@ -30,20 +31,28 @@ const SAVED_STORES = [
 
 const ERASED = 'erased';
 
-export const loadAllData = () => loadStores(SAVED_STORES);
+export const loadAllData = () =>
+  loadStores(SAVED_STORES).catch((cause) => {
+    throw new Problem('storage.closed', { cause: cause.message }, { cause });
+  });
 
-hearOtherTabs(ERASED, loadAllData);
+const startAfresh = (clearDocuments) =>
+  withoutSaving(async () => {
+    silenceAll();
+    dropPractice();
+    await cancelDownloads();
+    await Promise.all([clearDocuments?.(), cache.clear()]);
+    await loadAllData();
+  });
 
-export const eraseAllData = async () => {
-  silenceAll();
-  await cancelDownloads();
-  // A save still on its way would otherwise land after the files are gone.
-  await Promise.all(SAVED_STORES.map((store) => store.setState({})));
-  await Promise.all([documents.clear(), cache.clear()]);
-  useStorageHealth.setState(useStorageHealth.getInitialState());
-  await loadAllData();
-  tellOtherTabs(ERASED);
-};
+// A tab that was asleep hears this late, so it must not touch the files.
+hearOtherTabs(ERASED, startAfresh);
+
+export const eraseAllData = () =>
+  startAfresh(async () => {
+    await documents.clear();
+    tellOtherTabs(ERASED);
+  });
 
 export const listSetAside = () => documents.list(SET_ASIDE_FOLDER);
 

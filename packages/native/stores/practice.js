@@ -39,3 +39,9 @@ export const timePractice = () => {
   holders.add(stop);
   return stop;
 };
+
+/** Ends the timing, and records nothing more of it. */
+export const dropPractice = () => {
+  holders.clear();
+  clearInterval(timer);
+};
