@@ -1,3 +1,4 @@
+import { COUNTS, isStrongCount } from '@unocho/core/beats';
 import { range } from '@unocho/core/numbers';
 import { createWatchFace } from '@unocho/core/watch';
 import { AppText } from '@unocho/native/components/AppText';
@@ -54,8 +55,6 @@ const useStyles = themedStyles(({ colors }) => ({
   litDot: { backgroundColor: colors.accent },
 }));
 
-const isStrong = (count) => count % 4 === 1;
-
 const Count = ({ beat, section }) => {
   const styles = useStyles();
   return (
@@ -66,17 +65,17 @@ const Count = ({ beat, section }) => {
       <AppText
         role="timer"
         variant="display"
-        tone={isStrong(beat) ? 'accent' : 'text'}
+        tone={isStrongCount(beat) ? 'accent' : 'text'}
         style={styles.number}>
         {beat}
       </AppText>
       <Row gap={5}>
-        {range(8).map((index) => (
+        {range(COUNTS).map((index) => (
           <View
             key={index}
             style={[
               styles.dot,
-              isStrong(index + 1) && styles.strongDot,
+              isStrongCount(index + 1) && styles.strongDot,
               index + 1 === beat && styles.litDot,
             ]}
           />

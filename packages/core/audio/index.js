@@ -1,5 +1,6 @@
+export * from './chunks.js';
 export * from './click.js';
 export * from './mixer.js';
-export { readInstrument, SAMPLE_RATE } from './sound.js';
+export { framesIn, readInstrument, SAMPLE_RATE } from './sound.js';
 export * from './voice.js';
-export { encodeWav, encodeWavInTurns, readWav } from './wav.js';
+export { createWav, encodeWav, encodeWavInTurns, readWav } from './wav.js';

@@ -1,3 +1,5 @@
+import { findWavChunk, viewOf, wavChunkEnd } from './chunks.js';
+
 // 16-bit PCM only. Samples are little-endian, like every device that we run on.
 
 export const FULL_SCALE = 32767;
@@ -8,21 +10,16 @@ const PCM = 1;
 const SLICE_FRAMES = 8192;
 const TURN_MS = 10;
 
-const viewOf = (bytes) =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-
-const bytesOfTag = (tag) => [...tag].map((letter) => letter.charCodeAt(0));
-
-const tagAt = (bytes, at) => String.fromCharCode(...bytes.subarray(at, at + 4));
+const bytesOfWord = (word) => [...word].map((letter) => letter.charCodeAt(0));
 
 /** A silent wav, and a view of its interleaved samples to write into. */
 export const createWav = ({ frames, channelCount, sampleRate }) => {
   const frameBytes = channelCount * SAMPLE_BYTES;
   const wav = new Uint8Array(HEADER_BYTES + frames * frameBytes);
   const header = viewOf(wav);
-  wav.set(bytesOfTag('RIFF'), 0);
+  wav.set(bytesOfWord('RIFF'), 0);
   header.setUint32(4, wav.length - 8, true);
-  wav.set(bytesOfTag('WAVEfmt '), 8);
+  wav.set(bytesOfWord('WAVEfmt '), 8);
   header.setUint32(16, 16, true);
   header.setUint16(20, PCM, true);
   header.setUint16(22, channelCount, true);
@@ -30,19 +27,16 @@ export const createWav = ({ frames, channelCount, sampleRate }) => {
   header.setUint32(28, sampleRate * frameBytes, true);
   header.setUint16(32, frameBytes, true);
   header.setUint16(34, SAMPLE_BYTES * 8, true);
-  wav.set(bytesOfTag('data'), 36);
+  wav.set(bytesOfWord('data'), 36);
   header.setUint32(40, frames * frameBytes, true);
   const samples = new Int16Array(wav.buffer, HEADER_BYTES);
   return { wav, samples, channelCount, sampleRate };
 };
 
-const chunkOf = (wav, tag) => {
-  for (let at = 12; at + 8 <= wav.length;) {
-    const size = viewOf(wav).getUint32(at + 4, true);
-    if (tagAt(wav, at) === tag) return wav.subarray(at + 8, at + 8 + size);
-    at += 8 + size + (size % 2);
-  }
-  throw new Error(`Not a wav file: it has no "${tag}" chunk`);
+const chunkOf = (wav, word) => {
+  const at = findWavChunk(wav, word);
+  if (at === null) throw new Error(`Not a wav file: it has no "${word}" chunk`);
+  return wav.subarray(at + 8, wavChunkEnd(wav, at));
 };
 
 /** A 16-bit wav's interleaved samples. They share the memory of `wav`. */

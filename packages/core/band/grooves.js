@@ -1,3 +1,4 @@
+import { MAX_BPM } from '../beats/index.js';
 import {
   BASS,
   BONGO,
@@ -206,6 +207,9 @@ const rumba = {
     },
   },
 };
+
+/** The tempos that a dancer can ask of the band. */
+export const BAND_TEMPO = { minBpm: 70, maxBpm: MAX_BPM };
 
 export const GROOVES = { salsa, bachata, merengue, kizomba, rumba };
 

@@ -1,4 +1,4 @@
-import { beatMsOf, COUNTS, timeOfBeat } from '../beats/index.js';
+import { BAR_BEATS, beatMsOf, COUNTS, timeOfBeat } from '../beats/index.js';
 import { range } from '../numbers/index.js';
 import { GROOVES, partsOf } from './grooves.js';
 import { lettersOf, swapBars } from './notation.js';
@@ -33,6 +33,9 @@ export const playersOf = ({ dance, guests }) => ({
   ...GROOVES[dance].parts,
   ...guests,
 });
+
+export const isInMutedBar = ({ mutedBars = [] }, beat) =>
+  mutedBars.includes(Math.floor(beat / BAR_BEATS));
 
 const checkNames = (piece, { parts, variant }) => {
   const stranger = parts.find((part) => !(part in playersOf(piece)));

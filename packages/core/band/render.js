@@ -6,15 +6,15 @@ import {
   voiceStrokes,
 } from '../audio/index.js';
 import {
+  BAR_BEATS,
   beatsBetween,
   COUNTS,
   steadyBeatMap,
   timeOfBeat,
 } from '../beats/index.js';
 import { notesOf } from './notes.js';
-import { eightsOf, layoutOf } from './piece.js';
+import { eightsOf, isInMutedBar, layoutOf } from './piece.js';
 
-const BAR_BEATS = 4;
 // The words are recorded loud enough to carry over a mastered song.
 const VOICE_GAIN = 0.6;
 
@@ -61,8 +61,7 @@ export const renderPiece = (piece, bank) => {
   const { enterAtBeat = 0, mutedBars = [] } = piece;
   const { beatMap, firstBeat, endBeat, durationMs } = layoutOf(piece);
   const msOf = (beat) => timeOfBeat(beatMap, beat);
-  const isHeard = ({ beat }) =>
-    !mutedBars.includes(Math.floor(beat / BAR_BEATS));
+  const isHeard = ({ beat }) => !isInMutedBar(piece, beat);
 
   const notes = notesOf(piece).filter(({ beat }) => beat >= enterAtBeat);
   const beats = beatsBetween(beatMap, msOf(firstBeat), msOf(endBeat));

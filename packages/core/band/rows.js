@@ -1,4 +1,3 @@
-import { notesOf } from './notes.js';
 import { eightsOf, lettersOfPart, playersOf } from './piece.js';
 
 const SOFT_SHARE = 0.5;
@@ -22,9 +21,3 @@ export const rowsOf = (piece) => {
     };
   });
 };
-
-/** The beats of an eight, from 0, on which a clave strikes. */
-export const claveBeats = ({ claveDirection, claveType }) =>
-  notesOf({ dance: 'salsa', parts: ['clave'], claveDirection, claveType }).map(
-    ({ beat }) => beat,
-  );

@@ -7,6 +7,10 @@ import { beatAtTime, timeOfBeat } from './beatMap.js';
  */
 
 export const COUNTS = 8;
+export const BAR_BEATS = 4;
+
+/** 1 and 5, which each open a bar. */
+export const isStrongCount = (count) => count % BAR_BEATS === 1;
 
 // A run is the stretch from one restart to the next.
 const lastRunWhere = ({ restarts }, hasBegun) => {

@@ -1,4 +1,5 @@
 export * from './beatMap.js';
+export * from './bounces.js';
 export * from './eights.js';
 export * from './position.js';
 export * from './schema.js';

@@ -1,6 +1,6 @@
 import { clickStrokes, mixWav } from '../audio/index.js';
+import { withoutBounces } from '../beats/index.js';
 import { median, percentile, range, wrap } from '../numbers/index.js';
-import { withoutBounces } from '../training/index.js';
 
 export const MIN_LATENCY_MS = -150;
 export const MAX_LATENCY_MS = 550;

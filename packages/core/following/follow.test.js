@@ -6,7 +6,8 @@ import { makeSong, tapAlong } from '../../../test/support/madeSong.js';
 import { beatsOffCount } from '../../../test/support/onCount.js';
 import { BeatMapSchema, timeOfBeat } from '../beats/index.js';
 import { gapsOf, range, seededRandom } from '../numbers/index.js';
-import { ANALYSIS_RATE, finish, followBeats, measureOnsets } from './index.js';
+import { MONO_RATE_HZ } from '../waveform/index.js';
+import { finish, followBeats, measureOnsets } from './index.js';
 
 const follow = ({ samples, sampleRate, beats }, marks) =>
   finish(
@@ -99,7 +100,7 @@ test('a sudden new tempo is followed, and reported', () => {
 test('a passage drowned in noise is crossed, and reported', () => {
   const random = seededRandom(1);
   const samples = live.samples.map((sample, index) =>
-    Math.abs(index / ANALYSIS_RATE - 45) < 4
+    Math.abs(index / MONO_RATE_HZ - 45) < 4
       ? 0.02 * sample + 0.3 * (random() - 0.5)
       : sample,
   );
@@ -130,7 +131,7 @@ test('taps on 1-3-5-7 give half the tempo, until 2× is pressed', () => {
 test('silence, noise, a drone and random knocks have no pulse', () => {
   const random = seededRandom(1);
   const tone = (hz, index) =>
-    0.3 * Math.sin((2 * Math.PI * hz * index) / ANALYSIS_RATE);
+    0.3 * Math.sin((2 * Math.PI * hz * index) / MONO_RATE_HZ);
   let knock = 0;
   for (const sampleAt of [
     () => 0,

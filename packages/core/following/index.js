@@ -2,6 +2,5 @@ export { finish } from './generators.js';
 export { followBeats } from './follow.js';
 export { fitLine } from './line.js';
 export { fitOnes } from './ones.js';
-export { ANALYSIS_RATE } from './octaves.js';
 export { measureOnsets } from './onsets.js';
 export { readTaps } from './taps.js';

@@ -1,4 +1,4 @@
-import { COUNTS, nearestBeat, timeOfBeat } from '../beats/index.js';
+import { BAR_BEATS, COUNTS, nearestBeat, timeOfBeat } from '../beats/index.js';
 import { range, sum } from '../numbers/index.js';
 import { cheapest } from './cheapest.js';
 import { LEAD_SPREAD_MS, TAP_LEAD_MS } from './numbering.js';
@@ -6,7 +6,6 @@ import { strengthAt } from './sound.js';
 
 // Smoothed taps miss the band by a lag that changes slowly, so one lag a bar,
 // in frames, is all there is to find.
-const BAR_BEATS = 4;
 const LONGEST_LAG = 10;
 const LAGS = range(2 * LONGEST_LAG + 1).map((index) => index - LONGEST_LAG);
 const LARGEST_CHANGE = 4;

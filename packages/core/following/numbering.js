@@ -7,7 +7,8 @@ export const LEAD_SPREAD_MS = 35;
 export const TAP_SPREAD_MS = 30;
 
 // Nobody means two taps this close: it would be 500 beats a minute.
-const BOUNCE_MS = 120;
+export const CLOSEST_TAPS_MS = 120;
+
 const READINGS_KEPT = 10;
 const TEMPO_DRIFT = 0.002;
 
@@ -17,14 +18,6 @@ const TURNS = [
   { cost: 3.5, time: 0.25 },
   { cost: 5, tempo: 0.08 },
 ];
-
-export const withoutBounces = (taps) => {
-  const kept = [];
-  for (const ms of [...taps].sort((a, b) => a - b)) {
-    if (!kept.length || ms - kept.at(-1) >= BOUNCE_MS) kept.push(ms);
-  }
-  return kept;
-};
 
 const readingsWithTap = (reading, ms, costOfStep) => {
   const exact = (ms - reading.pulse.ms) / reading.pulse.beatMs;

@@ -1,9 +1,6 @@
 import { range } from '../numbers/index.js';
 import { MONO_RATE_HZ } from '../waveform/index.js';
 
-/** The sample rate that the analysis is made for, in Hz. */
-export const ANALYSIS_RATE = MONO_RATE_HZ;
-
 /** Octaves, from the güiro's above 2.8 kHz to the bass's below 170 Hz. */
 export const BANDS = 6;
 
@@ -12,7 +9,7 @@ const FRAME_SAMPLES = 128;
 
 // At a higher rate, the octaves above ours join the top band.
 const extraOctavesAt = (sampleRate) =>
-  Math.max(0, Math.round(Math.log2(sampleRate / ANALYSIS_RATE)));
+  Math.max(0, Math.round(Math.log2(sampleRate / MONO_RATE_HZ)));
 
 export const frameSamplesAt = (sampleRate) =>
   FRAME_SAMPLES << extraOctavesAt(sampleRate);

@@ -7,11 +7,12 @@ import {
   nearestBeat,
   nearestEight,
   timeOfBeat,
+  withoutBounces,
 } from '../beats/index.js';
 import { median, range } from '../numbers/index.js';
 import { thinAnchors } from './anchors.js';
 import { lockToSound, SAME_BEAT_MS } from './lock.js';
-import { TAP_SPREAD_MS, withoutBounces } from './numbering.js';
+import { CLOSEST_TAPS_MS, TAP_SPREAD_MS } from './numbering.js';
 import { QUARTERS } from './sound.js';
 import { readOnes, SHORT_PHRASE } from './tappedOnes.js';
 
@@ -128,7 +129,7 @@ const joinAnchors = (map, stretch, rest) => {
  * with the same starting map and all the taps so far.
  */
 export const fitOnes = (map, ones, { onsets } = {}) => {
-  const taps = withoutBounces(ones);
+  const taps = withoutBounces(ones, CLOSEST_TAPS_MS);
   if (!taps.length) return map;
   const stretch = fitStretch(map, taps, onsets);
   const rest = restOf(map, stretch, Boolean(onsets));

@@ -1,6 +1,6 @@
-import { bpmOf } from '../beats/index.js';
+import { bpmOf, withoutBounces } from '../beats/index.js';
 import { gapsOf, median, percentile, roundToTenth } from '../numbers/index.js';
-import { numberTaps, withoutBounces } from './numbering.js';
+import { CLOSEST_TAPS_MS, numberTaps } from './numbering.js';
 import { lineThrough } from './straightLine.js';
 
 // In nats. Skipping one beat is cheap, as dancers leave out 4 and 8.
@@ -42,7 +42,7 @@ const areSteady = (taps, points) => {
  * nor a stray.
  */
 export const readTaps = (touches) => {
-  const taps = withoutBounces(touches);
+  const taps = withoutBounces(touches, CLOSEST_TAPS_MS);
   if (taps.length < 2) return null;
   const beats = numberBeats(taps);
   return {

@@ -1,10 +1,14 @@
 import * as v from 'valibot';
-import { GROOVES, partsOf } from '../band/index.js';
-import { MAX_BPM } from '../beats/index.js';
+import {
+  BAND_TEMPO,
+  CLAVE_DIRECTIONS,
+  CLAVE_TYPES,
+  GROOVES,
+  partsOf,
+  usualClave,
+} from '../band/index.js';
 import { DANCES } from '../songs/index.js';
-import { CLAVE_DIRECTIONS, CLAVE_TYPES } from '../training/index.js';
 
-export const LAB_TEMPO = { minBpm: 70, maxBpm: MAX_BPM };
 export const LAB_CHOICES = {
   claveDirection: CLAVE_DIRECTIONS,
   claveType: CLAVE_TYPES,
@@ -22,8 +26,8 @@ export const LabPresetSchema = v.pipe(
     bpm: v.pipe(
       v.number(),
       v.integer(),
-      v.minValue(LAB_TEMPO.minBpm),
-      v.maxValue(LAB_TEMPO.maxBpm),
+      v.minValue(BAND_TEMPO.minBpm),
+      v.maxValue(BAND_TEMPO.maxBpm),
     ),
     count: v.picklist(LAB_CHOICES.count),
     claveDirection: v.picklist(LAB_CHOICES.claveDirection),
@@ -39,12 +43,7 @@ export const LabPresetSchema = v.pipe(
 // A mix is a preset without its id and name, and with a `solo` part or null.
 
 export const usualMix = (dance) => {
-  const {
-    bpm,
-    variants,
-    claveDirection = '2-3',
-    claveType = 'son',
-  } = GROOVES[dance];
+  const { bpm, variants } = GROOVES[dance];
   return {
     dance,
     variant: variants[0],
@@ -52,8 +51,7 @@ export const usualMix = (dance) => {
     solo: null,
     bpm,
     count: 8,
-    claveDirection,
-    claveType,
+    ...usualClave(dance),
   };
 };
 

@@ -1,6 +1,13 @@
 import { VOICE_PATTERNS } from '../audio/index.js';
-import { eightsOf, lettersOf, notesOf, rowsOf } from '../band/index.js';
 import {
+  eightsOf,
+  isInMutedBar,
+  lettersOf,
+  notesOf,
+  rowsOf,
+} from '../band/index.js';
+import {
+  BAR_BEATS,
   beatAtTime,
   countOfBeat,
   COUNTS,
@@ -14,8 +21,6 @@ import { clamp } from '../numbers/index.js';
  *   marks  the counts that its drawing picks out
  *   shows  the parts that are drawn, when not all who play
  */
-
-const BAR_BEATS = COUNTS / 2;
 
 export const COUNTED = { voice: { pattern: 'all' } };
 
@@ -62,11 +67,10 @@ const isBreakHit = (eight, share) => {
 
 /** Each eight's drawing: `{ variant, hasBreak, rows: [{ part, slots }] }`. */
 export const drawingsOf = (example) => {
-  const { mutedBars = [], shows } = example;
   const notes = notesOf(example).filter(
-    ({ beat }) => !mutedBars.includes(Math.floor(beat / BAR_BEATS)),
+    ({ beat }) => !isInMutedBar(example, beat),
   );
-  const drawn = shows ?? notes.map(({ part }) => part);
+  const drawn = example.shows ?? notes.map(({ part }) => part);
   const struck = new Set(notes.map(({ part, beat }) => `${part} ${beat}`));
 
   const asHeard = (eight, { part, slots }) => ({

@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import * as v from 'valibot';
-import { chordAtBeat, eightsOf, layoutOf, notesOf } from '../band/index.js';
+import {
+  chordAtBeat,
+  eightsOf,
+  hasClave,
+  layoutOf,
+  notesOf,
+} from '../band/index.js';
 import { drawNormal, mean, range, seededRandom } from '../numbers/index.js';
 import { LEVELS } from '../profile/index.js';
 import { DANCES } from '../songs/index.js';
-import { hasClave, planRound, scoreRound } from '../training/index.js';
+import { planRound, scoreRound } from '../training/index.js';
 import {
   drawQuiz,
   LessonResultSchema,

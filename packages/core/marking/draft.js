@@ -1,3 +1,4 @@
+import { BOUNCE_MS } from '../beats/index.js';
 import { fitOnes } from '../following/index.js';
 import {
   withBeatsShifted,
@@ -22,7 +23,6 @@ import {
 
 export const FEWEST_TAPS = 8;
 
-const BOUNCE_MS = 80;
 const NEW_RUN_AFTER_MS = 2500;
 const NEW_RUN_OF_ONES_AFTER_MS = 30_000;
 // A player's clock wavers by less than the first. More than the second is a seek.

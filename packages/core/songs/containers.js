@@ -1,12 +1,7 @@
 // What the tag reader and the players take on trust, checked against the bytes.
 
+import { findWavChunk, viewOf, wavChunkEnd, wordAt } from '../audio/index.js';
 import { measureMp3 } from './mp3Frames.js';
-
-const wordAt = (bytes, at) =>
-  String.fromCharCode(...bytes.subarray(at, at + 4));
-
-const viewOf = ({ buffer, byteOffset, length }) =>
-  new DataView(buffer, byteOffset, length);
 
 const id3LengthOf = (bytes) =>
   wordAt(bytes, 0).startsWith('ID3')
@@ -40,25 +35,18 @@ export const isMp4CutOff = (bytes) => {
   return false;
 };
 
-const chunkEnd = (view, at) => at + 8 + view.getUint32(at + 4, true);
-
 const isChunkOrTag = (bytes, at) =>
   /^(ID3|TAG|APET)/.test(wordAt(bytes, at)) ||
   (/^[\w ]{4}$/.test(wordAt(bytes, at)) &&
-    chunkEnd(viewOf(bytes), at) <= bytes.length);
+    wavChunkEnd(bytes, at) <= bytes.length);
 
 /** A wav with its true length, which a recorder that was stopped never wrote. */
 export const withTrueWavLength = (bytes) => {
   if (wordAt(bytes, 0) !== 'RIFF' || wordAt(bytes, 8) !== 'WAVE') return bytes;
-  const view = viewOf(bytes);
-  let at = 12;
-  while (at + 8 <= bytes.length && wordAt(bytes, at) !== 'data') {
-    at = chunkEnd(view, at);
-    at += at % 2;
-  }
-  if (at + 8 > bytes.length) return bytes;
+  const at = findWavChunk(bytes, 'data');
+  if (at === null) return bytes;
 
-  const end = chunkEnd(view, at);
+  const end = wavChunkEnd(bytes, at);
   const isTrue =
     end + 9 > bytes.length
       ? end <= bytes.length

@@ -1,11 +1,11 @@
 import {
   clickStrokes,
+  createWav,
+  framesIn,
   mixOverWav,
   readWav,
   voiceStrokes,
 } from '../audio/index.js';
-import { framesIn } from '../audio/sound.js';
-import { createWav } from '../audio/wav.js';
 import { beatsBetween, COUNTS, timeOfBeat } from '../beats/index.js';
 import { isMutedBeat } from './plan.js';
 

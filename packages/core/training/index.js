@@ -1,5 +1,5 @@
 export { mixRound } from './audio.js';
-export { markTaps, ON_TIME_MS, withoutBounces } from './marks.js';
+export { markTaps, ON_TIME_MS } from './marks.js';
 export * from './modes.js';
 export { planRound, stageAt } from './plan.js';
 export * from './score.js';

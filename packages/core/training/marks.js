@@ -1,16 +1,9 @@
-const BOUNCE_MS = 80;
+import { withoutBounces } from '../beats/index.js';
+
 const RIGHT_BEAT_SHARE = 0.25;
 
 /** How near a tap has to be for the dancer to be told "on time". */
 export const ON_TIME_MS = 25;
-
-export const withoutBounces = (tapsMs) => {
-  const kept = [];
-  for (const ms of [...tapsMs].sort((a, b) => a - b)) {
-    if (ms - (kept.at(-1) ?? -Infinity) >= BOUNCE_MS) kept.push(ms);
-  }
-  return kept;
-};
 
 export const nearestTarget = ({ targets }, ms) =>
   targets.reduce((best, target) =>

@@ -1,4 +1,4 @@
-import { claveBeats, GROOVES } from '../band/index.js';
+import { claveBeats } from '../band/index.js';
 
 export const MAIN_MODES = ['on1', 'on2', 'contratiempo', 'claveHits', 'silent'];
 
@@ -19,8 +19,6 @@ const FIXED_COUNTS = {
   everyBeat: EVERY_COUNT,
   onlyOne: [1],
 };
-
-export const hasClave = (dance) => Boolean(GROOVES[dance].claveDirection);
 
 /** The counts to tap on. 2.5 is the "and" of 2. */
 export const targetCounts = ({ mode, clave = {} }) =>

@@ -1,12 +1,16 @@
 import * as v from 'valibot';
-import { GROOVES } from '../band/index.js';
+import {
+  CLAVE_DIRECTIONS,
+  CLAVE_TYPES,
+  GROOVES,
+  hasClave,
+  usualClave,
+} from '../band/index.js';
 import { BpmSchema } from '../beats/index.js';
 import { DANCES } from '../songs/index.js';
-import { hasClave, TRAINER_MODES } from './modes.js';
+import { TRAINER_MODES } from './modes.js';
 import { fitsRound } from './plan.js';
 
-export const CLAVE_DIRECTIONS = ['2-3', '3-2'];
-export const CLAVE_TYPES = ['son', 'rumba'];
 export const ROUND_RATES = [0.5, 0.75, 0.9, 1, 1.25];
 
 const SHARE_OF_USUAL_TEMPO = { beginner: 0.8, improver: 0.9, advanced: 1 };
@@ -28,10 +32,8 @@ export const SetupSchema = v.object({
 
 /** The band for a dance, with its own clave, at a tempo to suit the level. */
 export const grooveFor = (dance, level) => {
-  const { claveDirection, claveType } =
-    GROOVES[hasClave(dance) ? dance : 'salsa'];
   const bpm = GROOVES[dance].bpm * SHARE_OF_USUAL_TEMPO[level];
-  return { dance, bpm: Math.round(bpm / 5) * 5, claveDirection, claveType };
+  return { dance, bpm: Math.round(bpm / 5) * 5, ...usualClave(dance) };
 };
 
 export const firstSetup = ({ danceFocus, level, voiceOn }) => ({

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as v from 'valibot';
+import { BAND_TEMPO } from '../band/index.js';
 import { steadyBeatMap } from '../beats/index.js';
-import { LAB_TEMPO } from '../lab/index.js';
 import { LEVELS, newProfile } from '../profile/index.js';
 import { DANCES } from '../songs/index.js';
 import {
@@ -35,7 +35,7 @@ test('every dancer starts with a set-up that the trainer can play', () => {
       const profile = { ...newProfile('en'), danceFocus: [dance], level };
       return v.parse(SetupSchema, firstSetup(profile)).bpm;
     });
-    assert.ok(LAB_TEMPO.minBpm <= tempos[0] && tempos[0] < tempos[2], dance);
+    assert.ok(BAND_TEMPO.minBpm <= tempos[0] && tempos[0] < tempos[2], dance);
   }
 });
 

@@ -1,4 +1,4 @@
-import { COUNTS } from '@unocho/core/beats';
+import { COUNTS, isStrongCount } from '@unocho/core/beats';
 import { range } from '@unocho/core/numbers';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
@@ -28,7 +28,7 @@ const useStyles = themedStyles(({ colors }) => ({
 
 const Dot = memo(({ count, isLit }) => {
   const styles = useStyles();
-  const isStrong = count === 1 || count === 5;
+  const isStrong = isStrongCount(count);
   return (
     <View
       style={[

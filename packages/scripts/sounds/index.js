@@ -2,7 +2,7 @@
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { encodeWav, SAMPLE_RATE, voiceInstrument } from '@unocho/core/audio';
-import { GROOVES, notesOf } from '@unocho/core/band';
+import { CLAVE_DIRECTIONS, GROOVES, notesOf } from '@unocho/core/band';
 import { SOUNDS_FOLDER } from './bundled.js';
 import { recordSoundsOf } from './instruments.js';
 import { RECIPES } from './recipes.js';
@@ -13,7 +13,7 @@ import { writeFormatted } from './writeFormatted.js';
 
 // Every variant, on both sides of the clave, and a break's hit on every chord.
 const everyNote = Object.entries(GROOVES).flatMap(([dance, { variants }]) =>
-  ['2-3', '3-2'].flatMap((claveDirection) =>
+  CLAVE_DIRECTIONS.flatMap((claveDirection) =>
     notesOf({
       dance,
       claveDirection,

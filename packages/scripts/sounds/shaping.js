@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { SAMPLE_RATE } from '@unocho/core/audio';
+import { framesIn, SAMPLE_RATE } from '@unocho/core/audio';
 
 // Everything here works on mono Float32Arrays at the mixer's rate.
 
-export const framesOf = (ms) => Math.round((ms * SAMPLE_RATE) / 1000);
+export const framesOf = (ms) => framesIn(ms, SAMPLE_RATE);
 
 export const peakOf = (samples) =>
   samples.reduce((peak, value) => Math.max(peak, Math.abs(value)), 0);

@@ -1,12 +1,6 @@
-import { rowsOf } from '@unocho/core/band';
+import { BAND_TEMPO, rowsOf } from '@unocho/core/band';
 import { COUNTS } from '@unocho/core/beats';
-import {
-  LAB_TEMPO,
-  pieceOfMix,
-  usualMix,
-  withPart,
-  withSolo,
-} from '@unocho/core/lab';
+import { pieceOfMix, usualMix, withPart, withSolo } from '@unocho/core/lab';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -95,7 +89,7 @@ export const LabScreen = () => {
         ))}
       </Card>
       <TempoSlider
-        {...LAB_TEMPO}
+        {...BAND_TEMPO}
         bpm={mix.bpm}
         onChange={(bpm) => setMix((before) => ({ ...before, bpm }))}
       />

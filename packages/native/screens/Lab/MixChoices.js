@@ -1,7 +1,6 @@
-import { GROOVES } from '@unocho/core/band';
+import { GROOVES, hasClave } from '@unocho/core/band';
 import { LAB_CHOICES, usualMix } from '@unocho/core/lab';
 import { DANCES } from '@unocho/core/songs';
-import { hasClave } from '@unocho/core/training';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Volume from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';

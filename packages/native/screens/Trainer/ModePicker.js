@@ -1,9 +1,5 @@
-import {
-  CLAVE_DIRECTIONS,
-  CLAVE_TYPES,
-  CONTRATIEMPO_MODES,
-  MAIN_MODES,
-} from '@unocho/core/training';
+import { CLAVE_DIRECTIONS, CLAVE_TYPES } from '@unocho/core/band';
+import { CONTRATIEMPO_MODES, MAIN_MODES } from '@unocho/core/training';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { BAND_TEMPO } from '@unocho/core/band';
 import { timeOfEight } from '@unocho/core/beats';
-import { LAB_TEMPO } from '@unocho/core/lab';
 import { DANCES, formatTime, joinFacts } from '@unocho/core/songs';
 import {
   grooveFor,
@@ -107,7 +107,7 @@ export const MusicPicker = ({ setup, song }) => {
       ) : (
         <TempoSlider
           bpm={setup.bpm}
-          {...LAB_TEMPO}
+          {...BAND_TEMPO}
           onChange={(bpm) => changeSetup({ bpm })}
         />
       )}
