@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { clicksFor, fileSong, linkSong } from '../../test/support/songs';
 import { disk } from './testing/fakeFileSystem';
-import { launch, press, relaunch } from './testing/launch';
+import { launch, press, relaunch, wait } from './testing/launch';
 
 test('onboarding is asked for once', async () => {
   await relaunch();
@@ -36,4 +36,16 @@ test('"Delete all my data" leaves no file', async () => {
   await press('Delete everything');
   await screen.findByRole('button', { name: 'Get started' });
   expect([...disk.files.keys()]).toEqual([]);
+});
+
+test('every screen under Settings opens and closes', async () => {
+  await launch();
+  await press('Settings', 'tab');
+  for (const row of [/^Level/, /^Store/, /^Latency calibration/, /^About/]) {
+    await press(row);
+    await wait(1000);
+    await press(/^(Back|Close)$/);
+    await wait(1000);
+  }
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
