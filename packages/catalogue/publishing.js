@@ -34,8 +34,8 @@ const writeWhole = async (path, content) => {
   await rename(`${path}.part`, path);
 };
 
-const describeAudio = async (audio, song) => {
-  const { extension, durationMs, codec } = await inspectAudio(audio);
+const describeAudio = (audio, song) => {
+  const { extension, durationMs, codec } = audio;
   demand(
     /AAC|Layer 3|^PCM$/.test(codec),
     `Not every device plays ${codec}. Convert “${audio.name}” to AAC or mp3.`,
@@ -57,7 +57,7 @@ const describeAudio = async (audio, song) => {
   };
 };
 
-const entryOf = async ({ map, audio, link, id, premium }) => {
+const entryOf = ({ map, audio, link, id, premium }) => {
   const [shared, ...others] = readSharedMaps(map);
   demand(
     !others.length,
@@ -70,7 +70,7 @@ const entryOf = async ({ map, audio, link, id, premium }) => {
     link: link === undefined ? shared.link : readLink(link),
     premium: Boolean(premium),
   };
-  const draft = { ...song, ...(audio && (await describeAudio(audio, song))) };
+  const draft = { ...song, ...(audio && describeAudio(audio, song)) };
   // Read back as the app will read it.
   const { songs, skipped } = readManifest(writeManifest([draft]));
   demand(songs.length, `${skipped[0]?.reason}.`);
@@ -90,7 +90,12 @@ const publishedIn = async (path) => {
 };
 
 const addSong = async ({ folder, bundleInto, ...song }) => {
-  const entry = await entryOf(song);
+  // The mended bytes, since those are what the map was made on.
+  const audio = song.audio && {
+    ...song.audio,
+    ...(await inspectAudio(song.audio)),
+  };
+  const entry = entryOf({ ...song, audio });
   const manifestPath = join(folder, MANIFEST_NAME);
   const published = await publishedIn(manifestPath);
   const replaced = published.find(({ id }) => id === entry.id);
@@ -119,7 +124,7 @@ const addSong = async ({ folder, bundleInto, ...song }) => {
   );
 
   if (entry.download) {
-    await writeWhole(join(folder, entry.download.url), song.audio.bytes);
+    await writeWhole(join(folder, entry.download.url), audio.bytes);
   }
   await writeWhole(manifestPath, text);
   const oldUrl = replaced?.download?.url;
@@ -128,7 +133,7 @@ const addSong = async ({ folder, bundleInto, ...song }) => {
     await rm(join(folder, oldUrl), { force: true });
   }
   if (bundleInto) {
-    await writeWhole(join(bundleInto, 'song.m4a'), song.audio.bytes);
+    await writeWhole(join(bundleInto, 'song.m4a'), audio.bytes);
     await writeWhole(join(bundleInto, 'song.json'), JSON.stringify(entry));
   }
   return entry;

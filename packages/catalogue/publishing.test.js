@@ -135,3 +135,13 @@ test('every song that ships is sound, and has the audio that it names', () => {
     bundled,
   );
 });
+
+test('a wav that never got its length is published as the app mends it', async () => {
+  const { audio } = sharedWithAudio();
+  const whole = Buffer.from(audio.bytes);
+  const unfinished = { ...audio, bytes: audio.bytes.fill(0, 40, 44) };
+  const entry = await content.publish({}, { audio: unfinished });
+  const path = join(content.folder, entry.download.url);
+  assert.ok(readFileSync(path).equals(whole));
+  assertIsAudioOf(entry, path);
+});
