@@ -1,6 +1,6 @@
 import { Problem } from '@unocho/core/problems';
 import { MAX_SHARED_BYTES } from '@unocho/core/sharing';
-import { MAX_AUDIO_BYTES, MEGABYTE } from '@unocho/core/songs';
+import { checkFileSize, MAX_AUDIO_BYTES } from '@unocho/core/songs';
 import { translatorFor } from '@unocho/translations';
 import { readFileSync, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
@@ -32,10 +32,7 @@ const OPTIONS = {
 
 const fileAt = (path, maxBytes) => {
   const name = basename(path);
-  if (statSync(path).size > maxBytes) {
-    const limit = maxBytes / MEGABYTE;
-    throw new Problem('common.problems.fileTooLarge', { name, limit });
-  }
+  checkFileSize(name, statSync(path).size, maxBytes);
   return { name, bytes: readFileSync(path) };
 };
 

@@ -10,3 +10,9 @@ export class Problem extends Error {
     this.details = details;
   }
 }
+
+/** The sentence for any error, from the translator `t`. */
+export const describeError = (t, error) =>
+  error instanceof Problem
+    ? t(error.code, error.details)
+    : t('common.problems.unexpected', { cause: error.message });

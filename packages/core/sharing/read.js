@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { Problem } from '../problems/index.js';
-import { MEGABYTE } from '../songs/index.js';
+import { checkFileSize } from '../songs/index.js';
 import {
   FORMAT,
   MAX_SHARED_BYTES,
@@ -23,10 +23,7 @@ export const readSharedMaps = ({ name, bytes }) => {
     }
   };
 
-  if (bytes.length > MAX_SHARED_BYTES) {
-    const limit = MAX_SHARED_BYTES / MEGABYTE;
-    throw new Problem('common.problems.fileTooLarge', { name, limit });
-  }
+  checkFileSize(name, bytes.length, MAX_SHARED_BYTES);
   const text = attempt(
     () => new TextDecoder('utf-8', { fatal: true }).decode(bytes),
     'notText',

@@ -7,7 +7,7 @@ import {
   withoutLeadingJunk,
   withTrueWavLength,
 } from './containers.js';
-import { MEGABYTE } from './format.js';
+import { MEGABYTE } from './fileSize.js';
 import { DurationSchema, MAX_TITLE_LENGTH } from './schema.js';
 
 export const MAX_AUDIO_BYTES = 50 * MEGABYTE;

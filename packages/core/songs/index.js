@@ -1,5 +1,6 @@
 export * from './audioFile.js';
 export * from './dances.js';
+export * from './fileSize.js';
 export * from './format.js';
 export * from './links.js';
 export * from './schema.js';

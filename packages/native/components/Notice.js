@@ -1,4 +1,4 @@
-import { Problem } from '@unocho/core/problems';
+import { describeError } from '@unocho/core/problems';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -61,11 +61,6 @@ export const Notice = ({
     </Row>
   );
 };
-
-export const describeError = (t, error) =>
-  error instanceof Problem
-    ? t(error.code, error.details)
-    : t('common.problems.unexpected', { cause: error.message });
 
 export const ProblemNotice = ({ error, action }) => {
   const t = useTranslator();

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../hooks/useTheme';
+import { progressProps } from './ProgressBar';
 
 // Even at the start, a little of the ring shows that something is under way.
 const LEAST_SHARE = 0.03;
@@ -19,12 +20,7 @@ export const ProgressRing = ({ label, share, size, children }) => {
   const length = 2 * Math.PI * r;
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.floor(share * 100)}
+      {...progressProps(label, share)}
       style={[styles.centre, { width: size, height: size }]}>
       <View aria-hidden style={styles.fromTop}>
         <Svg width={size} height={size}>

@@ -1,3 +1,4 @@
+import { describeError } from '@unocho/core/problems';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffectEvent, useLayoutEffect } from 'react';
@@ -13,7 +14,6 @@ import { cancelDownload, downloadSong } from '../stores/downloads';
 import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
-import { describeError } from './Notice';
 import { PillButton } from './PillButton';
 import { ProgressRing } from './ProgressRing';
 import { Screen } from './Screen';

@@ -1,5 +1,4 @@
-import { Problem } from '@unocho/core/problems';
-import { MEGABYTE } from '@unocho/core/songs';
+import { checkFileSize } from '@unocho/core/songs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { openPicked } from './picked';
 
@@ -13,18 +12,13 @@ export const pickFile = async ({ types, maxBytes }) => {
   });
   if (!assets?.length) return null;
   const { name } = assets[0];
-  const checkSize = (size) => {
-    if (size <= maxBytes) return;
-    const limit = maxBytes / MEGABYTE;
-    throw new Problem('common.problems.fileTooLarge', { name, limit });
-  };
 
   const file = openPicked(assets[0]);
   try {
-    checkSize(file.size);
+    checkFileSize(name, file.size, maxBytes);
     const bytes = await file.bytes();
     // A cloud drive need not know the size of a file before it is read.
-    checkSize(bytes.length);
+    checkFileSize(name, bytes.length, maxBytes);
     return { name, bytes };
   } finally {
     file.close();

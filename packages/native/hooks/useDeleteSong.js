@@ -1,4 +1,4 @@
-import { describeError } from '../components/Notice';
+import { describeError } from '@unocho/core/problems';
 import { confirm, showMessage } from '../stores/dialogs';
 import { deleteOwnSong } from '../stores/ownSongs';
 import { useTranslator } from './useTranslator';

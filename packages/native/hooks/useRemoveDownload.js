@@ -1,4 +1,4 @@
-import { describeError } from '../components/Notice';
+import { describeError } from '@unocho/core/problems';
 import { confirm, showMessage } from '../stores/dialogs';
 import { removeDownload } from '../stores/downloads';
 import { useTranslator } from './useTranslator';

@@ -1,3 +1,4 @@
+import { describeError } from '@unocho/core/problems';
 import { LEAST_TAPS } from '@unocho/core/training';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useState } from 'react';
@@ -8,7 +9,6 @@ import { AppText } from '../AppText';
 import { IconBadge } from '../Badge';
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
-import { describeError } from '../Notice';
 import { Screen } from '../Screen';
 import { AfterTapping } from './AfterTapping';
 import { BigScore } from './BigScore';

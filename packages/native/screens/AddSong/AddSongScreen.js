@@ -1,10 +1,11 @@
+import { describeError } from '@unocho/core/problems';
 import { serviceOf } from '@unocho/core/songs';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useRef, useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
-import { describeError, ProblemNotice } from '../../components/Notice';
+import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { SongDetailsFields } from '../../components/SongDetailsFields';

@@ -1,4 +1,5 @@
 import {
+  formatMegabytes,
   formatTime,
   joinFacts,
   MAX_AUDIO_BYTES,
@@ -14,8 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 
-const sizeOf = ({ bytes }) =>
-  `${Math.max(0.1, bytes.length / MEGABYTE).toFixed(1)} MB`;
+const sizeOf = ({ bytes }) => `${formatMegabytes(bytes.length)} MB`;
 
 export const AudioField = ({ audio, isBusy, onPress }) => {
   const t = useTranslator();

@@ -1,7 +1,7 @@
 import { timeOfBeat } from '@unocho/core/beats';
 import { NUDGE_STEP_MS } from '@unocho/core/counting';
 import { sum } from '@unocho/core/numbers';
-import { formatTime } from '@unocho/core/songs';
+import { formatSigned, formatTime } from '@unocho/core/songs';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -14,12 +14,9 @@ import { TempoChips } from './TempoChips';
 
 const STEPPER = { minWidth: 148 };
 
-const signed = (value, size = Math.abs(value)) =>
-  `${['−', '', '+'][Math.sign(value) + 1]}${size}`;
-
 const inHalves = (halves) => {
   const whole = Math.floor(Math.abs(halves) / 2);
-  return signed(halves, halves % 2 ? `${whole || ''}½` : whole);
+  return formatSigned(halves, halves % 2 ? `${whole || ''}½` : whole);
 };
 
 export const FineRepairs = ({ song, player, marking }) => {
@@ -46,7 +43,7 @@ export const FineRepairs = ({ song, player, marking }) => {
       <ListCard>
         {stepperRow('halfBeat', 1, inHalves)}
         {stepperRow('shift', NUDGE_STEP_MS, (ms) =>
-          t('count.nudge.value', { ms: signed(ms) }),
+          t('count.nudge.value', { ms: formatSigned(ms) }),
         )}
         <ListRow
           {...words('tempo')}

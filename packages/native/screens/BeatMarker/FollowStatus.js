@@ -1,23 +1,16 @@
+import { describeError } from '@unocho/core/problems';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
-import { describeError, Notice } from '../../components/Notice';
-import { PILL } from '../../config/theme';
-import { themedStyles } from '../../hooks/useTheme';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useTranslator } from '../../hooks/useTranslator';
-
-const useStyles = themedStyles(({ colors }) => ({
-  track: { width: 56, borderRadius: PILL, backgroundColor: colors.line },
-  done: { height: 4, borderRadius: PILL, backgroundColor: colors.accent },
-}));
 
 /** How far the analysis of a file song has come, or why there is none. */
 export const FollowStatus = ({ marking: { draft, follower } }) => {
   const t = useTranslator();
-  const styles = useStyles();
   const { stage, isBusy, progress, problem } = follower;
   if (!stage || (draft.savedMap && !isBusy && !problem)) return null;
   if (problem) {
@@ -28,7 +21,6 @@ export const FollowStatus = ({ marking: { draft, follower } }) => {
     );
   }
   const text = t(`marker.follow.${stage}`);
-  const percent = Math.round(progress * 100);
   return (
     <Row gap={8} justify="center">
       <Icon
@@ -40,16 +32,12 @@ export const FollowStatus = ({ marking: { draft, follower } }) => {
         {text}
       </AppText>
       {isBusy && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={text}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}>
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar
+          label={text}
+          share={progress}
+          height={4}
+          style={{ width: 56 }}
+        />
       )}
     </Row>
   );

@@ -12,10 +12,10 @@ import { PlayButton } from '../../components/PlayButton';
 import { SeekArea } from '../../components/SeekArea';
 import { Waveform } from '../../components/Waveform';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { useSecond } from '../../hooks/useSecond';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { tallBars } from './tallBars';
-import { useSecond } from './useSecond';
 
 const BAR_WIDTH = 4;
 const HEIGHT = 44;
@@ -56,7 +56,7 @@ const Overview = ({ peaks, lengthMs, ms }) => {
 const FilePlayer = ({ song, player, peaks, tempo }) => {
   const t = useTranslator();
   const { track, isPlaying } = player;
-  const ms = useSecond(player);
+  const ms = useSecond(track.heardAt, isPlaying);
   return (
     <Card style={styles.card}>
       <PlayButton isPlaying={isPlaying} onPress={track.toggle} />
@@ -85,7 +85,7 @@ const FilePlayer = ({ song, player, peaks, tempo }) => {
 const LinkPlayer = ({ song, player, tempo }) => {
   const t = useTranslator();
   const openLink = useOpenLink(song);
-  const ms = useSecond(player);
+  const ms = useSecond(player.track.heardAt, player.isPlaying);
   if (!player.isPlaying && !tempo) {
     return <PillButton kind="outline" {...openLink} />;
   }

@@ -1,8 +1,8 @@
 import { eightAtTime, timeOfEight } from '@unocho/core/beats';
 import { View } from 'react-native';
 import { SeekArea } from '../../components/SeekArea';
+import { useSecond } from '../../hooks/useSecond';
 import { Playhead } from './Playhead';
-import { useSecond } from './useSecond';
 
 /** Goes to the 1 of a later eight, or of an earlier one. */
 export const skipEights = (track, beatMap, eights) => {
@@ -21,7 +21,7 @@ export const Stretch = ({
   playheadStyle,
   children,
 }) => {
-  const ms = useSecond(player);
+  const ms = useSecond(player.track.heardAt, player.isPlaying);
   const draw = (draggedMs) => (
     <>
       {children}

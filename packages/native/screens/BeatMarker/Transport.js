@@ -6,9 +6,9 @@ import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { PlayButton } from '../../components/PlayButton';
+import { useSecond } from '../../hooks/useSecond';
 import { useTranslator } from '../../hooks/useTranslator';
 import { skipEights } from './Stretch';
-import { useSecond } from './useSecond';
 
 /** Without a `click` to switch, the BPM takes its place. */
 export const Transport = ({ player, marking, click }) => {
@@ -25,7 +25,7 @@ export const Transport = ({ player, marking, click }) => {
     <Row gap={4}>
       <Row fills>
         <AppText variant="note" tone="note">
-          {formatTime(useSecond(player))}
+          {formatTime(useSecond(track.heardAt, isPlaying))}
         </AppText>
       </Row>
       {skip(-1, SkipBack, 'previous')}

@@ -1,28 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
-import { PILL } from '../../config/theme';
-import { themedStyles } from '../../hooks/useTheme';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useTranslator } from '../../hooks/useTranslator';
 
 // Rows further down than this are out of sight on a small phone.
 const ROWS_IN_SIGHT = 4;
 
-const useStyles = themedStyles(({ colors }) => ({
-  whole: {
-    borderRadius: PILL,
-    overflow: 'hidden',
-    backgroundColor: colors.selected,
-  },
-  passed: { height: 8, backgroundColor: colors.accent },
-}));
-
 export const PathSummary = ({ dance, steps, next }) => {
   const t = useTranslator();
-  const styles = useStyles();
   const navigation = useNavigation();
   const passed = steps.filter(({ isPassed }) => isPassed).length;
   const total = steps.length;
@@ -36,11 +24,7 @@ export const PathSummary = ({ dance, steps, next }) => {
           {t('learn.path.passed', { passed, total })}
         </AppText>
       </Row>
-      <View aria-hidden style={styles.whole}>
-        <View
-          style={[styles.passed, { width: `${(100 * passed) / total}%` }]}
-        />
-      </View>
+      <ProgressBar share={passed / total} height={8} />
       {next?.order > ROWS_IN_SIGHT && (
         <PillButton
           isSmall

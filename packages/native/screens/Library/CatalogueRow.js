@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { availabilityOf } from '@unocho/core/catalogue';
+import { describeError } from '@unocho/core/problems';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -9,7 +10,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { describeError } from '../../components/Notice';
 import { ProgressRing } from '../../components/ProgressRing';
 import { SongRow } from '../../components/SongRow';
 import { Touchable } from '../../components/Touchable';

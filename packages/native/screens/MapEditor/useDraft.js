@@ -1,4 +1,5 @@
 import { eightAtTime, nearestEight } from '@unocho/core/beats';
+import { describeError } from '@unocho/core/problems';
 import {
   addSection,
   applyTrim,
@@ -13,7 +14,6 @@ import {
 } from '@unocho/core/sections';
 import { useMemo, useRef, useState } from 'react';
 import useUndo from 'use-undo';
-import { describeError } from '../../components/Notice';
 import { newId } from '../../device/ids';
 import { useTranslator } from '../../hooks/useTranslator';
 import { showMessage } from '../../stores/dialogs';

@@ -1,5 +1,5 @@
 import { isRemovable } from '@unocho/core/catalogue';
-import { MEGABYTE } from '@unocho/core/songs';
+import { formatMegabytes } from '@unocho/core/songs';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lock from 'lucide-react-native/icons/lock';
@@ -26,7 +26,7 @@ import { useIsFileMissing } from './useIsFileMissing';
 
 const AudioRow = ({ song, icon, title, action }) => {
   const t = useTranslator();
-  const size = Math.max(0.1, song.download.sizeBytes / MEGABYTE).toFixed(1);
+  const size = formatMegabytes(song.download.sizeBytes);
   return (
     <ListCard>
       <ListRow

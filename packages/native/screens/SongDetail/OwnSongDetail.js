@@ -29,7 +29,7 @@ export const OwnSongDetail = ({ song, navigation }) => {
       title={song.title}
       actions={
         <>
-          {song.beatMap && <ShareMapAction song={song} />}
+          <ShareMapAction song={song} />
           <OwnSongMenu song={song} />
         </>
       }>

@@ -4,10 +4,11 @@ import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { PlaceMark } from '../../../components/PlaceMark';
 import { SectionBands } from '../../../components/SectionBands';
 import { SeekArea } from '../../../components/SeekArea';
 import { GAP } from '../../../config/theme';
-import { useFrameValue } from '../../../hooks/useFrameValue';
+import { useSecond } from '../../../hooks/useSecond';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { useSteadyHandler } from '../useSteadyHandler';
@@ -22,14 +23,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.note,
   },
-  place: {
-    position: 'absolute',
-    width: 4,
-    height: 20,
-    marginLeft: -2,
-    borderRadius: 2,
-    backgroundColor: colors.text,
-  },
+  place: { height: 20 },
 }));
 
 const CARD_EDGES_PX = 2;
@@ -61,14 +55,7 @@ const Place = ({ viewport, ms, draggedMs, endMs }) => {
   useEffect(() => {
     if (draggedMs !== null) viewport.centreOn(draggedMs);
   }, [viewport, draggedMs]);
-  return (
-    <View
-      style={[
-        styles.place,
-        { left: `${100 * shareOf(draggedMs ?? ms, endMs)}%` },
-      ]}
-    />
-  );
+  return <PlaceMark share={(draggedMs ?? ms) / endMs} style={styles.place} />;
 };
 
 /** The whole song, with a frame on what the timeline shows. A press goes there. */
@@ -79,10 +66,7 @@ export const Overview = ({ song: { beatMap }, draft, player, viewport }) => {
   const { endMs } = draft.extent;
   const { sections } = draft;
   const map = useMemo(() => ({ beatMap, sections }), [beatMap, sections]);
-  const ms = useFrameValue(
-    () => Math.floor(heardAt() / 1000) * 1000,
-    player.isPlaying,
-  );
+  const ms = useSecond(heardAt, player.isPlaying);
   const go = useSteadyHandler((toMs) => {
     viewport.centreOn(toMs);
     player.seek(toMs);
