@@ -10,9 +10,11 @@ import {
   canStepEdge,
   colorSections,
   cutAt,
+  cutDraftAt,
   dragEdge,
   extentOf,
   formatLength,
+  grownTo,
   lengthOf,
   likelyName,
   MAX_SECTIONS,
@@ -194,4 +196,17 @@ test('a file ends in its last eight, and a link always has room for more', () =>
   });
   assert.equal(extentOf({ beatMap }, [], 0).eights, 75);
   assert.ok(extentOf({ beatMap }, mapOf('a 0-90'), 120).eights >= 136);
+});
+
+test('the last section of a song of unknown length grows as it is heard', () => {
+  const link = { ...SONG, durationMs: null, reached: 4 };
+  const first = cutDraftAt({ sections: [] }, 4, link);
+  assert.equal(textOf(grownTo(first, 7)), 'intro 0-4, cuerpo 4-7');
+
+  const second = cutDraftAt(first, 9, link);
+  const inIntro = cutDraftAt(second, 2, link);
+  assert.match(textOf(grownTo(inIntro, 12)), /2-4, cuerpo 4-9, coro 9-12$/);
+
+  const file = cutDraftAt({ sections: [] }, 4, { ...link, durationMs: 80_000 });
+  assert.equal(textOf(grownTo(file, 30)), 'intro 0-4, cuerpo 4-20');
 });

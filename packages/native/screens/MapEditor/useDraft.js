@@ -6,9 +6,10 @@ import {
   canStepEdge,
   changeSection,
   colorSections,
-  cutAt,
+  cutDraftAt,
   dragEdge,
   extentOf,
+  grownTo,
   ownNamesAmong,
   stepEdge,
 } from '@unocho/core/sections';
@@ -27,15 +28,6 @@ const areAlike = (sections, others) =>
   sections.every((section, index) =>
     EDITED.every((field) => section[field] === others[index][field]),
   );
-
-// A link does not say where its song ends, so the section that was cut last
-// stays open: it grows for as long as the song is heard.
-const grownTo = ({ sections, openId }, reached) => {
-  const open = byId(sections, openId);
-  return open && open === sections.at(-1) && open.endCount < reached
-    ? changeSection(sections, open, { endCount: reached })
-    : sections;
-};
 
 /** A song's sections as they are edited, with their history and selection. */
 export const useDraft = (song) => {
@@ -79,18 +71,13 @@ export const useDraft = (song) => {
 
   const cut = (ms) => {
     const eight = Math.max(0, nearestEight(song.beatMap, ms));
-    const isOpen =
-      !song.durationMs &&
-      sections.every(
-        ({ id, startCount, endCount }) =>
-          (id === present.openId ? startCount : endCount) <= eight,
-      );
-    const heard = grownTo(present, Math.max(reached, eight));
-    const { sections: edited, made } = cutAt(heard, eight, {
-      eights: isOpen ? eight + 1 : eights,
-      newId,
-    });
-    edit(edited, { selectedId: made.id, ...(isOpen && { openId: made.id }) });
+    const { durationMs } = song;
+    const {
+      sections: edited,
+      made,
+      openId,
+    } = cutDraftAt(present, eight, { durationMs, reached, eights, newId });
+    edit(edited, { selectedId: made.id, openId });
   };
 
   const add = (ms) => {
