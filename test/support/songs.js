@@ -1,13 +1,7 @@
 import { clickStrokes, mixWav } from '@unocho/core/audio';
 import { beatsBetween, steadyBeatMap } from '@unocho/core/beats';
+import { colorSections } from '@unocho/core/sections';
 import { createSong, withBeatMap, withSections } from '@unocho/core/songs';
-
-const COLORS = {
-  intro: '#0369a1',
-  cuerpo: '#047857',
-  coro: '#b45309',
-  mambo: '#a21caf',
-};
 
 /** A stored link song. Its `sections` are given as [name, start, end]. */
 export const linkSong = ({
@@ -26,13 +20,14 @@ export const linkSong = ({
   if (!beatMap) return song;
   return withSections(
     withBeatMap(song, beatMap),
-    sections.map(([name, startCount, endCount], index) => ({
-      id: `${song.id}-${index}`,
-      name,
-      startCount,
-      endCount,
-      color: COLORS[name] ?? '#6d28d9',
-    })),
+    colorSections(
+      sections.map(([name, startCount, endCount], index) => ({
+        id: `${song.id}-${index}`,
+        name,
+        startCount,
+        endCount,
+      })),
+    ),
   );
 };
 
