@@ -14,17 +14,36 @@ const LAYERS = [
   'core',
 ];
 
-const importsPointDown = LAYERS.slice(1).map((name, index) => ({
-  files: [`packages/${name}/**`],
+// The same holds for the folders inside core.
+const CORE_LAYERS = `
+  learning lab calibration training
+  progress practice premium watch
+  marking following counting clock
+  catalogue sharing sections profile songs storage
+  band audio waveform
+  beats slices numbers problems
+`.match(/\w+/g);
+
+const layersAbove = (name, layers) => layers.slice(0, layers.indexOf(name));
+
+const importRules = (name, folder, ownPatterns = []) => ({
+  files: [`packages/${name}/${folder}**`],
   ignores: ['**/*.test.js'],
   rules: {
     'no-restricted-imports': [
       'error',
       {
         patterns: [
-          '**/dev/**',
-          ...LAYERS.slice(0, index + 1).map((above) => `@unocho/${above}`),
-          ...(name === 'core' ? ['react*', 'expo', 'expo-*', 'node:*'] : []),
+          {
+            group: [
+              '**/dev/**',
+              ...layersAbove(name, LAYERS).map((above) => `@unocho/${above}`),
+              ...(name === 'core'
+                ? ['react*', 'expo', 'expo-*', 'node:*']
+                : []),
+            ],
+          },
+          ...ownPatterns,
         ],
         paths: [
           {
@@ -35,7 +54,23 @@ const importsPointDown = LAYERS.slice(1).map((name, index) => ({
       },
     ],
   },
-}));
+});
+
+const folderRules = (name, layers) =>
+  layers.slice(1).map((folder) =>
+    importRules(name, `${folder}/`, [
+      {
+        regex: `^(\\.\\./)+(${layersAbove(folder, layers).join('|')})(/|$)`,
+        caseSensitive: true,
+        message: 'Imports point one way: see docs/architecture.md.',
+      },
+    ]),
+  );
+
+const importsPointDown = [
+  ...LAYERS.slice(1).map((name) => importRules(name, '')),
+  ...folderRules('core', CORE_LAYERS),
+];
 
 // Of the globals that Node and browsers share, those that phones have too.
 const ON_PHONES =
@@ -84,6 +119,7 @@ export default [
     languageOptions: { globals: globals['shared-node-browser'] },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'max-lines': ['error', 300],
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'no-var': 'error',

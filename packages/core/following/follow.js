@@ -1,8 +1,8 @@
 import { beatAtTime, COUNTS, timeOfBeat } from '../beats/index.js';
 import { range } from '../numbers/index.js';
+import { reporting } from '../slices/index.js';
 import { firstOneFrom, thinAnchors } from './anchors.js';
 import { findDoubts, withoutSilentEnds, worthHearing } from './doubts.js';
-import { reporting } from './generators.js';
 import { gridOf, sharpen } from './grid.js';
 import { listen } from './listen.js';
 import { TAP_LEAD_MS } from './numbering.js';

@@ -6,8 +6,9 @@ import { makeSong, tapAlong } from '../../../test/support/madeSong.js';
 import { beatsOffCount } from '../../../test/support/onCount.js';
 import { BeatMapSchema, timeOfBeat } from '../beats/index.js';
 import { gapsOf, range, seededRandom } from '../numbers/index.js';
+import { finish } from '../slices/index.js';
 import { MONO_RATE_HZ } from '../waveform/index.js';
-import { finish, followBeats, measureOnsets } from './index.js';
+import { followBeats, measureOnsets } from './index.js';
 
 const follow = ({ samples, sampleRate, beats }, marks) =>
   finish(

@@ -1,4 +1,3 @@
-export { finish } from './generators.js';
 export { followBeats } from './follow.js';
 export { fitLine } from './line.js';
 export { fitOnes } from './ones.js';

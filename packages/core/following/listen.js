@@ -1,6 +1,6 @@
 import { COUNTS, timeOfBeat } from '../beats/index.js';
 import { clamp, range } from '../numbers/index.js';
-import { reporting } from './generators.js';
+import { reporting } from '../slices/index.js';
 import { gridOf } from './grid.js';
 import { LEAD_SPREAD_MS, TAP_LEAD_MS } from './numbering.js';
 import { placeTaps } from './placeTaps.js';

@@ -11,7 +11,8 @@ import {
   timeOfBeat,
 } from '../beats/index.js';
 import { clamp, range } from '../numbers/index.js';
-import { finish, fitLine, fitOnes, measureOnsets } from './index.js';
+import { finish } from '../slices/index.js';
+import { fitLine, fitOnes, measureOnsets } from './index.js';
 
 const { samples, sampleRate, beats } = makeSong({
   drift: 0.015,

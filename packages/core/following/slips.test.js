@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { makeSong } from '../../../test/support/madeSong.js';
 import { timeOfBeat } from '../beats/index.js';
 import { clamp } from '../numbers/index.js';
-import { finish, measureOnsets } from './index.js';
+import { finish } from '../slices/index.js';
+import { measureOnsets } from './index.js';
 import { mendSlips } from './slips.js';
 
 const { samples, sampleRate, beats } = makeSong({ looseMs: 8 });

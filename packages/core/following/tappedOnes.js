@@ -1,5 +1,5 @@
 import { COUNTS } from '../beats/index.js';
-import { finish } from './generators.js';
+import { finish } from '../slices/index.js';
 import { numberTaps } from './numbering.js';
 import { smooth } from './smooth.js';
 

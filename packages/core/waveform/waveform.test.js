@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { finish } from '../following/index.js';
+import { finish } from '../slices/index.js';
 import { barsBetween, DECODE_RATE_HZ, outlineOf } from './index.js';
 
 const secondWith = (level, fromMs, toMs) =>

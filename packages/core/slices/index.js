@@ -1,3 +1,5 @@
+// Long work is a generator that yields its progress every few milliseconds.
+
 /** Runs a generator to its end at once, and gives what it returns. */
 export const finish = (generator) => {
   let step = generator.next();
