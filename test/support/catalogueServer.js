@@ -5,7 +5,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** Serves an express app on a free loopback port, until `close`. */
-const listen = async (app) => {
+export const listen = async (app) => {
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
   const port = server.address().port;
