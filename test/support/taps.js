@@ -39,3 +39,9 @@ export const tapEvenly = async (control, { taps, gapMs }) => {
   );
   return startMs + taps * gapMs;
 };
+
+/** Presses a slider part of the way along. */
+export const slideTo = async (slider, share) => {
+  const { width, height } = await slider.boundingBox();
+  await slider.click({ position: { x: width * share, y: height / 2 } });
+};
