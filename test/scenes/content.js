@@ -46,6 +46,7 @@ export const UNMAPPED = linkSong({
   id: 'luna',
   title: 'Luna de Marzo',
   dance: 'bachata',
+  link: 'https://open.spotify.com/track/luna',
   beatMap: null,
 });
 

@@ -38,8 +38,8 @@ export const stageFor = (page, locale, show) => {
         .click(),
     type: (key, typed) =>
       page
-        .getByLabel(t(key), { exact: true })
-        .and(page.locator('input'))
+        .getByRole('textbox', { name: t(key), exact: true })
+        .or(page.getByRole('searchbox'))
         .fill(typed),
     see: (key, values) => text(page, t(key, values)).first().waitFor(),
   };

@@ -7,7 +7,7 @@ import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: PILL },
   chip: {
     minHeight: 38,
     paddingHorizontal: 14,

@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, RADIUS } from '../config/theme';
+import { useEntrance } from '../hooks/useEntrance';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { hideMessage, useDialogs } from '../stores/dialogs';
@@ -45,6 +46,7 @@ const useStyles = themedStyles(({ colors }) => ({
 const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
   const t = useTranslator();
   const styles = useStyles();
+  const entrance = useEntrance();
   return (
     <AlertDialog isOpen onClose={() => answer(false)}>
       <AlertDialogBackdrop aria-hidden tabIndex={-1} />
@@ -52,7 +54,8 @@ const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
         aria-modal
         role="alertdialog"
         aria-label={title}
-        style={styles.dialog}>
+        style={styles.dialog}
+        {...entrance}>
         <AppText
           role="heading"
           aria-level={2}

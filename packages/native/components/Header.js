@@ -32,7 +32,7 @@ export const Header = ({
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <View style={[styles.header, { paddingTop: top }]}>
+    <View role="banner" style={[styles.header, { paddingTop: top }]}>
       <Row gap={0} style={[styles.bar, style]}>
         {hasBack && (
           <HeaderAction
@@ -43,6 +43,7 @@ export const Header = ({
         )}
         <AppText
           role="heading"
+          aria-level={1}
           variant={titleVariant}
           tone="onColor"
           numberOfLines={1}

@@ -1,6 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GAP, MARGIN, WIDE_COLUMN_WIDTH } from '../config/theme';
+import { holdFocus } from '../device/page';
 import { themedStyles } from '../hooks/useTheme';
 import { DockedPlayer } from './DockedPlayer';
 import { Header } from './Header';
@@ -33,6 +36,8 @@ export const Screen = ({
 }) => {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
+  const page = useRef();
+  useFocusEffect(useCallback(() => holdFocus(page.current), []));
   const column = [styles.column, isWide && styles.wide];
   const clearOfEdges = {
     paddingBottom: isTab ? 0 : bottom,
@@ -40,28 +45,34 @@ export const Screen = ({
     paddingRight: right,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {!banner && <Header hasBack={!isTab} style={column} {...header} />}
-      <View role="main" style={[styles.fills, clearOfEdges]}>
-        {!banner && <StorageNotice style={[column, styles.notice]} />}
-        {scrolls ? (
-          <ScrollView
-            ref={scrollRef}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1 }}>
-            {banner}
-            <View
-              style={[column, styles.content, footer && { paddingBottom: 4 }]}>
-              {children}
-            </View>
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.fills]}>{children}</View>
-        )}
-        {footer && <View style={[column, styles.footer]}>{footer}</View>}
-        <DockedPlayer />
-      </View>
-    </KeyboardAvoidingView>
+    <View ref={page} style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fills}>
+        {!banner && <Header hasBack={!isTab} style={column} {...header} />}
+        <View role="main" style={[styles.fills, clearOfEdges]}>
+          {!banner && <StorageNotice style={[column, styles.notice]} />}
+          {scrolls ? (
+            <ScrollView
+              ref={scrollRef}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ flexGrow: 1 }}>
+              {banner}
+              <View
+                style={[
+                  column,
+                  styles.content,
+                  footer && { paddingBottom: 4 },
+                ]}>
+                {children}
+              </View>
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fills]}>{children}</View>
+          )}
+          {footer && <View style={[column, styles.footer]}>{footer}</View>}
+          <DockedPlayer />
+        </View>
+      </KeyboardAvoidingView>
+    </View>
   );
 };

@@ -9,6 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
+import { useEntrance } from '../hooks/useEntrance';
 import { themedStyles, ThemeProvider, useTheme } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
@@ -41,6 +42,7 @@ export const Sheet = ({ title, onClose, children }) => {
   const t = useTranslator();
   const styles = useStyles();
   const { mode } = useTheme();
+  const entrance = useEntrance();
   const { bottom } = useSafeAreaInsets();
   return (
     <Actionsheet isOpen onClose={onClose}>
@@ -50,7 +52,8 @@ export const Sheet = ({ title, onClose, children }) => {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={styles.sheet}>
+          style={styles.sheet}
+          {...entrance}>
           <ThemeProvider mode={mode}>
             <ActionsheetDragIndicatorWrapper>
               <ActionsheetDragIndicator />

@@ -67,9 +67,15 @@ export const Touchable = ({
     ],
     ...props,
   };
+  // On web, Pressable answers the space bar only as a button.
+  const pressOnSpace = (event) => {
+    if (event.key !== ' ' || role === 'button' || isDisabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  };
   return onTap ? (
     <TimedPressable onTap={onTap} {...shared} />
   ) : (
-    <Pressable onPress={() => onPress()} {...shared} />
+    <Pressable onPress={() => onPress()} onKeyDown={pressOnSpace} {...shared} />
   );
 };

@@ -1,9 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { setPageLanguage } from '../device/page';
 import { useTheme } from '../hooks/useTheme';
+import { useLocale } from '../hooks/useTranslator';
 import { useProfile } from '../stores/profile';
 import { DIALOGS, FIRST_RUN, PAGES } from './rootRoutes';
-import { linksOf, screensOf, Stack, STACK_OPTIONS } from './routes';
+import { linksOf, screensOf, Stack, useStackOptions } from './routes';
 
 const LINKING = {
   prefixes: ['unocho://'],
@@ -23,6 +25,13 @@ const WINDOW_TITLE = {
 export const RootNavigator = ({ startsAtHome, onReady }) => {
   const { mode, colors } = useTheme();
   const isOnboarded = useProfile(({ id }) => id !== null);
+  const locale = useLocale();
+  useEffect(() => setPageLanguage(locale), [locale]);
+  const pageOptions = useStackOptions();
+  const dialogOptions = useStackOptions({
+    animation: 'slide_from_bottom',
+    gestureEnabled: false,
+  });
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -38,14 +47,10 @@ export const RootNavigator = ({ startsAtHome, onReady }) => {
       initialState={startsAtHome ? AT_HOME : undefined}
       documentTitle={WINDOW_TITLE}
       onReady={onReady}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={pageOptions}>
         {screensOf(isOnboarded ? PAGES : FIRST_RUN)}
         {isOnboarded && (
-          <Stack.Group
-            screenOptions={{
-              animation: 'slide_from_bottom',
-              gestureEnabled: false,
-            }}>
+          <Stack.Group screenOptions={dialogOptions}>
             {screensOf(DIALOGS)}
           </Stack.Group>
         )}

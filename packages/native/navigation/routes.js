@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { MARGIN } from '../config/theme';
 
 /*
@@ -6,13 +7,20 @@ import { MARGIN } from '../config/theme';
  * function, so that a screen's code runs only once somebody opens it.
  */
 
-export const STACK_OPTIONS = {
+const STACK_OPTIONS = {
   // Screens draw their own headers, and scroll within the window on web.
   headerShown: false,
   cardStyle: { flex: 1 },
   // Any further in, iOS's swipe back would take drags from timelines and pads.
   gestureResponseDistance: MARGIN,
 };
+
+/** A stack's screen options, with no slide for those who ask for less motion. */
+export const useStackOptions = (options) => ({
+  ...STACK_OPTIONS,
+  ...options,
+  ...(useReducedMotion() && { animation: 'none' }),
+});
 
 export const Stack = createStackNavigator();
 
@@ -31,7 +39,7 @@ export const tabStack = (icon, routes) => ({
   icon,
   links: { initialRouteName: Object.keys(routes)[0], screens: linksOf(routes) },
   Navigator: () => (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       {screensOf(routes)}
     </Stack.Navigator>
   ),

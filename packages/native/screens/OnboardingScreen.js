@@ -46,7 +46,7 @@ const Banner = () => {
       end={[0.7, 1]}
       style={{ paddingTop: top }}>
       <View style={styles.banner}>
-        <AppText role="heading" variant="display" tone="onColor">
+        <AppText role="heading" aria-level={1} variant="display" tone="onColor">
           Unocho
         </AppText>
         <AppText tone="onColor" style={styles.motto}>

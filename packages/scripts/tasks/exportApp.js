@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { addLaunchStyle } from './launchPage.js';
 import { makeOfflineReady } from './offlineWeb.js';
 import { fromRoot, run } from './run.js';
 
@@ -52,7 +53,10 @@ export const exportApp = async ({ folder, platforms }) => {
   if (process.platform === 'linux' && process.arch !== 'x64')
     flags.push('--no-bytecode');
   run(`npx expo export ${flags.join(' ')}`, { folder, env: QUIET });
-  if (platforms.includes('web')) await makeOfflineReady(output);
+  if (platforms.includes('web')) {
+    addLaunchStyle(output);
+    await makeOfflineReady(output);
+  }
   writeFileSync(stamp, fingerprint);
   return output;
 };

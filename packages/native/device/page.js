@@ -1,0 +1,4 @@
+export const setPageLanguage = () => {};
+
+// A phone's navigator moves the screen reader's focus by itself.
+export const holdFocus = () => () => {};
