@@ -50,7 +50,7 @@ export const UNMAPPED = linkSong({
   beatMap: null,
 });
 
-/** The longest title and section names that the app accepts. */
+/** A title of 120 characters, and the longest names that a section can have. */
 export const WORDY = ownSong({
   id: 'wordy',
   title:

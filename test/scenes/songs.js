@@ -66,7 +66,7 @@ export const songs = {
     await press('common.cancel');
     await press('common.more');
     await press('songs.detail.editDetails');
-    await type('songs.fields.title', `${WORDY.title}!`);
+    await type('songs.fields.title', WORDY.title.repeat(2));
     await show('song-details');
   },
 

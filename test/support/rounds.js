@@ -43,7 +43,7 @@ export const tapPadAt = async (page, timesMs) => {
   const startMs = await playbackEpochMs(page);
   const due = timesMs.filter((ms) => ms < firstMs + BATCH_MS);
   await tapAt(
-    page.getByRole('button', { name: /^Tap / }),
+    page.getByRole('button', { name: /^(Tap|Toca) / }),
     due.map((ms) => startMs + ms),
   );
   await tapPadAt(page, timesMs.slice(due.length));

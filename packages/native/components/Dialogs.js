@@ -5,7 +5,7 @@ import {
   Toast,
 } from '@gluestack-ui/themed';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, RADIUS } from '../config/theme';
 import { useEntrance } from '../hooks/useEntrance';
@@ -22,6 +22,7 @@ const useStyles = themedStyles(({ colors }) => ({
   dialog: {
     width: '88%',
     maxWidth: 400,
+    maxHeight: '88%',
     padding: 20,
     gap: GAP,
     borderRadius: 24,
@@ -38,6 +39,9 @@ const useStyles = themedStyles(({ colors }) => ({
   toast: {
     maxWidth: 480,
     borderRadius: RADIUS,
+    // Sets it off from a screen that is always dark.
+    borderWidth: 1,
+    borderColor: colors.note,
     backgroundColor: colors.text,
     pointerEvents: 'none',
   },
@@ -56,14 +60,18 @@ const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
         aria-label={title}
         style={styles.dialog}
         {...entrance}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          numberOfLines={4}>
-          {title}
-        </AppText>
-        <AppText tone="note">{text}</AppText>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={{ gap: GAP }}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            numberOfLines={4}>
+            {title}
+          </AppText>
+          <AppText tone="note">{text}</AppText>
+        </ScrollView>
         <PillButton
           kind="outline"
           label={cancelLabel ?? t('common.cancel')}

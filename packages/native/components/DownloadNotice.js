@@ -52,7 +52,7 @@ export const DownloadNotice = ({ song }) => {
             {label}
           </AppText>
           <AppText variant="note" tone="note">
-            {t('catalogue.percent', { percent: Math.floor(progress * 100) })}
+            {t('common.percent', { percent: Math.floor(progress * 100) })}
           </AppText>
         </Column>
         <Chip label={t('common.cancel')} onPress={() => cancelDownload(song)} />

@@ -22,9 +22,11 @@ export const EmptyState = ({ icon, title, text, action }) => (
     <AppText role="heading" aria-level={2} variant="title" isCentred>
       {title}
     </AppText>
-    <AppText tone="note" isCentred style={styles.text}>
-      {text}
-    </AppText>
-    <PillButton style={styles.button} {...action} />
+    {text && (
+      <AppText tone="note" isCentred style={styles.text}>
+        {text}
+      </AppText>
+    )}
+    {action && <PillButton style={styles.button} {...action} />}
   </Column>
 );

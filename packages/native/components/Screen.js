@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GAP, MARGIN, WIDE_COLUMN_WIDTH } from '../config/theme';
 import { holdFocus } from '../device/page';
+import { useOverflow } from '../hooks/useOverflow';
 import { themedStyles } from '../hooks/useTheme';
 import { DockedPlayer } from './DockedPlayer';
 import { Header } from './Header';
@@ -16,6 +17,7 @@ const useStyles = themedStyles(({ colors }) => ({
   fills: { flex: 1 },
   content: { flexGrow: 1, padding: MARGIN, gap: GAP },
   notice: { paddingHorizontal: MARGIN, paddingTop: GAP },
+  edge: { height: 1, marginTop: -1, backgroundColor: colors.line },
   footer: { padding: MARGIN, paddingTop: 8, gap: GAP },
 }));
 
@@ -38,6 +40,7 @@ export const Screen = ({
   const { bottom, left, right } = useSafeAreaInsets();
   const page = useRef();
   useFocusEffect(useCallback(() => holdFocus(page.current), []));
+  const [overflows, measuring] = useOverflow();
   const column = [styles.column, isWide && styles.wide];
   const clearOfEdges = {
     paddingBottom: isTab ? 0 : bottom,
@@ -53,6 +56,7 @@ export const Screen = ({
           {scrolls ? (
             <ScrollView
               ref={scrollRef}
+              {...measuring}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{ flexGrow: 1 }}>
@@ -69,6 +73,7 @@ export const Screen = ({
           ) : (
             <View style={[column, styles.fills]}>{children}</View>
           )}
+          {footer && overflows && <View style={styles.edge} />}
           {footer && <View style={[column, styles.footer]}>{footer}</View>}
           <DockedPlayer />
         </View>

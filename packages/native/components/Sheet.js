@@ -18,11 +18,15 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { ListRow } from './ListRow';
 
+// Left to itself, a sheet heads for the top until it has been measured.
+const IN_PLACE = { y: 0 };
+
 const useStyles = themedStyles(({ colors }) => ({
   aboveKeyboard: { width: '100%', height: '100%', pointerEvents: 'box-none' },
   scroller: { width: '100%', flexGrow: 0 },
   sheet: {
     maxHeight: '88%',
+    marginTop: 'auto',
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
@@ -52,6 +56,7 @@ export const Sheet = ({ title, onClose, children }) => {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
+          animate={IN_PLACE}
           style={styles.sheet}
           {...entrance}>
           <ThemeProvider mode={mode}>

@@ -35,7 +35,7 @@ export const SongRow = ({ song, isGreyed, children, ...props }) => {
       }
       tone={isGreyed ? 'note' : 'text'}
       title={song.title}
-      note={joinFacts(song.artist ?? service, note)}
+      note={joinFacts(song.artist ?? (state !== 'unmapped' && service), note)}
       onPress={open('SongDetail')}
       control={
         state === 'unmapped' && (

@@ -5,7 +5,7 @@ import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -15,13 +15,16 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.line,
   },
+  value: { flexShrink: 1 },
+  caption: { fontSize: 12, lineHeight: 15, marginBottom: -2 },
   step: { alignItems: 'center', justifyContent: 'center' },
 }));
 
-/** Shows `text` between − and +, which call `onStep` with -1 and 1. */
+/** `text`, under any `caption`, between − and +, which call `onStep(∓1)`. */
 export const Stepper = ({
   label,
   text,
+  caption,
   onStep,
   canLower = true,
   canRaise = true,
@@ -48,9 +51,21 @@ export const Stepper = ({
       fills={fills}
       style={[styles.pill, style]}>
       {button(-1, Minus, 'common.lower', canLower)}
-      <AppText variant="strong" aria-live="polite" isCentred>
-        {text}
-      </AppText>
+      <Column gap={0} style={styles.value}>
+        {caption && (
+          <AppText
+            aria-hidden
+            variant="note"
+            tone="note"
+            isCentred
+            style={styles.caption}>
+            {caption}
+          </AppText>
+        )}
+        <AppText variant="strong" aria-live="polite" isCentred>
+          {text}
+        </AppText>
+      </Column>
       {button(1, Plus, 'common.raise', canRaise)}
     </Row>
   );

@@ -1,11 +1,13 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { COLUMN_WIDTH } from '../config/theme';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
+
+const EVEN_TABS_WIDTH = 360;
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: {
@@ -27,12 +29,14 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  even: { flexBasis: 0 },
   label: { fontSize: 11, lineHeight: 15 },
 }));
 
 export const TabBar = ({ tabs, state, navigation, insets }) => {
   const t = useTranslator();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const current = state.routes[state.index];
   const first = tabs[current.name].links.initialRouteName;
   if ((getFocusedRouteNameFromRoute(current) ?? first) !== first) return null;
@@ -52,7 +56,7 @@ export const TabBar = ({ tabs, state, navigation, insets }) => {
               label={label}
               aria-selected={name === current.name}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}>
+              style={[styles.tab, width >= EVEN_TABS_WIDTH && styles.even]}>
               <Icon as={tabs[name].icon} tone={tone} />
               <AppText
                 variant="label"

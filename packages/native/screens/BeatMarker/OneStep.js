@@ -27,6 +27,7 @@ export const OneStep = ({ song, player, marking }) => {
       kind="outline"
       isSmall={isShort}
       icon={icon}
+      style={by > 0 && { flexDirection: 'row-reverse' }}
       label={t(`marker.one.${name}`)}
       onPress={() => marking.repair('moveOnes', { by })}
     />

@@ -1,6 +1,7 @@
 import { offGridMs, withOneFrom } from '@unocho/core/marking';
 import { formatTime } from '@unocho/core/songs';
 import { useRef, useState } from 'react';
+import { Group } from '../../components/Group';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
@@ -48,7 +49,7 @@ export const Repairs = ({ song, player, marking, goTo }) => {
   const offMs = pressed && offGridMs(beatMap, pressed.ms);
 
   return (
-    <>
+    <Group title={t('marker.repairs.title')}>
       <Row gap={8}>
         <OneButton
           fills
@@ -88,6 +89,6 @@ export const Repairs = ({ song, player, marking, goTo }) => {
           goTo('check', 'ones');
         }}
       />
-    </>
+    </Group>
   );
 };

@@ -89,7 +89,7 @@ export const AppControls = () => {
           icon={Gauge}
           role="button"
           aria-checked={undefined}
-          label={t('count.speed.percent', { percent })}
+          label={t('common.percent', { percent })}
           spokenLabel={t('count.speed.label', { percent })}
           isSelected={rate !== 1}
           onPress={() => setChoosingSpeed(true)}

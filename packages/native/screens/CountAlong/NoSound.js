@@ -1,6 +1,8 @@
 import { isOwnSong } from '@unocho/core/songs';
 import { useNavigation } from '@react-navigation/native';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import { MissingDownload } from '../../components/DownloadNotice';
+import { EmptyState } from '../../components/EmptyState';
 import { MissingFile } from '../../components/MissingFile';
 import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
@@ -33,6 +35,7 @@ export const NoSound = () => {
   const navigation = useNavigation();
   return (
     <>
+      <EmptyState icon={VolumeX} title={t('count.noSound')} />
       <Reason />
       <PillButton
         kind="outline"

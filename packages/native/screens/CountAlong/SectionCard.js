@@ -49,6 +49,8 @@ export const SectionCard = () => {
     : [];
   const mostLetters = useWindowDimensions().width / WIDTH_PER_LETTER;
   const isLarge = section && label.length <= mostLetters;
+  // Alone, "2 of 8" could be taken for the count.
+  const namesEight = section && label.length <= mostLetters * 0.65;
   const nextVariant = next?.name.length > mostLetters ? 'label' : 'heading';
 
   return (
@@ -63,7 +65,7 @@ export const SectionCard = () => {
           {label}
         </AppText>
         <AppText variant="note" tone="onColor" style={styles.progress}>
-          {progress}
+          {namesEight ? t('count.whichEight', { progress }) : progress}
         </AppText>
       </Row>
       {session.song.sections.length > 0 && (

@@ -15,7 +15,7 @@ export const SpeedSheet = ({ percent, onClose }) => {
   const song = useCountAlong((session) => session.song);
   const track = useCountAlong((session) => session.track);
   const choose = (chosen) => track.setRate(chosen / 100);
-  const labelOf = (value) => t('count.speed.percent', { percent: value });
+  const labelOf = (value) => t('common.percent', { percent: value });
   const bpm = Math.round((song.bpm * percent) / 100);
   return (
     <Sheet title={t('count.speed.title')} onClose={onClose}>

@@ -90,6 +90,7 @@ export const SyncControls = () => {
       <Row gap={8} style={styles.row}>
         <Stepper
           label={t('count.nudge.label')}
+          caption={t('count.nudge.label')}
           text={t('count.nudge.value', { ms: sign + Math.abs(nudgeMs) })}
           canLower={nudgeMs > -MOST_NUDGE_MS}
           canRaise={nudgeMs < MOST_NUDGE_MS}

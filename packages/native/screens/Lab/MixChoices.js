@@ -6,12 +6,18 @@ import Volume from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
 import { DanceBadge } from '../../components/Badge';
 import { Chip, ChipChoice } from '../../components/Chip';
+import { GroupTitle } from '../../components/Group';
 import { Column, Row } from '../../components/Layout';
 import { MenuSheet } from '../../components/Sheet';
 import { useTranslator } from '../../hooks/useTranslator';
 
-const Spread = (props) => (
-  <Row wraps rowGap={2} justify="space-between" {...props} />
+const Setting = ({ title, children }) => (
+  <Row wraps rowGap={0} justify="space-between">
+    <GroupTitle>{title}</GroupTitle>
+    <Row wraps gap={16} rowGap={0} style={{ flexShrink: 1 }}>
+      {children}
+    </Row>
+  </Row>
 );
 
 export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
@@ -41,13 +47,26 @@ export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
 
   return (
     <Column gap={2}>
+      <Setting title={t('songs.fields.dance')}>
+        <Chip
+          icon={ChevronDown}
+          label={t(`common.dances.${mix.dance}`)}
+          aria-haspopup="dialog"
+          onPress={() => setChoosingDance(true)}
+        />
+      </Setting>
+      {variants.length > 1 && (
+        <Setting title={t('lab.variant.label')}>
+          {choice('variant', variants, 'band.variants')}
+        </Setting>
+      )}
       {hasClave(mix.dance) && (
-        <Spread>
+        <Setting title={t('band.parts.clave')}>
           {choice('claveDirection')}
           {choice('claveType')}
-        </Spread>
+        </Setting>
       )}
-      <Spread>
+      <Setting title={t('lab.count.label')}>
         {choice('count')}
         <Chip
           icon={Volume}
@@ -55,16 +74,7 @@ export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
           isSelected={hasVoice}
           onPress={() => onVoice(!hasVoice)}
         />
-      </Spread>
-      <Spread>
-        {variants.length > 1 && choice('variant', variants, 'band.variants')}
-        <Chip
-          icon={ChevronDown}
-          label={t(`common.dances.${mix.dance}`)}
-          aria-haspopup="dialog"
-          onPress={() => setChoosingDance(true)}
-        />
-      </Spread>
+      </Setting>
       {isChoosingDance && (
         <MenuSheet
           title={t('songs.fields.dance')}

@@ -31,6 +31,7 @@ const EdgeStepper = memo(({ edge, eight, beatMap, onStep, ...limits }) => {
       </AppText>
       <Stepper
         label={label}
+        caption={t('editor.section.eight')}
         text={eight}
         onStep={(step) => onStep(edge, step)}
         {...limits}

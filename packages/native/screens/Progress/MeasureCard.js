@@ -29,7 +29,7 @@ export const MeasureCard = memo(({ measure, entries, dates }) => {
   const values = runs
     .flat()
     .map(({ value }) =>
-      measure === 'timing' ? value : t('trainer.percent', { percent: value }),
+      measure === 'timing' ? value : t('common.percent', { percent: value }),
     );
   const dayOf = ({ atMs }) => dates.format(new Date(atMs));
   const ticks =

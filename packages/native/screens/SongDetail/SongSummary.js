@@ -6,6 +6,9 @@ import { Column, Row } from '../../components/Layout';
 import { SectionBands } from '../../components/SectionBands';
 import { useSongFacts } from '../../hooks/useSongFacts';
 
+// Past this, smaller type shows the whole title without filling the screen.
+const LONG_TITLE_LETTERS = 44;
+
 export const SongSummary = ({ song }) => {
   const { dance, exactTempo, service } = useSongFacts(song);
   const length = song.durationMs && formatTime(song.durationMs);
@@ -14,7 +17,10 @@ export const SongSummary = ({ song }) => {
       <Row>
         <DanceBadge dance={song.dance} size={56} />
         <Column fills gap={0}>
-          <AppText variant="title" numberOfLines={4}>
+          <AppText
+            variant={
+              song.title.length > LONG_TITLE_LETTERS ? 'strong' : 'title'
+            }>
             {song.title}
           </AppText>
           <AppText variant="note" tone="note">

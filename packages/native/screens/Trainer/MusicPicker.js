@@ -56,7 +56,7 @@ const SongOptions = ({ setup, song, onChooseAnother }) => {
           label={t('trainer.setup.speed')}
           options={ROUND_RATES}
           labelOf={(rate) =>
-            t('trainer.percent', { percent: Math.round(rate * 100) })
+            t('common.percent', { percent: Math.round(rate * 100) })
           }
           value={setup.rate}
           onChange={(rate) => changeSetup({ rate })}

@@ -64,7 +64,7 @@ export const RoundScreen = ({ navigation }) => {
         <Notice icon={Lightbulb} text={t(`trainer.tips.${tipFor(round)}`)} />
       }
       footer={
-        <Buttons>
+        <Buttons style={isShort && { flexDirection: 'row-reverse' }}>
           <PillButton
             fills={isShort}
             label={t('trainer.round.again')}

@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 const Count = ({ song, player: { track, isPlaying } }) => {
   const { colors } = useTheme();
   const count = useFrameValue(
-    () => (isPlaying ? positionAt(song, track.heardAt()).count : '·'),
+    () => positionAt(song, track.heardAt()).count,
     isPlaying,
   );
   return (
