@@ -43,9 +43,7 @@ const artistIn = ({ common: { artist }, native }) =>
     ({ id, value }) => id === 'IART' && value.startsWith(artist),
   )?.value ?? artist;
 
-const readTags = async (bytes) => {
-  // Pinned: 11.16 imports a default that Metro's bundles do not have.
-  const { parseBuffer } = await import('music-metadata');
+const readTags = async (bytes, parseBuffer) => {
   // Voice recorders give their m4a a brand that would be taken for a video's.
   const mimeType = isMp4(bytes) ? 'audio/mp4' : undefined;
   try {
@@ -54,7 +52,7 @@ const readTags = async (bytes) => {
     const isUnknown = error.name === 'CouldNotDetermineFileTypeError';
     const clean = isUnknown && withoutLeadingJunk(bytes);
     if (!clean) throw error;
-    return readTags(clean);
+    return readTags(clean, parseBuffer);
   }
 };
 
@@ -72,9 +70,13 @@ export const inspectAudio = async ({ name, bytes: picked }) => {
   if (!picked.length) throw refusal('empty');
   if (isMp4(picked) && isMp4CutOff(picked)) throw refusal('cutOff');
 
-  const tags = await readTags(withTrueWavLength(picked)).catch((cause) => {
-    throw refusal('notAudio', {}, cause);
-  });
+  // Pinned: 11.16 imports a default that Metro's bundles do not have.
+  const { parseBuffer } = await import('music-metadata');
+  const tags = await readTags(withTrueWavLength(picked), parseBuffer).catch(
+    (cause) => {
+      throw refusal('notAudio', {}, cause);
+    },
+  );
   const { bytes, format } = tags;
   if (format.hasVideo) throw refusal('video');
   if (!format.container) throw refusal('notAudio');
