@@ -1,9 +1,11 @@
+import { audioPathOf } from '@unocho/core/catalogue';
 import { range } from '@unocho/core/numbers';
+import { publishedSong } from '@unocho/scripts/songs/published.js';
 import { button, expect, openApp, openTab, test, text } from './support/app.js';
 import { planFor, tapPadAt, trainerWith } from './support/rounds.js';
 import { clicksFor, fileSong, linkSong } from './support/songs.js';
 import { audiblePlayers, playbackEpochMs } from './support/sound.js';
-import { storedState } from './support/storage.js';
+import { storedPaths, storedState } from './support/storage.js';
 
 const NO_PROGRESS = 'Complete a training round to see progress.';
 
@@ -173,6 +175,21 @@ test('a song whose file is gone offers to import it again', async ({
   await startRound(page, { songId: 'son' }, { songs: [fileSong()] });
   await expect(text(page, 'Round incomplete')).toBeVisible();
   await expect(page.getByRole('button', { name: /import/i })).toBeVisible();
+});
+
+test('a catalogue song whose file is gone is downloaded again', async ({
+  page,
+}) => {
+  const entry = publishedSong({ id: 'cuatro-de-mas' });
+  const stores = {
+    trainer: trainerWith({ songId: entry.id }),
+    downloads: { entries: [entry] },
+  };
+  await startRound(page, {}, { stores });
+  await button(page, 'Download again').click();
+  await expect.poll(() => storedPaths(page)).toContain(audioPathOf(entry));
+  await button(page, 'Go again').click();
+  await playbackEpochMs(page);
 });
 
 test('a reloaded round keeps its set-up, and waits for Start', async ({

@@ -1,12 +1,13 @@
-import { formatTime, mayBeAnotherEdit } from '@unocho/core/songs';
+import { formatTime, isOwnSong, mayBeAnotherEdit } from '@unocho/core/songs';
 import { useAction } from '../hooks/useAction';
 import { useTranslator } from '../hooks/useTranslator';
 import { confirm, showMessage } from '../stores/dialogs';
 import { chooseAudio, replaceAudio } from '../stores/ownSongs';
+import { MissingDownload } from './DownloadNotice';
 import { Notice, ProblemNotice } from './Notice';
 
 /** Offers to give an own song its audio, keeping the map. */
-export const MissingFile = ({ song }) => {
+const Reimport = ({ song }) => {
   const t = useTranslator();
   const reimport = useAction(async () => {
     const audio = await chooseAudio();
@@ -40,3 +41,21 @@ export const MissingFile = ({ song }) => {
     </>
   );
 };
+
+export const isFileMissing = (problem) =>
+  problem?.code === 'playback.problems.fileMissing';
+
+/** The way to get a song's audio back: from the user, or from the catalogue. */
+export const MissingFile = ({ song }) =>
+  isOwnSong(song) ? <Reimport song={song} /> : <MissingDownload song={song} />;
+
+/** Why a song's track failed, if it did, and the way on. */
+export const TrackProblem = ({ song, track, problem, plays }) =>
+  isFileMissing(problem) ? (
+    <MissingFile song={song} />
+  ) : (
+    <ProblemNotice
+      error={problem}
+      onRetry={() => track.load({ song }, { fromMs: track.heardAt(), plays })}
+    />
+  );

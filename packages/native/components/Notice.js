@@ -62,9 +62,15 @@ export const Notice = ({
   );
 };
 
-export const ProblemNotice = ({ error, action }) => {
+export const ProblemNotice = ({ error, onRetry, action }) => {
   const t = useTranslator();
   return error ? (
-    <Notice kind="danger" text={describeError(t, error)} action={action} />
+    <Notice
+      kind="danger"
+      text={describeError(t, error)}
+      action={
+        onRetry ? { label: t('common.tryAgain'), onPress: onRetry } : action
+      }
+    />
   ) : null;
 };

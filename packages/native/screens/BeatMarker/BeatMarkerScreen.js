@@ -1,6 +1,10 @@
 import { hasBeats } from '@unocho/core/marking';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { MissingFile } from '../../components/MissingFile';
+import {
+  isFileMissing,
+  MissingFile,
+  TrackProblem,
+} from '../../components/MissingFile';
 import { ProblemNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { songScreen } from '../../components/songScreen';
@@ -53,8 +57,6 @@ const BeatMarker = ({ song }) => {
     if (song.fileUri) playIfUnmarked();
   }, [song.fileUri]);
 
-  const isFileMissing =
-    player.problem?.code === 'playback.problems.fileMissing';
   const parts = { song, player, marking, goTo };
   const Step = STEPS[step];
   return (
@@ -63,7 +65,7 @@ const BeatMarker = ({ song }) => {
       actions={<UndoRedo {...marking.history} />}
       scrollRef={scroller}
       footer={<MarkerFooter {...parts} step={step} task={task} save={save} />}>
-      {isFileMissing ? (
+      {isFileMissing(player.problem) ? (
         <MissingFile song={song} />
       ) : (
         <>
@@ -73,13 +75,7 @@ const BeatMarker = ({ song }) => {
             canGoOn={hasBeats(marking.draft)}
             onChoose={goTo}
           />
-          <ProblemNotice
-            error={player.problem}
-            action={{
-              label: t('common.tryAgain'),
-              onPress: () => track.load({ song }, { fromMs: track.heardAt() }),
-            }}
-          />
+          <TrackProblem song={song} track={track} problem={player.problem} />
           <ProblemNotice error={clickProblem} />
           <Step
             {...parts}

@@ -17,10 +17,7 @@ const Body = ({ guide }) => {
   const { Article, markdown, problem, retry } = useArticle(guide.id);
   if (Article) return <Article markdown={markdown} examples={guide.examples} />;
   return problem ? (
-    <ProblemNotice
-      error={problem}
-      action={{ label: t('common.tryAgain'), onPress: retry }}
-    />
+    <ProblemNotice error={problem} onRetry={retry} />
   ) : (
     <ActivityIndicator
       aria-label={t('learn.guides.opening')}

@@ -71,10 +71,7 @@ export const LabScreen = () => {
           onPress={loop.toggle}
         />
       }>
-      <ProblemNotice
-        error={loop.problem}
-        action={{ label: t('common.tryAgain'), onPress: loop.renew }}
-      />
+      <ProblemNotice error={loop.problem} onRetry={loop.renew} />
       <Count loop={loop} length={mix.count} />
       <Card gap={0} style={{ paddingVertical: 6 }}>
         {rows.map((row) => (

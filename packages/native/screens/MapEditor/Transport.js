@@ -8,8 +8,7 @@ import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
-import { MissingFile } from '../../components/MissingFile';
-import { ProblemNotice } from '../../components/Notice';
+import { TrackProblem } from '../../components/MissingFile';
 import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
 import { buzzForTap } from '../../device/haptics';
@@ -71,21 +70,6 @@ const LinkHelp = ({ song, player: { track, isPlaying, cueMs } }) => {
   );
 };
 
-const NoSound = ({ song, player: { track, problem } }) => {
-  const t = useTranslator();
-  return problem.code === 'playback.problems.fileMissing' ? (
-    <MissingFile song={song} />
-  ) : (
-    <ProblemNotice
-      error={problem}
-      action={{
-        label: t('common.tryAgain'),
-        onPress: () => track.load({ song }),
-      }}
-    />
-  );
-};
-
 /** Plays the song, or follows it in another app, and cuts it as it goes. */
 export const Transport = memo(({ song, player, onCut }) => {
   const t = useTranslator();
@@ -117,7 +101,7 @@ export const Transport = memo(({ song, player, onCut }) => {
         />
       </Row>
       {isLink && <LinkHelp song={song} player={player} />}
-      {problem && <NoSound song={song} player={player} />}
+      <TrackProblem song={song} track={track} problem={problem} />
     </>
   );
 });

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
-import { MissingFile } from '../../components/MissingFile';
+import { isFileMissing, MissingFile } from '../../components/MissingFile';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Round } from '../../components/round/Round';
@@ -16,7 +16,6 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { saveSession } from '../../stores/sessions';
 import { useSetup } from './useSetup';
 
-const FILE_MISSING = 'playback.problems.fileMissing';
 const ROOMY_HEIGHT = 780;
 
 export const RoundScreen = ({ navigation }) => {
@@ -78,9 +77,7 @@ export const RoundScreen = ({ navigation }) => {
           />
         </Buttons>
       }>
-      {song && result.problem?.code === FILE_MISSING && (
-        <MissingFile song={song} />
-      )}
+      {song && isFileMissing(result.problem) && <MissingFile song={song} />}
     </RoundResult>
   );
 };
