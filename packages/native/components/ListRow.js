@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { GAP } from '../config/theme';
+import { roomForText } from '../config/largeText';
+import { GAP, TOUCH } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -8,13 +9,19 @@ import { Touchable } from './Touchable';
 
 const styles = StyleSheet.create({
   main: {
-    flex: 1,
+    ...roomForText(110),
     minHeight: 52,
     paddingVertical: 12,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
   },
+  withControl: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingVertical: 4,
+  },
+  besideControl: { minHeight: TOUCH, paddingVertical: 8 },
 });
 
 /**
@@ -36,8 +43,8 @@ export const ListRow = ({
   const Main = props.onPress ? Touchable : View;
   const hasChevron = props.onPress && !control;
   return (
-    <Row gap={8} style={style}>
-      <Main style={styles.main} {...props}>
+    <Row gap={8} rowGap={0} style={[control && styles.withControl, style]}>
+      <Main style={[styles.main, control && styles.besideControl]} {...props}>
         {leading}
         <Column fills gap={0}>
           <AppText variant="strong" tone={tone} numberOfLines={lines}>

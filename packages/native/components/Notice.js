@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { roomForText } from '../config/largeText';
 import { RADIUS } from '../config/theme';
 import { useSpoken } from '../hooks/useSpoken';
 import { themedStyles } from '../hooks/useTheme';
@@ -33,7 +34,7 @@ const useStyles = themedStyles(({ colors }) => ({
   good: { backgroundColor: colors.goodTint },
   warning: { backgroundColor: colors.warningTint },
   danger: { backgroundColor: colors.dangerTint },
-  sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  sentence: roomForText(190),
 }));
 
 /** A sentence with an icon, and with `action` the props of a small button. */

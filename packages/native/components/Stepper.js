@@ -58,6 +58,7 @@ export const Stepper = ({
             variant="note"
             tone="note"
             isCentred
+            maxFontSizeMultiplier={1.3}
             style={styles.caption}>
             {caption}
           </AppText>

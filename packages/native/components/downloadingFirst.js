@@ -29,7 +29,7 @@ const Progress = ({ song, share }) => {
     <Column gap={20} style={styles.centre}>
       <ProgressRing label={label} share={share} size={140}>
         <AppText variant="title">
-          {t('catalogue.percent', { percent: Math.floor(share * 100) })}
+          {t('common.percent', { percent: Math.floor(share * 100) })}
         </AppText>
       </ProgressRing>
       <Column gap={4}>

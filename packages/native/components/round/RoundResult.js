@@ -3,6 +3,7 @@ import { LEAST_TAPS } from '@unocho/core/training';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { roomForText } from '../../config/largeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useProfile } from '../../stores/profile';
 import { AppText } from '../AppText';
@@ -18,7 +19,7 @@ import { describeOffset, listCounts } from './words';
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'stretch' },
-  figure: { paddingHorizontal: 4, paddingVertical: 12 },
+  figure: { ...roomForText(84), paddingHorizontal: 4, paddingVertical: 12 },
   incomplete: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   reason: { maxWidth: 290 },
 });
@@ -35,7 +36,6 @@ const sentenceOf = (t, { code, played, mode, beats }) =>
 
 const Figure = ({ value, unit }) => (
   <Card
-    fills
     accessible
     role="group"
     aria-label={`${value} ${unit}`}
@@ -65,14 +65,14 @@ const Scored = ({ result, score, tip, children }) => {
           text={t('trainer.calibration.suspected')}
         />
       )}
-      <Row gap={8} style={styles.figures}>
+      <Row wraps gap={8} style={styles.figures}>
         <Figure value={offset} unit={offsetUnit} />
         <Figure
           value={Math.round(result.steadinessMs)}
           unit={t('trainer.result.spread')}
         />
         <Figure
-          value={t('trainer.percent', {
+          value={t('common.percent', {
             percent: Math.round(result.beatAccuracyPct),
           })}
           unit={t('trainer.result.accuracy')}

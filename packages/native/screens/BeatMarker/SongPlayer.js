@@ -1,6 +1,6 @@
 import { clamp } from '@unocho/core/numbers';
 import { formatTime, joinFacts } from '@unocho/core/songs';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -90,7 +90,7 @@ const LinkPlayer = ({ song, player, tempo }) => {
     return <PillButton kind="outline" {...openLink} />;
   }
   const stop = {
-    icon: Square,
+    icon: CircleStop,
     label: t('marker.link.stop'),
     onPress: player.track.pause,
   };

@@ -31,6 +31,7 @@ export const StepTabs = ({ steps, step, canGoOn, onChoose }) => {
             style={[styles.bar, index <= steps.indexOf(step) && styles.reached]}
           />
           <AppText
+            maxFontSizeMultiplier={1.3}
             variant={each === step ? 'label' : 'note'}
             tone={each === step ? 'text' : 'note'}>
             {t(`marker.steps.${each}`)}

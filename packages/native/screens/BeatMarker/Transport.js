@@ -1,11 +1,13 @@
 import { formatTime } from '@unocho/core/songs';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { PlayButton } from '../../components/PlayButton';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSecond } from '../../hooks/useSecond';
 import { useTranslator } from '../../hooks/useTranslator';
 import { skipEights } from './Stretch';
@@ -13,6 +15,7 @@ import { skipEights } from './Stretch';
 /** Without a `click` to switch, the BPM takes its place. */
 export const Transport = ({ player, marking, click }) => {
   const t = useTranslator();
+  const isNarrow = useIsNarrow();
   const { track, isPlaying } = player;
   const skip = (eights, icon, name) => (
     <IconButton
@@ -34,6 +37,7 @@ export const Transport = ({ player, marking, click }) => {
       <Row fills justify="flex-end">
         {click ? (
           <Chip
+            icon={!isNarrow && Volume2}
             label={t('marker.check.click')}
             isSelected={click.isOn}
             isDisabled={!marking.follower.peaks}

@@ -47,7 +47,8 @@ export const SectionCard = () => {
   const [before, after] = next
     ? t('count.next', { ...next, name: NAME }).split(NAME)
     : [];
-  const mostLetters = useWindowDimensions().width / WIDTH_PER_LETTER;
+  const { width, fontScale } = useWindowDimensions();
+  const mostLetters = width / fontScale / WIDTH_PER_LETTER;
   const isLarge = section && label.length <= mostLetters;
   // Alone, "2 of 8" could be taken for the count.
   const namesEight = section && label.length <= mostLetters * 0.65;

@@ -11,6 +11,7 @@ import { Column, Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { MenuSheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
+import { roomForText } from '../../config/largeText';
 import { buzzForTap } from '../../device/haptics';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -30,7 +31,8 @@ const SIGNS = ['−', '', '+'];
 const styles = StyleSheet.create({
   controls: { width: '100%', maxWidth: 460, alignSelf: 'center' },
   row: { alignItems: 'stretch' },
-  nudge: { minWidth: 158 },
+  nudge: { minWidth: 158, flexGrow: 1 },
+  resync: { ...roomForText(110), flexGrow: 4 },
   moved: { flexGrow: 1 },
 });
 
@@ -48,7 +50,7 @@ const KeepOffer = ({ resyncedAtMs }) => {
     },
   });
   return (
-    <Row gap={7}>
+    <Row wraps gap={7} rowGap={0}>
       <AppText role="status" variant="label" style={styles.moved}>
         {t('count.resync.moved')}
       </AppText>
@@ -87,7 +89,7 @@ export const SyncControls = () => {
   return (
     <Column gap={6} style={[styles.controls, guard]}>
       {resyncedAtMs !== null && <KeepOffer resyncedAtMs={resyncedAtMs} />}
-      <Row gap={8} style={styles.row}>
+      <Row wraps gap={8} style={styles.row}>
         <Stepper
           label={t('count.nudge.label')}
           caption={t('count.nudge.label')}
@@ -98,7 +100,7 @@ export const SyncControls = () => {
           style={styles.nudge}
         />
         <PillButton
-          fills
+          style={styles.resync}
           kind="accent"
           label={t(isNarrow ? 'count.resync.short' : 'count.resync.label')}
           spokenLabel={t('count.resync.label')}

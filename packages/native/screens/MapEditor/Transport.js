@@ -11,6 +11,7 @@ import { Column, Row } from '../../components/Layout';
 import { TrackProblem } from '../../components/MissingFile';
 import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
+import { roomForText } from '../../config/largeText';
 import { buzzForTap } from '../../device/haptics';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -46,8 +47,8 @@ const LinkHelp = ({ song, player: { track, isPlaying, cueMs } }) => {
   );
   const cue = eightAtTime(song.beatMap, cueMs) ? 'cueTime' : 'cueStart';
   return (
-    <Row gap={7}>
-      <Column fills>
+    <Row wraps gap={7}>
+      <Column style={roomForText(90)}>
         <AppText variant="note" tone="note">
           {t(`editor.link.${isPlaying ? 'running' : cue}`, {
             time: formatTime(cueMs),
