@@ -7,21 +7,27 @@ const styles = StyleSheet.create({
   fills: { flex: 1, minWidth: 0 },
 });
 
-export const Column = ({ gap = GAP, rowGap = gap, fills, style, ...props }) => (
+// On web, a style from a sheet is a class, which costs less than an inline one.
+const spacings = {};
+const spacingOf = (columnGap, rowGap, justifyContent) =>
+  (spacings[[columnGap, rowGap, justifyContent]] ??= StyleSheet.create({
+    spacing: { columnGap, rowGap, justifyContent },
+  }).spacing);
+
+export const Column = ({
+  gap = GAP,
+  rowGap = gap,
+  justify,
+  fills,
+  style,
+  ...props
+}) => (
   <View
-    style={[{ columnGap: gap, rowGap }, fills && styles.fills, style]}
+    style={[spacingOf(gap, rowGap, justify), fills && styles.fills, style]}
     {...props}
   />
 );
 
-export const Row = ({ wraps, justify, style, ...props }) => (
-  <Column
-    style={[
-      styles.row,
-      wraps && styles.wraps,
-      { justifyContent: justify },
-      style,
-    ]}
-    {...props}
-  />
+export const Row = ({ wraps, style, ...props }) => (
+  <Column style={[styles.row, wraps && styles.wraps, style]} {...props} />
 );
