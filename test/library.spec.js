@@ -1,3 +1,4 @@
+import { range } from '@unocho/core/numbers';
 import { button, expect, openApp, openTab, test, text } from './support/app.js';
 import { clicksFor, fileSong, linkSong } from './support/songs.js';
 import { audiblePlayers, playbackEpochMs } from './support/sound.js';
@@ -71,6 +72,25 @@ test('search is blind to case and accents, and the dance narrows it', async ({
   await page.getByRole('radio', { name: 'Salsa' }).click();
   await button(page, 'Show all songs').click();
   await expect(row(page, 'Presión')).toBeVisible();
+});
+
+test('a long list draws few rows while it is covered, and then catches up', async ({
+  page,
+}) => {
+  const many = range(200).map((number) =>
+    linkSong({ id: `son-${number}`, title: `Son ${number}` }),
+  );
+  await openApp(page, { path: '/library', songs: many });
+  await button(page, /^Son 0 /).click();
+  await button(page, 'More').click();
+  await button(page, 'Edit details').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Guajira');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit map')).toBeVisible();
+  expect(await page.getByText(/^Son \d+$/).count()).toBeLessThan(40);
+
+  await button(page, 'Back').click();
+  await expect(button(page, /^Guajira/)).toBeVisible();
 });
 
 test('details are edited, stay text, and leave the map alone', async ({

@@ -41,7 +41,7 @@ export const openApp = async (
   await page.goto('/blank');
   await storeFiles(page, { ...Object.fromEntries(copies), ...files });
   await page.goto(path);
-  await page.getByRole('heading').first().waitFor();
+  await page.getByRole('main').first().waitFor();
 };
 
 export const button = (page, name) =>

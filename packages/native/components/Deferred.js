@@ -1,5 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useIsPainted } from '../hooks/useIsPainted';
 
-/** Drawn just after the rest of its screen, which then opens sooner. */
-export const Deferred = ({ children }) =>
-  useDeferredValue(true, false) ? children : null;
+/** Drawn a frame after what is around it, which then answers a press sooner. */
+export const Deferred = ({ children }) => (useIsPainted() ? children : null);

@@ -13,6 +13,7 @@ import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { hideMessage, useDialogs } from '../stores/dialogs';
 import { AppText } from './AppText';
+import { Deferred } from './Deferred';
 import { PillButton } from './PillButton';
 
 const MESSAGE_MS = 2500;
@@ -54,32 +55,34 @@ const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
   return (
     <AlertDialog isOpen onClose={() => answer(false)}>
       <AlertDialogBackdrop aria-hidden tabIndex={-1} />
-      <AlertDialogContent
-        aria-modal
-        role="alertdialog"
-        aria-label={title}
-        style={styles.dialog}
-        {...entrance}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={{ gap: GAP }}>
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            numberOfLines={4}>
-            {title}
-          </AppText>
-          <AppText tone="note">{text}</AppText>
-        </ScrollView>
-        <PillButton
-          kind="outline"
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={() => answer(false)}
-          style={styles.confirm}
-        />
-        <PillButton label={confirmLabel} onPress={() => answer(true)} />
-      </AlertDialogContent>
+      <Deferred>
+        <AlertDialogContent
+          aria-modal
+          role="alertdialog"
+          aria-label={title}
+          style={styles.dialog}
+          {...entrance}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={{ gap: GAP }}>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              numberOfLines={4}>
+              {title}
+            </AppText>
+            <AppText tone="note">{text}</AppText>
+          </ScrollView>
+          <PillButton
+            kind="outline"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => answer(false)}
+            style={styles.confirm}
+          />
+          <PillButton label={confirmLabel} onPress={() => answer(true)} />
+        </AlertDialogContent>
+      </Deferred>
     </AlertDialog>
   );
 };

@@ -9,6 +9,7 @@ import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
 import { HeaderAction } from './IconButton';
 import { Row } from './Layout';
+import { useHasOpened } from './RouteFrame';
 
 const useStyles = themedStyles(({ colors }) => ({
   header: { backgroundColor: colors.header },
@@ -28,8 +29,11 @@ export const Header = ({
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  // The browser's tab takes its name from here.
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const hasOpened = useHasOpened();
+  // The browser's tab takes its name from here. It renders the navigator again.
+  useEffect(() => {
+    if (hasOpened) navigation.setOptions({ title });
+  }, [hasOpened, navigation, title]);
 
   return (
     <View role="banner" style={[styles.header, { paddingTop: top }]}>

@@ -8,6 +8,7 @@ import { useOverflow } from '../hooks/useOverflow';
 import { themedStyles } from '../hooks/useTheme';
 import { DockedPlayer } from './DockedPlayer';
 import { Header } from './Header';
+import { useHasOpened } from './RouteFrame';
 import { StorageNotice } from './StorageNotice';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -37,6 +38,7 @@ export const Screen = ({
   ...header
 }) => {
   const styles = useStyles();
+  const hasOpened = useHasOpened();
   const { bottom, left, right } = useSafeAreaInsets();
   const page = useRef();
   useFocusEffect(useCallback(() => holdFocus(page.current), []));
@@ -51,32 +53,34 @@ export const Screen = ({
     <View ref={page} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.fills}>
         {!banner && <Header hasBack={!isTab} style={column} {...header} />}
-        <View role="main" style={[styles.fills, clearOfEdges]}>
-          {!banner && <StorageNotice style={[column, styles.notice]} />}
-          {scrolls ? (
-            <ScrollView
-              ref={scrollRef}
-              {...measuring}
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ flexGrow: 1 }}>
-              {banner}
-              <View
-                style={[
-                  column,
-                  styles.content,
-                  footer && { paddingBottom: 4 },
-                ]}>
-                {children}
-              </View>
-            </ScrollView>
-          ) : (
-            <View style={[column, styles.fills]}>{children}</View>
-          )}
-          {footer && overflows && <View style={styles.edge} />}
-          {footer && <View style={[column, styles.footer]}>{footer}</View>}
-          <DockedPlayer />
-        </View>
+        {(hasOpened || banner) && (
+          <View role="main" style={[styles.fills, clearOfEdges]}>
+            {!banner && <StorageNotice style={[column, styles.notice]} />}
+            {scrolls ? (
+              <ScrollView
+                ref={scrollRef}
+                {...measuring}
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ flexGrow: 1 }}>
+                {banner}
+                <View
+                  style={[
+                    column,
+                    styles.content,
+                    footer && { paddingBottom: 4 },
+                  ]}>
+                  {children}
+                </View>
+              </ScrollView>
+            ) : (
+              <View style={[column, styles.fills]}>{children}</View>
+            )}
+            {footer && overflows && <View style={styles.edge} />}
+            {footer && <View style={[column, styles.footer]}>{footer}</View>}
+            <DockedPlayer />
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

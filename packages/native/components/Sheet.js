@@ -13,6 +13,7 @@ import { useEntrance } from '../hooks/useEntrance';
 import { themedStyles, ThemeProvider, useTheme } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
+import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -51,45 +52,47 @@ export const Sheet = ({ title, onClose, children }) => {
   return (
     <Actionsheet isOpen onClose={onClose}>
       <ActionsheetBackdrop aria-hidden tabIndex={-1} />
-      <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
-        <ActionsheetContent
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          animate={IN_PLACE}
-          style={styles.sheet}
-          {...entrance}>
-          <ThemeProvider mode={mode}>
-            <ActionsheetDragIndicatorWrapper>
-              <ActionsheetDragIndicator />
-            </ActionsheetDragIndicatorWrapper>
-            <Row justify="space-between" style={styles.top}>
-              <AppText
-                role="heading"
-                aria-level={2}
-                variant="heading"
-                numberOfLines={2}>
-                {title}
-              </AppText>
-              <IconButton
-                icon={X}
-                tone="note"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
-              contentContainerStyle={[
-                styles.body,
-                { paddingBottom: bottom + GAP },
-              ]}>
-              {children}
-            </ScrollView>
-          </ThemeProvider>
-        </ActionsheetContent>
-      </KeyboardAvoidingView>
+      <Deferred>
+        <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+          <ActionsheetContent
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            animate={IN_PLACE}
+            style={styles.sheet}
+            {...entrance}>
+            <ThemeProvider mode={mode}>
+              <ActionsheetDragIndicatorWrapper>
+                <ActionsheetDragIndicator />
+              </ActionsheetDragIndicatorWrapper>
+              <Row justify="space-between" style={styles.top}>
+                <AppText
+                  role="heading"
+                  aria-level={2}
+                  variant="heading"
+                  numberOfLines={2}>
+                  {title}
+                </AppText>
+                <IconButton
+                  icon={X}
+                  tone="note"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </Row>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroller}
+                contentContainerStyle={[
+                  styles.body,
+                  { paddingBottom: bottom + GAP },
+                ]}>
+                {children}
+              </ScrollView>
+            </ThemeProvider>
+          </ActionsheetContent>
+        </KeyboardAvoidingView>
+      </Deferred>
     </Actionsheet>
   );
 };

@@ -1,4 +1,4 @@
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../device/motion';
 
 const AT_ONCE = { transition: { type: 'timing', duration: 0 } };
 

@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Platform } from 'react-native';
+import { RouteFrame } from '../components/RouteFrame';
 import { MARGIN } from '../config/theme';
+import { useReducedMotion } from '../device/motion';
 
 /*
  * A route is { path, screen }. `path` is its address on web, and `screen` is a
@@ -15,18 +17,29 @@ const STACK_OPTIONS = {
   gestureResponseDistance: MARGIN,
 };
 
+// A slide would share the thread that is drawing, and RouteFrame does the hiding.
+const ON_WEB = { animation: 'none', detachPreviousScreen: false };
+
 /** A stack's screen options, with no slide for those who ask for less motion. */
 export const useStackOptions = (options) => ({
   ...STACK_OPTIONS,
   ...options,
+  ...Platform.select({ web: ON_WEB }),
   ...(useReducedMotion() && { animation: 'none' }),
 });
 
 export const Stack = createStackNavigator();
 
+const framed = ({ children }) => <RouteFrame>{children}</RouteFrame>;
+
 export const screensOf = (routes) =>
   Object.entries(routes).map(([name, { screen }]) => (
-    <Stack.Screen key={name} name={name} getComponent={screen} />
+    <Stack.Screen
+      key={name}
+      name={name}
+      getComponent={screen}
+      layout={framed}
+    />
   ));
 
 export const linksOf = (routes) =>

@@ -4,6 +4,7 @@ import { PillButton } from '../components/PillButton';
 import { Screen } from '../components/Screen';
 import { SongDetailsFields } from '../components/SongDetailsFields';
 import { songScreen } from '../components/songScreen';
+import { afterPaint } from '../device/afterPaint';
 import { useAction } from '../hooks/useAction';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useTranslator } from '../hooks/useTranslator';
@@ -16,6 +17,7 @@ const EditSong = ({ song, navigation }) => {
   const { values, errors } = checkForm(SongDetailsSchema, details);
   const allowLeaving = useLeaveGuard(changes !== null);
   const save = useAction(async () => {
+    await afterPaint();
     await saveSong({ ...song, ...values });
     allowLeaving();
     navigation.popTo('SongDetail', { songId: song.id });
@@ -26,6 +28,7 @@ const EditSong = ({ song, navigation }) => {
       footer={
         <PillButton
           label={t('common.save')}
+          isBusy={save.isBusy}
           isDisabled={!values}
           onPress={save.run}
         />

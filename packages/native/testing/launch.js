@@ -6,6 +6,9 @@ import { documents } from '../device/files';
 import { phoneFaultsIn } from './phoneFaults';
 import { passTime } from './time';
 
+// A screen or a sheet is whole a frame after it opens.
+const OPENING_MS = 20;
+
 /** Starts the whole app on a phone that has used it before. */
 export const launch = async ({
   profile,
@@ -29,6 +32,7 @@ export const relaunch = async () => {
   render(<App />);
   await wait(0);
   await screen.findAllByRole('heading');
+  await wait(OPENING_MS);
 };
 
 export const wait = (ms) => act(() => passTime(ms));
@@ -39,6 +43,7 @@ export const press = async (name, role = 'button') => {
   expect(phoneFaultsIn(screen.toJSON())).toEqual([]);
   fireEvent.press(control);
   await wait(0);
+  await wait(OPENING_MS);
 };
 
 /** Touches a timed control, stamped as the phone would stamp it. */

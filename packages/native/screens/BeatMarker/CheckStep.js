@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { Deferred } from '../../components/Deferred';
 import { BeatStrip } from './BeatStrip';
 import { Doubts } from './Doubts';
 import { EveryOnePad } from './EveryOnePad';
@@ -15,26 +16,12 @@ import { useIsShort } from './useIsShort';
 
 const STRIP_HEIGHTS = { full: 108, short: 40 };
 
-const FRAME_MS = 20;
-
-// The long lower half waits until the press that led here has been answered.
-// useDeferredValue would starve, as the playhead renders on every frame.
-const useAFrameLater = (isWanted) => {
-  const [wasWanted, setWanted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setWanted(isWanted), FRAME_MS);
-    return () => clearTimeout(timer);
-  }, [isWanted]);
-  return isWanted && wasWanted;
-};
-
 export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
   const isShort = useIsShort();
   // The beats whose last 1s the user has heard and found right.
   const [heardMap, setHeardMap] = useState(null);
   const parts = { song, player, marking };
   const isLink = song.source === 'link';
-  const hasRepairs = useAFrameLater(!task);
   const finishTask = () => goTo('check');
 
   return (
@@ -65,8 +52,8 @@ export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
           onMended={finishTask}
         />
       )}
-      {hasRepairs && (
-        <>
+      {!task && (
+        <Deferred>
           {marking.follower.stage !== 'followed' && (
             <FollowStatus marking={marking} />
           )}
@@ -79,7 +66,7 @@ export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
           </TempoCard>
           <Repairs {...parts} goTo={goTo} />
           <FineRepairs {...parts} />
-        </>
+        </Deferred>
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasOne, withNewBeats } from '@unocho/core/marking';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { afterPaint } from '../../device/afterPaint';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { saveSong } from '../../stores/songs';
@@ -16,6 +17,7 @@ export const useSaveBeats = (song, marking) => {
   if (askedFor && !isAsked) setAskedFor(null);
 
   const saving = useAction(async () => {
+    await afterPaint();
     let isSaved = false;
     try {
       // A failed write is shown by every screen, and the draft stays.

@@ -1,9 +1,10 @@
 import { memo, useState } from 'react';
 import { ActivityIndicator, Text, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { FONTS, PILL, ROSE, tightLine } from '../../config/theme';
+import { useReducedMotion } from '../../device/motion';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { countOf, useCountAlong } from '../../stores/countAlongState';

@@ -4,6 +4,7 @@ import { placeInNextLoop } from '@unocho/core/lab';
 import { wrap } from '@unocho/core/numbers';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
+import { afterPaint } from '../../device/afterPaint';
 import { loadBank, useTrack } from '../../playback';
 
 // A player's own looping leaves a gap, so a long take hands over to the next.
@@ -30,8 +31,8 @@ export const useLoop = (piece) => {
 
   const renew = useThrottledCallback(() => {
     const asked = wanted.current;
-    loadBank(instrumentsOf(asked))
-      .then((bank) => {
+    Promise.all([loadBank(instrumentsOf(asked)), afterPaint()])
+      .then(([bank]) => {
         if (asked === wanted.current) handOver(track, asked, bank);
         setError(null);
       })

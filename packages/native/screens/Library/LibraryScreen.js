@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
@@ -10,20 +9,10 @@ import { Screen } from '../../components/Screen';
 import { useTranslator } from '../../hooks/useTranslator';
 import { retryCatalogue } from '../../stores/catalogue';
 import { LibraryFilters } from './LibraryFilters';
-import { kindOf, LibraryItem } from './LibraryItem';
+import { SongList } from './SongList';
 import { useLibraryItems } from './useLibraryItems';
 
-const LIST = {
-  renderItem: ({ item }) => <LibraryItem item={item} />,
-  keyExtractor: ({ kind, source, id }) => `${kind ?? source}/${id}`,
-  getItemType: kindOf,
-  // A keystroke redraws the rows beyond the screen's edge too.
-  drawDistance: 150,
-  maintainVisibleContentPosition: { disabled: true },
-  keyboardShouldPersistTaps: 'handled',
-};
-
-export const LibraryScreen = ({ navigation }) => {
+const Songs = () => {
   const t = useTranslator();
   const [typed, setTyped] = useState('');
   const [dance, setDance] = useState(null);
@@ -40,6 +29,34 @@ export const LibraryScreen = ({ navigation }) => {
     setDance(null);
   };
   return (
+    <>
+      <LibraryFilters
+        query={typed}
+        onQuery={setTyped}
+        dance={dance}
+        onDance={setDance}
+      />
+      {items.length ? (
+        <SongList ref={list} items={items} />
+      ) : (
+        <EmptyState
+          icon={SearchX}
+          title={t('songs.library.noMatch.title')}
+          text={t('songs.library.noMatch.text')}
+          action={{
+            kind: 'outline',
+            label: t('songs.library.noMatch.action'),
+            onPress: showAll,
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+export const LibraryScreen = ({ navigation }) => {
+  const t = useTranslator();
+  return (
     <Screen
       isTab
       scrolls={false}
@@ -54,26 +71,7 @@ export const LibraryScreen = ({ navigation }) => {
           />
         </>
       }>
-      <LibraryFilters
-        query={typed}
-        onQuery={setTyped}
-        dance={dance}
-        onDance={setDance}
-      />
-      {items.length ? (
-        <FlashList ref={list} data={items} {...LIST} />
-      ) : (
-        <EmptyState
-          icon={SearchX}
-          title={t('songs.library.noMatch.title')}
-          text={t('songs.library.noMatch.text')}
-          action={{
-            kind: 'outline',
-            label: t('songs.library.noMatch.action'),
-            onPress: showAll,
-          }}
-        />
-      )}
+      <Songs />
     </Screen>
   );
 };

@@ -7,6 +7,7 @@ import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { songScreen } from '../../components/songScreen';
 import { UndoRedo } from '../../components/UndoRedo';
+import { afterPaint } from '../../device/afterPaint';
 import { useAction } from '../../hooks/useAction';
 import { useAwake } from '../../hooks/useAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -35,6 +36,7 @@ const MapEditor = ({ song, navigation }) => {
   const unseen = misnamed.find((section) => section !== draft.selected);
 
   const save = useAction(async () => {
+    await afterPaint();
     // Every screen tells of a failed save; the draft stays, to be saved again.
     if (!(await saveSong(withSections(song, draft.sections)))) return;
     allowLeaving();
@@ -55,6 +57,7 @@ const MapEditor = ({ song, navigation }) => {
       <ProblemNotice error={save.error} />
       <PillButton
         label={t('editor.save')}
+        isBusy={save.isBusy}
         isDisabled={Boolean(blocker)}
         onPress={save.run}
       />

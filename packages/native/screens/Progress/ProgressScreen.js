@@ -1,7 +1,6 @@
 import { recentEntries } from '@unocho/core/progress';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo } from 'react';
-import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useStreak } from '../../hooks/useStreak';
@@ -63,9 +62,7 @@ export const ProgressScreen = ({ navigation }) => {
   const t = useTranslator();
   return (
     <Screen isTab title={t('common.tabs.ProgressTab')}>
-      <Deferred>
-        <History navigation={navigation} />
-      </Deferred>
+      <History navigation={navigation} />
     </Screen>
   );
 };

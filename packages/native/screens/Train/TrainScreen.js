@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badge';
 import { HeroCard, ListCard } from '../../components/Card';
-import { Deferred } from '../../components/Deferred';
 import { Group } from '../../components/Group';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -77,26 +76,24 @@ export const TrainScreen = ({ navigation }) => {
           </Column>
         </ListRow>
       </ListCard>
-      <Deferred>
-        <Group title={t('trainer.train.drills')}>
-          <ListCard>
-            {MAIN_MODES.map((mode) => (
-              <ListRow
-                key={mode}
-                title={t(`trainer.modes.${mode}.name`)}
-                note={t(`trainer.modes.${mode}.line`)}
-                onPress={() => {
-                  changeSetup({ mode });
-                  openTrainer();
-                }}>
-                <View style={styles.picture}>
-                  <TargetStrip mode={mode} />
-                </View>
-              </ListRow>
-            ))}
-          </ListCard>
-        </Group>
-      </Deferred>
+      <Group title={t('trainer.train.drills')}>
+        <ListCard>
+          {MAIN_MODES.map((mode) => (
+            <ListRow
+              key={mode}
+              title={t(`trainer.modes.${mode}.name`)}
+              note={t(`trainer.modes.${mode}.line`)}
+              onPress={() => {
+                changeSetup({ mode });
+                openTrainer();
+              }}>
+              <View style={styles.picture}>
+                <TargetStrip mode={mode} />
+              </View>
+            </ListRow>
+          ))}
+        </ListCard>
+      </Group>
     </Screen>
   );
 };

@@ -1,6 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
 import { ListCard } from '../../components/Card';
-import { Deferred } from '../../components/Deferred';
 import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
 import { PillButton } from '../../components/PillButton';
@@ -31,27 +30,25 @@ export const TrainerScreen = ({ navigation }) => {
       }>
       <CalibrationOffer />
       <ModePicker setup={setup} song={song} />
-      <Deferred>
-        <MusicPicker setup={setup} song={song} />
-        <Group title={t('trainer.setup.helps')}>
-          <ListCard>
-            {HELPS.map((help) => (
-              <ListRow
-                key={help}
-                title={t(`trainer.setup.${help}.title`)}
-                note={t(`trainer.setup.${help}.note`)}
-                control={
-                  <Toggle
-                    label={t(`trainer.setup.${help}.title`)}
-                    isOn={setup[help]}
-                    onChange={(isOn) => changeSetup({ [help]: isOn })}
-                  />
-                }
-              />
-            ))}
-          </ListCard>
-        </Group>
-      </Deferred>
+      <MusicPicker setup={setup} song={song} />
+      <Group title={t('trainer.setup.helps')}>
+        <ListCard>
+          {HELPS.map((help) => (
+            <ListRow
+              key={help}
+              title={t(`trainer.setup.${help}.title`)}
+              note={t(`trainer.setup.${help}.note`)}
+              control={
+                <Toggle
+                  label={t(`trainer.setup.${help}.title`)}
+                  isOn={setup[help]}
+                  onChange={(isOn) => changeSetup({ [help]: isOn })}
+                />
+              }
+            />
+          ))}
+        </ListCard>
+      </Group>
     </Screen>
   );
 };

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { PixelRatio, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { useReducedMotion } from '../../../device/motion';
 import { useFrameValue } from '../../../hooks/useFrameValue';
 import { themedStyles } from '../../../hooks/useTheme';
 import { isInView, pxOf } from './viewport';

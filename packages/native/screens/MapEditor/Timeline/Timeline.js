@@ -102,9 +102,8 @@ export const Timeline = ({ song, draft, player }) => {
       <Card ref={card} gap={0} style={styles.card}>
         <GestureDetector gesture={gestures.all} touchAction="pan-y">
           <View
-            // A screen that is covered has no width on web.
             onLayout={({ nativeEvent: { layout } }) =>
-              layout.width && viewport.change({ width: layout.width })
+              viewport.change({ width: layout.width })
             }
             style={[styles.window, { height }]}>
             <Scrolled viewport={viewport}>

@@ -1,7 +1,7 @@
 import { mean } from '@unocho/core/numbers';
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../../device/motion';
 import { LANE_HEIGHT } from './sizes';
 import { useSteadyHandler } from '../useSteadyHandler';
 
