@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { buzzForTap } from '../device/haptics';
 import { onSpaceBar } from '../device/spaceBar';
+import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import { themedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -46,13 +47,10 @@ export const TapPad = ({
 }) => {
   const styles = useStyles();
   const tone = gradient ? 'onColor' : 'accentText';
-  const latestOnTap = useRef();
-  latestOnTap.current = (atMs) => {
+  const tap = useSteadyHandler((atMs) => {
     if (buzzes) buzzForTap();
     onTap(atMs);
-  };
-
-  const tap = useCallback((atMs) => latestOnTap.current(atMs), []);
+  });
   useFocusEffect(
     useCallback(
       () => (isDisabled ? undefined : onSpaceBar(tap)),

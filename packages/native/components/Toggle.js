@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { PILL } from '../config/theme';
 import { themedStyles } from '../hooks/useTheme';
+import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -36,3 +37,11 @@ export const Toggle = ({ isOn, onChange, ...props }) => {
     </Touchable>
   );
 };
+
+export const ToggleRow = ({ title, note, ...toggle }) => (
+  <ListRow
+    title={title}
+    note={note}
+    control={<Toggle label={title} {...toggle} />}
+  />
+);

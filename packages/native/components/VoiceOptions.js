@@ -2,8 +2,7 @@ import { VOICE_PATTERNS } from '@unocho/core/audio';
 import { ChipChoice } from './Chip';
 import { Group } from './Group';
 import { Column } from './Layout';
-import { ListRow } from './ListRow';
-import { Toggle } from './Toggle';
+import { ToggleRow } from './Toggle';
 import { useTranslator } from '../hooks/useTranslator';
 import { updateProfile, useProfile } from '../stores/profile';
 
@@ -12,16 +11,11 @@ export const VoiceOptions = () => {
   const t = useTranslator();
   const profile = useProfile();
   const switchFor = (setting) => (
-    <ListRow
+    <ToggleRow
       title={t(`count.voice.${setting}.title`)}
       note={t(`count.voice.${setting}.note`)}
-      control={
-        <Toggle
-          label={t(`count.voice.${setting}.title`)}
-          isOn={profile[setting]}
-          onChange={(isOn) => updateProfile({ [setting]: isOn })}
-        />
-      }
+      isOn={profile[setting]}
+      onChange={(isOn) => updateProfile({ [setting]: isOn })}
     />
   );
   return (

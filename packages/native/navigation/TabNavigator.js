@@ -1,20 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { homeStack } from './homeStack';
-import { learnStack } from './learnStack';
-import { libraryStack } from './libraryStack';
-import { progressStack } from './progressStack';
-import { settingsStack } from './settingsStack';
 import { TabBar } from './TabBar';
-import { trainStack } from './trainStack';
-
-const TABS = {
-  HomeTab: homeStack,
-  LibraryTab: libraryStack,
-  TrainTab: trainStack,
-  LearnTab: learnStack,
-  ProgressTab: progressStack,
-  SettingsTab: settingsStack,
-};
+import { TABS } from './tabRoutes';
 
 export const TAB_LINKS = Object.fromEntries(
   Object.entries(TABS).map(([name, { links }]) => [name, links]),

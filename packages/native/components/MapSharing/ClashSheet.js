@@ -10,7 +10,7 @@ import { Column } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
-import { Toggle } from '../Toggle';
+import { ToggleRow } from '../Toggle';
 import { MapSummary } from './MapSummary';
 
 const DOUBLE_PRESS_MS = 500;
@@ -54,12 +54,7 @@ export const ClashSheet = ({ clashes, onSettled, onClose }) => {
       )}
       <Column gap={0}>
         {left > 1 && (
-          <ListRow
-            title={forAll}
-            control={
-              <Toggle label={forAll} isOn={isForAll} onChange={setForAll} />
-            }
-          />
+          <ToggleRow title={forAll} isOn={isForAll} onChange={setForAll} />
         )}
         {Object.entries(ICONS).map(([choice, icon]) => (
           <ListRow

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Deferred } from '../../components/Deferred';
+import { useIsShort } from '../../hooks/useIsShort';
 import { BeatStrip } from './BeatStrip';
 import { Doubts } from './Doubts';
 import { EveryOnePad } from './EveryOnePad';
@@ -12,7 +13,6 @@ import { SlipSearch } from './SlipSearch';
 import { SongPlayer } from './SongPlayer';
 import { TempoCard } from './TempoCard';
 import { Transport } from './Transport';
-import { useIsShort } from './useIsShort';
 
 const STRIP_HEIGHTS = { full: 108, short: 40 };
 

@@ -6,8 +6,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import { TapPad } from '../../components/TapPad';
 import { GRADIENTS } from '../../config/theme';
 import { useFrameValue } from '../../hooks/useFrameValue';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useIsShort } from './useIsShort';
 
 // Time enough to reach the phone's own play button.
 const COUNTDOWN_MS = 3000;

@@ -6,6 +6,7 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { GRADIENTS } from '../../config/theme';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
 import { EveryOnePad } from './EveryOnePad';
 import { FollowStatus } from './FollowStatus';
@@ -13,7 +14,6 @@ import { LiveDots } from './LiveDots';
 import { MusicPad } from './MusicPad';
 import { SongPlayer } from './SongPlayer';
 import { TempoHint } from './TempoChips';
-import { useIsShort } from './useIsShort';
 
 export const OneStep = ({ song, player, marking }) => {
   const t = useTranslator();

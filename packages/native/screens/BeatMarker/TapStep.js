@@ -7,12 +7,12 @@ import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
 import { tightLine } from '../../config/theme';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
 import { FollowStatus } from './FollowStatus';
 import { MusicPad } from './MusicPad';
 import { SongPlayer } from './SongPlayer';
 import { TempoChips, TempoHint } from './TempoChips';
-import { useIsShort } from './useIsShort';
 
 const styles = StyleSheet.create({
   figure: { alignItems: 'baseline' },

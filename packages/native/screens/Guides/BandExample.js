@@ -1,6 +1,6 @@
 import { joinFacts } from '@unocho/core/songs';
-import { Pattern } from '../../components/example/Pattern';
-import { useExampleTrack } from '../../components/example/useExampleTrack';
+import { Pattern } from '../../components/learning/Pattern';
+import { useExampleTrack } from '../../components/learning/useExampleTrack';
 import { useTranslator } from '../../hooks/useTranslator';
 import { ExampleCard } from './ExampleCard';
 

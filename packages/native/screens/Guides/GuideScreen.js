@@ -2,13 +2,13 @@ import { guideById } from '@unocho/core/learning';
 import { ActivityIndicator } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
+import { DeadEnd } from '../../components/learning/DeadEnd';
 import { LockedScreen } from '../../components/LockedScreen';
 import { ProblemNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useLocks } from '../../hooks/useLocks';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { DeadEnd } from '../Learn/DeadEnd';
 import { useArticle } from './useArticle';
 
 const Body = ({ guide }) => {

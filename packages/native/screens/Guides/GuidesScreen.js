@@ -1,9 +1,9 @@
 import { GUIDES, TOPICS } from '@unocho/core/learning';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
+import { GuideRow } from '../../components/learning/GuideRow';
 import { Screen } from '../../components/Screen';
 import { useTranslator } from '../../hooks/useTranslator';
-import { GuideRow } from './GuideRow';
 
 export const GuidesScreen = () => {
   const t = useTranslator();

@@ -5,7 +5,6 @@ import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { NextLesson } from '../../components/NextLesson';
 import { Screen } from '../../components/Screen';
 import { SongRow } from '../../components/SongRow';
 import { useSong, useStarterSong } from '../../hooks/useSong';
@@ -14,6 +13,7 @@ import { useToday } from '../../hooks/useToday';
 import { useTranslator } from '../../hooks/useTranslator';
 import { usePractice } from '../../stores/practice';
 import { useSongs } from '../../stores/songs';
+import { NextLesson } from './NextLesson';
 import { SongHero } from './SongHero';
 import { Tally } from './Tally';
 

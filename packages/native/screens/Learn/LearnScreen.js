@@ -6,11 +6,11 @@ import { ListCard } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';
 import { Group } from '../../components/Group';
 import { HeaderAction } from '../../components/IconButton';
+import { GuideRow } from '../../components/learning/GuideRow';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useLearner } from '../../hooks/useLearner';
 import { useTranslator } from '../../hooks/useTranslator';
-import { GuideRow } from '../Guides/GuideRow';
 import { LessonRow } from './LessonRow';
 import { PathSummary } from './PathSummary';
 

@@ -1,9 +1,9 @@
 import { lessonById, stepOf } from '@unocho/core/learning';
+import { DeadEnd } from '../../components/learning/DeadEnd';
 import { LockedScreen } from '../../components/LockedScreen';
 import { useLearner } from '../../hooks/useLearner';
 import { useLessonText } from '../../hooks/useLessonText';
 import { useTranslator } from '../../hooks/useTranslator';
-import { DeadEnd } from '../Learn/DeadEnd';
 import { Lesson } from './Lesson';
 
 const Gate = ({ lesson }) => {

@@ -3,18 +3,19 @@ import Ear from 'lucide-react-native/icons/ear';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Pattern } from '../../components/example/Pattern';
-import { useExampleTrack } from '../../components/example/useExampleTrack';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { Pattern } from '../../components/learning/Pattern';
+import { useExampleTrack } from '../../components/learning/useExampleTrack';
 import { ProblemNotice } from '../../components/Notice';
 import { Touchable } from '../../components/Touchable';
 import { GRADIENTS, RADIUS, tightLine } from '../../config/theme';
 import { useFrameValue } from '../../hooks/useFrameValue';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const TALL_WINDOW = 800;
@@ -48,8 +49,7 @@ const LiveCount = ({ readPlace, size }) => (
 );
 
 const Sign = ({ player: { isOn, readPlace }, isByEar }) => {
-  const { count, icon } =
-    SIZES[useWindowDimensions().height < TALL_WINDOW ? 'short' : 'tall'];
+  const { count, icon } = SIZES[useIsShort(TALL_WINDOW) ? 'short' : 'tall'];
   return (
     <Column aria-hidden style={[styles.sign, { height: count }]}>
       {!isOn && (

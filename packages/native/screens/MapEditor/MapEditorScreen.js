@@ -11,6 +11,7 @@ import { afterPaint } from '../../device/afterPaint';
 import { useAction } from '../../hooks/useAction';
 import { useAwake } from '../../hooks/useAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
 import { saveSong } from '../../stores/songs';
 import { NameNotice, OverlapNotice } from './FaultNotices';
@@ -19,7 +20,6 @@ import { Timeline } from './Timeline/Timeline';
 import { Transport } from './Transport';
 import { useDraft } from './useDraft';
 import { usePlayer } from './usePlayer';
-import { useSteadyHandler } from './useSteadyHandler';
 
 const MapEditor = ({ song, navigation }) => {
   const t = useTranslator();

@@ -4,8 +4,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useRef, useState } from 'react';
 import { Chip, ChipRow } from '../../components/Chip';
 import { TextField } from '../../components/TextField';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useSteadyHandler } from './useSteadyHandler';
 
 const MOST_OWN_NAMES = 12;
 

@@ -12,9 +12,9 @@ import { GroupTitle } from '../../components/Group';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Stepper } from '../../components/Stepper';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
 import { NamePicker } from './NamePicker';
-import { useSteadyHandler } from './useSteadyHandler';
 
 const styles = StyleSheet.create({
   top: { marginTop: -12, marginBottom: -10, marginRight: -10 },

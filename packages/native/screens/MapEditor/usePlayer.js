@@ -2,8 +2,8 @@ import { nearestEight, timeOfEight } from '@unocho/core/beats';
 import { countEndMs } from '@unocho/core/counting';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useFrameValue } from '../../hooks/useFrameValue';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useSongTrack } from '../../playback';
-import { useSteadyHandler } from './useSteadyHandler';
 
 /**
  * The song's track, as the editor moves it. `onReach(eight)` hears how far a

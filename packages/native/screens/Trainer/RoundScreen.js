@@ -3,7 +3,6 @@ import { roundOf, tipFor } from '@unocho/core/training';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
 import { isFileMissing, MissingFile } from '../../components/MissingFile';
@@ -12,6 +11,7 @@ import { PillButton } from '../../components/PillButton';
 import { Round } from '../../components/round/Round';
 import { RoundResult } from '../../components/round/RoundResult';
 import { Screen } from '../../components/Screen';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
 import { saveSession } from '../../stores/sessions';
 import { useSetup } from './useSetup';
@@ -26,7 +26,7 @@ export const RoundScreen = ({ navigation }) => {
     navigation.getState().routes.some(({ name }) => name === 'Trainer'),
   );
   const [result, setResult] = useState(null);
-  const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
+  const isShort = useIsShort(ROOMY_HEIGHT);
   const Buttons = isShort ? Row : Column;
   const round = roundOf({ setup, song });
   const title = joinFacts(

@@ -1,11 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
-import { ListRow } from '../../components/ListRow';
 import { PillButton } from '../../components/PillButton';
 import { CalibrationOffer } from '../../components/round/CalibrationOffer';
 import { Screen } from '../../components/Screen';
-import { Toggle } from '../../components/Toggle';
+import { ToggleRow } from '../../components/Toggle';
 import { useTranslator } from '../../hooks/useTranslator';
 import { changeSetup } from '../../stores/trainer';
 import { ModePicker } from './ModePicker';
@@ -34,17 +33,12 @@ export const TrainerScreen = ({ navigation }) => {
       <Group title={t('trainer.setup.helps')}>
         <ListCard>
           {HELPS.map((help) => (
-            <ListRow
+            <ToggleRow
               key={help}
               title={t(`trainer.setup.${help}.title`)}
               note={t(`trainer.setup.${help}.note`)}
-              control={
-                <Toggle
-                  label={t(`trainer.setup.${help}.title`)}
-                  isOn={setup[help]}
-                  onChange={(isOn) => changeSetup({ [help]: isOn })}
-                />
-              }
+              isOn={setup[help]}
+              onChange={(isOn) => changeSetup({ [help]: isOn })}
             />
           ))}
         </ListCard>

@@ -9,13 +9,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { Handle } from './Handle';
 import { LANE_HEIGHT } from './sizes';
 import { Stretch } from './Stretch';
 import { msOf } from './viewport';
-import { useSteadyHandler } from '../useSteadyHandler';
 
 const NEAR_PX = 256;
 const NARROWEST_NAMED_PX = 42;

@@ -9,9 +9,9 @@ import { SectionBands } from '../../../components/SectionBands';
 import { SeekArea } from '../../../components/SeekArea';
 import { GAP } from '../../../config/theme';
 import { useSecond } from '../../../hooks/useSecond';
+import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
-import { useSteadyHandler } from '../useSteadyHandler';
 
 const useStyles = themedStyles(({ colors }) => ({
   overview: { marginTop: -GAP },

@@ -6,16 +6,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import {
-  PixelRatio,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { Card } from '../../../components/Card';
 import { onWheel } from '../../../device/wheel';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { useSongOutline } from '../../../playback';
 import { Lane } from './Lane';
 import { Overview } from './Overview';
@@ -29,7 +25,6 @@ import { createViewport } from './viewport';
 const WAVE_HEIGHT = 64;
 const LOW_WAVE_HEIGHT = 32;
 const NO_WAVE_HEIGHT = 14;
-const LOW_WINDOW = 700;
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
@@ -79,8 +74,7 @@ export const Timeline = ({ song, draft, player }) => {
   );
   useRevealSelected(viewport, song, draft);
 
-  const isLow = useWindowDimensions().height < LOW_WINDOW;
-  const fullHeight = isLow ? LOW_WAVE_HEIGHT : WAVE_HEIGHT;
+  const fullHeight = useIsShort() ? LOW_WAVE_HEIGHT : WAVE_HEIGHT;
   const waveHeight = song.fileUri && !problem ? fullHeight : NO_WAVE_HEIGHT;
   const height = RULER_HEIGHT + waveHeight + LANE_HEIGHT;
   const gestures = useGestures(viewport, ({ x }) =>

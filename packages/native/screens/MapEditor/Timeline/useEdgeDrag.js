@@ -2,7 +2,7 @@ import { eightAtTime, nearestEight } from '@unocho/core/beats';
 import { clamp } from '@unocho/core/numbers';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSteadyHandler } from '../useSteadyHandler';
+import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { msOf } from './viewport';
 
 // Held this near a side, an edge scrolls the timeline, faster the nearer it is.

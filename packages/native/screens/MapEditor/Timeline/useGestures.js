@@ -2,8 +2,8 @@ import { mean } from '@unocho/core/numbers';
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from '../../../device/motion';
+import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { LANE_HEIGHT } from './sizes';
-import { useSteadyHandler } from '../useSteadyHandler';
 
 // Touches can come faster than frames, and only the newest is worth drawing.
 const oncePerFrame = (draw) => {

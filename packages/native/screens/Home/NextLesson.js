@@ -10,13 +10,13 @@ import Ear from 'lucide-react-native/icons/ear';
 import Lock from 'lucide-react-native/icons/lock';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useLearner } from '../hooks/useLearner';
-import { useLessonText } from '../hooks/useLessonText';
-import { useTranslator } from '../hooks/useTranslator';
-import { IconBadge } from './Badge';
-import { ListCard } from './Card';
-import { Group } from './Group';
-import { ListRow } from './ListRow';
+import { IconBadge } from '../../components/Badge';
+import { ListCard } from '../../components/Card';
+import { Group } from '../../components/Group';
+import { ListRow } from '../../components/ListRow';
+import { useLearner } from '../../hooks/useLearner';
+import { useLessonText } from '../../hooks/useLessonText';
+import { useTranslator } from '../../hooks/useTranslator';
 
 const KIND_ICONS = { listening: Ear, tapping: Pointer };
 

@@ -4,11 +4,11 @@ import Drum from 'lucide-react-native/icons/drum';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
-import { DanceBadge, IconBadge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { useLocks } from '../../hooks/useLocks';
 import { useTranslator } from '../../hooks/useTranslator';
+import { DanceBadge, IconBadge } from '../Badge';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
 
 const TOPIC_ICONS = {
   musicality: Footprints,

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
 import { useTranslator } from '../../hooks/useTranslator';
+import { EmptyState } from '../EmptyState';
+import { Screen } from '../Screen';
 
 /** For an address whose lesson or guide cannot be shown. Leads to the paths. */
 export const DeadEnd = ({ dance, title, text }) => {

@@ -1,0 +1,48 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import House from 'lucide-react-native/icons/house';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import Settings from 'lucide-react-native/icons/settings';
+import Target from 'lucide-react-native/icons/target';
+import { GuideScreen } from '../screens/Guides/GuideScreen';
+import { GuidesScreen } from '../screens/Guides/GuidesScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { LabScreen } from '../screens/Lab/LabScreen';
+import { LearnScreen } from '../screens/Learn/LearnScreen';
+import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import { ProgressScreen } from '../screens/Progress/ProgressScreen';
+import { CreditsScreen } from '../screens/Settings/CreditsScreen';
+import { DancerScreen } from '../screens/Settings/DancerScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { TrainScreen } from '../screens/Train/TrainScreen';
+import { RoundScreen } from '../screens/Trainer/RoundScreen';
+import { TrainerScreen } from '../screens/Trainer/TrainerScreen';
+import { tabStack } from './routes';
+
+export const TABS = {
+  HomeTab: tabStack(House, {
+    Home: { path: '', screen: () => HomeScreen },
+  }),
+  LibraryTab: tabStack(ListMusic, {
+    Library: { path: 'library', screen: () => LibraryScreen },
+  }),
+  TrainTab: tabStack(Target, {
+    Train: { path: 'train', screen: () => TrainScreen },
+    Trainer: { path: 'train/tap', screen: () => TrainerScreen },
+    Round: { path: 'train/tap/round', screen: () => RoundScreen },
+    Lab: { path: 'train/lab', screen: () => LabScreen },
+  }),
+  LearnTab: tabStack(GraduationCap, {
+    Learn: { path: 'learn', screen: () => LearnScreen },
+    Guides: { path: 'learn/guides', screen: () => GuidesScreen },
+    Guide: { path: 'learn/guides/:guideId', screen: () => GuideScreen },
+  }),
+  ProgressTab: tabStack(ChartLine, {
+    Progress: { path: 'progress', screen: () => ProgressScreen },
+  }),
+  SettingsTab: tabStack(Settings, {
+    Settings: { path: 'settings', screen: () => SettingsScreen },
+    Dancer: { path: 'settings/dancer', screen: () => DancerScreen },
+    Credits: { path: 'settings/credits', screen: () => CreditsScreen },
+  }),
+};
