@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { clicksFor, fileSong, linkSong } from '../../test/support/songs';
 import { disk } from './testing/fakeFileSystem';
@@ -48,4 +48,18 @@ test('every screen under Settings opens and closes', async () => {
     await wait(1000);
   }
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('a double tap does not carry on into the question that it brought up', async () => {
+  await launch();
+  await press('Settings', 'tab');
+  for (const [name, timestamp] of [
+    ['Delete all my data', 1000],
+    ['Delete everything', 1200],
+  ]) {
+    const currentTarget = await screen.findByRole('button', { name });
+    const nativeEvent = { timestamp, pageX: 200, pageY: 500 };
+    fireEvent.press(currentTarget, { currentTarget, nativeEvent });
+  }
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
 });

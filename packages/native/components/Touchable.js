@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { TOUCH } from '../config/theme';
+import { endsDoublePress } from '../device/doublePress';
 import { eventTimeMs } from '../device/eventTime';
 
 const styles = StyleSheet.create({
@@ -42,6 +43,16 @@ const TimedPressable = ({ onTap, disabled, style, ...props }) => {
   );
 };
 
+let lastPressed;
+
+// A double press must not carry on into what its first half brought up.
+const isMeant = ({ nativeEvent, currentTarget } = {}) => {
+  const isAnother = currentTarget !== lastPressed;
+  lastPressed = currentTarget;
+  // A key's press has no `nativeEvent`.
+  return !(nativeEvent && endsDoublePress(nativeEvent) && isAnother);
+};
+
 /**
  * What every control is made of. `onPress` fires on release. Where timing
  * matters, `onTap(atMs)` fires at touch-down, with the touch's own time.
@@ -76,6 +87,10 @@ export const Touchable = ({
   return onTap ? (
     <TimedPressable onTap={onTap} {...shared} />
   ) : (
-    <Pressable onPress={() => onPress()} onKeyDown={pressOnSpace} {...shared} />
+    <Pressable
+      onPress={(event) => isMeant(event) && onPress()}
+      onKeyDown={pressOnSpace}
+      {...shared}
+    />
   );
 };

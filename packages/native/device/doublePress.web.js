@@ -1,0 +1,1 @@
+export const endsDoublePress = ({ detail }) => detail === 2;
