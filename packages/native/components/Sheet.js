@@ -5,7 +5,9 @@ import {
   ActionsheetDragIndicator,
   ActionsheetDragIndicatorWrapper,
 } from '@gluestack-ui/themed';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
@@ -49,6 +51,11 @@ export const Sheet = ({ title, onClose, children }) => {
   const { mode } = useTheme();
   const entrance = useEntrance();
   const { bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
   return (
     <Actionsheet isOpen onClose={onClose}>
       <ActionsheetBackdrop aria-hidden tabIndex={-1} />

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { setPageLanguage } from '../device/page';
 import { useTheme } from '../hooks/useTheme';
 import { useLocale } from '../hooks/useTranslator';
+import { dropQuestion } from '../stores/dialogs';
 import { useProfile } from '../stores/profile';
 import { DIALOGS, FIRST_RUN, PAGES } from './rootRoutes';
 import { linksOf, screensOf, Stack, useStackOptions } from './routes';
@@ -46,6 +47,8 @@ export const RootNavigator = ({ startsAtHome, onReady }) => {
       linking={LINKING}
       initialState={startsAtHome ? AT_HOME : undefined}
       documentTitle={WINDOW_TITLE}
+      // A question belongs to the screen that asked it.
+      onStateChange={dropQuestion}
       onReady={onReady}>
       <Stack.Navigator screenOptions={pageOptions}>
         {screensOf(isOnboarded ? PAGES : FIRST_RUN)}

@@ -2,13 +2,15 @@ import { create } from 'zustand';
 
 export const useDialogs = create(() => ({ question: null, message: null }));
 
+export const dropQuestion = () => useDialogs.getState().question?.answer(false);
+
 /**
  * Asks `{ title, text, confirmLabel, cancelLabel }`, and resolves to whether
  * the user confirmed.
  */
 export const confirm = (question) =>
   new Promise((resolve) => {
-    useDialogs.getState().question?.answer(false);
+    dropQuestion();
     const answer = (isConfirmed) => {
       useDialogs.setState({ question: null });
       resolve(isConfirmed);
