@@ -120,7 +120,7 @@ test('marking again on 1-3-5-7 offers 2×, and three sections stay on their musi
     ],
   });
   await openSaved(page, song, clicksFor({ ...song, beatMap: music }));
-  await button(page, 'Start over').click();
+  await page.getByRole('button', { name: 'Start over' }).click();
   await button(page, 'Play').click();
   await markShortWay(
     page,

@@ -32,7 +32,7 @@ export const mapping = {
       0.42,
     );
     await show('marker-check');
-    await control('marker.startOver').scrollIntoViewIfNeeded();
+    await page.getByText(t('marker.startOver')).scrollIntoViewIfNeeded();
     await show('marker-repairs');
     await press('marker.repairs.ones');
     await show('marker-every-one');

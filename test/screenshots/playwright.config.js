@@ -11,5 +11,6 @@ export default {
   projects: [
     { name: 'en', use: { locale: 'en-GB' } },
     { name: 'es', use: { locale: 'es-ES' } },
+    { name: 'readme', testMatch: 'readme.js' },
   ],
 };

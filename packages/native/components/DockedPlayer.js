@@ -23,6 +23,8 @@ const useStyles = themedStyles(({ colors }) => ({
     alignSelf: 'center',
     paddingRight: 6,
   },
+  // Beside the words, so that its name does not change on every beat.
+  cover: { position: 'absolute', inset: 0 },
   song: {
     flex: 1,
     flexDirection: 'row',
@@ -50,10 +52,7 @@ const Dock = () => {
   return (
     <View role="region" aria-label={t('count.dock.label')} style={styles.dock}>
       <Row gap={0} style={styles.bar}>
-        <Touchable
-          label={t('count.dock.open', { title: song.title })}
-          onPress={open}
-          style={styles.song}>
+        <View style={styles.song}>
           <Badge color={colors.button}>
             <AppText variant="title" tone="onColor" allowFontScaling={false}>
               {countOf(session) ?? '·'}
@@ -67,7 +66,12 @@ const Dock = () => {
               {joinFacts(label, next && t('count.next', next))}
             </AppText>
           </Column>
-        </Touchable>
+          <Touchable
+            label={t('count.dock.open', { title: song.title })}
+            onPress={open}
+            style={styles.cover}
+          />
+        </View>
         {via === 'app' && (
           <PlayButton
             isSolid={false}

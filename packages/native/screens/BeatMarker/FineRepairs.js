@@ -60,7 +60,6 @@ export const FineRepairs = ({ song, player, marking }) => {
           }
         />
         <ListRow
-          label={t('marker.startOver')}
           title={t('marker.startOver')}
           note={t('marker.fine.startOver')}
           trailing={<Icon as={RotateCcw} tone="accent" size={20} />}

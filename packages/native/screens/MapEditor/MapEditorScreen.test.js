@@ -30,7 +30,7 @@ test('a map made in one listen reaches another phone', async () => {
   offerFile({ name: 'DOC-0001', bytes });
   await press('Import maps');
   expect(
-    await screen.findByLabelText('Count from mambo, at 0:04'),
+    await screen.findByLabelText(/^Count from mambo, .*, 0:04$/),
   ).toBeOnTheScreen();
   expect(screen.getByText('Choose the audio')).toBeOnTheScreen();
 });

@@ -31,10 +31,11 @@ export const SectionList = ({ song, onChoose }) => {
         {song.sections.map((section, index) => {
           const { id, name, color } = section;
           const time = formatTime(sectionSpan(song, section).startMs);
+          const length = formatLength(song, section);
           return (
             <Touchable
               key={id}
-              label={t('songs.detail.countFrom', { name, time })}
+              label={t('songs.detail.countFrom', { name, length, time })}
               onPress={() => onChoose(index)}
               style={styles.row}>
               <View style={[styles.swatch, { backgroundColor: color }]} />
@@ -42,7 +43,7 @@ export const SectionList = ({ song, onChoose }) => {
                 {name}
               </AppText>
               <AppText variant="note" tone="note">
-                {formatLength(song, section)}
+                {length}
               </AppText>
               <AppText variant="note" tone="note" style={styles.time}>
                 {time}
