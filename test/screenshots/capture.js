@@ -9,6 +9,8 @@ const SIZES = {
   small: { width: 320, height: 568 },
   tablet: { width: 820, height: 1180 },
   desktop: { width: 1366, height: 768 },
+  // The desktop at 200%.
+  zoomed: { width: 683, height: 384 },
 };
 const WANTED = new RegExp(process.env.VIEWS ?? '');
 const OPENING_MS = 600;

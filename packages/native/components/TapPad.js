@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { buzzForTap } from '../device/haptics';
 import { onSpaceBar } from '../device/spaceBar';
 import { useSteadyHandler } from '../hooks/useSteadyHandler';
@@ -15,13 +15,18 @@ const useStyles = themedStyles(({ colors }) => ({
     flexGrow: 1,
     minHeight: 140,
     padding: 16,
-    gap: 6,
     borderRadius: 28,
-    overflow: 'hidden',
-    alignItems: 'center',
     justifyContent: 'center',
+  },
+  face: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: 26,
+    overflow: 'hidden',
     backgroundColor: colors.dock,
   },
+  words: { gap: 4, alignItems: 'center', pointerEvents: 'none' },
+  dimmed: { opacity: 0.4 },
   tinted: {
     borderWidth: 2,
     borderColor: colors.padEdge,
@@ -58,31 +63,36 @@ export const TapPad = ({
     ),
   );
 
+  // The words lie over the button, as a screen reader skips any inside it.
   return (
-    <Touchable
-      label={title}
-      accessibilityHint={hint}
-      onTap={tap}
-      isDisabled={isDisabled}
-      style={[styles.pad, !gradient && styles.tinted, style]}>
-      {gradient && (
-        <LinearGradient
-          colors={gradient}
-          start={[0.2, 0]}
-          end={[0.8, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {children}
-      {icon && <Icon as={icon} tone={tone} size={48} />}
-      <AppText variant={titleVariant} tone={tone} isCentred>
-        {title}
-      </AppText>
-      {hint ? (
-        <AppText tone={tone} isCentred>
-          {hint}
+    <View style={[styles.pad, style]}>
+      <Touchable
+        label={title}
+        accessibilityHint={hint}
+        onTap={tap}
+        isDisabled={isDisabled}
+        style={[styles.face, !gradient && styles.tinted]}>
+        {gradient && (
+          <LinearGradient
+            colors={gradient}
+            start={[0.2, 0]}
+            end={[0.8, 1]}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </Touchable>
+      <View style={[styles.words, isDisabled && styles.dimmed]}>
+        {children}
+        {icon && <Icon as={icon} tone={tone} size={48} />}
+        <AppText aria-hidden variant={titleVariant} tone={tone} isCentred>
+          {title}
         </AppText>
-      ) : null}
-    </Touchable>
+        {hint ? (
+          <AppText tone={tone} isCentred>
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
   );
 };

@@ -15,7 +15,7 @@ const COUNTDOWN_MS = 3000;
 const COMPACT = {
   icon: null,
   titleVariant: 'title',
-  style: { minHeight: 96, paddingVertical: 8, gap: 2 },
+  style: { minHeight: 96, paddingVertical: 8 },
 };
 
 const padForFile = (t, { track, status, isPlaying }) => {

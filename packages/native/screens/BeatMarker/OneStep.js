@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { GRADIENTS } from '../../config/theme';
 import { useIsShort } from '../../hooks/useIsShort';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
 import { EveryOnePad } from './EveryOnePad';
 import { FollowStatus } from './FollowStatus';
@@ -18,6 +19,7 @@ import { TempoHint } from './TempoChips';
 export const OneStep = ({ song, player, marking }) => {
   const t = useTranslator();
   const isShort = useIsShort();
+  const isNarrow = useIsNarrow();
   const parts = { song, player, marking };
   const isLink = song.source === 'link';
   const { draft } = marking;
@@ -26,7 +28,7 @@ export const OneStep = ({ song, player, marking }) => {
       fills
       kind="outline"
       isSmall={isShort}
-      icon={icon}
+      icon={!isNarrow && icon}
       style={by > 0 && { flexDirection: 'row-reverse' }}
       label={t(`marker.one.${name}`)}
       onPress={() => marking.repair('moveOnes', { by })}

@@ -22,19 +22,21 @@ const styles = StyleSheet.create({
 
 const Count = ({ song, player: { track, isPlaying } }) => {
   const { colors } = useTheme();
-  const count = useFrameValue(
-    () => positionAt(song, track.heardAt()).count,
-    isPlaying,
-  );
+  const count = useFrameValue(() => {
+    const place = positionAt(song, track.heardAt());
+    return isPlaying || place.beat >= 0 ? place.count : null;
+  }, isPlaying);
   return (
-    <Badge size={28} color={count === 1 ? colors.button : colors.selected}>
-      <AppText
-        variant="label"
-        tone={count === 1 ? 'onColor' : 'accentText'}
-        allowFontScaling={false}>
-        {count}
-      </AppText>
-    </Badge>
+    count && (
+      <Badge size={28} color={count === 1 ? colors.button : colors.selected}>
+        <AppText
+          variant="label"
+          tone={count === 1 ? 'onColor' : 'accentText'}
+          allowFontScaling={false}>
+          {count}
+        </AppText>
+      </Badge>
+    )
   );
 };
 
