@@ -16,7 +16,7 @@ import { useSessions } from './sessions';
 import { useSongs } from './songs';
 import { useTrainer } from './trainer';
 
-const SAVED_STORES = [
+export const SAVED_STORES = [
   useCatalogue,
   useDownloads,
   useEntitlements,

@@ -1,0 +1,32 @@
+import { join } from 'node:path';
+import { storedFilesIn } from '../../../test/support/fixtures';
+import { STORES } from '../../../test/support/storage';
+import { documents } from '../device/files';
+import { loadAllData, SAVED_STORES } from './allData';
+
+const newestStateOf = async (name) => {
+  const texts = await Promise.all(
+    ['a', 'b'].map((copy) => documents.readText(`${name}.${copy}.json`)),
+  );
+  const copies = texts.filter(Boolean).map((text) => JSON.parse(text));
+  return copies.sort((a, b) => b.sequence - a.sequence)[0].state;
+};
+
+// A store that gains a migration says here what its old fields become.
+test.each(STORES)(
+  'every field that version 1 stored in %s opens',
+  async (name) => {
+    const { testPath } = expect.getState();
+    const files = storedFilesIn(
+      join(testPath, '../../../../test/fixtures/stored-v1'),
+    );
+    for (const file of Object.entries(files)) await documents.write(...file);
+    const stored = await newestStateOf(name);
+
+    await loadAllData();
+    const store = SAVED_STORES.find(
+      ({ persist }) => persist.getOptions().name === name,
+    );
+    expect(store.getState()).toMatchObject(stored);
+  },
+);
