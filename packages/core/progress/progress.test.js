@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from '../numbers/index.js';
 import {
-  practisedDays,
+  playedDays,
   recentEntries,
   runsOf,
   streaksOf,
@@ -16,7 +16,7 @@ const streaksIn = (zone, today, times, msByDay = {}) => {
     startedAt: new Date(time).toISOString(),
   }));
   const trained = trainedDays({ sessions, results: [] });
-  return streaksOf(practisedDays(trained, msByDay), today);
+  return streaksOf(new Set([...trained, ...playedDays(msByDay)]), today);
 };
 
 const atMinute = (minute) => new Date(minute * 60_000).toISOString();

@@ -26,12 +26,9 @@ export const trainedDays = ({ sessions, results }) =>
     ...results.map(({ completedAt }) => completedAt),
   ]);
 
-/** Those days, and the ones with a minute of any other practice. */
-export const practisedDays = (trained, msByDay) =>
-  new Set([
-    ...trained,
-    ...Object.keys(msByDay).filter((day) => minutesOn(msByDay, day) > 0),
-  ]);
+/** The days with a minute of any other practice. */
+export const playedDays = (msByDay) =>
+  Object.keys(msByDay).filter((day) => minutesOn(msByDay, day) > 0);
 
 /** In days. The current streak stands until a whole day has been missed. */
 export const streaksOf = (days, today) => {

@@ -1,5 +1,6 @@
-import { practisedDays, streaksOf, trainedDays } from '@unocho/core/progress';
+import { playedDays, streaksOf, trainedDays } from '@unocho/core/progress';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useLessonResults } from '../stores/lessonResults';
 import { usePractice } from '../stores/practice';
 import { useSessions } from '../stores/sessions';
@@ -9,15 +10,11 @@ import { useToday } from './useToday';
 export const useStreak = () => {
   const { sessions } = useSessions();
   const { results } = useLessonResults();
-  const { msByDay } = usePractice();
+  // Not the minutes themselves, which change while the music plays.
+  const played = usePractice(useShallow(({ msByDay }) => playedDays(msByDay)));
   const today = useToday();
-  // Kept apart from the minutes, which change while the music plays.
-  const trained = useMemo(
-    () => trainedDays({ sessions, results }),
-    [sessions, results],
-  );
   return useMemo(() => {
-    const days = practisedDays(trained, msByDay);
+    const days = new Set([...trainedDays({ sessions, results }), ...played]);
     return { ...streaksOf(days, today), days };
-  }, [trained, msByDay, today]);
+  }, [sessions, results, played, today]);
 };

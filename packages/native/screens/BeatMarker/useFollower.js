@@ -2,6 +2,7 @@ import { followBeats, measureOnsets } from '@unocho/core/following';
 import { Problem } from '@unocho/core/problems';
 import { MONO_RATE_HZ } from '@unocho/core/waveform';
 import { useEffect, useMemo, useState } from 'react';
+import { afterPaint } from '../../device/afterPaint';
 import { runInSlices, useSongOutline } from '../../playback';
 
 // Each step of progress draws the screen again.
@@ -22,10 +23,12 @@ const useSlices = (start) => {
       const progress = Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS;
       if (progress > shown) tell({ progress: (shown = progress) });
     };
-    runInSlices(start(), { signal, onProgress }).then(
-      (result) => tell({ result, isDone: true }),
-      (error) => tell({ error, isDone: true }),
-    );
+    afterPaint()
+      .then(() => runInSlices(start(), { signal, onProgress }))
+      .then(
+        (result) => tell({ result, isDone: true }),
+        (error) => tell({ error, isDone: true }),
+      );
     return () => running.abort();
   }, [start]);
   return { progress: 0, ...(job.start === start && job) };

@@ -31,8 +31,9 @@ export const useLoop = (piece) => {
 
   const renew = useThrottledCallback(() => {
     const asked = wanted.current;
-    Promise.all([loadBank(instrumentsOf(asked)), afterPaint()])
-      .then(([bank]) => {
+    afterPaint()
+      .then(() => loadBank(instrumentsOf(asked)))
+      .then((bank) => {
         if (asked === wanted.current) handOver(track, asked, bank);
         setError(null);
       })
