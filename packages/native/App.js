@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Dialogs } from './components/Dialogs';
+import { Dialogs, UnderDialogs } from './components/Dialogs';
 import { gluestackConfig } from './config/gluestack';
 import { keepForOffline } from './device/offline';
 import { FONT_FILES } from './fonts';
@@ -43,7 +43,12 @@ const Unocho = ({ startsAtHome }) => {
   if (!hasData || !(hasFonts || fontError)) return null;
   return (
     <GluestackUIProvider config={gluestackConfig} colorMode={mode}>
-      <RootNavigator startsAtHome={startsAtHome} onReady={SplashScreen.hide} />
+      <UnderDialogs>
+        <RootNavigator
+          startsAtHome={startsAtHome}
+          onReady={SplashScreen.hide}
+        />
+      </UnderDialogs>
       <Dialogs />
     </GluestackUIProvider>
   );

@@ -107,6 +107,22 @@ const Message = ({ message }) => {
   );
 };
 
+/** Hidden from a phone's screen reader while a sheet or question covers it. */
+export const UnderDialogs = ({ children }) => {
+  const isCovered = useDialogs(({ question, sheets }) =>
+    Boolean(question || sheets),
+  );
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={{ flex: 1 }}>
+      {children}
+    </View>
+  );
+};
+
 /** Draws what `confirm` and `showMessage` ask for. */
 export const Dialogs = () => {
   const { question, message } = useDialogs();

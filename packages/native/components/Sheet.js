@@ -14,6 +14,7 @@ import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
 import { useEntrance } from '../hooks/useEntrance';
 import { themedStyles, ThemeProvider, useTheme } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
+import { noteSheet } from '../stores/dialogs';
 import { AppText } from './AppText';
 import { Deferred } from './Deferred';
 import { Icon } from './Icon';
@@ -56,6 +57,7 @@ export const Sheet = ({ title, onClose, children }) => {
     () => navigation.addListener('blur', onClose),
     [navigation, onClose],
   );
+  useEffect(noteSheet, []);
   return (
     <Actionsheet isOpen onClose={onClose}>
       <ActionsheetBackdrop aria-hidden tabIndex={-1} />

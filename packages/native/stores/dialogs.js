@@ -1,6 +1,18 @@
 import { create } from 'zustand';
 
-export const useDialogs = create(() => ({ question: null, message: null }));
+export const useDialogs = create(() => ({
+  question: null,
+  message: null,
+  sheets: 0,
+}));
+
+/** Counts a sheet as open, until the result is called. */
+export const noteSheet = () => {
+  const add = (by) =>
+    useDialogs.setState(({ sheets }) => ({ sheets: sheets + by }));
+  add(1);
+  return () => add(-1);
+};
 
 export const dropQuestion = () => useDialogs.getState().question?.answer(false);
 
