@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { beatMsOf, beatsBetween, steadyBeatMap } from '../beats/index.js';
 import { range } from '../numbers/index.js';
+import { runInSlices } from '../slices/index.js';
 import {
   clickStrokes,
   encodeWav,
-  encodeWavInTurns,
+  encodeWavInSteps,
   mixOverWav,
   mixWav,
   readInstrument,
@@ -53,14 +54,17 @@ describe('wav', () => {
     assert.throws(() => readWav(wav24), /16-bit/);
   });
 
-  test('encoded in turns, is the same and lets other work run', async (t) => {
+  test('encoded in slices, is the same and lets other work run', async (t) => {
     let nowMs = 0;
-    t.mock.method(Date, 'now', () => (nowMs += 6));
+    t.mock.method(performance, 'now', () => (nowMs += 6));
     const wave = new Float32Array(50_000).map((_, frame) => Math.sin(frame));
     const audio = { channels: [wave, wave], sampleRate: 48_000 };
     const otherWork = t.mock.fn();
     setTimeout(otherWork);
-    assert.deepEqual(await encodeWavInTurns(audio), encodeWav(audio));
+    assert.deepEqual(
+      await runInSlices(encodeWavInSteps(audio)),
+      encodeWav(audio),
+    );
     assert.equal(otherWork.mock.callCount(), 1);
   });
 

@@ -3,4 +3,4 @@ export * from './click.js';
 export * from './mixer.js';
 export { framesIn, readInstrument, SAMPLE_RATE } from './sound.js';
 export * from './voice.js';
-export { createWav, encodeWav, encodeWavInTurns, readWav } from './wav.js';
+export { createWav, encodeWav, encodeWavInSteps, readWav } from './wav.js';

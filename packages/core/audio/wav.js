@@ -1,3 +1,4 @@
+import { finish } from '../slices/index.js';
 import { findWavChunk, viewOf, wavChunkEnd } from './chunks.js';
 
 // 16-bit PCM only. Samples are little-endian, like every device that we run on.
@@ -7,8 +8,7 @@ export const FULL_SCALE = 32767;
 const HEADER_BYTES = 44;
 const SAMPLE_BYTES = 2;
 const PCM = 1;
-const SLICE_FRAMES = 8192;
-const TURN_MS = 10;
+const STEP_FRAMES = 8192;
 
 const bytesOfWord = (word) => [...word].map((letter) => letter.charCodeAt(0));
 
@@ -68,30 +68,20 @@ const interleave = (channels, samples, fromFrame, toFrame) => {
   });
 };
 
-const createWavFor = ({ channels, sampleRate }) =>
-  createWav({
-    frames: channels[0].length,
+/** `encodeWav` for a whole song. Yields its progress, from 0 to 1. */
+export function* encodeWavInSteps({ channels, sampleRate }) {
+  const frames = channels[0].length;
+  const { wav, samples } = createWav({
+    frames,
     channelCount: channels.length,
     sampleRate,
   });
-
-/** The wav of `{ channels: [Float32Array, …], sampleRate }`. */
-export const encodeWav = (audio) => {
-  const { wav, samples } = createWavFor(audio);
-  interleave(audio.channels, samples, 0, Infinity);
-  return wav;
-};
-
-/** `encodeWav` for a whole song: touches and frames get their turn meanwhile. */
-export const encodeWavInTurns = async (audio) => {
-  const { wav, samples } = createWavFor(audio);
-  let turnEndMs = Date.now() + TURN_MS;
-  for (let frame = 0; frame < audio.channels[0].length; frame += SLICE_FRAMES) {
-    interleave(audio.channels, samples, frame, frame + SLICE_FRAMES);
-    if (Date.now() >= turnEndMs) {
-      await new Promise((resume) => setTimeout(resume));
-      turnEndMs = Date.now() + TURN_MS;
-    }
+  for (let frame = 0; frame < frames; frame += STEP_FRAMES) {
+    interleave(channels, samples, frame, frame + STEP_FRAMES);
+    yield frame / frames;
   }
   return wav;
-};
+}
+
+/** The wav of `{ channels: [Float32Array, …], sampleRate }`. */
+export const encodeWav = (audio) => finish(encodeWavInSteps(audio));

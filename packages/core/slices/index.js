@@ -1,5 +1,8 @@
 // Long work is a generator that yields its progress every few milliseconds.
 
+// Half a frame, which leaves the other half for touches and drawing.
+const SLICE_MS = 8;
+
 /** Runs a generator to its end at once, and gives what it returns. */
 export const finish = (generator) => {
   let step = generator.next();
@@ -16,3 +19,21 @@ export function* reporting(progressAt, generator) {
   }
   return step.value;
 }
+
+/**
+ * Runs a generator to its end without freezing the screen, and resolves with
+ * what it returns, or with null once `signal` aborts. What it yields goes to
+ * `onProgress`, once a slice.
+ */
+export const runInSlices = async (generator, { onProgress, signal } = {}) => {
+  while (!signal?.aborted) {
+    const endMs = performance.now() + SLICE_MS;
+    let step;
+    do step = generator.next();
+    while (!step.done && performance.now() < endMs);
+    if (step.done) return step.value;
+    onProgress?.(step.value);
+    await new Promise((resume) => setTimeout(resume));
+  }
+  return null;
+};

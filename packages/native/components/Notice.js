@@ -63,15 +63,13 @@ export const Notice = ({
   );
 };
 
-export const ProblemNotice = ({ error, onRetry, action }) => {
+export const ProblemNotice = ({ error, onRetry }) => {
   const t = useTranslator();
   return error ? (
     <Notice
       kind="danger"
       text={describeError(t, error)}
-      action={
-        onRetry ? { label: t('common.tryAgain'), onPress: onRetry } : action
-      }
+      action={onRetry && { label: t('common.tryAgain'), onPress: onRetry }}
     />
   ) : null;
 };

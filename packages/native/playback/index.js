@@ -1,6 +1,4 @@
 export { canPlay } from './canPlay';
-export { useSongOutline, useSongTrack, useTrack } from './hooks';
-export { runInSlices } from './slices';
 export {
   forgetSongAudio,
   loadSongOutline,

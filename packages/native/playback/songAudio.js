@@ -1,9 +1,9 @@
-import { encodeWavInTurns } from '@unocho/core/audio';
+import { encodeWavInSteps } from '@unocho/core/audio';
 import { Problem } from '@unocho/core/problems';
+import { runInSlices } from '@unocho/core/slices';
 import { DECODE_RATE_HZ, outlineOf } from '@unocho/core/waveform';
 import { decodeFile } from '../device/decoder';
 import { cache, documents } from '../device/files';
-import { runInSlices } from './slices';
 import { findCopy, removeCopies, saveCopy } from './songCopies';
 import { clearStage } from './stage';
 
@@ -29,7 +29,9 @@ const decode = async (song, isWanted) => {
   const outline = await runInSlices(outlineOf(channels));
   // A copy from before may be playing at this moment.
   if (await findCopy(song)) return outline;
-  const wav = await encodeWavInTurns({ channels, sampleRate: DECODE_RATE_HZ });
+  const wav = await runInSlices(
+    encodeWavInSteps({ channels, sampleRate: DECODE_RATE_HZ }),
+  );
   // With no room for the copy, the song still has its outline and still plays.
   if (isWanted()) await saveCopy(song, wav).catch(() => removeCopies(song));
   if (!isWanted()) await removeCopies(song);

@@ -1,5 +1,4 @@
 import { withLatency } from '@unocho/core/clock';
-import { useProfile } from '../stores/profile';
 import { enterAudioMode } from './audioMode';
 import { prepareCrossOver } from './crossOver';
 import { openDeck } from './deck';
@@ -13,7 +12,7 @@ const withoutWav = ({ wav, ...rest }) => rest;
  * Something that plays in the app: see docs/playback.md. With `onLockScreen`,
  * its song shows there and can be resumed from there.
  */
-export const createTrack = ({ onLockScreen = false } = {}) => {
+export const createTrack = ({ readLatencyMs, onLockScreen = false }) => {
   const { getState, setState, subscribe, is, jump } = createTrackState();
   let deck = null;
   let volume = 1;
@@ -27,7 +26,7 @@ export const createTrack = ({ onLockScreen = false } = {}) => {
       deck ? Math.min(deck.clock.timeAt(atMs), deck.durationMs) : cue.ms,
     isRunning: () => Boolean(deck?.clock.isRunning()),
   };
-  const heard = withLatency(clock, () => useProfile.getState().latencyMs);
+  const heard = withLatency(clock, readLatencyMs);
 
   const eject = () => {
     deck?.release();

@@ -1,6 +1,6 @@
 import { mixWav } from '@unocho/core/audio';
 import { cache } from '../device/files';
-import { updateProfile } from '../stores/profile';
+import { readLatencyMs, updateProfile } from '../stores/profile';
 import { fakeAudio } from '../testing/fakeAudio';
 import { silenceAll } from './songAudio';
 import { createTrack } from './track';
@@ -9,7 +9,7 @@ const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 const silence = (durationMs = 20_000) => ({ wav: mixWav([], durationMs) });
 
 const playing = async (options, source = silence()) => {
-  const track = createTrack(options);
+  const track = createTrack({ readLatencyMs, ...options });
   track.load(source, { plays: true });
   await wait(1000);
   return track;
@@ -42,7 +42,7 @@ test('a seek is exact, and a change of speed keeps the pitch', async () => {
 
 test('starting one track pauses another, even one that is still loading', async () => {
   const first = await playing();
-  const second = createTrack();
+  const second = createTrack({ readLatencyMs });
   second.load(silence(), { plays: true });
   const third = await playing();
   expect([first, second, third].map(statusOf)).toEqual([

@@ -6,6 +6,7 @@ import { createTapTrack } from '../playback/tapTrack';
 import { createTrack } from '../playback/track';
 import { runCount } from './countAlongRun';
 import { NO_SESSION, useCountAlong } from './countAlongState';
+import { readLatencyMs } from './profile';
 import { ownSongById, useSongs } from './songs';
 
 const { getState, setState } = useCountAlong;
@@ -24,7 +25,9 @@ const adopt = (song) => {
 const startSession = (song, via, cue) => {
   closeCountAlong();
   const track =
-    via === 'app' ? createTrack({ onLockScreen: true }) : createTapTrack();
+    via === 'app'
+      ? createTrack({ readLatencyMs, onLockScreen: true })
+      : createTapTrack();
   track.load({ song }, cue);
   setState({ song, savedSong: song, via, track, playback: track.getState() });
 

@@ -18,7 +18,7 @@ import {
 } from './countAlongState';
 import { showMessage } from './dialogs';
 import { notePlayed, timePractice } from './practice';
-import { updateProfile, useProfile } from './profile';
+import { readLatencyMs, updateProfile, useProfile } from './profile';
 
 // A loop turns a moment before its 1, which is not a seek out of it.
 const LOOP_SLACK_MS = 1000;
@@ -81,7 +81,7 @@ const giveUpVoice = (error) => {
 const speakCounts = () => {
   const { via, track } = getState();
   // The voice has its own way to go to the ear, so it leaves that much earlier.
-  const clock = withLatency(countClock, () => -useProfile.getState().latencyMs);
+  const clock = withLatency(countClock, () => -readLatencyMs());
   const voice = createVoice(clock, {
     mixes: via === 'link',
     onInterrupted: track.pause,

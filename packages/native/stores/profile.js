@@ -9,6 +9,8 @@ export const useProfile = createSavedStore({
   initial: () => newProfile(deviceLanguage()),
 });
 
+export const readLatencyMs = () => useProfile.getState().latencyMs;
+
 export const updateProfile = (changes) => useProfile.setState(changes);
 
 export const finishOnboarding = (choices) =>

@@ -3,8 +3,9 @@ import { pieceOfExample, placeInExample } from '@unocho/core/learning';
 import { useMemo } from 'react';
 import { afterPaint } from '../../device/afterPaint';
 import { usePracticeTime } from '../../hooks/usePracticeTime';
+import { useTrack } from '../../hooks/useTrack';
 import { useLocale } from '../../hooks/useTranslator';
-import { loadBank, useTrack } from '../../playback';
+import { loadBank } from '../../playback';
 
 const AT_REST = { eight: null, count: null, share: null };
 

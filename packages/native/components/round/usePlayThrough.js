@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useAwake } from '../../hooks/useAwake';
-import { useTrack } from '../../playback';
+import { useTrack } from '../../hooks/useTrack';
 
 const ENDINGS = { ended: 'ended', paused: 'interrupted', failed: 'failed' };
 

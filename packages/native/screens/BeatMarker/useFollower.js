@@ -1,9 +1,10 @@
 import { followBeats, measureOnsets } from '@unocho/core/following';
 import { Problem } from '@unocho/core/problems';
+import { runInSlices } from '@unocho/core/slices';
 import { MONO_RATE_HZ } from '@unocho/core/waveform';
 import { useEffect, useMemo, useState } from 'react';
 import { afterPaint } from '../../device/afterPaint';
-import { runInSlices, useSongOutline } from '../../playback';
+import { useSongOutline } from '../../hooks/useSongOutline';
 
 // Each step of progress draws the screen again.
 const PROGRESS_STEPS = 20;

@@ -6,8 +6,8 @@ import { ListRow } from '../../components/ListRow';
 import { ProblemNotice } from '../../components/Notice';
 import { PlayButton } from '../../components/PlayButton';
 import { useFrameValue } from '../../hooks/useFrameValue';
+import { useTrack } from '../../hooks/useTrack';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useTrack } from '../../playback';
 
 const LIT_SHARE = 0.15;
 

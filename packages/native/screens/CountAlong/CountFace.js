@@ -1,14 +1,14 @@
-import { useWindowDimensions } from 'react-native';
 import { CountDots } from '../../components/CountDots';
 import { Column } from '../../components/Layout';
 import { WatchNotice } from '../../components/WatchStatus';
 import { GAP } from '../../config/theme';
+import { useIsShort } from '../../hooks/useIsShort';
 import { countOf, useCountAlong } from '../../stores/countAlongState';
 import { AppControls } from './AppControls';
 import { BigCount } from './BigCount';
 import { LinkControls } from './LinkControls';
 import { SectionCard } from './SectionCard';
-import { useTapGuard } from './useTapGuard';
+import { useJoinGuard } from './useJoinGuard';
 
 // On a shorter window, the dots and the gaps give their room to the number.
 const ROOMY_HEIGHT = 660;
@@ -16,9 +16,9 @@ const ROOMY_HEIGHT = 660;
 const Dots = () => <CountDots count={useCountAlong(countOf)} />;
 
 export const CountFace = () => {
-  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const isRoomy = !useIsShort(ROOMY_HEIGHT);
   const via = useCountAlong((session) => session.via);
-  const guard = useTapGuard();
+  const guard = useJoinGuard();
   return (
     <Column gap={isRoomy ? GAP : 4} style={[{ flexGrow: 1 }, guard]}>
       <SectionCard />

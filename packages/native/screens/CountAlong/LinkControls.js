@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { Chip, ChipRow } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { MoveEightChip } from '../../components/MoveEightChip';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -22,19 +23,12 @@ export const LinkControls = () => {
     (ms) => moveToEight(eightAtTime(song.beatMap, ms)),
     [song.beatMap],
   );
-  const mover = (eights, key) => (
-    <Chip
-      label={t(`count.move.${key}.short`)}
-      spokenLabel={t(`count.move.${key}.label`)}
-      onPress={() => moveByEights(eights)}
-    />
-  );
 
   return (
     <>
       <Timeline caption={useSongFacts(song).tempo} onSeek={moveTo} />
       <Row gap={18} justify="center">
-        {mover(-1, 'back')}
+        <MoveEightChip eights={-1} onMove={moveByEights} />
         <IconButton
           isSolid
           isIconFilled
@@ -43,7 +37,7 @@ export const LinkControls = () => {
           label={t('count.stop')}
           onPress={track.pause}
         />
-        {mover(1, 'on')}
+        <MoveEightChip eights={1} onMove={moveByEights} />
       </Row>
       <ChipRow justify="center" label={t('count.options')}>
         <VoiceChip />

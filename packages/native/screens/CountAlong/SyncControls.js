@@ -1,6 +1,6 @@
 import { MOST_NUDGE_MS } from '@unocho/core/counting';
 import { withOneFrom, withOneThroughout } from '@unocho/core/marking';
-import { formatTime, isOwnSong } from '@unocho/core/songs';
+import { formatSigned, formatTime, isOwnSong } from '@unocho/core/songs';
 import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { useState } from 'react';
@@ -24,9 +24,7 @@ import {
 } from '../../stores/countAlongControls';
 import { isCounting, useCountAlong } from '../../stores/countAlongState';
 import { showMessage } from '../../stores/dialogs';
-import { useTapGuard } from './useTapGuard';
-
-const SIGNS = ['−', '', '+'];
+import { useJoinGuard } from './useJoinGuard';
 
 const styles = StyleSheet.create({
   controls: { width: '100%', maxWidth: 460, alignSelf: 'center' },
@@ -79,8 +77,8 @@ export const SyncControls = () => {
   const nudgeMs = useCountAlong((session) => session.nudgeMs);
   const resyncedAtMs = useCountAlong((session) => session.resyncedAtMs);
   const canResync = useCountAlong(isCounting);
-  const guard = useTapGuard();
-  const sign = SIGNS[Math.sign(nudgeMs) + 1];
+  const guard = useJoinGuard();
+
   const resync = (atMs) => {
     buzzForTap();
     (via === 'app' ? recountFrom : rejoinAt)(atMs);
@@ -93,7 +91,7 @@ export const SyncControls = () => {
         <Stepper
           label={t('count.nudge.label')}
           caption={t('count.nudge.label')}
-          text={t('count.nudge.value', { ms: sign + Math.abs(nudgeMs) })}
+          text={t('count.nudge.value', { ms: formatSigned(nudgeMs) })}
           canLower={nudgeMs > -MOST_NUDGE_MS}
           canRaise={nudgeMs < MOST_NUDGE_MS}
           onStep={nudge}

@@ -1,29 +1,21 @@
 import { eightAtTime, timeOfEight } from '@unocho/core/beats';
-import { clamp } from '@unocho/core/numbers';
 import { formatTime, songLengthMs } from '@unocho/core/songs';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
+import { PlaceMark } from '../../components/PlaceMark';
 import { SectionBands } from '../../components/SectionBands';
 import { SeekArea } from '../../components/SeekArea';
-import { useFrameValue } from '../../hooks/useFrameValue';
-import { themedStyles } from '../../hooks/useTheme';
+import { useSecond } from '../../hooks/useSecond';
 import { useTranslator } from '../../hooks/useTranslator';
 import { mapTimeNow, useCountAlong } from '../../stores/countAlongState';
 
-const useStyles = themedStyles(({ colors }) => ({
-  playhead: {
-    position: 'absolute',
-    width: 4,
-    height: 28,
-    marginLeft: -2,
-    borderRadius: 2,
-    backgroundColor: colors.text,
-  },
+const styles = StyleSheet.create({
+  playhead: { height: 28 },
   bands: { height: 34, justifyContent: 'center' },
   time: { flex: 1 },
   length: { flex: 1, textAlign: 'right' },
-}));
+});
 
 /**
  * The song's sections with a playhead. A press or a drag calls `onSeek(ms)`,
@@ -31,15 +23,11 @@ const useStyles = themedStyles(({ colors }) => ({
  */
 export const Timeline = ({ caption, onSeek }) => {
   const t = useTranslator();
-  const styles = useStyles();
   const song = useCountAlong((session) => session.song);
   const { status } = useCountAlong((session) => session.playback);
   const lengthMs = songLengthMs(song);
   // By the second, which keeps this work out of the frames that show a new count.
-  const ms = useFrameValue(
-    () => Math.floor(mapTimeNow() / 1000) * 1000,
-    status === 'playing',
-  );
+  const ms = useSecond(mapTimeNow, status === 'playing');
   const step = (eights) => {
     const eight = eightAtTime(song.beatMap, mapTimeNow()) + eights;
     onSeek(timeOfEight(song.beatMap, Math.max(0, eight)));
@@ -49,12 +37,7 @@ export const Timeline = ({ caption, onSeek }) => {
     <>
       <View style={styles.bands}>
         <SectionBands song={song} height={18} />
-        <View
-          style={[
-            styles.playhead,
-            { left: `${clamp(shownMs / lengthMs, 0, 1) * 100}%` },
-          ]}
-        />
+        <PlaceMark share={shownMs / lengthMs} style={styles.playhead} />
       </View>
       {caption && (
         <Row>

@@ -5,7 +5,8 @@ import { wrap } from '@unocho/core/numbers';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { afterPaint } from '../../device/afterPaint';
-import { loadBank, useTrack } from '../../playback';
+import { useTrack } from '../../hooks/useTrack';
+import { loadBank } from '../../playback';
 
 // A player's own looping leaves a gap, so a long take hands over to the next.
 const TAKE_MS = 60_000;

@@ -1,9 +1,9 @@
+import { runInSlices } from '@unocho/core/slices';
 import { joinFacts, searchSongs } from '@unocho/core/songs';
 import { useEffect, useMemo } from 'react';
 import { useIsOffline } from '../../hooks/useAvailability';
 import { useCatalogueSongs } from '../../hooks/useSong';
 import { useTranslator } from '../../hooks/useTranslator';
-import { runInSlices } from '../../playback';
 import { useSongs } from '../../stores/songs';
 
 const FIRST_SONG = { id: 'own', kind: 'firstSong' };

@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
 import { TrackProblem } from '../../components/MissingFile';
+import { MoveEightChip } from '../../components/MoveEightChip';
 import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
 import { roomForText } from '../../config/largeText';
@@ -34,17 +35,11 @@ const ClockButton = ({ isPlaying, join, stop }) => {
 const LinkHelp = ({ song, player: { track, isPlaying, cueMs } }) => {
   const t = useTranslator();
   const openLink = useOpenLink(song);
-  const mover = (eights, key) => (
-    <Chip
-      label={t(`count.move.${key}.short`)}
-      spokenLabel={t(`count.move.${key}.label`)}
-      onPress={() => {
-        const ms = track.heardAt();
-        const eight = eightAtTime(song.beatMap, ms) + eights;
-        if (eight >= 0) track.seek(sameCountIn(song.beatMap, ms, eight));
-      }}
-    />
-  );
+  const moveByEights = (eights) => {
+    const ms = track.heardAt();
+    const eight = eightAtTime(song.beatMap, ms) + eights;
+    if (eight >= 0) track.seek(sameCountIn(song.beatMap, ms, eight));
+  };
   const cue = eightAtTime(song.beatMap, cueMs) ? 'cueTime' : 'cueStart';
   return (
     <Row wraps gap={7}>
@@ -57,8 +52,8 @@ const LinkHelp = ({ song, player: { track, isPlaying, cueMs } }) => {
       </Column>
       {isPlaying ? (
         <>
-          {mover(-1, 'back')}
-          {mover(1, 'on')}
+          <MoveEightChip eights={-1} onMove={moveByEights} />
+          <MoveEightChip eights={1} onMove={moveByEights} />
         </>
       ) : (
         <Chip

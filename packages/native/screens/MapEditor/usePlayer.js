@@ -3,7 +3,7 @@ import { countEndMs } from '@unocho/core/counting';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useSteadyHandler } from '../../hooks/useSteadyHandler';
-import { useSongTrack } from '../../playback';
+import { useSongTrack } from '../../hooks/useTrack';
 
 /**
  * The song's track, as the editor moves it. `onReach(eight)` hears how far a

@@ -12,7 +12,7 @@ import { useStore } from 'zustand';
 import { Card } from '../../../components/Card';
 import { onWheel } from '../../../device/wheel';
 import { useIsShort } from '../../../hooks/useIsShort';
-import { useSongOutline } from '../../../playback';
+import { useSongOutline } from '../../../hooks/useSongOutline';
 import { Lane } from './Lane';
 import { Overview } from './Overview';
 import { Playhead } from './Playhead';

@@ -4,12 +4,13 @@ import {
   useEffect,
   useEffectEvent,
   useMemo,
-  useState,
   useSyncExternalStore,
 } from 'react';
-import { loadSongOutline } from './songAudio';
-import { createTapTrack } from './tapTrack';
-import { createTrack } from './track';
+import { createTapTrack } from '../playback/tapTrack';
+import { createTrack } from '../playback/track';
+import { readLatencyMs } from '../stores/profile';
+
+const createFileTrack = () => createTrack({ readLatencyMs });
 
 const useScreenTrack = (create) => {
   const track = useMemo(() => create(), [create]);
@@ -25,35 +26,15 @@ const useScreenTrack = (create) => {
 };
 
 /** An empty track that pauses when its screen is left, and goes with it. */
-export const useTrack = () => useScreenTrack(createTrack);
+export const useTrack = () => useScreenTrack(createFileTrack);
 
 /** A track with a song on it: its file, or a tap-started clock for a link. */
 export const useSongTrack = (song) => {
-  const create = song.source === 'link' ? createTapTrack : createTrack;
+  const create = song.source === 'link' ? createTapTrack : createFileTrack;
   const result = useScreenTrack(create);
   const load = useEffectEvent(() => result.track.load({ song }));
   useEffect(() => {
     load();
   }, [song.id, song.fileUri]);
   return result;
-};
-
-const NO_OUTLINE = { mono: null, peaks: null, problem: null };
-
-/** `{ mono, peaks, problem }`: all null while it decodes, and with no file. */
-export const useSongOutline = (song) => {
-  const [outline, setOutline] = useState(NO_OUTLINE);
-  const load = useEffectEvent(() => loadSongOutline(song));
-  useEffect(() => {
-    if (!song.fileUri) return;
-    let isWanted = true;
-    load()
-      .catch((problem) => ({ problem }))
-      .then((found) => isWanted && setOutline({ ...NO_OUTLINE, ...found }));
-    return () => {
-      isWanted = false;
-      setOutline(NO_OUTLINE);
-    };
-  }, [song.fileUri]);
-  return outline;
 };
