@@ -14,7 +14,7 @@ const LAYERS = [
   'core',
 ];
 
-// The same holds for the folders inside core.
+// The same holds for the folders inside core, and inside the app.
 const CORE_LAYERS = `
   learning lab calibration training
   progress practice premium watch
@@ -22,6 +22,10 @@ const CORE_LAYERS = `
   catalogue sharing sections profile songs storage
   band audio waveform
   beats slices numbers problems
+`.match(/\w+/g);
+
+const APP_LAYERS = `
+  navigation screens components hooks stores playback device services config
 `.match(/\w+/g);
 
 const layersAbove = (name, layers) => layers.slice(0, layers.indexOf(name));
@@ -70,6 +74,7 @@ const folderRules = (name, layers) =>
 const importsPointDown = [
   ...LAYERS.slice(1).map((name) => importRules(name, '')),
   ...folderRules('core', CORE_LAYERS),
+  ...folderRules('native', APP_LAYERS),
 ];
 
 // Of the globals that Node and browsers share, those that phones have too.

@@ -1,7 +1,7 @@
 import { createWatchFeed } from '@unocho/core/watch';
 import { create } from 'zustand';
 import { services } from '../services';
-import { onCountedBeat } from './countAlongBeats';
+import { onCountedBeat } from './countAlong/beats';
 
 /** `status` is unavailable, waiting, connected or lost. */
 export const useWatch = create(() => ({ status: 'unavailable' }));

@@ -4,7 +4,7 @@ import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { SectionBands } from '../SectionBands';
+import { SectionBands } from '../song/SectionBands';
 
 /** A map at a glance, of an own song or of one still in a shared file. */
 export const MapSummary = ({ title, song }) => {

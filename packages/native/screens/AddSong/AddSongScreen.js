@@ -8,7 +8,7 @@ import { Row } from '../../components/Layout';
 import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
-import { SongDetailsFields } from '../../components/SongDetailsFields';
+import { SongDetailsFields } from '../../components/song/SongDetailsFields';
 import { TextField } from '../../components/TextField';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

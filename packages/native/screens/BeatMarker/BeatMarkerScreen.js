@@ -1,13 +1,13 @@
 import { hasBeats } from '@unocho/core/marking';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { ProblemNotice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
 import {
   isFileMissing,
   MissingFile,
   TrackProblem,
-} from '../../components/MissingFile';
-import { ProblemNotice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { songScreen } from '../../components/songScreen';
+} from '../../components/song/MissingFile';
+import { songScreen } from '../../components/song/songScreen';
 import { UndoRedo } from '../../components/UndoRedo';
 import { useAwake } from '../../hooks/useAwake';
 import { useSongTrack } from '../../hooks/useTrack';

@@ -8,7 +8,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Waveform } from '../../components/Waveform';
+import { Waveform } from '../../components/song/Waveform';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';

@@ -1,6 +1,6 @@
 import { clamp } from '@unocho/core/numbers';
 import { StyleSheet } from 'react-native';
-import { PlaceMark } from '../../components/PlaceMark';
+import { PlaceMark } from '../../components/song/PlaceMark';
 import { useFrameValue } from '../../hooks/useFrameValue';
 
 const STOPS = 500;

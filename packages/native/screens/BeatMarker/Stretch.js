@@ -1,6 +1,6 @@
 import { eightAtTime, timeOfEight } from '@unocho/core/beats';
 import { View } from 'react-native';
-import { SeekArea } from '../../components/SeekArea';
+import { SeekArea } from '../../components/song/SeekArea';
 import { useSecond } from '../../hooks/useSecond';
 import { Playhead } from './Playhead';
 

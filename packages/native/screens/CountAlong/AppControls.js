@@ -17,8 +17,8 @@ import {
   neighboursOf,
   seekTo,
   toggleLoop,
-} from '../../stores/countAlongControls';
-import { useCountAlong } from '../../stores/countAlongState';
+} from '../../stores/countAlong/controls';
+import { useCountAlong } from '../../stores/countAlong/state';
 import { showMessage } from '../../stores/dialogs';
 import { SpeedSheet } from './SpeedSheet';
 import { Timeline } from './Timeline';

@@ -7,7 +7,7 @@ import { FONTS, PILL, ROSE, tightLine } from '../../config/theme';
 import { useReducedMotion } from '../../device/motion';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { countOf, useCountAlong } from '../../stores/countAlongState';
+import { countOf, useCountAlong } from '../../stores/countAlong/state';
 
 // These run off the JavaScript thread, so a busy moment cannot make them stutter.
 const pulseFrom = (scale) => ({

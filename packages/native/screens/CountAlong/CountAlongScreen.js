@@ -1,22 +1,25 @@
 import { useFocusEffect } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useCallback, useRef, useState } from 'react';
-import { downloadingFirst } from '../../components/downloadingFirst';
 import { HeaderAction } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
-import { songScreen } from '../../components/songScreen';
+import { songScreen } from '../../components/song/songScreen';
 import { VoiceOptions } from '../../components/VoiceOptions';
-import { WatchIndicator } from '../../components/WatchStatus';
 import { useAwake } from '../../hooks/useAwake';
 import { ThemeProvider } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { leaveCountAlong, openCountAlong } from '../../stores/countAlong';
-import { isCounting, useCountAlong } from '../../stores/countAlongState';
+import {
+  leaveCountAlong,
+  openCountAlong,
+} from '../../stores/countAlong/session';
+import { isCounting, useCountAlong } from '../../stores/countAlong/state';
 import { CountFace } from './CountFace';
+import { downloadingFirst } from './downloadingFirst';
 import { JoinSong } from './JoinSong';
 import { NoSound } from './NoSound';
 import { SyncControls } from './SyncControls';
+import { WatchIndicator } from './WatchStatus';
 
 const viaOf = ({ source, fileUri }, asked) =>
   asked === 'link' || source === 'link' || (source === 'catalogue' && !fileUri)

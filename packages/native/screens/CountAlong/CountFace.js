@@ -1,14 +1,14 @@
 import { CountDots } from '../../components/CountDots';
 import { Column } from '../../components/Layout';
-import { WatchNotice } from '../../components/WatchStatus';
 import { GAP } from '../../config/theme';
 import { useIsShort } from '../../hooks/useIsShort';
-import { countOf, useCountAlong } from '../../stores/countAlongState';
+import { countOf, useCountAlong } from '../../stores/countAlong/state';
 import { AppControls } from './AppControls';
 import { BigCount } from './BigCount';
 import { LinkControls } from './LinkControls';
 import { SectionCard } from './SectionCard';
 import { useJoinGuard } from './useJoinGuard';
+import { WatchNotice } from './WatchStatus';
 
 // On a shorter window, the dots and the gaps give their room to the number.
 const ROOMY_HEIGHT = 660;

@@ -13,8 +13,12 @@ import { FONTS, GRADIENTS, tightLine } from '../../config/theme';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { cueEight, joinAt, joinEightOf } from '../../stores/countAlongControls';
-import { useCountAlong } from '../../stores/countAlongState';
+import {
+  cueEight,
+  joinAt,
+  joinEightOf,
+} from '../../stores/countAlong/controls';
+import { useCountAlong } from '../../stores/countAlong/state';
 import { Timeline } from './Timeline';
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -4,12 +4,12 @@ import { useCallback } from 'react';
 import { Chip, ChipRow } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
-import { MoveEightChip } from '../../components/MoveEightChip';
+import { MoveEightChip } from '../../components/song/MoveEightChip';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
-import { moveByEights, moveToEight } from '../../stores/countAlongControls';
-import { useCountAlong } from '../../stores/countAlongState';
+import { moveByEights, moveToEight } from '../../stores/countAlong/controls';
+import { useCountAlong } from '../../stores/countAlong/state';
 import { Timeline } from './Timeline';
 import { VoiceChip } from './VoiceChip';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { EmptyState } from '../../components/EmptyState';
-import { TrackProblem } from '../../components/MissingFile';
 import { PillButton } from '../../components/PillButton';
+import { TrackProblem } from '../../components/song/MissingFile';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useCountAlong } from '../../stores/countAlongState';
+import { useCountAlong } from '../../stores/countAlong/state';
 
 /** Why the song does not play, and the ways to count it all the same. */
 export const NoSound = () => {

@@ -5,8 +5,8 @@ import { Row } from '../../components/Layout';
 import { FONTS, RADIUS } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useCountAlong } from '../../stores/countAlongState';
-import { describePlace } from './describePlace';
+import { describePlace } from '../../stores/countAlong/describePlace';
+import { useCountAlong } from '../../stores/countAlong/state';
 
 // A name with less of the window than this for each letter takes smaller type.
 const WIDTH_PER_LETTER = 28;

@@ -5,7 +5,7 @@ import { ChipChoice } from '../../components/Chip';
 import { Sheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useCountAlong } from '../../stores/countAlongState';
+import { useCountAlong } from '../../stores/countAlong/state';
 
 const { least, most, step } = SPEED_PERCENTS;
 const USUAL_PERCENTS = [least, 75, 100, most];

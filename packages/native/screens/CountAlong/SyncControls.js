@@ -21,8 +21,8 @@ import {
   recountFrom,
   rejoinAt,
   undoRecount,
-} from '../../stores/countAlongControls';
-import { isCounting, useCountAlong } from '../../stores/countAlongState';
+} from '../../stores/countAlong/controls';
+import { isCounting, useCountAlong } from '../../stores/countAlong/state';
 import { showMessage } from '../../stores/dialogs';
 import { useJoinGuard } from './useJoinGuard';
 

@@ -3,12 +3,12 @@ import { formatTime, songLengthMs } from '@unocho/core/songs';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
-import { PlaceMark } from '../../components/PlaceMark';
-import { SectionBands } from '../../components/SectionBands';
-import { SeekArea } from '../../components/SeekArea';
+import { PlaceMark } from '../../components/song/PlaceMark';
+import { SectionBands } from '../../components/song/SectionBands';
+import { SeekArea } from '../../components/song/SeekArea';
 import { useSecond } from '../../hooks/useSecond';
 import { useTranslator } from '../../hooks/useTranslator';
-import { mapTimeNow, useCountAlong } from '../../stores/countAlongState';
+import { mapTimeNow, useCountAlong } from '../../stores/countAlong/state';
 
 const styles = StyleSheet.create({
   playhead: { height: 28 },

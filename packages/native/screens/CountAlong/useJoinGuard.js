@@ -1,5 +1,5 @@
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { useCountAlong } from '../../stores/countAlongState';
+import { useCountAlong } from '../../stores/countAlong/state';
 
 const GUARD_MS = 700;
 

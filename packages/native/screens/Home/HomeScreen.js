@@ -6,7 +6,7 @@ import { Group } from '../../components/Group';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { SongRow } from '../../components/SongRow';
+import { SongRow } from '../../components/song/SongRow';
 import { useSong, useStarterSong } from '../../hooks/useSong';
 import { useStreak } from '../../hooks/useStreak';
 import { useToday } from '../../hooks/useToday';

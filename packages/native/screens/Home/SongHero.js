@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/Card';
 import { PillButton } from '../../components/PillButton';
-import { SectionBands } from '../../components/SectionBands';
+import { SectionBands } from '../../components/song/SectionBands';
 import { Touchable } from '../../components/Touchable';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';

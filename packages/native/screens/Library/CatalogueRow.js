@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
-import { SongRow } from '../../components/SongRow';
+import { SongRow } from '../../components/song/SongRow';
 import { Touchable } from '../../components/Touchable';
 import {
   useAvailability,

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Notice, ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
-import { songScreen } from '../../components/songScreen';
+import { songScreen } from '../../components/song/songScreen';
 import { UndoRedo } from '../../components/UndoRedo';
 import { afterPaint } from '../../device/afterPaint';
 import { useAction } from '../../hooks/useAction';

@@ -8,15 +8,15 @@ import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
-import { TrackProblem } from '../../components/MissingFile';
-import { MoveEightChip } from '../../components/MoveEightChip';
 import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
+import { TrackProblem } from '../../components/song/MissingFile';
+import { MoveEightChip } from '../../components/song/MoveEightChip';
 import { roomForText } from '../../config/largeText';
 import { buzzForTap } from '../../device/haptics';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 const ClockButton = ({ isPlaying, join, stop }) => {
   const t = useTranslator();

@@ -7,15 +7,15 @@ import Play from 'lucide-react-native/icons/play';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import {
-  DownloadNotice,
-  MissingDownload,
-} from '../../components/DownloadNotice';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
+import {
+  DownloadNotice,
+  MissingDownload,
+} from '../../components/song/DownloadNotice';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useRemoveDownload } from '../../hooks/useRemoveDownload';
 import { useTranslator } from '../../hooks/useTranslator';

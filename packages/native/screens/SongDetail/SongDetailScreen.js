@@ -1,5 +1,5 @@
 import { isOwnSong } from '@unocho/core/songs';
-import { songScreen } from '../../components/songScreen';
+import { songScreen } from '../../components/song/songScreen';
 import { CatalogueSongDetail } from './CatalogueSongDetail';
 import { OwnSongDetail } from './OwnSongDetail';
 

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { DanceBadge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
-import { SectionBands } from '../../components/SectionBands';
+import { SectionBands } from '../../components/song/SectionBands';
 import { useSongFacts } from '../../hooks/useSongFacts';
 
 // Past this, smaller type shows the whole title without filling the screen.

@@ -5,7 +5,7 @@ import { memo, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { Waveform } from '../../../components/Waveform';
+import { Waveform } from '../../../components/song/Waveform';
 import { FONTS } from '../../../config/theme';
 import { themedStyles, useTheme } from '../../../hooks/useTheme';
 import { RULER_HEIGHT } from './sizes';

@@ -1,7 +1,7 @@
 import { clamp } from '@unocho/core/numbers';
 import { formatTime } from '@unocho/core/songs';
 import { useState } from 'react';
-import { SliderArea } from './SliderArea';
+import { SliderArea } from '../SliderArea';
 
 /**
  * A picture of a stretch of a song. A press or a drag calls `onSeek(ms)`; arrow

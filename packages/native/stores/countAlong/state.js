@@ -1,7 +1,7 @@
 import { withNudge } from '@unocho/core/clock';
 import { isCounted } from '@unocho/core/counting';
 import { create } from 'zustand';
-import { EMPTY_TRACK } from '../playback/trackState';
+import { EMPTY_TRACK } from '../../playback/trackState';
 
 export const NO_SESSION = {
   // The song as it is counted, which a re-sync makes differ from the saved one.

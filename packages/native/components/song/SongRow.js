@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { joinFacts, mapStateOf } from '@unocho/core/songs';
 import { StyleSheet, View } from 'react-native';
-import { useSongFacts } from '../hooks/useSongFacts';
-import { useTranslator } from '../hooks/useTranslator';
-import { DanceBadge } from './Badge';
-import { ListRow } from './ListRow';
-import { PillButton } from './PillButton';
+import { useSongFacts } from '../../hooks/useSongFacts';
+import { useTranslator } from '../../hooks/useTranslator';
+import { DanceBadge } from '../Badge';
+import { ListRow } from '../ListRow';
+import { PillButton } from '../PillButton';
 import { SectionStrip } from './SectionStrip';
 
 const styles = StyleSheet.create({

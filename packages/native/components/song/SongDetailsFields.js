@@ -1,8 +1,8 @@
 import { DANCES, MAX_TITLE_LENGTH } from '@unocho/core/songs';
-import { useTranslator } from '../hooks/useTranslator';
-import { ChipChoice } from './Chip';
-import { Group } from './Group';
-import { TextField } from './TextField';
+import { useTranslator } from '../../hooks/useTranslator';
+import { ChipChoice } from '../Chip';
+import { Group } from '../Group';
+import { TextField } from '../TextField';
 
 export const SongDetailsFields = ({ details, errors, onChange }) => {
   const t = useTranslator();

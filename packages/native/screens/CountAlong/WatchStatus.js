@@ -1,11 +1,11 @@
 import Watch from 'lucide-react-native/icons/watch';
-import { useTranslator } from '../hooks/useTranslator';
-import { useWatchStatus } from '../hooks/useWatchStatus';
-import { showMessage } from '../stores/dialogs';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { HeaderAction } from './IconButton';
-import { Row } from './Layout';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { HeaderAction } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useWatchStatus } from '../../hooks/useWatchStatus';
+import { showMessage } from '../../stores/dialogs';
 
 export const WatchIndicator = () => {
   const t = useTranslator();

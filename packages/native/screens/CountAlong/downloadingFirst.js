@@ -3,20 +3,20 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Layout';
+import { PillButton } from '../../components/PillButton';
+import { ProgressRing } from '../../components/ProgressRing';
+import { Screen } from '../../components/Screen';
 import {
   useAvailability,
   useDownloadProblem,
   useDownloadProgress,
-} from '../hooks/useAvailability';
-import { ThemeProvider } from '../hooks/useTheme';
-import { useTranslator } from '../hooks/useTranslator';
-import { cancelDownload, downloadSong } from '../stores/downloads';
-import { AppText } from './AppText';
-import { EmptyState } from './EmptyState';
-import { Column } from './Layout';
-import { PillButton } from './PillButton';
-import { ProgressRing } from './ProgressRing';
-import { Screen } from './Screen';
+} from '../../hooks/useAvailability';
+import { ThemeProvider } from '../../hooks/useTheme';
+import { useTranslator } from '../../hooks/useTranslator';
+import { cancelDownload, downloadSong } from '../../stores/downloads';
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },

@@ -1,10 +1,10 @@
 import { formatTime, isOwnSong, mayBeAnotherEdit } from '@unocho/core/songs';
-import { useAction } from '../hooks/useAction';
-import { useTranslator } from '../hooks/useTranslator';
-import { confirm, showMessage } from '../stores/dialogs';
-import { chooseAudio, replaceAudio } from '../stores/ownSongs';
+import { useAction } from '../../hooks/useAction';
+import { useTranslator } from '../../hooks/useTranslator';
+import { confirm, showMessage } from '../../stores/dialogs';
+import { chooseAudio, replaceAudio } from '../../stores/ownSongs';
+import { Notice, ProblemNotice } from '../Notice';
 import { MissingDownload } from './DownloadNotice';
-import { Notice, ProblemNotice } from './Notice';
 
 /** Offers to give an own song its audio, keeping the map. */
 const Reimport = ({ song }) => {

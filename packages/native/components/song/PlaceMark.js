@@ -1,6 +1,6 @@
 import { clamp } from '@unocho/core/numbers';
 import { View } from 'react-native';
-import { themedStyles } from '../hooks/useTheme';
+import { themedStyles } from '../../hooks/useTheme';
 
 const useStyles = themedStyles(({ colors }) => ({
   mark: {

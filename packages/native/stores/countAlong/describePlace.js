@@ -1,5 +1,5 @@
 import { beatOfEight } from '@unocho/core/beats';
-import { loopedSectionOf } from '../../stores/countAlongState';
+import { loopedSectionOf } from './state';
 
 const progressIn = (t, { startCount, endCount }, eight) =>
   t('count.eightOf', {

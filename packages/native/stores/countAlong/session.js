@@ -1,13 +1,13 @@
 import { timeOfEight } from '@unocho/core/beats';
 import { isOwnSong } from '@unocho/core/songs';
 import { shallow } from 'zustand/shallow';
-import { mayAutoplay } from '../device/playerTraits';
-import { createTapTrack } from '../playback/tapTrack';
-import { createTrack } from '../playback/track';
-import { runCount } from './countAlongRun';
-import { NO_SESSION, useCountAlong } from './countAlongState';
-import { readLatencyMs } from './profile';
-import { ownSongById, useSongs } from './songs';
+import { mayAutoplay } from '../../device/playerTraits';
+import { createTapTrack } from '../../playback/tapTrack';
+import { createTrack } from '../../playback/track';
+import { readLatencyMs } from '../profile';
+import { ownSongById, useSongs } from '../songs';
+import { runCount } from './run';
+import { NO_SESSION, useCountAlong } from './state';
 
 const { getState, setState } = useCountAlong;
 

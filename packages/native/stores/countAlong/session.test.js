@@ -1,25 +1,25 @@
 import { withOneThroughout } from '@unocho/core/marking';
 import { sum } from '@unocho/core/numbers';
 import { AppState } from 'react-native';
-import { fileSong, linkSong } from '../../../test/support/songs';
-import { buzzForOne } from '../device/haptics';
-import { onHeadphonesPulled } from '../device/playerHeadphones';
-import { forgetSongAudio } from '../playback';
+import { fileSong, linkSong } from '../../../../test/support/songs.js';
+import { buzzForOne } from '../../device/haptics';
+import { onHeadphonesPulled } from '../../device/playerHeadphones';
+import { forgetSongAudio } from '../../playback';
 import {
   countAlong,
   MAP,
   session,
   wait,
   watchCounts,
-} from '../testing/counting';
-import { fakeAudio } from '../testing/fakeAudio';
-import * as controls from './countAlongControls';
-import { usePractice } from './practice';
-import { updateProfile } from './profile';
-import { ownSongById, saveSong } from './songs';
+} from '../../testing/counting';
+import { fakeAudio } from '../../testing/fakeAudio';
+import { usePractice } from '../practice';
+import { updateProfile } from '../profile';
+import { ownSongById, saveSong } from '../songs';
+import * as controls from './controls';
 
-jest.mock('../device/haptics');
-jest.mock('../device/playerHeadphones');
+jest.mock('../../device/haptics');
+jest.mock('../../device/playerHeadphones');
 
 const log = watchCounts();
 const place = () => [session().position.eight, session().position.count];

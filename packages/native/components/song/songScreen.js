@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { isOwnSong } from '@unocho/core/songs';
 import Music from 'lucide-react-native/icons/music';
 import Pointer from 'lucide-react-native/icons/pointer';
-import { useLocks } from '../hooks/useLocks';
-import { useSong } from '../hooks/useSong';
-import { useTranslator } from '../hooks/useTranslator';
-import { EmptyState } from './EmptyState';
-import { LockedScreen } from './LockedScreen';
-import { Screen } from './Screen';
+import { useLocks } from '../../hooks/useLocks';
+import { useSong } from '../../hooks/useSong';
+import { useTranslator } from '../../hooks/useTranslator';
+import { EmptyState } from '../EmptyState';
+import { LockedScreen } from '../LockedScreen';
+import { Screen } from '../Screen';
 
 const SongGone = ({ navigation }) => {
   const t = useTranslator();

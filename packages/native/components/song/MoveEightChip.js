@@ -1,5 +1,5 @@
-import { useTranslator } from '../hooks/useTranslator';
-import { Chip } from './Chip';
+import { useTranslator } from '../../hooks/useTranslator';
+import { Chip } from '../Chip';
 
 /** Moves the count of a song in another app by `eights`, which is -1 or 1. */
 export const MoveEightChip = ({ eights, onMove }) => {

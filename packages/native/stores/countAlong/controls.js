@@ -10,13 +10,13 @@ import {
 } from '@unocho/core/counting';
 import { withNewBeats, withOneThroughout } from '@unocho/core/marking';
 import { clamp } from '@unocho/core/numbers';
+import { saveSong } from '../songs';
 import {
   countClock,
   loopedSectionOf,
   mapTimeNow,
   useCountAlong,
-} from './countAlongState';
-import { saveSong } from './songs';
+} from './state';
 
 const { getState, setState } = useCountAlong;
 

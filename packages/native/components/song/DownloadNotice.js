@@ -2,16 +2,16 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {
   useDownloadProblem,
   useDownloadProgress,
-} from '../hooks/useAvailability';
-import { useTranslator } from '../hooks/useTranslator';
-import { refreshCatalogue, useCatalogueHealth } from '../stores/catalogue';
-import { cancelDownload, downloadSong } from '../stores/downloads';
-import { AppText } from './AppText';
-import { Card } from './Card';
-import { Chip } from './Chip';
-import { Column, Row } from './Layout';
-import { Notice, ProblemNotice } from './Notice';
-import { ProgressRing } from './ProgressRing';
+} from '../../hooks/useAvailability';
+import { useTranslator } from '../../hooks/useTranslator';
+import { refreshCatalogue, useCatalogueHealth } from '../../stores/catalogue';
+import { cancelDownload, downloadSong } from '../../stores/downloads';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { Column, Row } from '../Layout';
+import { Notice, ProblemNotice } from '../Notice';
+import { ProgressRing } from '../ProgressRing';
 
 /** Why the catalogue is out of reach, while it is, and then `consequence`. */
 export const OfflineNotice = ({ consequence }) => {

@@ -2,23 +2,23 @@ import { withLatency } from '@unocho/core/clock';
 import { countEndMs, loopSpan } from '@unocho/core/counting';
 import { translatorFor } from '@unocho/translations';
 import { shallow } from 'zustand/shallow';
-import { buzzForOne } from '../device/haptics';
-import { keepAwake } from '../device/keepAwake';
-import { setAlarm } from '../playback/alarms';
-import { createBeatTicker } from '../playback/beatTicker';
-import { keepLooping } from '../playback/looper';
-import { asPlaybackProblem } from '../playback/trackState';
-import { createVoice } from '../playback/voice';
-import { announceBeat } from './countAlongBeats';
+import { buzzForOne } from '../../device/haptics';
+import { keepAwake } from '../../device/keepAwake';
+import { setAlarm } from '../../playback/alarms';
+import { createBeatTicker } from '../../playback/beatTicker';
+import { keepLooping } from '../../playback/looper';
+import { asPlaybackProblem } from '../../playback/trackState';
+import { createVoice } from '../../playback/voice';
+import { showMessage } from '../dialogs';
+import { notePlayed, timePractice } from '../practice';
+import { readLatencyMs, updateProfile, useProfile } from '../profile';
+import { announceBeat } from './beats';
 import {
   countClock,
   isCounting,
   loopedSectionOf,
   useCountAlong,
-} from './countAlongState';
-import { showMessage } from './dialogs';
-import { notePlayed, timePractice } from './practice';
-import { readLatencyMs, updateProfile, useProfile } from './profile';
+} from './state';
 
 // A loop turns a moment before its 1, which is not a seek out of it.
 const LOOP_SLACK_MS = 1000;

@@ -1,21 +1,21 @@
-import { fileSong, linkSong } from '../../../test/support/songs';
-import { cache } from '../device/files';
-import { loadBank } from '../playback/soundBank';
+import { fileSong, linkSong } from '../../../../test/support/songs.js';
+import { cache } from '../../device/files';
+import { loadBank } from '../../playback/soundBank';
 import {
   countAlong,
   MAP,
   session,
   wait,
   watchCounts,
-} from '../testing/counting';
-import { fakeAudio } from '../testing/fakeAudio';
-import { closeCountAlong } from './countAlong';
-import { joinAt, nudge, seekTo, toggleLoop } from './countAlongControls';
-import { useDialogs } from './dialogs';
-import { updateProfile, useProfile } from './profile';
+} from '../../testing/counting';
+import { fakeAudio } from '../../testing/fakeAudio';
+import { useDialogs } from '../dialogs';
+import { updateProfile, useProfile } from '../profile';
+import { joinAt, nudge, seekTo, toggleLoop } from './controls';
+import { closeCountAlong } from './session';
 
 // Each word is a short plateau that starts on its vowel, so it is easy to find.
-jest.mock('../playback/soundBank', () => {
+jest.mock('../../playback/soundBank', () => {
   const word = {
     samples: new Int16Array(320).fill(9000),
     sampleRate: 32_000,
