@@ -1,5 +1,5 @@
-import { positionAt } from '@unocho/core/beats';
 import { button, expect } from './app.js';
+import { beatsOffCount } from './onCount.js';
 import { playbackEpochMs } from './sound.js';
 import { storedSongs } from './storage.js';
 import { tapAt } from './taps.js';
@@ -36,9 +36,7 @@ export const saveBeats = async (page) => {
 };
 
 /** The beats that a song does not count as `counts` says, give or take 70 ms. */
-export const offCount = (song, beats, counts = []) =>
-  beats.filter((ms, beat) => {
-    const [before, after] = [-70, 70].map((by) => positionAt(song, ms + by));
-    const count = counts[beat] ?? (beat % 8) + 1;
-    return after.count !== count || before.beat === after.beat;
+export const offCount = ({ beatMap }, beats, counts) =>
+  beatsOffCount(beatMap, beats, {
+    countOf: counts && ((beat) => counts[beat]),
   });
