@@ -180,7 +180,7 @@ test('the song ends cleanly, and Play starts it again', async ({ page }) => {
   await countAlong(page, fileSong({ durationMs: 4000 }));
   await expect(text(page, 'End of the song')).toBeVisible();
   await button(page, 'Play').click();
-  await expect(text(page, 'Eight 1')).toBeVisible();
+  await expect(text(page, 'Eight 0')).toBeVisible();
 });
 
 test('a missing file still lets the song be counted in a music app', async ({
@@ -221,5 +221,5 @@ test('a link song is joined at a time', async ({ page }) => {
   await button(page, 'Time to join at: more').click();
   await expect(text(page, 'The 1 at 2:04')).toBeVisible();
   await page.getByRole('button', { name: /tap when you hear the 1/ }).click();
-  await expect(text(page, 'Eight 32')).toBeVisible();
+  await expect(text(page, 'Eight 31')).toBeVisible();
 });

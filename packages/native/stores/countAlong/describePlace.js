@@ -27,8 +27,7 @@ export const describePlace = (t, session) => {
   if (looped) return describeLoop(t, session, looped);
 
   const { section, eight, next } = session.position;
-  const unnamed =
-    eight < 0 ? t('count.getReady') : t('count.eight', { eight: eight + 1 });
+  const unnamed = eight < 0 ? t('count.getReady') : t('count.eight', { eight });
   return {
     section,
     label: section?.name ?? unnamed,
