@@ -7,6 +7,8 @@ const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch', 'slider']
   .concat('button', 'input', 'textarea')
   .join();
 
+const SETTLE_MS = 150;
+
 const TEXTS = [
   '',
   'presión',
@@ -40,12 +42,22 @@ const bringUp = (controls, index) => {
   return { isField, ...control.getBoundingClientRect().toJSON() };
 };
 
-const pressSomething = async (page, roll) => {
+// What changes with the music is no part of which control it is.
+const keyOf = (name) => name.replace(/\d/g, '').replace(/^Pause$/, 'Play');
+
+const settledControls = async (page, before) => {
   const controls = await page.evaluateHandle(controlsInFront, CONTROLS);
   const names = await controls.evaluate(namesOf);
-  if (!names.length) return 'waits';
+  const keys = names.map(keyOf).join();
+  if (keys && keys === before) return { controls, names };
+  await page.waitForTimeout(SETTLE_MS);
+  return settledControls(page, keys);
+};
+
+const pressSomething = async (page, roll) => {
+  const { controls, names } = await settledControls(page);
   // Each control draws its own lot, so one that is late seldom changes the walk.
-  const lots = names.map((name) => roll(name.replace(/\d/g, '')));
+  const lots = names.map((name) => roll(keyOf(name)));
   const index = lots.indexOf(Math.max(...lots));
   const name = names[index];
   const box = await controls.evaluate(bringUp, index);
@@ -64,7 +76,7 @@ const pressSomething = async (page, roll) => {
 export const takeStep = async (page, { seed, step, addresses }) => {
   const roll = (what) => chance(seed, step, what);
   const address = oneOf(addresses, roll('address'));
-  const [what, act] =
+  const [, what, act] =
     [
       [0.06, 'goes back', () => page.goBack()],
       [0.08, 'goes forward', () => page.goForward()],
@@ -72,9 +84,7 @@ export const takeStep = async (page, { seed, step, addresses }) => {
       [0.11, 'presses Escape', () => page.keyboard.press('Escape')],
       [0.13, 'presses Space', () => page.keyboard.press('Space')],
       [0.17, `opens ${address}`, () => page.goto(address)],
-    ]
-      .find(([below]) => roll('kind') < below)
-      ?.slice(1) ?? [];
+    ].find(([below]) => roll('kind') < below) ?? [];
   if (!act) return pressSomething(page, roll);
   await act();
   if (page.url() === 'about:blank') await page.goto('/');
