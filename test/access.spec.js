@@ -2,6 +2,7 @@ import { SCENES, stageFor } from './scenes/index.js';
 import { axeFaults, controlFaults, wordFaults } from './support/access.js';
 import { expect, test } from './support/app.js';
 
+const OPENING_MS = 300;
 const SETTLING_MS = 1000;
 
 const drawn = (page) =>
@@ -21,6 +22,7 @@ const faultsOn = async (page) => {
 };
 
 const audit = async (page, state) => {
+  await page.waitForTimeout(OPENING_MS);
   // A fault counts only if it is still there once the screen has settled.
   if (!(await faultsOn(page)).length) return;
   await page.waitForTimeout(SETTLING_MS);

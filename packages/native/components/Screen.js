@@ -26,10 +26,12 @@ const useStyles = themedStyles(({ colors }) => ({
  * A header, a centred column that scrolls, and a `footer` that stays under the
  * thumb. `isTab` marks a tab's first screen. With `scrolls={false}` the
  * children fill the column, margins included. `banner` replaces the header.
+ * `hasNoControls` lets the keyboard focus the column itself, to scroll it.
  */
 export const Screen = ({
   isTab,
   isWide,
+  hasNoControls,
   scrolls = true,
   banner,
   footer,
@@ -60,6 +62,11 @@ export const Screen = ({
               <ScrollView
                 ref={scrollRef}
                 {...measuring}
+                {...(hasNoControls && {
+                  tabIndex: 0,
+                  role: 'group',
+                  'aria-label': header.title,
+                })}
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{ flexGrow: 1 }}>

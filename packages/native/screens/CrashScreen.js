@@ -11,6 +11,7 @@ export const CrashScreen = ({ error, resetErrorBoundary }) => {
   const isKnown = error instanceof Problem;
   return (
     <ScrollView
+      role="main"
       style={{ backgroundColor: colors.page }}
       contentContainerStyle={{ flexGrow: 1 }}>
       <EmptyState

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
 import { FONTS, RADIUS } from '../../config/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describePlace } from '../../stores/countAlong/describePlace';
@@ -52,7 +53,8 @@ export const SectionCard = () => {
   const isLarge = section && label.length <= mostLetters;
   // Alone, "2 of 8" could be taken for the count.
   const namesEight = section && label.length <= mostLetters * 0.65;
-  const nextVariant = next?.name.length > mostLetters ? 'label' : 'heading';
+  const usualVariant = useIsNarrow() ? 'strong' : 'heading';
+  const nextVariant = next?.name.length > mostLetters ? 'label' : usualVariant;
 
   return (
     <View style={[styles.card, section && { backgroundColor: section.color }]}>

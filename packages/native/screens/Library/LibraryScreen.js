@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderAction } from '../../components/IconButton';
 import { ImportMapsAction } from '../../components/MapSharing';
@@ -39,16 +40,20 @@ const Songs = () => {
       {items.length ? (
         <SongList ref={list} items={items} />
       ) : (
-        <EmptyState
-          icon={SearchX}
-          title={t('songs.library.noMatch.title')}
-          text={t('songs.library.noMatch.text')}
-          action={{
-            kind: 'outline',
-            label: t('songs.library.noMatch.action'),
-            onPress: showAll,
-          }}
-        />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}>
+          <EmptyState
+            icon={SearchX}
+            title={t('songs.library.noMatch.title')}
+            text={t('songs.library.noMatch.text')}
+            action={{
+              kind: 'outline',
+              label: t('songs.library.noMatch.action'),
+              onPress: showAll,
+            }}
+          />
+        </ScrollView>
       )}
     </>
   );

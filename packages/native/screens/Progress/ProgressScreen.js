@@ -61,7 +61,7 @@ const History = ({ navigation }) => {
 export const ProgressScreen = ({ navigation }) => {
   const t = useTranslator();
   return (
-    <Screen isTab title={t('common.tabs.ProgressTab')}>
+    <Screen isTab hasNoControls title={t('common.tabs.ProgressTab')}>
       <History navigation={navigation} />
     </Screen>
   );
