@@ -8,16 +8,20 @@ import { afterPaint } from '../../device/afterPaint';
 import { useTrack } from '../../hooks/useTrack';
 import { loadBank } from '../../playback';
 
-// A player's own looping leaves a gap, so a long take hands over to the next.
-const TAKE_MS = 60_000;
+// A player's own looping leaves a gap, so each take hands over to the next.
+// The first after a change is short, which is the quickest to load.
+const FIRST_TAKE_MS = 20_000;
+const LATER_TAKE_MS = 120_000;
 const RENEW_WITH_MS_LEFT = 8000;
 // A dragged slider would otherwise call off each change before it is heard.
 const CHANGE_EVERY_MS = 300;
 
 const handOver = (track, piece, bank) => {
-  const { wav, ...take } = renderLoop(piece, bank, TAKE_MS);
+  const { source } = track.getState();
+  const takeMs = source?.piece === piece ? LATER_TAKE_MS : FIRST_TAKE_MS;
+  const { wav, ...take } = renderLoop(piece, bank, takeMs);
   const next = { piece, ...take };
-  const playing = track.getState().source ?? next;
+  const playing = source ?? next;
   track.handOver(
     { wav, ...next },
     { placeOf: (ms) => placeInNextLoop(playing, next, ms) },
