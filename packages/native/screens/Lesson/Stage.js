@@ -29,14 +29,19 @@ const styles = StyleSheet.create({
   stage: {
     flexGrow: 1,
     padding: 10,
-    gap: 6,
-    borderRadius: RADIUS,
-    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
   },
   capped: { maxHeight: 320 },
-  sign: { justifyContent: 'center' },
+  // The running count lies over the button, and is no part of its name.
+  face: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
+  sign: { justifyContent: 'center', pointerEvents: 'none' },
+  caption: { pointerEvents: 'none' },
 });
 
 const LiveCount = ({ readPlace, size }) => (
@@ -81,18 +86,20 @@ export const Stage = ({ example, caption, playsAtOnce, isByEar }) => {
 
   return (
     <>
-      <Touchable
-        label={t(`learn.example.${player.isOn ? 'pause' : 'play'}`, {
-          caption,
-        })}
-        onPress={player.toggle}
-        style={[styles.stage, !isByEar && styles.capped]}>
-        <LinearGradient
-          colors={GRADIENTS.deep}
-          style={StyleSheet.absoluteFill}
-        />
+      <Column gap={6} style={[styles.stage, !isByEar && styles.capped]}>
+        <Touchable
+          label={t(`learn.example.${player.isOn ? 'pause' : 'play'}`, {
+            caption,
+          })}
+          onPress={player.toggle}
+          style={styles.face}>
+          <LinearGradient
+            colors={GRADIENTS.deep}
+            style={StyleSheet.absoluteFill}
+          />
+        </Touchable>
         <Sign player={player} isByEar={isByEar} />
-        <Row gap={6}>
+        <Row aria-hidden gap={6} style={styles.caption}>
           {player.isOn && (
             <Icon isFilled as={Pause} tone="onColorNote" size={14} />
           )}
@@ -100,7 +107,7 @@ export const Stage = ({ example, caption, playsAtOnce, isByEar }) => {
             {caption}
           </AppText>
         </Row>
-      </Touchable>
+      </Column>
       <ProblemNotice error={player.problem} />
       {!isByEar && (
         <Timing>
