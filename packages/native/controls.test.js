@@ -29,7 +29,7 @@ test('a screen reader steps the tempo, and a sheet takes a name', async () => {
   fireEvent(slider, 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  expect(slider).toHaveAccessibilityValue({ text: `${bpm + 1} BPM` });
+  expect(slider).toHaveAccessibilityValue({ text: `${bpm + 1}\u00a0BPM` });
 
   await press('Presets');
   fireEvent.changeText(screen.getByLabelText('Name for this mix'), 'Miércoles');
