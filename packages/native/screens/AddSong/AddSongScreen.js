@@ -10,6 +10,7 @@ import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { SongDetailsFields } from '../../components/song/SongDetailsFields';
 import { TextField } from '../../components/TextField';
+import { afterPaint } from '../../device/afterPaint';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -31,6 +32,7 @@ export const AddSongScreen = ({ navigation }) => {
     if (!form.song) return scrollRef.current?.scrollTo({ y: 0 });
     // A second press can still land while the screen slides away.
     if (!navigation.isFocused()) return;
+    await afterPaint();
     const songId = await addOwnSong(form.song);
     allowLeaving();
     navigation.replace('BeatMarker', { songId });

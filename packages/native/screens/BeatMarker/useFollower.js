@@ -7,7 +7,7 @@ import { afterPaint } from '../../device/afterPaint';
 import { useSongOutline } from '../../hooks/useSongOutline';
 
 // Each step of progress draws the screen again.
-const PROGRESS_STEPS = 20;
+const PROGRESS_STEPS = 8;
 
 const NO_PULSE = new Problem('marker.follow.noPulse');
 
