@@ -9,8 +9,14 @@ import { CONTENT_FOLDER } from './folders.js';
 const AUDIO_PATH = /^\/audio\/\w[\w.-]*\.(?:mp3|m4a|wav)$/;
 
 const ALWAYS_ASK = { headers: { 'Cache-Control': 'no-cache' } };
-// An audio file is named after its content, so it never changes.
-const KEEP = { maxAge: '1y', immutable: true };
+// Audio is named after its content, so a CDN may keep it. A device may not: its
+// copy would outlive "Delete all my data".
+const KEEP = {
+  headers: {
+    'Cache-Control': 'no-store',
+    'CDN-Cache-Control': 'max-age=31536000, immutable',
+  },
+};
 
 /** The catalogue as an express app: the manifest and the audio in `folder`. */
 export const createCatalogueServer = (folder = CONTENT_FOLDER) => {

@@ -47,7 +47,8 @@ test('the manifest is sent again only when it has changed', async () => {
 test('audio comes whole or by range, and may be kept for good', async () => {
   const whole = await ask(audioPath);
   assert.deepEqual(whole.body, audio);
-  assert.match(whole.headers['cache-control'], /immutable/);
+  assert.equal(whole.headers['cache-control'], 'no-store');
+  assert.match(whole.headers['cdn-cache-control'], /immutable/);
   const headers = { 'If-None-Match': whole.headers.etag };
   assert.equal((await ask(audioPath, { headers })).status, 304);
 
