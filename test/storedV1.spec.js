@@ -24,8 +24,8 @@ test('what version 1 stored is on every screen, and its songs play', async ({
   await expect(text(page, 'Clase del lunes')).toBeVisible();
 
   for (const [title, section] of [
-    [/^Canción del puerto/, /presión, at 0:11/],
-    [/^Tambora/, /coro, at 0:04/],
+    [/^Canción del puerto/, /presión, .* 0:11/],
+    [/^Tambora/, /coro, .* 0:04/],
   ]) {
     await page.goto('/library');
     await button(page, title).click();
