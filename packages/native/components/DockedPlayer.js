@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
-import { describePlace } from '../stores/countAlong/describePlace';
+import { nameOfPlace, nextPlaceOf, placeOf } from '../stores/countAlong/place';
 import { closeCountAlong } from '../stores/countAlong/session';
 import { countOf, isCounting, useCountAlong } from '../stores/countAlong/state';
 import { AppText } from './AppText';
@@ -42,7 +42,8 @@ const Dock = () => {
   const navigation = useNavigation();
   const session = useCountAlong();
   const { song, via, track } = session;
-  const { label, next } = describePlace(t, session);
+  const label = nameOfPlace(t, placeOf(session));
+  const next = nextPlaceOf(session);
   const open = () =>
     navigation.navigate('CountAlong', {
       songId: song.id,

@@ -1,28 +1,19 @@
 import { memo, useState } from 'react';
 import { ActivityIndicator, Text, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { FONTS, PILL, ROSE, tightLine } from '../../config/theme';
 import { useReducedMotion } from '../../device/motion';
+import { Pulse } from '../../device/Pulse';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { countOf, useCountAlong } from '../../stores/countAlong/state';
 
-// These run off the JavaScript thread, so a busy moment cannot make them stutter.
-const pulseFrom = (scale) => ({
-  animationName: {
-    from: { transform: [{ scale }] },
-    to: { transform: [{ scale: 1 }] },
-  },
-  animationDuration: 200,
-  animationTimingFunction: 'ease-out',
-});
-
-const PLAIN = { tone: 'note', size: 0.8, glow: 0, pulse: pulseFrom(1.07) };
+const PULSE_MS = 200;
+const PLAIN = { tone: 'note', size: 0.8, glow: 0, pulse: 1.07 };
 const EMPHASES = {
-  1: { tone: 'onColor', size: 1, glow: 1, pulse: pulseFrom(1.14) },
-  5: { tone: 'accent', size: 0.95, glow: 0.55, pulse: pulseFrom(1.12) },
+  1: { tone: 'onColor', size: 1, glow: 1, pulse: 1.14 },
+  5: { tone: 'accent', size: 0.95, glow: 0.55, pulse: 1.12 },
 };
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -92,11 +83,14 @@ const Numeral = ({ size }) => {
         <Glow size={size} />
       </View>
       <View role="timer" aria-label={t('count.label')} style={styles.centre}>
-        <Animated.View key={count} style={isStill ? null : emphasis.pulse}>
+        <Pulse
+          trigger={count}
+          scale={isStill ? 1 : emphasis.pulse}
+          durationMs={PULSE_MS}>
           <Text allowFontScaling={false} style={[styles.number, face]}>
             {count ?? '·'}
           </Text>
-        </Animated.View>
+        </Pulse>
       </View>
     </>
   );

@@ -1,12 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
 import { FONTS, RADIUS } from '../../config/theme';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { describePlace } from '../../stores/countAlong/describePlace';
+import {
+  nameOfPlace,
+  nextPlaceOf,
+  placeOf,
+} from '../../stores/countAlong/place';
 import { useCountAlong } from '../../stores/countAlong/state';
 
 // A name with less of the window than this for each letter takes smaller type.
@@ -40,21 +45,49 @@ const useStyles = themedStyles(({ colors, type }) => ({
   next: { fontFamily: FONTS.regular, minHeight: type.heading.lineHeight },
 }));
 
-export const SectionCard = () => {
+const useMostLetters = () => {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale / WIDTH_PER_LETTER;
+};
+
+// The only part that changes on every beat.
+const NextLine = ({ mostLetters }) => {
   const t = useTranslator();
   const styles = useStyles();
-  const session = useCountAlong();
-  const { section, label, progress, next } = describePlace(t, session);
+  const next = useCountAlong(useShallow(nextPlaceOf));
   const [before, after] = next
     ? t('count.next', { ...next, name: NAME }).split(NAME)
     : [];
-  const { width, fontScale } = useWindowDimensions();
-  const mostLetters = width / fontScale / WIDTH_PER_LETTER;
+  const usualVariant = useIsNarrow() ? 'strong' : 'heading';
+  const variant = next?.name.length > mostLetters ? 'label' : usualVariant;
+  return (
+    <AppText variant={variant} tone="onColor" style={styles.next}>
+      {before}
+      <AppText variant={variant} tone="onColor">
+        {next?.name}
+      </AppText>
+      {after}
+    </AppText>
+  );
+};
+
+export const SectionCard = () => {
+  const t = useTranslator();
+  const styles = useStyles();
+  const place = useCountAlong(useShallow(placeOf));
+  const hasSections = useCountAlong(({ song }) => song.sections.length > 0);
+  const { section } = place;
+  const label = nameOfPlace(t, place);
+  const progress =
+    section &&
+    t('count.eightOf', {
+      eight: place.eight - section.startCount + 1,
+      eights: section.endCount - section.startCount,
+    });
+  const mostLetters = useMostLetters();
   const isLarge = section && label.length <= mostLetters;
   // Alone, "2 of 8" could be taken for the count.
   const namesEight = section && label.length <= mostLetters * 0.65;
-  const usualVariant = useIsNarrow() ? 'strong' : 'heading';
-  const nextVariant = next?.name.length > mostLetters ? 'label' : usualVariant;
 
   return (
     <View style={[styles.card, section && { backgroundColor: section.color }]}>
@@ -71,15 +104,7 @@ export const SectionCard = () => {
           {namesEight ? t('count.whichEight', { progress }) : progress}
         </AppText>
       </Row>
-      {session.song.sections.length > 0 && (
-        <AppText variant={nextVariant} tone="onColor" style={styles.next}>
-          {before}
-          <AppText variant={nextVariant} tone="onColor">
-            {next?.name}
-          </AppText>
-          {after}
-        </AppText>
-      )}
+      {hasSections && <NextLine mostLetters={mostLetters} />}
     </View>
   );
 };
