@@ -1,4 +1,4 @@
-import { COUNTS } from '@unocho/core/beats';
+import { COUNTS, isStrongCount } from '@unocho/core/beats';
 import { range } from '@unocho/core/numbers';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
@@ -58,7 +58,7 @@ const Banner = () => {
               key={beat}
               style={[
                 styles.dot,
-                beat % 4 === 0 && styles.strongDot,
+                isStrongCount(beat + 1) && styles.strongDot,
                 beat === 0 && styles.firstDot,
               ]}
             />
