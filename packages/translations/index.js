@@ -7,7 +7,9 @@ export const LANGUAGES = { en: 'English', es: 'Español' };
 
 export const STRINGS = { en: { ...en }, es: { ...es } };
 
-const i18n = new I18n(STRINGS);
+const i18n = new I18n();
+// Given to the constructor, every string would be copied at launch.
+i18n.translations = STRINGS;
 
 // In one pass: i18n-js would read "{{…}}" or "$&" in a user's title as syntax.
 i18n.interpolate = (_, sentence, values) =>

@@ -18,7 +18,10 @@ const textUpTo = (length) =>
   v.pipe(
     v.string(),
     v.trim(),
-    v.check((text) => [...text].length <= length, 'tooLong'),
+    v.check(
+      (text) => text.length <= length || [...text].length <= length,
+      'tooLong',
+    ),
   );
 
 export const SectionNameSchema = v.pipe(
