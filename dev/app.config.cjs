@@ -8,6 +8,7 @@ module.exports = {
   description,
   version,
   userInterfaceStyle,
+  experiments: expo.experiments,
   platforms: ['web'],
   web: { ...web, favicon: `../packages/native/${web.favicon}` },
 };

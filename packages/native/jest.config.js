@@ -20,6 +20,7 @@ const on = (platform) => {
     bundler: 'metro',
     engine: 'hermes',
     platform,
+    supportsReactCompiler: true,
   };
   const babel = [
     'babel-jest',

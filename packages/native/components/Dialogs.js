@@ -1,9 +1,4 @@
-import {
-  AlertDialog,
-  AlertDialogBackdrop,
-  AlertDialogContent,
-  Toast,
-} from '@gluestack-ui/themed';
+import { AlertDialog, AlertDialogContent, Toast } from '@gluestack-ui/themed';
 import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +8,7 @@ import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { hideMessage, useDialogs } from '../stores/dialogs';
 import { AppText } from './AppText';
+import { Backdrop, Dimming } from './Backdrop';
 import { Deferred } from './Deferred';
 import { PillButton } from './PillButton';
 
@@ -53,9 +49,9 @@ const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
   const styles = useStyles();
   const entrance = useEntrance();
   return (
-    <AlertDialog isOpen onClose={() => answer(false)}>
-      <AlertDialogBackdrop aria-hidden tabIndex={-1} />
-      <Deferred>
+    <Deferred>
+      <AlertDialog isOpen onClose={() => answer(false)}>
+        <Backdrop onPress={() => answer(false)} />
         <AlertDialogContent
           aria-modal
           role="alertdialog"
@@ -82,8 +78,8 @@ const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
           />
           <PillButton label={confirmLabel} onPress={() => answer(true)} />
         </AlertDialogContent>
-      </Deferred>
-    </AlertDialog>
+      </AlertDialog>
+    </Deferred>
   );
 };
 
@@ -107,11 +103,12 @@ const Message = ({ message }) => {
   );
 };
 
+const useIsCovered = () =>
+  useDialogs(({ question, sheets }) => Boolean(question || sheets));
+
 /** Hidden from a phone's screen reader while a sheet or question covers it. */
 export const UnderDialogs = ({ children }) => {
-  const isCovered = useDialogs(({ question, sheets }) =>
-    Boolean(question || sheets),
-  );
+  const isCovered = useIsCovered();
   return (
     <View
       collapsable={false}
@@ -128,6 +125,7 @@ export const Dialogs = () => {
   const { question, message } = useDialogs();
   return (
     <>
+      {useIsCovered() && <Dimming />}
       {question && <Question {...question} />}
       {message && <Message message={message} />}
     </>

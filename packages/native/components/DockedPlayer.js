@@ -1,8 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { joinFacts } from '@unocho/core/songs';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
+import { useGo } from '../hooks/useGo';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { nameOfPlace, nextPlaceOf, placeOf } from '../stores/countAlong/place';
@@ -35,17 +37,37 @@ const useStyles = themedStyles(({ colors }) => ({
   },
 }));
 
+const Count = () => (
+  <AppText variant="title" tone="onColor" allowFontScaling={false}>
+    {useCountAlong(countOf) ?? '·'}
+  </AppText>
+);
+
+const Place = () => {
+  const t = useTranslator();
+  const text = useCountAlong((session) => {
+    const next = nextPlaceOf(session);
+    const name = nameOfPlace(t, placeOf(session));
+    return joinFacts(name, next && t('count.next', next));
+  });
+  return (
+    <AppText variant="note" tone="onColorNote" numberOfLines={1}>
+      {text}
+    </AppText>
+  );
+};
+
 const Dock = () => {
   const t = useTranslator();
   const styles = useStyles();
   const { colors } = useTheme();
-  const navigation = useNavigation();
-  const session = useCountAlong();
-  const { song, via, track } = session;
-  const label = nameOfPlace(t, placeOf(session));
-  const next = nextPlaceOf(session);
+  const go = useGo();
+  const song = useCountAlong((session) => session.song);
+  const via = useCountAlong((session) => session.via);
+  const track = useCountAlong((session) => session.track);
+  const isPlaying = useCountAlong(isCounting);
   const open = () =>
-    navigation.navigate('CountAlong', {
+    go.to('CountAlong', {
       songId: song.id,
       ...(via === 'link' && { via }),
     });
@@ -55,17 +77,13 @@ const Dock = () => {
       <Row gap={0} style={styles.bar}>
         <View style={styles.song}>
           <Badge color={colors.button}>
-            <AppText variant="title" tone="onColor" allowFontScaling={false}>
-              {countOf(session) ?? '·'}
-            </AppText>
+            <Count />
           </Badge>
           <Column fills gap={0}>
             <AppText variant="strong" tone="onColor" numberOfLines={1}>
               {song.title}
             </AppText>
-            <AppText variant="note" tone="onColorNote" numberOfLines={1}>
-              {joinFacts(label, next && t('count.next', next))}
-            </AppText>
+            <Place />
           </Column>
           <Touchable
             label={t('count.dock.open', { title: song.title })}
@@ -77,7 +95,7 @@ const Dock = () => {
           <PlayButton
             isSolid={false}
             tone="onColor"
-            isPlaying={isCounting(session)}
+            isPlaying={isPlaying}
             onPress={track.toggle}
           />
         )}
@@ -93,7 +111,7 @@ const Dock = () => {
 };
 
 /** The count, carrying on at the foot of a screen once Count-Along is left. */
-export const DockedPlayer = () => {
+export const DockedPlayer = memo(() => {
   const isDocked = useCountAlong((session) => session.isDocked);
   return useIsFocused() && isDocked ? <Dock /> : null;
-};
+});

@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MARGIN } from '../config/theme';
+import { useGo } from '../hooks/useGo';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
 import { HeaderAction } from './IconButton';
 import { Row } from './Layout';
-import { useHasOpened } from './RouteFrame';
 
 const useStyles = themedStyles(({ colors }) => ({
   header: { backgroundColor: colors.header },
@@ -27,14 +25,8 @@ export const Header = ({
 }) => {
   const t = useTranslator();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const go = useGo();
   const { top } = useSafeAreaInsets();
-  const hasOpened = useHasOpened();
-  // The browser's tab takes its name from here. It renders the navigator again.
-  useEffect(() => {
-    if (hasOpened) navigation.setOptions({ title });
-  }, [hasOpened, navigation, title]);
-
   return (
     <View role="banner" style={[styles.header, { paddingTop: top }]}>
       <Row gap={0} style={[styles.bar, style]}>
@@ -42,7 +34,7 @@ export const Header = ({
           <HeaderAction
             icon={ChevronLeft}
             label={t('common.back')}
-            onPress={navigation.goBack}
+            onPress={go.back}
           />
         )}
         <AppText

@@ -10,24 +10,26 @@ const styles = StyleSheet.create({
 // On web, a style from a sheet is a class, which costs less than an inline one.
 const spacings = {};
 const spacingOf = (columnGap, rowGap, justifyContent) =>
-  (spacings[[columnGap, rowGap, justifyContent]] ??= StyleSheet.create({
+  (spacings[`${columnGap} ${rowGap} ${justifyContent}`] ??= StyleSheet.create({
     spacing: { columnGap, rowGap, justifyContent },
   }).spacing);
 
-export const Column = ({
-  gap = GAP,
-  rowGap = gap,
-  justify,
-  fills,
-  style,
-  ...props
-}) => (
+const boxOf = (
+  base,
+  { gap = GAP, rowGap = gap, justify, fills, wraps, style, ...props },
+) => (
   <View
-    style={[spacingOf(gap, rowGap, justify), fills && styles.fills, style]}
+    style={[
+      base,
+      spacingOf(gap, rowGap, justify),
+      fills && styles.fills,
+      wraps && styles.wraps,
+      style,
+    ]}
     {...props}
   />
 );
 
-export const Row = ({ wraps, style, ...props }) => (
-  <Column style={[styles.row, wraps && styles.wraps, style]} {...props} />
-);
+export const Column = (props) => boxOf(null, props);
+
+export const Row = (props) => boxOf(styles.row, props);

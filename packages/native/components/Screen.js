@@ -3,10 +3,11 @@ import { useCallback, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GAP, MARGIN, WIDE_COLUMN_WIDTH } from '../config/theme';
-import { holdFocus } from '../device/page';
+import { holdFocus, setPageTitle } from '../device/page';
 import { useOverflow } from '../hooks/useOverflow';
 import { themedStyles } from '../hooks/useTheme';
 import { DockedPlayer } from './DockedPlayer';
+import { FadeOut } from './FadeOut';
 import { Header } from './Header';
 import { useHasOpened } from './RouteFrame';
 import { StorageNotice } from './StorageNotice';
@@ -29,7 +30,11 @@ const useStyles = themedStyles(({ colors }) => ({
  * `hasNoControls` lets the keyboard focus the column itself, to scroll it.
  */
 export const Screen = ({
+  title,
+  titleVariant,
+  actions,
   isTab,
+  hasBack,
   isWide,
   hasNoControls,
   scrolls = true,
@@ -37,13 +42,13 @@ export const Screen = ({
   footer,
   scrollRef,
   children,
-  ...header
 }) => {
   const styles = useStyles();
   const hasOpened = useHasOpened();
   const { bottom, left, right } = useSafeAreaInsets();
   const page = useRef();
   useFocusEffect(useCallback(() => holdFocus(page.current), []));
+  useFocusEffect(useCallback(() => setPageTitle(title), [title]));
   const [overflows, measuring] = useOverflow();
   const column = [styles.column, isWide && styles.wide];
   const clearOfEdges = {
@@ -54,7 +59,15 @@ export const Screen = ({
   return (
     <View ref={page} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.fills}>
-        {!banner && <Header hasBack={!isTab} style={column} {...header} />}
+        {!banner && (
+          <Header
+            title={title}
+            titleVariant={titleVariant}
+            hasBack={hasBack ?? !isTab}
+            actions={actions}
+            style={column}
+          />
+        )}
         {(hasOpened || banner) && (
           <View role="main" style={[styles.fills, clearOfEdges]}>
             {!banner && <StorageNotice style={[column, styles.notice]} />}
@@ -65,7 +78,7 @@ export const Screen = ({
                 {...(hasNoControls && {
                   tabIndex: 0,
                   role: 'group',
-                  'aria-label': header.title,
+                  'aria-label': title,
                 })}
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
@@ -85,6 +98,7 @@ export const Screen = ({
             )}
             {footer && overflows && <View style={styles.edge} />}
             {footer && <View style={[column, styles.footer]}>{footer}</View>}
+            <FadeOut />
             <DockedPlayer />
           </View>
         )}

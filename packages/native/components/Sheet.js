@@ -1,6 +1,5 @@
 import {
   Actionsheet,
-  ActionsheetBackdrop,
   ActionsheetContent,
   ActionsheetDragIndicator,
   ActionsheetDragIndicatorWrapper,
@@ -16,6 +15,7 @@ import { themedStyles, ThemeProvider, useTheme } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { noteSheet } from '../stores/dialogs';
 import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
 import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -59,9 +59,9 @@ export const Sheet = ({ title, onClose, children }) => {
   );
   useEffect(noteSheet, []);
   return (
-    <Actionsheet isOpen onClose={onClose}>
-      <ActionsheetBackdrop aria-hidden tabIndex={-1} />
-      <Deferred>
+    <Deferred>
+      <Actionsheet isOpen onClose={onClose}>
+        <Backdrop onPress={onClose} />
         <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
           <ActionsheetContent
             aria-modal
@@ -101,8 +101,8 @@ export const Sheet = ({ title, onClose, children }) => {
             </ThemeProvider>
           </ActionsheetContent>
         </KeyboardAvoidingView>
-      </Deferred>
-    </Actionsheet>
+      </Actionsheet>
+    </Deferred>
   );
 };
 

@@ -1,14 +1,16 @@
 import { clamp } from '@unocho/core/numbers';
-import { useMemo, useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { TOUCH } from '../config/theme';
+import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import { adjustable } from './adjustable';
+import { GestureCover } from './GestureCover';
 
 const DRAG_SLOP = 6;
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, justifyContent: 'center', cursor: 'pointer' },
+  area: { minHeight: TOUCH, justifyContent: 'center' },
 });
 
 /**
@@ -24,32 +26,33 @@ export const SliderArea = ({
   ...slider
 }) => {
   const width = useRef(1);
-  const latest = useRef();
-  latest.current = { onDrag, onChoose };
-  const gesture = useMemo(() => {
-    const shareAt = ({ x }) => clamp(x / width.current, 0, 1);
-    const choose = (touch, isDone) =>
-      isDone && latest.current.onChoose(shareAt(touch));
-    return Gesture.Race(
+  const shareAt = ({ x }) => clamp(x / width.current, 0, 1);
+  const drag = useSteadyHandler((touch) => onDrag(shareAt(touch)));
+  const letGo = useSteadyHandler(() => onDrag(null));
+  const choose = useSteadyHandler(
+    (touch, isDone) => isDone && onChoose(shareAt(touch)),
+  );
+  const [gesture] = useState(() =>
+    Gesture.Race(
       Gesture.Pan()
         .runOnJS(true)
         // A finger that goes up or down is scrolling the screen.
         .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
-        .onUpdate((touch) => latest.current.onDrag(shareAt(touch)))
+        .onUpdate(drag)
         .onEnd(choose)
-        .onFinalize(() => latest.current.onDrag(null)),
+        .onFinalize(letGo),
       Gesture.Tap().runOnJS(true).onEnd(choose),
-    );
-  }, []);
+    ),
+  );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        {...adjustable(slider)}
+    <View {...adjustable(slider)} style={[styles.area, style]}>
+      {children}
+      <GestureCover
+        gesture={gesture}
+        touchAction="pan-y"
         onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
-        style={[styles.target, style]}>
-        {children}
-      </View>
-    </GestureDetector>
+      />
+    </View>
   );
 };

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { TOUCH } from '../config/theme';
-import { endsDoublePress } from '../device/doublePress';
 import { eventTimeMs } from '../device/eventTime';
+import { onRelease } from '../device/press';
+import { useSteadyHandler } from '../hooks/useSteadyHandler';
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH, minWidth: TOUCH },
@@ -46,11 +47,33 @@ const TimedPressable = ({ onTap, disabled, style, ...props }) => {
 let lastPressed;
 
 // A double press must not carry on into what its first half brought up.
-const isMeant = ({ nativeEvent, currentTarget } = {}) => {
-  const isAnother = currentTarget !== lastPressed;
-  lastPressed = currentTarget;
-  // A key's press has no `nativeEvent`.
-  return !(nativeEvent && endsDoublePress(nativeEvent) && isAnother);
+const isMeant = (control, isSecond) => {
+  const isAnother = control !== lastPressed;
+  lastPressed = control;
+  return !(isSecond && isAnother);
+};
+
+// With steady handlers, a new `onPress` alone does not render the Pressable.
+const ReleasedPressable = ({ onPress, role, disabled, ...props }) => {
+  const press = useSteadyHandler((control, isSecond) => {
+    if (!disabled && isMeant(control, isSecond)) onPress();
+  });
+  // On web, Pressable answers the space bar only as a button.
+  const pressOnSpace = useSteadyHandler((event) => {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  });
+  const [releasing] = useState(() => onRelease(press));
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onKeyDown={pressOnSpace}
+      {...releasing}
+      {...props}
+    />
+  );
 };
 
 /**
@@ -62,35 +85,21 @@ export const Touchable = ({
   role = 'button',
   isDisabled,
   style,
-  onTap,
-  onPress,
   ...props
 }) => {
-  const shared = {
-    role,
-    'aria-label': label,
-    disabled: isDisabled,
-    style: ({ pressed }) => [
-      styles.target,
-      style,
-      pressed && styles.pressed,
-      isDisabled && styles.disabled,
-    ],
-    ...props,
-  };
-  // On web, Pressable answers the space bar only as a button.
-  const pressOnSpace = (event) => {
-    if (event.key !== ' ' || role === 'button' || isDisabled) return;
-    event.preventDefault();
-    if (!event.repeat) onPress();
-  };
-  return onTap ? (
-    <TimedPressable onTap={onTap} {...shared} />
-  ) : (
-    <Pressable
-      onPress={(event) => isMeant(event) && onPress()}
-      onKeyDown={pressOnSpace}
-      {...shared}
+  const Control = props.onTap ? TimedPressable : ReleasedPressable;
+  return (
+    <Control
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+      {...props}
     />
   );
 };

@@ -3,7 +3,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslator } from '../hooks/useTranslator';
 import { HeaderAction } from './IconButton';
 
-/** A header's two buttons for the actions that `useUndo` gives. */
+/** A header's two buttons for the `history` of `useHistory`. */
 export const UndoRedo = ({ undo, redo, canUndo, canRedo }) => {
   const t = useTranslator();
   return (

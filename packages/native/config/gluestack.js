@@ -3,16 +3,6 @@ import { ROSE } from './theme';
 
 const { components, tokens } = config;
 
-const restyled = (name, theme) => ({
-  [name]: {
-    ...components[name],
-    theme: { ...components[name].theme, ...theme },
-  },
-});
-
-// The backdrop's first frame is what answers the press, so it must show.
-const DIMS_AT_ONCE = { ':initial': { opacity: 0.25 } };
-
 export const gluestackConfig = {
   ...config,
   tokens: {
@@ -28,9 +18,10 @@ export const gluestackConfig = {
   },
   components: {
     ...components,
-    // Its own height, 100%, fills the whole window on web.
-    ...restyled('ActionsheetContent', { h: 'auto' }),
-    ...restyled('ActionsheetBackdrop', DIMS_AT_ONCE),
-    ...restyled('AlertDialogBackdrop', DIMS_AT_ONCE),
+    ActionsheetContent: {
+      ...components.ActionsheetContent,
+      // Its own height, 100%, fills the whole window on web.
+      theme: { ...components.ActionsheetContent.theme, h: 'auto' },
+    },
   },
 };

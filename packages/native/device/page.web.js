@@ -4,6 +4,10 @@ export const setPageLanguage = (locale) => {
   document.documentElement.lang = locale;
 };
 
+export const setPageTitle = (title = 'Unocho') => {
+  document.title = title === 'Unocho' ? title : `${title} · Unocho`;
+};
+
 const lastFocused = new WeakMap();
 
 const isFocusLost = () =>
@@ -17,22 +21,22 @@ const focusableTitle = (screen) => {
 };
 
 /**
- * Lets the keyboard into a screen, where it last was or else at the title,
- * until the result is called. Screens behind others stay in the page.
+ * Puts the keyboard into a screen, where it last was or else at the title, and
+ * follows it until the result is called.
  */
 export const holdFocus = (screen) => {
+  let isInFront = true;
   const remember = ({ target }) => lastFocused.set(screen, target);
-  screen.inert = false;
   screen.addEventListener('focusin', remember);
   afterPaint().then(() => {
-    if (screen.inert || !isFocusLost()) return;
+    if (!isInFront || !isFocusLost()) return;
     const last = lastFocused.get(screen);
     (last?.isConnected ? last : focusableTitle(screen)).focus({
       preventScroll: true,
     });
   });
   return () => {
+    isInFront = false;
     screen.removeEventListener('focusin', remember);
-    screen.inert = true;
   };
 };

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useSteadyHandler } from './useSteadyHandler';
 
 /**
  * Runs an async action one at a time, so that a double press does it once,
@@ -8,7 +9,7 @@ export const useAction = (action) => {
   const isRunning = useRef(false);
   const [state, setState] = useState({ isBusy: false, error: null });
 
-  const run = async (...values) => {
+  const run = useSteadyHandler(async (...values) => {
     if (isRunning.current) return;
     isRunning.current = true;
     setState({ isBusy: true, error: null });
@@ -20,7 +21,7 @@ export const useAction = (action) => {
     }
     isRunning.current = false;
     setState({ isBusy: false, error });
-  };
+  });
 
   return { ...state, run };
 };

@@ -1,27 +1,28 @@
 import { useCallback, useRef, useSyncExternalStore } from 'react';
+import { onEveryFrame } from '../device/frames';
+import { onTrackChange } from '../playback/trackState';
 
 /**
- * A primitive that depends on the clock. It is read on every render, and on
- * every frame while `isActive`; only a change renders, within that frame.
+ * A primitive that depends on a track's clock. It is read on every render, seek
+ * and stop, and on every frame while `isActive`; only a change renders.
  */
 export const useFrameValue = (read, isActive = true) => {
+  'use no memo';
   const latest = useRef();
   latest.current = { read, value: read() };
 
-  const watchFrames = useCallback(
+  const watchClock = useCallback(
     (onChange) => {
-      if (!isActive) return () => {};
-      let frame;
-      const onFrame = () => {
-        frame = requestAnimationFrame(onFrame);
+      const readAgain = () => {
         latest.current.value = latest.current.read();
         onChange();
       };
-      frame = requestAnimationFrame(onFrame);
-      return () => cancelAnimationFrame(frame);
+      const stops = [onTrackChange(readAgain)];
+      if (isActive) stops.push(onEveryFrame(readAgain));
+      return () => stops.forEach((stop) => stop());
     },
     [isActive],
   );
 
-  return useSyncExternalStore(watchFrames, () => latest.current.value);
+  return useSyncExternalStore(watchClock, () => latest.current.value);
 };

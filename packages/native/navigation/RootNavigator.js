@@ -18,11 +18,6 @@ const LINKING = {
 
 const AT_HOME = { routes: [{ name: 'Tabs' }] };
 
-const WINDOW_TITLE = {
-  formatter: ({ title = 'Unocho' } = {}) =>
-    title === 'Unocho' ? title : `${title} · Unocho`,
-};
-
 export const RootNavigator = ({ startsAtHome, onReady }) => {
   const { mode, colors } = useTheme();
   const isOnboarded = useProfile(({ id }) => id !== null);
@@ -46,7 +41,8 @@ export const RootNavigator = ({ startsAtHome, onReady }) => {
       theme={theme}
       linking={LINKING}
       initialState={startsAtHome ? AT_HOME : undefined}
-      documentTitle={WINDOW_TITLE}
+      // `Screen` names the page: an option would render every navigator again.
+      documentTitle={{ enabled: false }}
       // A question belongs to the screen that asked it.
       onStateChange={dropQuestion}
       onReady={onReady}>

@@ -6,6 +6,7 @@ import { Touchable } from '../components/Touchable';
 import { COLUMN_WIDTH } from '../config/theme';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
+import { changeScreen } from '../stores/transition';
 
 const EVEN_TABS_WIDTH = 360;
 
@@ -15,6 +16,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  away: { display: 'none' },
   tabs: {
     width: '100%',
     maxWidth: COLUMN_WIDTH,
@@ -33,41 +35,57 @@ const useStyles = themedStyles(({ colors }) => ({
   label: { fontSize: 11, lineHeight: 15 },
 }));
 
-export const TabBar = ({ tabs, state, navigation, insets }) => {
+const Tab = ({ name, icon, isSelected, navigation }) => {
   const t = useTranslator();
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const label = t(`common.tabs.${name}`);
+  const tone = isSelected ? 'accent' : 'note';
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      onPress={() =>
+        isSelected || changeScreen(() => navigation.navigate(name))
+      }
+      style={[styles.tab, width >= EVEN_TABS_WIDTH && styles.even]}>
+      <Icon as={icon} tone={tone} />
+      <AppText
+        variant="label"
+        tone={tone}
+        allowFontScaling={false}
+        style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+export const TabBar = ({ tabs, state, navigation, insets }) => {
+  const styles = useStyles();
   const current = state.routes[state.index];
   const first = tabs[current.name].links.initialRouteName;
-  if ((getFocusedRouteNameFromRoute(current) ?? first) !== first) return null;
+  const isAway = (getFocusedRouteNameFromRoute(current) ?? first) !== first;
 
   return (
     <View
       role="navigation"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom },
+        isAway && styles.away,
+      ]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ name }) => {
-          const label = t(`common.tabs.${name}`);
-          const tone = name === current.name ? 'accent' : 'note';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              label={label}
-              aria-selected={name === current.name}
-              onPress={() => navigation.navigate(name)}
-              style={[styles.tab, width >= EVEN_TABS_WIDTH && styles.even]}>
-              <Icon as={tabs[name].icon} tone={tone} />
-              <AppText
-                variant="label"
-                tone={tone}
-                allowFontScaling={false}
-                style={styles.label}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ name }) => (
+          <Tab
+            key={name}
+            name={name}
+            icon={tabs[name].icon}
+            isSelected={name === current.name}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

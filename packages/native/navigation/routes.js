@@ -1,8 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { Platform } from 'react-native';
 import { RouteFrame } from '../components/RouteFrame';
 import { MARGIN } from '../config/theme';
-import { useReducedMotion } from '../device/motion';
+import { SCREENS_SLIDE, useReducedMotion } from '../device/motion';
 
 /*
  * A route is { path, screen }. `path` is its address on web, and `screen` is a
@@ -17,14 +16,14 @@ const STACK_OPTIONS = {
   gestureResponseDistance: MARGIN,
 };
 
-// A slide would share the thread that is drawing, and RouteFrame does the hiding.
-const ON_WEB = { animation: 'none', detachPreviousScreen: false };
+// RouteFrame does the hiding.
+const IN_PLACE = { animation: 'none', detachPreviousScreen: false };
 
 /** A stack's screen options, with no slide for those who ask for less motion. */
 export const useStackOptions = (options) => ({
   ...STACK_OPTIONS,
   ...options,
-  ...Platform.select({ web: ON_WEB }),
+  ...(!SCREENS_SLIDE && IN_PLACE),
   ...(useReducedMotion() && { animation: 'none' }),
 });
 

@@ -1,4 +1,5 @@
 import { createBeatCounter } from '@unocho/core/counting';
+import { onEveryFrame } from '../device/frames';
 import { setAlarm } from './alarms';
 
 // A change waits for the next frame to be seen, so it is made a little early.
@@ -15,7 +16,6 @@ export const createBeatTicker = (clock, { onPosition, onStrike }) => {
   /** Starts afresh. While playing, returns what stops it. */
   const follow = ({ song, rate, isPlaying }) => {
     let shown;
-    let frame;
     let cancelAlarm;
     const tick = () => {
       const atMs = performance.now();
@@ -24,10 +24,6 @@ export const createBeatTicker = (clock, { onPosition, onStrike }) => {
       if (isPlaying && reading.isStruck) onStrike(reading.position);
       if (reading.position !== shown) onPosition((shown = reading.position));
       return reading.nextInMs;
-    };
-    const onFrame = () => {
-      frame = requestAnimationFrame(onFrame);
-      tick();
     };
     const onAlarm = () => {
       const nextInMs = tick();
@@ -40,11 +36,11 @@ export const createBeatTicker = (clock, { onPosition, onStrike }) => {
     counter.reset();
     tick();
     if (!isPlaying) return;
-    frame = requestAnimationFrame(onFrame);
+    const stopFrames = onEveryFrame(tick);
     cancelAlarm = setAlarm(onAlarm, 0);
     return () => {
       cancelAlarm();
-      cancelAnimationFrame(frame);
+      stopFrames();
     };
   };
 

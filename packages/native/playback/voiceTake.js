@@ -2,6 +2,7 @@ import { mixWav, voiceInstrument, voiceStrokes } from '@unocho/core/audio';
 import { beatsBetween } from '@unocho/core/beats';
 import { isCounted } from '@unocho/core/counting';
 import { clamp } from '@unocho/core/numbers';
+import { sleep } from './alarms';
 import { openDeck } from './deck';
 import { loadBank } from './soundBank';
 import { openSource } from './sources';
@@ -9,8 +10,11 @@ import { openSource } from './sources';
 // 19 MB, and the whole of most songs.
 const LONGEST_TAKE_MS = 5 * 60_000;
 const MARGIN_MS = 5000;
+// The press that asked for it is drawn first. An alarm rings in the background too.
+const PAINT_MS = 20;
 
 const render = async ({ beatMap, rate, endMs, ...words }, fromMs, toMs) => {
+  await sleep(PAINT_MS);
   const bank = await loadBank([voiceInstrument(words.language)]);
   const beats = beatsBetween(beatMap, fromMs, Math.min(toMs, endMs))
     .filter(isCounted)

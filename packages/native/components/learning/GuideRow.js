@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { DANCES, joinFacts } from '@unocho/core/songs';
 import Drum from 'lucide-react-native/icons/drum';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
+import { useGo } from '../../hooks/useGo';
 import { useLocks } from '../../hooks/useLocks';
 import { useTranslator } from '../../hooks/useTranslator';
 import { DanceBadge, IconBadge } from '../Badge';
@@ -18,7 +18,7 @@ const TOPIC_ICONS = {
 
 export const GuideRow = ({ guide }) => {
   const t = useTranslator();
-  const navigation = useNavigation();
+  const go = useGo();
   const isLocked = useLocks()(guide);
   const { id, topic } = guide;
   return (
@@ -37,9 +37,7 @@ export const GuideRow = ({ guide }) => {
       )}
       trailing={isLocked ? <Icon as={Lock} tone="note" size={20} /> : null}
       onPress={() =>
-        isLocked
-          ? navigation.navigate('Store')
-          : navigation.navigate('Guide', { guideId: id })
+        isLocked ? go.to('Store') : go.to('Guide', { guideId: id })
       }
     />
   );

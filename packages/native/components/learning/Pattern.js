@@ -15,14 +15,6 @@ const nameKeyOf = (part, variant) =>
     ? `learn.example.bells.${part}`
     : `band.parts.${part}`;
 
-const LiveRow = ({ slots, player: { readPlace, isOn } }) => {
-  const cursor = useFrameValue(() => {
-    const { share } = readPlace();
-    return share === null ? null : Math.floor(share * slots.length);
-  }, isOn);
-  return <StrokeRow slots={slots} cursor={cursor} />;
-};
-
 const LiveRuler = ({ player: { readPlace, isOn }, ...props }) => (
   <CountRuler
     litCount={useFrameValue(() => readPlace().count, isOn)}
@@ -39,12 +31,13 @@ export const Pattern = ({ example, player }) => {
     drawings[eight] ??
     drawings.find(({ hasBreak }) => hasBreak) ??
     drawings.at(-1);
+  const readShare = () => player.readPlace().share;
   return (
     <Column gap={8}>
       {rows.map(({ part, slots }) => (
         <Column key={part} gap={4}>
           <AppText variant="label">{t(nameKeyOf(part, variant))}</AppText>
-          <LiveRow slots={slots} player={player} />
+          <StrokeRow slots={slots} readShare={player.isOn && readShare} />
         </Column>
       ))}
       <LiveRuler

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useAwake } from '../../hooks/useAwake';
 import { useTrack } from '../../hooks/useTrack';
+import { changeScreen } from '../../stores/transition';
 
 const ENDINGS = { ended: 'ended', paused: 'interrupted', failed: 'failed' };
 
@@ -40,5 +41,6 @@ export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
   }, [status]);
 
   const isLoading = status === 'empty' || status === 'loading';
-  return { track, isLoading, stop: () => end('stopped') };
+  const stop = () => changeScreen(() => end('stopped'));
+  return { track, isLoading, stop };
 };

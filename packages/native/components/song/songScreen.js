@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { isOwnSong } from '@unocho/core/songs';
 import Music from 'lucide-react-native/icons/music';
 import Pointer from 'lucide-react-native/icons/pointer';
+import { useGo } from '../../hooks/useGo';
 import { useLocks } from '../../hooks/useLocks';
 import { useSong } from '../../hooks/useSong';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -9,8 +10,9 @@ import { EmptyState } from '../EmptyState';
 import { LockedScreen } from '../LockedScreen';
 import { Screen } from '../Screen';
 
-const SongGone = ({ navigation }) => {
+const SongGone = () => {
   const t = useTranslator();
+  const go = useGo();
   // A song deleted from its own screen must not flash this on the way out.
   if (!useIsFocused()) return null;
   return (
@@ -21,15 +23,16 @@ const SongGone = ({ navigation }) => {
         text={t('songs.gone.text')}
         action={{
           label: t('songs.gone.action'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'LibraryTab' }),
+          onPress: () => go.backTo('Tabs', { screen: 'LibraryTab' }),
         }}
       />
     </Screen>
   );
 };
 
-const BeatsFirst = ({ song, navigation }) => {
+const BeatsFirst = ({ song }) => {
   const t = useTranslator();
+  const go = useGo();
   return (
     <Screen title={song.title}>
       <EmptyState
@@ -38,7 +41,7 @@ const BeatsFirst = ({ song, navigation }) => {
         text={t('songs.unmapped.text')}
         action={{
           label: t('songs.markBeats'),
-          onPress: () => navigation.replace('BeatMarker', { songId: song.id }),
+          onPress: () => go.instead('BeatMarker', { songId: song.id }),
         }}
       />
     </Screen>
@@ -50,11 +53,9 @@ export const songScreen = (Content, { needsBeats, needsOwnSong } = {}) =>
   function SongScreen(props) {
     const song = useSong(props.route.params.songId);
     const isLocked = useLocks();
-    if (!song || (needsOwnSong && !isOwnSong(song)))
-      return <SongGone {...props} />;
+    if (!song || (needsOwnSong && !isOwnSong(song))) return <SongGone />;
     if (needsBeats && isLocked(song))
       return <LockedScreen title={song.title} />;
-    if (needsBeats && !song.beatMap)
-      return <BeatsFirst song={song} {...props} />;
+    if (needsBeats && !song.beatMap) return <BeatsFirst song={song} />;
     return <Content key={song.id} song={song} {...props} />;
   };

@@ -9,6 +9,7 @@ import {
 } from '../../components/song/MissingFile';
 import { songScreen } from '../../components/song/songScreen';
 import { UndoRedo } from '../../components/UndoRedo';
+import { useAFrameLate } from '../../hooks/useAFrameLate';
 import { useAwake } from '../../hooks/useAwake';
 import { useSongTrack } from '../../hooks/useTrack';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -19,9 +20,9 @@ import { StepTabs } from './StepTabs';
 import { TapStep } from './TapStep';
 import { useClick } from './useClick';
 import { useMarking } from './useMarking';
-import { useSaveBeats } from './useSaveBeats';
 
 const STEPS = { tap: TapStep, one: OneStep, check: CheckStep };
+const STEP_NAMES = Object.keys(STEPS);
 
 const BeatMarker = ({ song }) => {
   const t = useTranslator();
@@ -35,7 +36,9 @@ const BeatMarker = ({ song }) => {
   if (place.step !== 'tap' && !hasBeats(marking.draft)) {
     setPlace({ step: 'tap' });
   }
-  const { step, task } = marking.beatMap ? place : { step: 'tap' };
+  // The tabs answer a press, and the step follows.
+  const shown = useAFrameLate(place);
+  const { step, task } = marking.beatMap ? shown : { step: 'tap' };
   const scroller = useRef();
   const goTo = (toStep, toTask) => {
     setPlace({ step: toStep, task: toTask });
@@ -50,13 +53,13 @@ const BeatMarker = ({ song }) => {
     task !== 'ones' &&
     (hasClick || step === 'one' || task === 'slip');
   const clickProblem = useClick(song, track, clicks ? marking.beatMap : null);
-  const save = useSaveBeats(song, marking);
 
   const playIfUnmarked = useEffectEvent(() => song.beatMap ?? track.play());
   useEffect(() => {
     if (song.fileUri) playIfUnmarked();
   }, [song.fileUri]);
 
+  const canGoOn = hasBeats(marking.draft);
   const parts = { song, player, marking, goTo };
   const Step = STEPS[step];
   return (
@@ -64,15 +67,15 @@ const BeatMarker = ({ song }) => {
       title={t('marker.title')}
       actions={<UndoRedo {...marking.history} />}
       scrollRef={scroller}
-      footer={<MarkerFooter {...parts} step={step} task={task} save={save} />}>
+      footer={<MarkerFooter {...parts} step={step} task={task} />}>
       {isFileMissing(player.problem) ? (
         <MissingFile song={song} />
       ) : (
         <>
           <StepTabs
-            steps={Object.keys(STEPS)}
-            step={step}
-            canGoOn={hasBeats(marking.draft)}
+            steps={STEP_NAMES}
+            step={place.step}
+            canGoOn={canGoOn}
             onChoose={goTo}
           />
           <TrackProblem song={song} track={track} problem={player.problem} />

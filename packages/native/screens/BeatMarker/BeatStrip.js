@@ -4,6 +4,7 @@ import {
   COUNTS,
   timeOfBeat,
 } from '@unocho/core/beats';
+import { roundToTenth } from '@unocho/core/numbers';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -39,6 +40,23 @@ const useStyles = themedStyles(({ colors }) => ({
   playhead: { top: NUMBERS_HEIGHT },
 }));
 
+const BeatLine = memo(({ count, percent }) => {
+  const styles = useStyles();
+  const emphasis = { 1: styles.one, 5: styles.five }[count];
+  return (
+    <View style={[styles.beat, { left: `${percent}%` }]}>
+      <AppText
+        variant={emphasis ? 'label' : 'note'}
+        tone={emphasis ? 'accent' : 'note'}
+        allowFontScaling={false}
+        style={styles.number}>
+        {count}
+      </AppText>
+      <View style={[styles.line, emphasis]} />
+    </View>
+  );
+});
+
 const Page = memo(({ beatMap, peaks, fromMs, toMs, height }) => {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -51,22 +69,13 @@ const Page = memo(({ beatMap, peaks, fromMs, toMs, height }) => {
           height={height}
         />
       </View>
-      {beatsBetween(beatMap, fromMs, toMs).map(({ ms, count }, index) => {
-        const emphasis = { 1: styles.one, 5: styles.five }[count];
-        const left = `${((ms - fromMs) / (toMs - fromMs)) * 100}%`;
-        return (
-          <View key={index} style={[styles.beat, { left }]}>
-            <AppText
-              variant={emphasis ? 'label' : 'note'}
-              tone={emphasis ? 'accent' : 'note'}
-              allowFontScaling={false}
-              style={styles.number}>
-              {count}
-            </AppText>
-            <View style={[styles.line, emphasis]} />
-          </View>
-        );
-      })}
+      {beatsBetween(beatMap, fromMs, toMs).map(({ ms, count }, index) => (
+        <BeatLine
+          key={index}
+          count={count}
+          percent={roundToTenth(((ms - fromMs) / (toMs - fromMs)) * 100)}
+        />
+      ))}
     </View>
   );
 });

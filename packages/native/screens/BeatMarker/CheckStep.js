@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Deferred } from '../../components/Deferred';
+import { useAFrameLate } from '../../hooks/useAFrameLate';
 import { useIsShort } from '../../hooks/useIsShort';
 import { BeatStrip } from './BeatStrip';
 import { Doubts } from './Doubts';
@@ -16,6 +17,16 @@ import { Transport } from './Transport';
 
 const STRIP_HEIGHTS = { full: 108, short: 40 };
 
+const WholeSong = memo(({ isEndHeard, goTo, ...parts }) => (
+  <TempoCard {...parts}>
+    <Doubts
+      {...parts}
+      isEndHeard={isEndHeard}
+      onCheckEnd={() => goTo('check', 'slip')}
+    />
+  </TempoCard>
+));
+
 export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
   const isShort = useIsShort();
   // The beats whose last 1s the user has heard and found right.
@@ -23,6 +34,11 @@ export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
   const parts = { song, player, marking };
   const isLink = song.source === 'link';
   const finishTask = () => goTo('check');
+  // A song in another app has no place until it has been joined.
+  const hasPlace = !isLink || player.isPlaying;
+  const repairing = { track: player.track, isLink, hasPlace, marking };
+  // A repair shows in the strip first.
+  const settled = useAFrameLate(marking);
 
   return (
     <>
@@ -57,15 +73,14 @@ export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
           {marking.follower.stage !== 'followed' && (
             <FollowStatus marking={marking} />
           )}
-          <TempoCard {...parts}>
-            <Doubts
-              {...parts}
-              isEndHeard={heardMap === marking.beatMap}
-              onCheckEnd={() => goTo('check', 'slip')}
-            />
-          </TempoCard>
-          <Repairs {...parts} goTo={goTo} />
-          <FineRepairs {...parts} />
+          <WholeSong
+            {...parts}
+            marking={settled}
+            isEndHeard={heardMap === settled.beatMap}
+            goTo={goTo}
+          />
+          <Repairs {...repairing} goTo={goTo} />
+          <FineRepairs {...repairing} />
         </Deferred>
       )}
     </>

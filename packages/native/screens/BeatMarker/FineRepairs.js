@@ -3,6 +3,7 @@ import { NUDGE_STEP_MS } from '@unocho/core/counting';
 import { sum } from '@unocho/core/numbers';
 import { formatSigned, formatTime } from '@unocho/core/songs';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { memo } from 'react';
 import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Group } from '../../components/Group';
@@ -19,45 +20,68 @@ const inHalves = (halves) => {
   return formatSigned(halves, halves % 2 ? `${whole || ''}½` : whole);
 };
 
-export const FineRepairs = ({ song, player, marking }) => {
+const FineRow = ({ name, values, control }) => {
+  const t = useTranslator();
+  return (
+    <ListRow
+      title={t(`marker.fine.${name}.title`)}
+      note={t(`marker.fine.${name}.note`, values)}
+      control={control}
+    />
+  );
+};
+
+const StepperRow = memo(({ kind, size, text, repair }) => {
+  const t = useTranslator();
+  const stepper = (
+    <Stepper
+      label={t(`marker.fine.${kind}.title`)}
+      text={text}
+      onStep={(step) => repair(kind, { by: step * size })}
+      style={STEPPER}
+    />
+  );
+  return <FineRow name={kind} control={stepper} />;
+});
+
+const StartRow = memo(({ time, track, hasPlace, repair }) => {
+  const t = useTranslator();
+  const chip = (
+    <Chip
+      label={t('marker.fine.start.action')}
+      isDisabled={!hasPlace}
+      onPress={() => repair('start', { ms: track.heardAt() })}
+    />
+  );
+  return <FineRow name="start" values={{ time }} control={chip} />;
+});
+
+export const FineRepairs = memo(({ track, hasPlace, marking }) => {
   const t = useTranslator();
   const { draft, beatMap, repair } = marking;
-  const words = (name, values) => ({
-    title: t(`marker.fine.${name}.title`),
-    note: t(`marker.fine.${name}.note`, values),
-  });
-  const stepperRow = (kind, size, describe) => {
-    const made = draft.repairs.filter((each) => each.kind === kind);
-    const stepper = (
-      <Stepper
-        label={words(kind).title}
-        text={describe(sum(made.map(({ by }) => by)))}
-        onStep={(step) => repair(kind, { by: step * size })}
-        style={STEPPER}
-      />
-    );
-    return <ListRow {...words(kind)} control={stepper} />;
-  };
+  const totalOf = (kind) =>
+    sum(draft.repairs.filter((each) => each.kind === kind).map(({ by }) => by));
   return (
     <Group title={t('marker.fine.title')}>
       <ListCard>
-        {stepperRow('halfBeat', 1, inHalves)}
-        {stepperRow('shift', NUDGE_STEP_MS, (ms) =>
-          t('count.nudge.value', { ms: formatSigned(ms) }),
-        )}
-        <ListRow
-          {...words('tempo')}
-          control={<TempoChips marking={marking} />}
+        <StepperRow
+          kind="halfBeat"
+          size={1}
+          text={inHalves(totalOf('halfBeat'))}
+          repair={repair}
         />
-        <ListRow
-          {...words('start', { time: formatTime(timeOfBeat(beatMap, 0)) })}
-          control={
-            <Chip
-              label={t('marker.fine.start.action')}
-              isDisabled={song.source === 'link' && !player.isPlaying}
-              onPress={() => repair('start', { ms: player.track.heardAt() })}
-            />
-          }
+        <StepperRow
+          kind="shift"
+          size={NUDGE_STEP_MS}
+          text={t('count.nudge.value', { ms: formatSigned(totalOf('shift')) })}
+          repair={repair}
+        />
+        <FineRow name="tempo" control={<TempoChips marking={marking} />} />
+        <StartRow
+          time={formatTime(timeOfBeat(beatMap, 0))}
+          track={track}
+          hasPlace={hasPlace}
+          repair={repair}
         />
         <ListRow
           title={t('marker.startOver')}
@@ -68,4 +92,4 @@ export const FineRepairs = ({ song, player, marking }) => {
       </ListCard>
     </Group>
   );
-};
+});

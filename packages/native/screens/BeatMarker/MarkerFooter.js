@@ -6,6 +6,7 @@ import { Notice, ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { buzzForTap } from '../../device/haptics';
 import { useTranslator } from '../../hooks/useTranslator';
+import { useSaveBeats } from './useSaveBeats';
 
 // "This is 1" acts at touch-down, and its release must not press what follows it.
 const RELEASE_MS = 500;
@@ -41,8 +42,9 @@ const StepButton = ({ song, player, marking, step, task, goTo }) => {
   );
 };
 
-export const MarkerFooter = ({ save, ...parts }) => {
+export const MarkerFooter = (parts) => {
   const t = useTranslator();
+  const save = useSaveBeats(parts.song, parts.marking);
   return (
     <>
       {parts.marking.isOutOfRange && (

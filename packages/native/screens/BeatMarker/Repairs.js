@@ -1,6 +1,6 @@
 import { offGridMs, withOneFrom } from '@unocho/core/marking';
 import { formatTime } from '@unocho/core/songs';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Group } from '../../components/Group';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -32,18 +32,19 @@ const OneButton = ({ onOne, ...props }) => {
 };
 
 /** The repairs that most songs need, if they need any. */
-export const Repairs = ({ song, player, marking, goTo }) => {
+export const Repairs = memo(({ track, isLink, hasPlace, marking, goTo }) => {
   const t = useTranslator();
   const { beatMap, repair } = marking;
   const [pressed, setPressed] = useState(null);
 
   const onOne = (touchMs) => {
-    const ms = player.track.heardAt(touchMs);
+    const ms = track.heardAt(touchMs);
     const isOneAlready = withOneFrom(beatMap, ms) === beatMap;
     if (!isOneAlready) repair('oneFrom', { ms });
     const outcome = isOneAlready ? 'oneAlready' : 'restarted';
     showMessage(t(`marker.repairs.${outcome}`, { time: formatTime(ms) }));
-    const slackMs = player.isPlaying ? FINGER_SLACK_MS : EYE_SLACK_MS;
+    const isPlaying = track.getState().status === 'playing';
+    const slackMs = isPlaying ? FINGER_SLACK_MS : EYE_SLACK_MS;
     setPressed({ ms, slackMs });
   };
   const offMs = pressed && offGridMs(beatMap, pressed.ms);
@@ -56,7 +57,7 @@ export const Repairs = ({ song, player, marking, goTo }) => {
           kind="outline"
           label={t('marker.one.pad')}
           accessibilityHint={t('marker.repairs.oneHint')}
-          isDisabled={song.source === 'link' && !player.isPlaying}
+          isDisabled={!hasPlace}
           onOne={onOne}
         />
         <PillButton
@@ -85,10 +86,10 @@ export const Repairs = ({ song, player, marking, goTo }) => {
         kind="outline"
         label={t('marker.repairs.ones')}
         onPress={() => {
-          if (song.source !== 'link') player.track.play();
+          if (!isLink) track.play();
           goTo('check', 'ones');
         }}
       />
     </Group>
   );
-};
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
@@ -13,7 +14,7 @@ const useStyles = themedStyles(({ colors }) => ({
   reached: { backgroundColor: colors.accent },
 }));
 
-export const StepTabs = ({ steps, step, canGoOn, onChoose }) => {
+export const StepTabs = memo(({ steps, step, canGoOn, onChoose }) => {
   const t = useTranslator();
   const styles = useStyles();
   return (
@@ -40,4 +41,4 @@ export const StepTabs = ({ steps, step, canGoOn, onChoose }) => {
       ))}
     </Row>
   );
-};
+});

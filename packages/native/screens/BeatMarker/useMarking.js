@@ -10,21 +10,21 @@ import {
   newDraft,
   scaledBpm,
 } from '@unocho/core/marking';
-import { useMemo, useRef } from 'react';
-import useUndo from 'use-undo';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useHistory } from '../../hooks/useHistory';
 import { useFollower } from './useFollower';
 
 const useDraft = (savedMap) => {
-  const [{ past, present: draft }, history] = useUndo(newDraft(savedMap), {
-    useCheckpoints: true,
-  });
+  const { past, present: draft, set, history } = useHistory(newDraft(savedMap));
   // Two touches can arrive before the first has been drawn.
   const latest = useRef();
-  latest.current = draft;
+  useLayoutEffect(() => {
+    latest.current = draft;
+  }, [draft]);
   const edit = (change, ...values) => {
     const before = latest.current;
     latest.current = change(before, ...values);
-    history.set(latest.current, !continuesRun(before, latest.current));
+    set(latest.current, !continuesRun(before, latest.current));
   };
   // One stray tap starts a new draft, with the real work an undo away.
   const hasWork = [...past, draft].some(hasUnsavedWork);

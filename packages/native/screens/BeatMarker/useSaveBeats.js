@@ -18,18 +18,12 @@ export const useSaveBeats = (song, marking) => {
 
   const saving = useAction(async () => {
     await afterPaint();
-    let isSaved = false;
-    try {
-      // A failed write is shown by every screen, and the draft stays.
-      isSaved = await saveSong(withNewBeats(song, beatMap));
-    } finally {
-      if (!isSaved) setAskedFor(null);
-    }
-    if (!isSaved) return;
+    // A failed write is shown by every screen, and the draft stays.
+    if (!(await saveSong(withNewBeats(song, beatMap)))) return;
     allowLeaving();
     navigation.popTo('SongDetail', { songId: song.id });
   });
-  const save = useEffectEvent(saving.run);
+  const save = useEffectEvent(() => saving.run().then(() => setAskedFor(null)));
   useEffect(() => {
     if (isAsked && isSettled) save();
   }, [isAsked, isSettled]);

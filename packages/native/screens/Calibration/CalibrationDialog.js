@@ -13,6 +13,7 @@ import { Notice, ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { AfterTapping } from '../../components/round/AfterTapping';
 import { Stepper } from '../../components/Stepper';
+import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useProfile } from '../../stores/profile';
 import { setLatency } from '../../stores/trainer';
@@ -47,8 +48,9 @@ const Outcome = ({ latencyMs, refusal, problem }) => {
   );
 };
 
-export const CalibrationDialog = ({ navigation }) => {
+export const CalibrationDialog = () => {
   const t = useTranslator();
+  const go = useGo();
   const latencyMs = useProfile((profile) => profile.latencyMs);
   const [isMeasuring, setIsMeasuring] = useState(false);
   const [outcome, setOutcome] = useState({});
@@ -72,11 +74,7 @@ export const CalibrationDialog = ({ navigation }) => {
           label={t('trainer.calibration.again')}
           onPress={measure}
         />
-        <PillButton
-          fills
-          label={t('common.done')}
-          onPress={navigation.goBack}
-        />
+        <PillButton fills label={t('common.done')} onPress={go.back} />
       </Row>
     ) : (
       <PillButton label={t('trainer.calibration.start')} onPress={measure} />
@@ -84,7 +82,7 @@ export const CalibrationDialog = ({ navigation }) => {
   return (
     <CalibrationPage
       closeLabel={t('common.close')}
-      onClose={navigation.goBack}
+      onClose={go.back}
       footer={<AfterTapping>{buttons}</AfterTapping>}>
       <Column accessible gap={0}>
         <GroupTitle isCentred>{t('trainer.calibration.delay')}</GroupTitle>

@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { FONTS, PILL, ROSE, tightLine } from '../../config/theme';
 import { useReducedMotion } from '../../device/motion';
-import { Pulse } from '../../device/Pulse';
+import { Tween } from '../../device/Tween';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { countOf, useCountAlong } from '../../stores/countAlong/state';
@@ -83,14 +83,14 @@ const Numeral = ({ size }) => {
         <Glow size={size} />
       </View>
       <View role="timer" aria-label={t('count.label')} style={styles.centre}>
-        <Pulse
+        <Tween
           trigger={count}
           scale={isStill ? 1 : emphasis.pulse}
           durationMs={PULSE_MS}>
           <Text allowFontScaling={false} style={[styles.number, face]}>
             {count ?? '·'}
           </Text>
-        </Pulse>
+        </Tween>
       </View>
     </>
   );

@@ -7,6 +7,7 @@ import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SongRow } from '../../components/song/SongRow';
+import { useGo } from '../../hooks/useGo';
 import { useSong, useStarterSong } from '../../hooks/useSong';
 import { useStreak } from '../../hooks/useStreak';
 import { useToday } from '../../hooks/useToday';
@@ -17,8 +18,9 @@ import { NextLesson } from './NextLesson';
 import { SongHero } from './SongHero';
 import { Tally } from './Tally';
 
-export const HomeScreen = ({ navigation }) => {
+export const HomeScreen = () => {
   const t = useTranslator();
+  const go = useGo();
   const today = useToday();
   const minutes = usePractice(({ msByDay }) => minutesOn(msByDay, today));
   const streak = useStreak().current;
@@ -54,7 +56,7 @@ export const HomeScreen = ({ navigation }) => {
             leading={<IconBadge icon={Plus} />}
             title={t('songs.add.title')}
             note={t('home.addNote')}
-            onPress={() => navigation.navigate('AddSong')}
+            onPress={() => go.to('AddSong')}
           />
         </ListCard>
         {unmapped && (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   kindOf,
   lessonsOf,
@@ -14,6 +13,7 @@ import { IconBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
+import { useGo } from '../../hooks/useGo';
 import { useLearner } from '../../hooks/useLearner';
 import { useLessonText } from '../../hooks/useLessonText';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -22,7 +22,7 @@ const KIND_ICONS = { listening: Ear, tapping: Pointer };
 
 const Upcoming = ({ lesson, isLocked }) => {
   const t = useTranslator();
-  const navigation = useNavigation();
+  const go = useGo();
   const { id, pathId, order } = lesson;
   return (
     <ListRow
@@ -38,9 +38,7 @@ const Upcoming = ({ lesson, isLocked }) => {
           : t('learn.minutes', { minutes: minutesOf(lesson) }),
       )}
       onPress={() =>
-        isLocked
-          ? navigation.navigate('Store')
-          : navigation.navigate('Lesson', { lessonId: id })
+        isLocked ? go.to('Store') : go.to('Lesson', { lessonId: id })
       }
     />
   );
@@ -48,13 +46,13 @@ const Upcoming = ({ lesson, isLocked }) => {
 
 const AllPassed = ({ pathCount }) => {
   const t = useTranslator();
-  const navigation = useNavigation();
+  const go = useGo();
   return (
     <ListRow
       leading={<IconBadge icon={Trophy} tone="good" tint="goodTint" />}
       title={t('learn.next.finished', { count: pathCount })}
       note={t('learn.next.finishedNote')}
-      onPress={() => navigation.navigate('LearnTab')}
+      onPress={() => go.to('LearnTab')}
     />
   );
 };

@@ -1,6 +1,6 @@
 import { BAND_TEMPO, rowsOf } from '@unocho/core/band';
 import { COUNTS } from '@unocho/core/beats';
-import { pieceOfMix, usualMix, withPart, withSolo } from '@unocho/core/lab';
+import { pieceOfMix, usualMix } from '@unocho/core/lab';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -12,7 +12,9 @@ import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { TempoSlider } from '../../components/TempoSlider';
+import { useAFrameLate } from '../../hooks/useAFrameLate';
 import { useAwake } from '../../hooks/useAwake';
+import { useFrameValue } from '../../hooks/useFrameValue';
 import { usePracticeTime } from '../../hooks/usePracticeTime';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useProfile } from '../../stores/profile';
@@ -20,16 +22,13 @@ import { MixChoices } from './MixChoices';
 import { PartRow } from './PartRow';
 import { PresetsSheet } from './PresetsSheet';
 import { useLoop } from './useLoop';
-import { useStep } from './useStep';
 
 const Count = ({ loop, length }) => {
-  const beat = useStep(loop, COUNTS);
-  return (
-    <CountDots
-      length={length}
-      count={beat === null ? null : (beat % length) + 1}
-    />
-  );
+  const count = useFrameValue(() => {
+    const share = loop.readShare();
+    return share === null ? null : (Math.floor(share * COUNTS) % length) + 1;
+  }, loop.isPlaying);
+  return <CountDots length={length} count={count} />;
 };
 
 export const LabScreen = () => {
@@ -49,6 +48,7 @@ export const LabScreen = () => {
   );
   const rows = useMemo(() => rowsOf(piece), [piece]);
   const loop = useLoop(piece);
+  const hasCursor = useAFrameLate(loop.isPlaying);
   useAwake();
   usePracticeTime(loop.isPlaying);
 
@@ -78,10 +78,9 @@ export const LabScreen = () => {
           <PartRow
             key={row.part}
             {...row}
-            loop={loop}
             isSolo={mix.solo === row.part}
-            onSolo={() => setMix(withSolo(mix, row.part))}
-            onToggle={(isOn) => setMix(withPart(mix, row.part, isOn))}
+            readShare={hasCursor && loop.readShare}
+            onChange={setMix}
           />
         ))}
       </Card>

@@ -3,12 +3,13 @@ import { LAB_CHOICES, usualMix } from '@unocho/core/lab';
 import { DANCES } from '@unocho/core/songs';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Volume from 'lucide-react-native/icons/volume-2';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { DanceBadge } from '../../components/Badge';
 import { Chip, ChipChoice } from '../../components/Chip';
 import { GroupTitle } from '../../components/Group';
 import { Column, Row } from '../../components/Layout';
 import { MenuSheet } from '../../components/Sheet';
+import { afterPaint } from '../../device/afterPaint';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const Setting = ({ title, children }) => (
@@ -20,29 +21,36 @@ const Setting = ({ title, children }) => (
   </Row>
 );
 
+const Choice = memo(({ name, options, labels, value, onChange }) => {
+  const t = useTranslator();
+  return (
+    <ChipChoice
+      label={t(`lab.${name}.label`)}
+      options={options ?? LAB_CHOICES[name]}
+      labelOf={(option) => t(`${labels ?? `lab.${name}`}.${option}`)}
+      value={value}
+      onChange={(chosen) => onChange((mix) => ({ ...mix, [name]: chosen }))}
+    />
+  );
+});
+
 export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
   const t = useTranslator();
   const [isChoosingDance, setChoosingDance] = useState(false);
   const { variants } = GROOVES[mix.dance];
 
-  const choice = (
-    name,
-    options = LAB_CHOICES[name],
-    labels = `lab.${name}`,
-  ) => (
-    <ChipChoice
-      label={t(`lab.${name}.label`)}
-      options={options}
-      labelOf={(option) => t(`${labels}.${option}`)}
-      value={mix[name]}
-      onChange={(value) => onChange({ ...mix, [name]: value })}
-    />
+  const choice = (name, props) => (
+    <Choice name={name} value={mix[name]} onChange={onChange} {...props} />
   );
+  // The sheet closes first, since another band takes a while to draw.
+  const chooseDance = async (dance) => {
+    await afterPaint();
+    if (dance !== mix.dance) onChange({ ...usualMix(dance), count: mix.count });
+  };
   const dances = DANCES.map((dance) => ({
     leading: <DanceBadge dance={dance} size={32} />,
     title: t(`common.dances.${dance}`),
-    onPress: () =>
-      dance === mix.dance || onChange({ ...usualMix(dance), count: mix.count }),
+    onPress: () => chooseDance(dance),
   }));
 
   return (
@@ -57,7 +65,7 @@ export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
       </Setting>
       {variants.length > 1 && (
         <Setting title={t('lab.variant.label')}>
-          {choice('variant', variants, 'band.variants')}
+          {choice('variant', { options: variants, labels: 'band.variants' })}
         </Setting>
       )}
       {hasClave(mix.dance) && (

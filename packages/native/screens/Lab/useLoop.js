@@ -62,7 +62,7 @@ export const useLoop = (piece) => {
   }, [isPlaying, track, renew]);
 
   /** How far the ear is through the eight, from 0 to 1, or null in silence. */
-  const readPlace = useCallback(() => {
+  const readShare = useCallback(() => {
     const now = track.getState();
     return now.status === 'playing'
       ? wrap(beatAtTime(now.source.beatMap, track.heardAt()) / COUNTS, 1)
@@ -73,7 +73,7 @@ export const useLoop = (piece) => {
     isPlaying,
     isReady: !['empty', 'failed'].includes(status),
     toggle: track.toggle,
-    readPlace,
+    readShare,
     renew,
     problem: error ?? problem,
   };

@@ -9,6 +9,7 @@ import { HeaderAction } from '../../components/IconButton';
 import { GuideRow } from '../../components/learning/GuideRow';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { useGo } from '../../hooks/useGo';
 import { useLearner } from '../../hooks/useLearner';
 import { useTranslator } from '../../hooks/useTranslator';
 import { LessonRow } from './LessonRow';
@@ -16,11 +17,12 @@ import { PathSummary } from './PathSummary';
 
 export const LearnScreen = ({ navigation, route }) => {
   const t = useTranslator();
+  const go = useGo();
   const learner = useLearner();
   const asked = route.params?.dance;
   const dance = DANCES.includes(asked) ? asked : currentDanceOf(learner);
   const { steps, next } = standingOn(dance, learner);
-  const openGuides = () => navigation.navigate('Guides');
+  const openGuides = () => go.to('Guides');
 
   return (
     <Screen

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { HeaderAction } from '../../components/IconButton';
 import { ImportMapsAction } from '../../components/MapSharing';
 import { Screen } from '../../components/Screen';
+import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { retryCatalogue } from '../../stores/catalogue';
 import { LibraryFilters } from './LibraryFilters';
@@ -59,8 +60,9 @@ const Songs = () => {
   );
 };
 
-export const LibraryScreen = ({ navigation }) => {
+export const LibraryScreen = () => {
   const t = useTranslator();
+  const go = useGo();
   return (
     <Screen
       isTab
@@ -72,7 +74,7 @@ export const LibraryScreen = ({ navigation }) => {
           <HeaderAction
             icon={Plus}
             label={t('songs.add.title')}
-            onPress={() => navigation.navigate('AddSong')}
+            onPress={() => go.to('AddSong')}
           />
         </>
       }>

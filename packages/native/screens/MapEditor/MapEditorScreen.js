@@ -26,6 +26,7 @@ const MapEditor = ({ song, navigation }) => {
   const draft = useDraft(song);
   const player = usePlayer(song, draft.reach);
   const cut = useSteadyHandler(draft.cut);
+  const add = useSteadyHandler(() => draft.add(player.track.heardAt()));
   const allowLeaving = useLeaveGuard(draft.isChanged);
   useAwake();
 
@@ -85,7 +86,7 @@ const MapEditor = ({ song, navigation }) => {
         kind="outline"
         icon={Plus}
         label={t('editor.add')}
-        onPress={() => draft.add(player.track.heardAt())}
+        onPress={add}
       />
     </Screen>
   );

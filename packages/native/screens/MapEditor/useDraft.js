@@ -14,8 +14,8 @@ import {
   stepEdge,
 } from '@unocho/core/sections';
 import { useMemo, useRef, useState } from 'react';
-import useUndo from 'use-undo';
 import { newId } from '../../device/ids';
+import { useHistory } from '../../hooks/useHistory';
 import { useTranslator } from '../../hooks/useTranslator';
 import { showMessage } from '../../stores/dialogs';
 
@@ -33,10 +33,10 @@ const areAlike = (sections, others) =>
 export const useDraft = (song) => {
   const t = useTranslator();
   const [saved] = useState(song.sections);
-  const [{ past, present, future }, history] = useUndo(
-    { sections: saved, selectedId: saved[0]?.id },
-    { useCheckpoints: true },
-  );
+  const { past, present, future, set, history } = useHistory({
+    sections: saved,
+    selectedId: saved[0]?.id,
+  });
   // Picking a section is no edit, so it must not cost the steps to redo.
   const [pick, setPick] = useState({});
   const [reached, setReached] = useState(0);
@@ -59,8 +59,8 @@ export const useDraft = (song) => {
     if (areAlike(edited, sections)) {
       return setPick({ on: present, id: next.selectedId });
     }
-    history.set(now);
-    history.set(next, isNewStep);
+    set(now);
+    set(next, isNewStep);
     return next;
   };
 

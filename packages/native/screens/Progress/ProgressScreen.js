@@ -3,6 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useGo } from '../../hooks/useGo';
 import { useStreak } from '../../hooks/useStreak';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useLessonResults } from '../../stores/lessonResults';
@@ -14,8 +15,9 @@ import { useDateFormat } from './useDateFormat';
 
 const DAY_AND_MONTH = { day: 'numeric', month: 'short' };
 
-const History = ({ navigation }) => {
+const History = () => {
   const t = useTranslator();
+  const go = useGo();
   const dates = useDateFormat(DAY_AND_MONTH);
   const streak = useStreak();
   const { sessions } = useSessions();
@@ -25,7 +27,7 @@ const History = ({ navigation }) => {
     [sessions, results],
   );
   const openTrainer = () =>
-    navigation.navigate('TrainTab', {
+    go.to('TrainTab', {
       screen: 'Trainer',
       initial: false,
       pop: true,
@@ -58,11 +60,11 @@ const History = ({ navigation }) => {
   );
 };
 
-export const ProgressScreen = ({ navigation }) => {
+export const ProgressScreen = () => {
   const t = useTranslator();
   return (
     <Screen isTab hasNoControls title={t('common.tabs.ProgressTab')}>
-      <History navigation={navigation} />
+      <History />
     </Screen>
   );
 };

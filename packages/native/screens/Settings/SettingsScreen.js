@@ -14,14 +14,16 @@ import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { VoiceOptions } from '../../components/VoiceOptions';
+import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useWatchStatus } from '../../hooks/useWatchStatus';
 import { useEntitlements } from '../../stores/entitlements';
 import { updateProfile, useProfile } from '../../stores/profile';
 import { DataSettings } from './DataSettings';
 
-export const SettingsScreen = ({ navigation }) => {
+export const SettingsScreen = () => {
   const t = useTranslator();
+  const go = useGo();
   const { danceFocus, level, latencyMs, locale } = useProfile();
   const isPremium = useEntitlements(({ entitlements }) =>
     hasPremium(entitlements),
@@ -34,7 +36,7 @@ export const SettingsScreen = ({ navigation }) => {
       leading={<IconBadge icon={icon} />}
       title={title}
       note={note}
-      onPress={screen && (() => navigation.navigate(screen))}
+      onPress={screen && (() => go.to(screen))}
     />
   );
   return (

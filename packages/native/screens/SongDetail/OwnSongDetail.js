@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { MissingFile } from '../../components/song/MissingFile';
+import { useGo } from '../../hooks/useGo';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslator } from '../../hooks/useTranslator';
 import { OwnSongMenu } from './OwnSongMenu';
@@ -16,13 +17,14 @@ import { SectionList } from './SectionList';
 import { SongSummary } from './SongSummary';
 import { useIsFileMissing } from './useIsFileMissing';
 
-export const OwnSongDetail = ({ song, navigation }) => {
+export const OwnSongDetail = ({ song }) => {
   const t = useTranslator();
+  const go = useGo();
   const isFileMissing = useIsFileMissing(song);
   const openLink = useOpenLink(song);
   const state = mapStateOf(song);
   const open = (screen, params) =>
-    navigation.navigate(screen, { songId: song.id, ...params });
+    go.to(screen, { songId: song.id, ...params });
 
   return (
     <Screen

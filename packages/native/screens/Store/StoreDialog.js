@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import {
   loadOffer,
@@ -14,8 +15,9 @@ import {
 } from '../../stores/entitlements';
 import { PremiumPitch } from './PremiumPitch';
 
-export const StoreDialog = ({ navigation }) => {
+export const StoreDialog = () => {
   const t = useTranslator();
+  const go = useGo();
   const isOwned = useEntitlements(({ entitlements }) =>
     hasPremium(entitlements),
   );
@@ -39,7 +41,7 @@ export const StoreDialog = ({ navigation }) => {
   const owned = (
     <>
       <Notice kind="good" text={t('store.owned')} />
-      <PillButton label={t('common.done')} onPress={navigation.goBack} />
+      <PillButton label={t('common.done')} onPress={go.back} />
     </>
   );
   const onSale = (

@@ -13,6 +13,7 @@ import { PillButton } from '../../components/PillButton';
 import { TargetStrip } from '../../components/round/TargetStrip';
 import { Screen } from '../../components/Screen';
 import { StrokeRow } from '../../components/StrokeRow';
+import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useSessions } from '../../stores/sessions';
 import { changeSetup } from '../../stores/trainer';
@@ -57,9 +58,10 @@ const TrainerHero = ({ onOpen }) => {
   );
 };
 
-export const TrainScreen = ({ navigation }) => {
+export const TrainScreen = () => {
   const t = useTranslator();
-  const openTrainer = () => navigation.navigate('Trainer');
+  const go = useGo();
+  const openTrainer = () => go.to('Trainer');
   return (
     <Screen isTab title={t('common.tabs.TrainTab')}>
       <TrainerHero onOpen={openTrainer} />
@@ -68,7 +70,7 @@ export const TrainScreen = ({ navigation }) => {
           leading={<IconBadge icon={Drum} />}
           title={t('lab.title')}
           note={t('trainer.train.labNote')}
-          onPress={() => navigation.navigate('Lab')}>
+          onPress={() => go.to('Lab')}>
           <Column gap={3} style={styles.picture}>
             {LAB_ROWS.map(({ part, slots }) => (
               <StrokeRow key={part} slots={slots} />

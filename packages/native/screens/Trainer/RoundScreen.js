@@ -11,15 +11,18 @@ import { Round } from '../../components/round/Round';
 import { RoundResult } from '../../components/round/RoundResult';
 import { Screen } from '../../components/Screen';
 import { isFileMissing, MissingFile } from '../../components/song/MissingFile';
+import { useGo } from '../../hooks/useGo';
 import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
 import { saveSession } from '../../stores/sessions';
+import { changeScreen } from '../../stores/transition';
 import { useSetup } from './useSetup';
 
 const ROOMY_HEIGHT = 780;
 
 export const RoundScreen = ({ navigation }) => {
   const t = useTranslator();
+  const go = useGo();
   const { setup, song } = useSetup();
   // Opened by its address, it waits: a browser makes no sound before a press.
   const [hasStarted, setHasStarted] = useState(() =>
@@ -48,7 +51,7 @@ export const RoundScreen = ({ navigation }) => {
           text={t(`trainer.modes.${setup.mode}.line`)}
           action={{
             label: t('trainer.setup.start'),
-            onPress: () => setHasStarted(true),
+            onPress: () => changeScreen(() => setHasStarted(true)),
           }}
         />
       </Screen>
@@ -67,13 +70,13 @@ export const RoundScreen = ({ navigation }) => {
           <PillButton
             fills={isShort}
             label={t('trainer.round.again')}
-            onPress={() => setResult(null)}
+            onPress={() => changeScreen(() => setResult(null))}
           />
           <PillButton
             fills={isShort}
             kind="outline"
             label={t('common.done')}
-            onPress={navigation.goBack}
+            onPress={go.back}
           />
         </Buttons>
       }>

@@ -5,6 +5,7 @@ import { PillButton } from '../../components/PillButton';
 import { CalibrationOffer } from '../../components/round/CalibrationOffer';
 import { Screen } from '../../components/Screen';
 import { ToggleRow } from '../../components/Toggle';
+import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { changeSetup } from '../../stores/trainer';
 import { ModePicker } from './ModePicker';
@@ -13,8 +14,9 @@ import { useSetup } from './useSetup';
 
 const HELPS = ['showsNumbers', 'hasVoice'];
 
-export const TrainerScreen = ({ navigation }) => {
+export const TrainerScreen = () => {
   const t = useTranslator();
+  const go = useGo();
   const { setup, song } = useSetup();
   return (
     <Screen
@@ -24,7 +26,7 @@ export const TrainerScreen = ({ navigation }) => {
           isIconFilled
           icon={Play}
           label={t('trainer.setup.start')}
-          onPress={() => navigation.navigate('Round')}
+          onPress={() => go.to('Round')}
         />
       }>
       <CalibrationOffer />

@@ -1,10 +1,10 @@
 import { timeOfEight } from '@unocho/core/beats';
 import { lengthOf } from '@unocho/core/sections';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { adjustable } from '../../../components/adjustable';
 import { AppText } from '../../../components/AppText';
+import { GestureCover } from '../../../components/GestureCover';
 import { PILL, TOUCH } from '../../../config/theme';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
@@ -15,14 +15,7 @@ import { isInView, pxOf } from './viewport';
 const GRIP_PX = 12;
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: TOUCH,
-    zIndex: 3,
-    justifyContent: 'center',
-  },
+  target: { position: 'absolute', top: 0, bottom: 0, width: TOUCH, zIndex: 3 },
   unseen: { display: 'none' },
   marks: {
     position: 'absolute',
@@ -83,35 +76,34 @@ export const Handle = ({
   });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        {...adjustable({
-          label: t(`editor.timeline.${edge}`, { name: section.name }),
-          max: eights,
-          now: eight,
-          text: t('count.eight', { eight }),
-          onStep,
-        })}
-        style={[
-          styles.target,
-          { left: targetPx },
-          !isSeen && !isDragged && styles.unseen,
-        ]}>
-        <View style={[styles.marks, { left: -shiftPx }]}>
-          <View style={styles.grip} />
-          {isDragged && (
-            <View style={styles.flag}>
-              <AppText
-                variant="label"
-                tone="page"
-                isCentred
-                allowFontScaling={false}>
-                {eight}
-              </AppText>
-            </View>
-          )}
-        </View>
+    <View
+      {...adjustable({
+        label: t(`editor.timeline.${edge}`, { name: section.name }),
+        max: eights,
+        now: eight,
+        text: t('count.eight', { eight }),
+        onStep,
+      })}
+      style={[
+        styles.target,
+        { left: targetPx },
+        !isSeen && !isDragged && styles.unseen,
+      ]}>
+      <View style={[styles.marks, { left: -shiftPx }]}>
+        <View style={styles.grip} />
+        {isDragged && (
+          <View style={styles.flag}>
+            <AppText
+              variant="label"
+              tone="page"
+              isCentred
+              allowFontScaling={false}>
+              {eight}
+            </AppText>
+          </View>
+        )}
       </View>
-    </GestureDetector>
+      <GestureCover gesture={gesture} />
+    </View>
   );
 };

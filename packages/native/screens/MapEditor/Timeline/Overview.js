@@ -59,12 +59,10 @@ const Place = ({ viewport, ms, draggedMs, endMs }) => {
 };
 
 /** The whole song, with a frame on what the timeline shows. A press goes there. */
-export const Overview = ({ song: { beatMap }, draft, player, viewport }) => {
+export const Overview = ({ beatMap, sections, endMs, player, viewport }) => {
   const t = useTranslator();
   const styles = useStyles();
   const { heardAt } = player.track;
-  const { endMs } = draft.extent;
-  const { sections } = draft;
   const map = useMemo(() => ({ beatMap, sections }), [beatMap, sections]);
   const ms = useSecond(heardAt, player.isPlaying);
   const go = useSteadyHandler((toMs) => {

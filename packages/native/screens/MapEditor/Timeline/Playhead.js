@@ -1,13 +1,14 @@
 import { useLayoutEffect, useRef } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useReducedMotion } from '../../../device/motion';
+import { MOVING, useReducedMotion } from '../../../device/motion';
 import { useFrameValue } from '../../../hooks/useFrameValue';
 import { themedStyles } from '../../../hooks/useTheme';
 import { isInView, pxOf } from './viewport';
 
 const useStyles = themedStyles(({ colors }) => ({
   playhead: {
+    ...MOVING,
     position: 'absolute',
     top: 26,
     bottom: 0,

@@ -28,7 +28,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   label: {
     position: 'absolute',
-    top: 9,
+    top: 11 - RULER_HEIGHT,
     width: LABEL_PX,
     marginLeft: -LABEL_PX / 2,
     textAlign: 'center',
@@ -42,35 +42,36 @@ const useStyles = themedStyles(({ colors }) => ({
 const Mark = memo(({ eight, left }) => {
   const styles = useStyles();
   return (
-    <>
-      <View style={[styles.line, { left }]} />
-      <Text allowFontScaling={false} style={[styles.label, { left }]}>
+    <View style={[styles.line, { left }]}>
+      <Text allowFontScaling={false} style={styles.label}>
         {eight}
       </Text>
-    </>
+    </View>
   );
 });
 
-const WaveTile = memo(({ left, peaks, loudest, height, ...scale }) => {
+const Wave = ({ firstTile, tiles, peaks, loudest, height, ...scale }) => {
+  const left = firstTile * TILE_PX;
+  const width = tiles * TILE_PX;
   const styles = useStyles();
   const { colors } = useTheme();
   const bars = barsBetween(
     peaks,
     msOf(scale, left),
-    msOf(scale, left + TILE_PX),
-    BARS_PER_TILE,
+    msOf(scale, left + width),
+    tiles * BARS_PER_TILE,
   ).map((bar) => Math.min(1, bar / loudest));
   return (
     <View style={[styles.wave, { left }]}>
       <Waveform
         bars={bars}
         color={colors.faint}
-        width={TILE_PX}
+        width={width}
         height={height}
       />
     </View>
   );
-});
+};
 
 // Bars are averages, far below the song's one highest peak.
 const loudestBarOf = (peaks) => {
@@ -118,20 +119,16 @@ export const Ruler = memo(({ viewport, beatMap, peaks, waveHeight }) => {
         const left = pxOf(scale, timeOfEight(beatMap, eight));
         return <Mark key={eight} eight={eight} left={left} />;
       })}
-      {peaks &&
-        range(endTile - firstTile).map((index) => {
-          const left = (firstTile + index) * TILE_PX;
-          return (
-            <WaveTile
-              key={left}
-              left={left}
-              peaks={peaks}
-              loudest={loudest}
-              height={waveHeight - LANE_GAP}
-              {...scale}
-            />
-          );
-        })}
+      {peaks && endTile > firstTile && (
+        <Wave
+          firstTile={firstTile}
+          tiles={endTile - firstTile}
+          peaks={peaks}
+          loudest={loudest}
+          height={waveHeight - LANE_GAP}
+          {...scale}
+        />
+      )}
     </View>
   );
 });

@@ -1,5 +1,7 @@
 import { sectionSpan } from '@unocho/core/songs';
 import {
+  createContext,
+  use,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -10,7 +12,9 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { Card } from '../../../components/Card';
+import { MOVING } from '../../../device/motion';
 import { onWheel } from '../../../device/wheel';
+import { useAFrameLate } from '../../../hooks/useAFrameLate';
 import { useIsShort } from '../../../hooks/useIsShort';
 import { useSongOutline } from '../../../hooks/useSongOutline';
 import { Lane } from './Lane';
@@ -29,7 +33,7 @@ const NO_WAVE_HEIGHT = 14;
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   window: { overflow: 'hidden', cursor: 'pointer' },
-  sheet: { flex: 1, pointerEvents: 'box-none' },
+  sheet: { ...MOVING, flex: 1, pointerEvents: 'box-none' },
 });
 
 // Its children are made elsewhere, so scrolling does not render them.
@@ -44,6 +48,10 @@ const Scrolled = ({ viewport, children }) => {
     </View>
   );
 };
+
+// An edit reaches the lane past the gesture detector, which is slow to render.
+const Draft = createContext(null);
+const LaneOfDraft = (props) => <Lane draft={use(Draft)} {...props} />;
 
 // Shows the edge that has moved, or a section that was picked out of sight.
 const useRevealSelected = (viewport, song, { selected, revision }) => {
@@ -73,6 +81,7 @@ export const Timeline = ({ song, draft, player }) => {
     [viewport, eights, startMs, endMs],
   );
   useRevealSelected(viewport, song, draft);
+  const lateSections = useAFrameLate(draft.sections);
 
   const fullHeight = useIsShort() ? LOW_WAVE_HEIGHT : WAVE_HEIGHT;
   const waveHeight = song.fileUri && !problem ? fullHeight : NO_WAVE_HEIGHT;
@@ -92,33 +101,40 @@ export const Timeline = ({ song, draft, player }) => {
 
   return (
     <View>
-      <Overview song={song} draft={draft} player={player} viewport={viewport} />
-      <Card ref={card} gap={0} style={styles.card}>
-        <GestureDetector gesture={gestures.all} touchAction="pan-y">
-          <View
-            onLayout={({ nativeEvent: { layout } }) =>
-              viewport.change({ width: layout.width })
-            }
-            style={[styles.window, { height }]}>
-            <Scrolled viewport={viewport}>
-              <Ruler
-                viewport={viewport}
-                beatMap={song.beatMap}
-                peaks={peaks}
-                waveHeight={waveHeight}
-              />
-              <Lane
-                viewport={viewport}
-                song={song}
-                draft={draft}
-                scroll={gestures.scroll}
-              />
-              <Playhead viewport={viewport} player={player} />
-            </Scrolled>
-          </View>
-        </GestureDetector>
-        <Toolbar viewport={viewport} song={song} player={player} />
-      </Card>
+      <Overview
+        beatMap={song.beatMap}
+        sections={lateSections}
+        endMs={endMs}
+        player={player}
+        viewport={viewport}
+      />
+      <Draft value={draft}>
+        <Card ref={card} gap={0} style={styles.card}>
+          <GestureDetector gesture={gestures.all} touchAction="pan-y">
+            <View
+              onLayout={({ nativeEvent: { layout } }) =>
+                viewport.change({ width: layout.width })
+              }
+              style={[styles.window, { height }]}>
+              <Scrolled viewport={viewport}>
+                <Ruler
+                  viewport={viewport}
+                  beatMap={song.beatMap}
+                  peaks={peaks}
+                  waveHeight={waveHeight}
+                />
+                <LaneOfDraft
+                  viewport={viewport}
+                  song={song}
+                  scroll={gestures.scroll}
+                />
+                <Playhead viewport={viewport} player={player} />
+              </Scrolled>
+            </View>
+          </GestureDetector>
+          <Toolbar viewport={viewport} song={song} player={player} />
+        </Card>
+      </Draft>
     </View>
   );
 };

@@ -51,10 +51,9 @@ const Time = ({ song: { durationMs }, player: { track, isPlaying } }) => {
 
 const FollowButton = ({ viewport, heardAt }) => {
   const t = useTranslator();
-  const isAway = useStore(
-    viewport,
-    (view) => view.width > 0 && !isInView(view, heardAt()),
-  );
+  const isAwayFrom = (view) => view.width > 0 && !isInView(view, heardAt());
+  useStore(viewport, isAwayFrom);
+  const isAway = useFrameValue(() => isAwayFrom(viewport.getState()), false);
   return (
     isAway && (
       <IconButton

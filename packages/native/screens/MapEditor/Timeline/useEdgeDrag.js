@@ -2,6 +2,7 @@ import { eightAtTime, nearestEight } from '@unocho/core/beats';
 import { clamp } from '@unocho/core/numbers';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { onEveryFrame } from '../../../device/frames';
 import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { msOf } from './viewport';
 
@@ -78,16 +79,13 @@ export const useEdgeDrag = ({
     if (!isDragged) return;
     viewport.change({ isHeld: true });
     let lastMs = performance.now();
-    let frame;
-    const onFrame = () => {
+    const stop = onEveryFrame(() => {
       const nowMs = performance.now();
       follow(nowMs - lastMs);
       lastMs = nowMs;
-      frame = requestAnimationFrame(onFrame);
-    };
-    onFrame();
+    });
     return () => {
-      cancelAnimationFrame(frame);
+      stop();
       viewport.change({ isHeld: false });
     };
   }, [isDragged, viewport, follow]);

@@ -1,23 +1,12 @@
 import { mean } from '@unocho/core/numbers';
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { oncePerFrame } from '../../../device/frames';
 import { useReducedMotion } from '../../../device/motion';
 import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { LANE_HEIGHT } from './sizes';
 
-// Touches can come faster than frames, and only the newest is worth drawing.
-const oncePerFrame = (draw) => {
-  let newest = null;
-  return (event) => {
-    if (!newest) {
-      requestAnimationFrame(() => {
-        draw(newest);
-        newest = null;
-      });
-    }
-    newest = event;
-  };
-};
+const withNewest = (draw) => oncePerFrame((touches) => draw(touches.at(-1)));
 
 /** Dragging and pinching the timeline, and tapping above its lane. */
 export const useGestures = (viewport, onTap) => {
@@ -44,7 +33,7 @@ export const useGestures = (viewport, onTap) => {
       })
       .onStart(hold)
       .onUpdate(
-        oncePerFrame(({ absoluteX, numberOfPointers }) => {
+        withNewest(({ absoluteX, numberOfPointers }) => {
           touch.hasPinched ||= numberOfPointers > 1;
           if (!touch.hasPinched) viewport.scrollBy(touch.lastX - absoluteX);
           touch.lastX = absoluteX;
@@ -66,7 +55,7 @@ export const useGestures = (viewport, onTap) => {
       })
       .onStart(hold)
       .onUpdate(
-        oncePerFrame(({ scale }) =>
+        withNewest(({ scale }) =>
           viewport.zoomBy(
             (touch.pinched.eightPx * scale) / viewport.getState().eightPx,
             touch.pinched.x,

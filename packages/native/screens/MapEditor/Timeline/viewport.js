@@ -1,5 +1,6 @@
 import { clamp } from '@unocho/core/numbers';
 import { createStore } from 'zustand';
+import { onNextFrame } from '../../../device/frames';
 
 const USUAL_EIGHT_PX = 22;
 const WIDEST_EIGHT_PX = 176;
@@ -57,12 +58,12 @@ export const createViewport = (extent) => {
     store.setState((view) => withinLimits({ ...view, ...changes }));
   const scrollBy = (px) => change({ scrollPx: getState().scrollPx + px });
   const msAt = (x) => msOf(getState(), getState().scrollPx + x);
-  let glideFrame;
+  let stopGliding;
 
   const glide = (pxPerMs, fromMs = performance.now()) => {
-    cancelAnimationFrame(glideFrame);
+    stopGliding?.();
     if (Math.abs(pxPerMs) < STILL_PX_PER_MS) return;
-    glideFrame = requestAnimationFrame(() => {
+    stopGliding = onNextFrame(() => {
       const nowMs = performance.now();
       const slower = pxPerMs * Math.exp((fromMs - nowMs) / GLIDE_FADE_MS);
       scrollBy((pxPerMs - slower) * GLIDE_FADE_MS);

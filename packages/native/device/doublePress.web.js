@@ -1,1 +1,0 @@
-export const endsDoublePress = ({ detail }) => detail === 2;
