@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { range, seededRandom } from '../numbers/index.js';
 import {
+  createDelay,
   createPlayerClock,
   createTapClock,
   withLatency,
@@ -128,4 +129,14 @@ test('a tap-started clock keeps its phase however long nobody looks', () => {
 
 test('a positive nudge makes the count come later', () => {
   assert.equal(withNudge(playingClock(), () => 20).timeAt(1000), 980);
+});
+
+test('a delay drops its guess at the first measurement, and shrugs off a stall', () => {
+  const delay = createDelay(60);
+  assert.equal(delay.usualMs(), 60);
+  delay.note(150);
+  assert.equal(delay.usualMs(), 150);
+  [140, 160, 140, 900, 160, 150].forEach(delay.note);
+  assertNear(delay.usualMs(), 150, 2);
+  assert.equal(delay.longMs(), 160);
 });

@@ -1,3 +1,4 @@
+export * from './delay.js';
 /*
  * A clock is { timeAt(atMs), isRunning() }: the time in the music at an instant
  * of performance.now(), and whether that time is moving on. The instant may be

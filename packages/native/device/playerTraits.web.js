@@ -1,6 +1,6 @@
 // Fitted to recordings of Chromium between half and 1.25 times the speed.
 export const stretchLeadMs = (rate) =>
-  rate === 1 ? 0 : Math.max(0, 14 + 46 * (1 - rate));
+  rate === 1 ? 0 : Math.max(0, 8 + 46 * (1 - rate));
 
 // A page that was just reloaded has had no press yet.
 export const mayAutoplay = () => navigator.userActivation.hasBeenActive;

@@ -1,18 +1,18 @@
-import { median } from '@unocho/core/numbers';
+import { createDelay } from '@unocho/core/clock';
 import { sleep } from './alarms';
 
 // Not 0: a browser may move a silent player off the sound card and its clock.
 export const INAUDIBLE = 0.0001;
 
-const SEEK_MS = 12;
 const GLANCE_MS = 4;
 const LONGEST_START_MS = 1500;
 
-// How long the latest players took from `play()` until they moved.
-let startLagsMs = [60];
+const seeking = createDelay(12);
+// From `play()` until the position moves.
+const starting = createDelay(60);
 
 /** How far ahead a deck must be asked for, to be playing by then. */
-export const noticeNeededMs = () => SEEK_MS + median(startLagsMs);
+export const noticeNeededMs = () => seeking.longMs() + starting.usualMs();
 
 /**
  * Starts a deck so that its time matches `targetAt(instant)`. No player takes a
@@ -21,10 +21,12 @@ export const noticeNeededMs = () => SEEK_MS + median(startLagsMs);
  */
 export const startInStep = async (deck, targetAt, { rate, isWanted }) => {
   const isOff = () => deck.isReleased() || !isWanted();
-  const lagMs = median(startLagsMs);
-  const cueMs = Math.max(0, targetAt(performance.now() + noticeNeededMs()));
+  const lagMs = starting.usualMs();
+  const cuedAtMs = performance.now();
+  const cueMs = Math.max(0, targetAt(cuedAtMs + noticeNeededMs()));
   deck.pause();
   await deck.seek(cueMs);
+  seeking.note(performance.now() - cuedAtMs);
   await sleep((cueMs - targetAt(performance.now())) / rate - lagMs);
   if (isOff()) return null;
 
@@ -37,6 +39,6 @@ export const startInStep = async (deck, targetAt, { rate, isWanted }) => {
   }
   const nowMs = performance.now();
   const playedMs = (deck.clock.timeAt(nowMs) - cueMs) / rate;
-  startLagsMs = [...startLagsMs.slice(-6), nowMs - playedMs - askedAtMs];
+  starting.note(nowMs - playedMs - askedAtMs);
   return (deck.clock.timeAt(nowMs) - targetAt(nowMs)) / rate;
 };

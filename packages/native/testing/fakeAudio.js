@@ -8,12 +8,12 @@ import { File } from 'expo-file-system';
  */
 
 const LOAD_MS = 10;
-const SEEK_MS = 10;
 const START_MS = 40;
 const LOOSE_SEEK_MS = 700;
 const OTHER_FILES_MS = 180_000;
 
 export const fakeAudio = {
+  seekMs: 10,
   /** Every player that has not been released. */
   players: [],
   /** Every audio mode that has been set, oldest first. */
@@ -123,7 +123,7 @@ class FakePlayer {
 
   async seekTo(seconds, msBefore, msAfter) {
     this.checkAlive();
-    await new Promise((resume) => setTimeout(resume, SEEK_MS));
+    await new Promise((resume) => setTimeout(resume, fakeAudio.seekMs));
     const slipMs = msBefore === 0 && msAfter === 0 ? 0 : LOOSE_SEEK_MS;
     if (!this.isReleased) this.moveTo(seconds * 1000 + slipMs, START_MS);
   }
