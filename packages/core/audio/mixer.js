@@ -1,4 +1,5 @@
 import { clamp, range } from '../numbers/index.js';
+import { finish } from '../slices/index.js';
 import { restoreLevel, withHeadroom } from './limiter.js';
 import { framesIn, msAfterAttack, resample, SAMPLE_RATE } from './sound.js';
 import { createWav, FULL_SCALE, readWav } from './wav.js';
@@ -13,6 +14,7 @@ const GAIN_BITS = 12;
 const UNIT_GAIN = 1 << GAIN_BITS;
 const RELEASE_MS = 40;
 const RELEASE_STEPS = 64;
+const STEP_BYTES = 1 << 18;
 
 const addSamples = (source, from, to, gain, target, firstAt, step) => {
   const [top, bottom, bits] = [FULL_SCALE, -FULL_SCALE, GAIN_BITS];
@@ -41,7 +43,7 @@ const placeStrokes = (strokes, sampleRate) => {
     .sort((a, b) => a.start - b.start);
 };
 
-const mixInto = ({ samples, channelCount, sampleRate }, strokes, isSilent) => {
+function* mixInto({ samples, channelCount, sampleRate }, strokes, isSilent) {
   const frames = Math.floor(samples.length / channelCount);
   const stepFrames = framesIn(RELEASE_MS / RELEASE_STEPS, sampleRate);
   let silentFrom = isSilent ? 0 : frames;
@@ -71,15 +73,16 @@ const mixInto = ({ samples, channelCount, sampleRate }, strokes, isSilent) => {
       play(stroke, from, from + stepFrames, faded);
       from += stepFrames;
     }
+    yield;
   }
-};
+}
 
 const createSilence = (frames) =>
   createWav({ frames, channelCount: 1, sampleRate: SAMPLE_RATE });
 
 const mixTrack = (strokes, frames, isLimited) => {
   const track = createSilence(frames);
-  mixInto(track, isLimited ? withHeadroom(strokes) : strokes, true);
+  finish(mixInto(track, isLimited ? withHeadroom(strokes) : strokes, true));
   if (isLimited) restoreLevel(track.samples);
   return track;
 };
@@ -91,12 +94,20 @@ const mixTrack = (strokes, frames, isLimited) => {
 export const mixWav = (strokes, durationMs, { isLimited } = {}) =>
   mixTrack(strokes, framesIn(durationMs, SAMPLE_RATE), isLimited).wav;
 
-/** A copy of a 16-bit wav, at any rate, with the strokes on every channel. */
-export const mixOverWav = (wav, strokes) => {
-  const copy = new Uint8Array(wav);
-  mixInto(readWav(copy), strokes, false);
+/** `mixOverWav` for a whole song, which yields as it goes. */
+export function* mixOverWavInSteps(wav, strokes) {
+  const copy = new Uint8Array(wav.length);
+  for (let at = 0; at < wav.length; at += STEP_BYTES) {
+    copy.set(wav.subarray(at, at + STEP_BYTES), at);
+    yield;
+  }
+  yield* mixInto(readWav(copy), strokes, false);
   return copy;
-};
+}
+
+/** A copy of a 16-bit wav, at any rate, with the strokes on every channel. */
+export const mixOverWav = (wav, strokes) =>
+  finish(mixOverWavInSteps(wav, strokes));
 
 /**
  * A mono wav that repeats one cycle of strokes. The cycle is mixed once, with

@@ -23,11 +23,12 @@ export const resample = (sound, sampleRate) => {
   if (sound.sampleRate === sampleRate) return sound;
   const step = sound.sampleRate / sampleRate;
   const length = Math.floor((sound.samples.length - 1) / step);
-  const samples = new Int16Array(length).map((_, frame) => {
+  const [source, samples] = [sound.samples, new Int16Array(length)];
+  for (let frame = 0; frame < length; frame++) {
     const before = Math.floor(frame * step);
-    const rise = sound.samples[before + 1] - sound.samples[before];
-    return sound.samples[before] + rise * (frame * step - before);
-  });
+    const rise = source[before + 1] - source[before];
+    samples[frame] = source[before] + rise * (frame * step - before);
+  }
   const attackFrames = Math.round(sound.attackFrames / step);
   return { samples, sampleRate, attackFrames };
 };

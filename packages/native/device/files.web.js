@@ -1,4 +1,18 @@
+import { runInSlices } from '@unocho/core/slices';
 import * as keyval from 'idb-keyval';
+
+const PART_BYTES = 2 << 20;
+
+// A Blob copies what it is given, and a whole song at once would freeze the page.
+function* blobOf(content) {
+  if (typeof content === 'string') return new Blob([content]);
+  const parts = [];
+  for (let at = 0; at < content.length; at += PART_BYTES) {
+    if (at) yield;
+    parts.push(new Blob([content.subarray(at, at + PART_BYTES)]));
+  }
+  return new Blob(parts);
+}
 
 const filesIn = (shelf) => {
   const uris = new Map();
@@ -13,7 +27,7 @@ const filesIn = (shelf) => {
 
   return {
     write: async (path, content) => {
-      const blob = new Blob([content]);
+      const blob = await runInSlices(blobOf(content));
       await shelf.set(path, { blob, writtenAt: Date.now() });
       dropUri(path);
     },

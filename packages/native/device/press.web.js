@@ -16,6 +16,10 @@ const onTouchMove = ({ touches: [touch] }) => {
   if (tapStart && distanceTo(touch) > TAP_SLOP) tapStart = null;
 };
 
+// react-native-web ignores a real mouse until the acted one has let go.
+const endMouseAct = () =>
+  document.body.dispatchEvent(new MouseEvent('mouseup', { bubbles: true }));
+
 export const onRelease = (press) => ({
   onPress: ({ currentTarget, detail }) => press(currentTarget, detail === 2),
   onTouchStart,
@@ -27,6 +31,7 @@ export const onRelease = (press) => ({
     const touch = { ...tapStart, timestamp: event.timeStamp };
     tapStart = null;
     event.preventDefault();
+    setTimeout(endMouseAct);
     // A click would have taken the focus, and with it a text field's keyboard.
     if (document.activeElement.matches('input')) event.currentTarget.focus();
     press(event.currentTarget, endsDoublePress(touch));

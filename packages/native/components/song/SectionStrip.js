@@ -1,10 +1,9 @@
 import { clamp } from '@unocho/core/numbers';
 import { sectionSpan, songLengthMs } from '@unocho/core/songs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
+import { Stripes } from '../../device/Stripes';
 
 const HALF_GAP = 0.004;
-const ACROSS = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
 
 /** A map as a thin line. One view, since a search redraws every row's. */
 export const SectionStrip = memo(({ song, style }) => {
@@ -20,12 +19,6 @@ export const SectionStrip = memo(({ song, style }) => {
     locations.push(from, from, to, to);
   }
   return (
-    <LinearGradient
-      aria-hidden
-      colors={colors}
-      locations={locations}
-      style={style}
-      {...ACROSS}
-    />
+    <Stripes aria-hidden colors={colors} locations={locations} style={style} />
   );
 });

@@ -1,11 +1,18 @@
-import { clickStrokes, mixOverWav } from '@unocho/core/audio';
+import { clickStrokes, mixOverWavInSteps } from '@unocho/core/audio';
 import { beatsBetween } from '@unocho/core/beats';
+import { runInSlices } from '@unocho/core/slices';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { loadSongWav } from '../../playback';
 
 // A run of presses on ±10 ms mixes the song once.
 const SETTLE_MS = 200;
+
+const withClick = async (song, beatMap, signal) => {
+  const plain = await loadSongWav(song);
+  const clicks = clickStrokes(beatsBetween(beatMap, 0, song.durationMs));
+  return runInSlices(mixOverWavInSteps(plain, clicks), { signal });
+};
 
 /**
  * Keeps a click on the beats of `beatMap` mixed into the track, or none for
@@ -17,14 +24,8 @@ export const useClick = (song, track, beatMap) => {
 
   const mix = useEffectEvent(async (signal) => {
     if ((track.getState().source?.clicked ?? null) === clicked) return;
-    const plain = clicked && (await loadSongWav(song));
+    const wav = clicked && (await withClick(song, clicked, signal));
     if (signal.aborted) return;
-    const wav =
-      plain &&
-      mixOverWav(
-        plain,
-        clickStrokes(beatsBetween(clicked, 0, song.durationMs)),
-      );
     setProblem(null);
     signal.addEventListener('abort', track.stay);
     await track.handOver({ song, wav, clicked });
