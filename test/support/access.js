@@ -34,7 +34,7 @@ export const controlFaults = (page) =>
       .filter(
         (control) =>
           control.checkVisibility({ visibilityProperty: true }) &&
-          !control.matches('[inert] *, [aria-modal], [role="presentation"]'),
+          !control.matches('[aria-modal], [role="presentation"]'),
       )
       .flatMap((control) => {
         const name = control.ariaLabel || control.innerText;

@@ -28,7 +28,7 @@ const controlsInFront = (selector) => {
   return [...(front ?? document).querySelectorAll(selector)].filter(
     (control) =>
       control.checkVisibility({ visibilityProperty: true }) &&
-      !control.closest('[aria-hidden=true], [aria-disabled=true], [inert]'),
+      !control.closest('[aria-hidden=true], [aria-disabled=true]'),
   );
 };
 

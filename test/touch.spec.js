@@ -1,0 +1,128 @@
+import { range } from '@unocho/core/numbers';
+import { button, expect, openApp, test, text } from './support/app.js';
+import { centreOf } from './support/editor.js';
+import { clicksFor, fileSong } from './support/songs.js';
+
+test.use({ hasTouch: true });
+
+const song = fileSong({ sections: [['intro', 0, 4]] });
+const songs = range(60).map((index) => ({
+  ...song,
+  id: `son-${index}`,
+  title: `Son ${index}.`,
+}));
+const row = (page, index) => button(page, new RegExp(`^Son ${index}\\.`));
+
+const fingerOn = async (page) => {
+  const input = await page.context().newCDPSession(page);
+  return (type, touchPoints = [], timestamp) =>
+    input.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+};
+
+const swipe = async (control, { across = 0, down = 0 }) => {
+  const { x, y } = await centreOf(control);
+  const finger = await fingerOn(control.page());
+  await finger('touchStart', [{ x, y }]);
+  for (const tenths of range(11)) {
+    await finger('touchMove', [
+      { x: x + (across * tenths) / 10, y: y + (down * tenths) / 10 },
+    ]);
+  }
+  await finger('touchEnd');
+};
+
+test('a tap presses once, and a disabled control not at all', async ({
+  page,
+}) => {
+  await openApp(page, {
+    path: `/songs/${song.id}/map`,
+    songs: [song],
+    files: clicksFor(song),
+  });
+  await button(page, 'End: more').tap();
+  await button(page, 'Previous section').tap({ force: true });
+  await button(page, 'End: more').tap();
+  await expect(button(page, 'intro, eights 0 to 6')).toHaveAttribute(
+    'aria-current',
+    'true',
+  );
+});
+
+test('a scroll that begins on a row does not open it', async ({ page }) => {
+  await openApp(page, { path: '/library', songs });
+  await swipe(row(page, 4), { down: -300 });
+  await expect(row(page, 0)).not.toBeInViewport();
+  await expect(page).toHaveURL('/library');
+});
+
+test('a double tap on Back leaves one screen', async ({ page }) => {
+  await openApp(page, { path: '/learn' });
+  await button(page, 'Guides').tap();
+  await button(page, /^Finding the 1/).tap();
+  await expect(page).toHaveURL(/guides\/./);
+  const place = await centreOf(button(page, 'Back'));
+  const finger = await fingerOn(page);
+  const nowSeconds = Date.now() / 1000;
+  for (const seconds of [nowSeconds - 0.2, nowSeconds]) {
+    await finger('touchStart', [place], seconds);
+    await finger('touchEnd', [], seconds);
+    await expect(page).toHaveURL('/learn/guides');
+  }
+  await button(page, /^Song structure/).tap();
+  await expect(page).toHaveTitle('Song structure · Unocho');
+});
+
+test('a tap on a result puts the search keyboard away for good', async ({
+  page,
+}) => {
+  await openApp(page, { path: '/library', songs });
+  await page.getByRole('searchbox').fill('son 42');
+  await expect(row(page, 0)).toBeHidden();
+  await row(page, 42).tap();
+  await button(page, 'Back').tap();
+  await expect(row(page, 42)).toBeFocused();
+});
+
+test('a mouse taps the pad straight after a finger has pressed', async ({
+  page,
+}) => {
+  await openApp(page, {
+    path: `/songs/${song.id}/beats`,
+    songs: [song],
+    files: clicksFor(song),
+  });
+  await page.getByRole('tab', { name: 'Tap the beat' }).tap();
+  await expect(button(page, 'Tap every beat')).toBeVisible();
+  await button(page, 'Play').tap();
+  await expect(button(page, 'Pause')).toBeVisible();
+  await button(page, 'Tap every beat').click();
+  await expect(text(page, /^1 of \d+ taps/)).toBeVisible();
+});
+
+test('a swiped row closes at a tap, and is closed when it shows another song', async ({
+  page,
+}) => {
+  await openApp(page, { path: '/library', songs });
+  const leftOf = async (index) => (await row(page, index).boundingBox()).x;
+  const closedX = await leftOf(0);
+  const open = async () => {
+    await swipe(row(page, 0), { across: -140 });
+    await expect(button(page, 'Delete')).toBeVisible();
+  };
+
+  await open();
+  // A tap counts once the row has come to rest.
+  await expect(async () => {
+    await row(page, 0).tap();
+    await expect(button(page, 'Delete')).toBeHidden({ timeout: 2000 });
+  }).toPass();
+  await expect(page).toHaveURL('/library');
+
+  await open();
+  await page.getByRole('searchbox').fill('son 5');
+  await expect(row(page, 0)).toBeHidden();
+  await expect(button(page, 'Delete')).toBeHidden();
+  for (const index of [5, 15, 25, 35, 45, 50]) {
+    expect(await leftOf(index)).toBe(closedX);
+  }
+});
