@@ -80,19 +80,25 @@ function* mixInto({ samples, channelCount, sampleRate }, strokes, isSilent) {
 const createSilence = (frames) =>
   createWav({ frames, channelCount: 1, sampleRate: SAMPLE_RATE });
 
-const mixTrack = (strokes, frames, isLimited) => {
+function* mixTrack(strokes, frames, isLimited) {
   const track = createSilence(frames);
-  finish(mixInto(track, isLimited ? withHeadroom(strokes) : strokes, true));
+  yield* mixInto(track, isLimited ? withHeadroom(strokes) : strokes, true);
   if (isLimited) restoreLevel(track.samples);
   return track;
-};
+}
+
+/** `mixWav` for minutes of sound, which yields as it goes. */
+export function* mixWavInSteps(strokes, durationMs, { isLimited } = {}) {
+  const frames = framesIn(durationMs, SAMPLE_RATE);
+  return (yield* mixTrack(strokes, frames, isLimited)).wav;
+}
 
 /**
  * A mono wav of the strokes. What falls outside it is cut off. `isLimited`
  * rounds off the peaks where many strokes coincide, so that none clips.
  */
-export const mixWav = (strokes, durationMs, { isLimited } = {}) =>
-  mixTrack(strokes, framesIn(durationMs, SAMPLE_RATE), isLimited).wav;
+export const mixWav = (strokes, durationMs, options) =>
+  finish(mixWavInSteps(strokes, durationMs, options));
 
 /** `mixOverWav` for a whole song, which yields as it goes. */
 export function* mixOverWavInSteps(wav, strokes) {
@@ -126,7 +132,7 @@ export const repeatWav = (strokes, { cycleMs, durationMs, isLimited }) => {
     })),
   );
   const cycleFrames = framesIn(cycleMs, SAMPLE_RATE) + 1;
-  const cycle = mixTrack(neighbours, cycleFrames, isLimited);
+  const cycle = finish(mixTrack(neighbours, cycleFrames, isLimited));
 
   const { wav, samples } = createSilence(framesIn(durationMs, SAMPLE_RATE));
   for (let turn = 0; turn * cycleMs < durationMs; turn++) {

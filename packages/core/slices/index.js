@@ -20,12 +20,17 @@ export function* reporting(progressAt, generator) {
   return step.value;
 }
 
+const nextTask = () => new Promise((resume) => setTimeout(resume));
+
 /**
  * Runs a generator to its end without freezing the screen, and resolves with
  * what it returns, or with null once `signal` aborts. What it yields goes to
- * `onProgress`, once a slice.
+ * `onProgress`, once a slice. Between slices it awaits `breathe()`.
  */
-export const runInSlices = async (generator, { onProgress, signal } = {}) => {
+export const runInSlices = async (
+  generator,
+  { onProgress, signal, breathe = nextTask } = {},
+) => {
   while (!signal?.aborted) {
     const endMs = performance.now() + SLICE_MS;
     let step;
@@ -33,7 +38,7 @@ export const runInSlices = async (generator, { onProgress, signal } = {}) => {
     while (!step.done && performance.now() < endMs);
     if (step.done) return step.value;
     onProgress?.(step.value);
-    await new Promise((resume) => setTimeout(resume));
+    await breathe();
   }
   return null;
 };

@@ -1,5 +1,8 @@
+import { memo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { MARGIN, PILL } from '../config/theme';
+import { afterPaint } from '../device/afterPaint';
+import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import { themedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -78,17 +81,43 @@ export const ChipRow = ({ label, scrolls, ...props }) => {
   );
 };
 
-/** One choice among `options`, each shown as `labelOf(option)`. */
-export const ChipChoice = ({ options, labelOf, value, onChange, ...props }) => (
-  <ChipRow role="radiogroup" {...props}>
-    {options.map((option) => (
-      <Chip
-        key={String(option)}
-        role="radio"
-        label={labelOf(option)}
-        isSelected={option === value}
-        onPress={() => onChange(option)}
-      />
-    ))}
-  </ChipRow>
-);
+/** One of several, of which a choice changes two at most. */
+export const RadioChip = memo(({ option, onChoose, ...props }) => (
+  <Chip role="radio" onPress={() => onChoose(option)} {...props} />
+));
+
+/**
+ * One choice among `options`, each shown as `labelOf(option)`. Where a choice
+ * `redrawsScreen`, the chip shows it a frame before `onChange` is called.
+ */
+export const ChipChoice = ({
+  options,
+  labelOf,
+  value,
+  onChange,
+  redrawsScreen,
+  ...props
+}) => {
+  const [coming, setComing] = useState(null);
+  const choose = useSteadyHandler(async (option) => {
+    if (redrawsScreen) {
+      setComing({ option });
+      await afterPaint();
+      setComing(null);
+    }
+    onChange(option);
+  });
+  return (
+    <ChipRow role="radiogroup" {...props}>
+      {options.map((option) => (
+        <RadioChip
+          key={String(option)}
+          option={option}
+          label={labelOf(option)}
+          isSelected={option === (coming ? coming.option : value)}
+          onChoose={choose}
+        />
+      ))}
+    </ChipRow>
+  );
+};

@@ -1,8 +1,8 @@
-import { AlertDialog, AlertDialogContent, Toast } from '@gluestack-ui/themed';
+import { AlertDialog, AlertDialogContent } from '@gluestack-ui/themed';
 import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, RADIUS } from '../config/theme';
+import { GAP, MARGIN, RADIUS } from '../config/theme';
 import { useEntrance } from '../hooks/useEntrance';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
@@ -35,6 +35,9 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   toast: {
     maxWidth: 480,
+    margin: GAP,
+    paddingHorizontal: MARGIN,
+    paddingVertical: GAP,
     borderRadius: RADIUS,
     // Sets it off from a screen that is always dark.
     borderWidth: 1,
@@ -94,11 +97,11 @@ const Message = ({ message }) => {
   }, [message]);
   return (
     <View role="status" style={[styles.shelf, { top: top + 56 }]}>
-      <Toast style={styles.toast}>
+      <View style={styles.toast}>
         <AppText variant="label" tone="page">
           {message.text}
         </AppText>
-      </Toast>
+      </View>
     </View>
   );
 };

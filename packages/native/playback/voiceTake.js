@@ -1,7 +1,12 @@
-import { mixWav, voiceInstrument, voiceStrokes } from '@unocho/core/audio';
+import {
+  mixWavInSteps,
+  voiceInstrument,
+  voiceStrokes,
+} from '@unocho/core/audio';
 import { beatsBetween } from '@unocho/core/beats';
 import { isCounted } from '@unocho/core/counting';
 import { clamp } from '@unocho/core/numbers';
+import { runInSlices } from '@unocho/core/slices';
 import { sleep } from './alarms';
 import { openDeck } from './deck';
 import { loadBank } from './soundBank';
@@ -10,16 +15,20 @@ import { openSource } from './sources';
 // 19 MB, and the whole of most songs.
 const LONGEST_TAKE_MS = 5 * 60_000;
 const MARGIN_MS = 5000;
-// The press that asked for it is drawn first. An alarm rings in the background too.
-const PAINT_MS = 20;
+
+// An alarm, since a new take may be needed where timers stop: in the background.
+const breathe = () => sleep(0);
 
 const render = async ({ beatMap, rate, endMs, ...words }, fromMs, toMs) => {
-  await sleep(PAINT_MS);
+  await breathe();
   const bank = await loadBank([voiceInstrument(words.language)]);
   const beats = beatsBetween(beatMap, fromMs, Math.min(toMs, endMs))
     .filter(isCounted)
     .map(({ ms, count }) => ({ ms: (ms - fromMs) / rate, count }));
-  return mixWav(voiceStrokes(beats, words, bank), (toMs - fromMs) / rate);
+  const strokes = voiceStrokes(beats, words, bank);
+  return runInSlices(mixWavInSteps(strokes, (toMs - fromMs) / rate), {
+    breathe,
+  });
 };
 
 /**

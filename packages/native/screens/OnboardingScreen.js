@@ -13,6 +13,7 @@ import { StorageNotice } from '../components/StorageNotice';
 import { COLUMN_WIDTH, GRADIENTS, PILL } from '../config/theme';
 import { useTranslator } from '../hooks/useTranslator';
 import { finishOnboarding } from '../stores/profile';
+import { changeScreen } from '../stores/transition';
 
 const styles = StyleSheet.create({
   banner: {
@@ -82,7 +83,7 @@ export const OnboardingScreen = () => {
         <PillButton
           label={t('settings.dancer.start')}
           isDisabled={dancer.danceFocus.length === 0}
-          onPress={() => finishOnboarding(dancer)}
+          onPress={() => changeScreen(() => finishOnboarding(dancer))}
         />
       }>
       <StorageNotice />

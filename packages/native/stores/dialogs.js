@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { afterPaint } from '../device/afterPaint';
 
 export const useDialogs = create(() => ({
   question: null,
@@ -25,7 +26,8 @@ export const confirm = (question) =>
     dropQuestion();
     const answer = (isConfirmed) => {
       useDialogs.setState({ question: null });
-      resolve(isConfirmed);
+      // The dialog is gone before the work that was agreed to begins.
+      resolve(isConfirmed && afterPaint().then(() => true));
     };
     useDialogs.setState({ question: { ...question, answer } });
   });

@@ -7,13 +7,19 @@ import {
   songsToImport,
   writeSharedMaps,
 } from '@unocho/core/sharing';
+import { afterPaint } from '../device/afterPaint';
 import { newId } from '../device/ids';
 import { pickFile } from '../device/picker';
 import { shareFile } from '../device/share';
 import { saveSongs, useSongs } from './songs';
 
-export const shareMaps = (songs, title) =>
-  shareFile({ name: sharedFileName(title), text: writeSharedMaps(songs) });
+export const shareMaps = async (songs, title) => {
+  await afterPaint();
+  await shareFile({
+    name: sharedFileName(title),
+    text: writeSharedMaps(songs),
+  });
+};
 
 /** Asks for a shared file, and resolves to the plan of its import, or null. */
 export const chooseSharedMaps = async () => {

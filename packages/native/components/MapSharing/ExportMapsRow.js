@@ -1,5 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import { ActivityIndicator } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { useTranslator } from '../../hooks/useTranslator';
 import { shareMaps } from '../../stores/sharedMaps';
@@ -10,6 +12,7 @@ import { ProblemNotice } from '../Notice';
 
 export const ExportMapsRow = () => {
   const t = useTranslator();
+  const { colors } = useTheme();
   const today = useToday();
   const { songs } = useSongs();
   const exportAll = useAction(() =>
@@ -23,6 +26,11 @@ export const ExportMapsRow = () => {
         songs.length
           ? t('sharing.export.note', { count: songs.length })
           : t('sharing.export.nothing')
+      }
+      trailing={
+        exportAll.isBusy ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : undefined
       }
       onPress={songs.length ? exportAll.run : undefined}>
       <ProblemNotice error={exportAll.error} />

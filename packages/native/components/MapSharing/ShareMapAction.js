@@ -27,6 +27,7 @@ const ShareSheet = ({ song, onClose }) => {
       <PillButton
         icon={Share}
         label={t('sharing.share.send')}
+        isBusy={share.isBusy}
         onPress={share.run}
       />
     </Sheet>

@@ -9,10 +9,10 @@ import {
 } from '../../components/song/MissingFile';
 import { songScreen } from '../../components/song/songScreen';
 import { UndoRedo } from '../../components/UndoRedo';
-import { useAFrameLate } from '../../hooks/useAFrameLate';
 import { useAwake } from '../../hooks/useAwake';
 import { useSongTrack } from '../../hooks/useTrack';
 import { useTranslator } from '../../hooks/useTranslator';
+import { changeScreen } from '../../stores/transition';
 import { CheckStep } from './CheckStep';
 import { MarkerFooter } from './MarkerFooter';
 import { OneStep } from './OneStep';
@@ -36,14 +36,13 @@ const BeatMarker = ({ song }) => {
   if (place.step !== 'tap' && !hasBeats(marking.draft)) {
     setPlace({ step: 'tap' });
   }
-  // The tabs answer a press, and the step follows.
-  const shown = useAFrameLate(place);
-  const { step, task } = marking.beatMap ? shown : { step: 'tap' };
+  const { step, task } = marking.beatMap ? place : { step: 'tap' };
   const scroller = useRef();
-  const goTo = (toStep, toTask) => {
-    setPlace({ step: toStep, task: toTask });
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  };
+  const goTo = (toStep, toTask) =>
+    changeScreen(() => {
+      setPlace({ step: toStep, task: toTask });
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    });
 
   const [hasClick, setClick] = useState(true);
   // A click would pull the taps towards the beats that they are to replace.
@@ -74,7 +73,7 @@ const BeatMarker = ({ song }) => {
         <>
           <StepTabs
             steps={STEP_NAMES}
-            step={place.step}
+            step={step}
             canGoOn={canGoOn}
             onChoose={goTo}
           />

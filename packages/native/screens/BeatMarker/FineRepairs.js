@@ -11,6 +11,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Stepper } from '../../components/Stepper';
 import { useTranslator } from '../../hooks/useTranslator';
+import { changeScreen } from '../../stores/transition';
 import { TempoChips } from './TempoChips';
 
 const STEPPER = { minWidth: 148 };
@@ -58,7 +59,7 @@ const StartRow = memo(({ time, track, hasPlace, repair }) => {
 
 export const FineRepairs = memo(({ track, hasPlace, marking }) => {
   const t = useTranslator();
-  const { draft, beatMap, repair } = marking;
+  const { draft, beatMap, repair, clear } = marking;
   const totalOf = (kind) =>
     sum(draft.repairs.filter((each) => each.kind === kind).map(({ by }) => by));
   return (
@@ -87,7 +88,7 @@ export const FineRepairs = memo(({ track, hasPlace, marking }) => {
           title={t('marker.startOver')}
           note={t('marker.fine.startOver')}
           trailing={<Icon as={RotateCcw} tone="accent" size={20} />}
-          onPress={marking.clear}
+          onPress={() => changeScreen(clear)}
         />
       </ListCard>
     </Group>

@@ -17,6 +17,7 @@ import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useProfile } from '../../stores/profile';
 import { setLatency } from '../../stores/trainer';
+import { changeScreen } from '../../stores/transition';
 import { CalibrationPage } from './CalibrationPage';
 import { FlashCheck } from './FlashCheck';
 import { Measuring } from './Measuring';
@@ -55,7 +56,7 @@ export const CalibrationDialog = () => {
   const [isMeasuring, setIsMeasuring] = useState(false);
   const [outcome, setOutcome] = useState({});
   const inMs = (ms) => t('trainer.ms', { ms });
-  const measure = () => setIsMeasuring(true);
+  const measure = () => changeScreen(() => setIsMeasuring(true));
 
   const finish = (found) => {
     if ('latencyMs' in found) setLatency(found.latencyMs);

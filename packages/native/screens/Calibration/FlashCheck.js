@@ -5,6 +5,7 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ProblemNotice } from '../../components/Notice';
 import { PlayButton } from '../../components/PlayButton';
+import { afterPaint } from '../../device/afterPaint';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useTrack } from '../../hooks/useTrack';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -29,8 +30,10 @@ const Light = ({ track, isPlaying }) => {
 /** Flashes when, by the saved delay, each click reaches the ear. */
 export const FlashCheck = () => {
   const t = useTranslator();
-  const { track, isPlaying, problem } = useTrack();
-  const play = () => track.load({ wav: calibrationWav() }, { plays: true });
+  const { track, status, isPlaying, problem } = useTrack();
+  const isOn = isPlaying || status === 'loading';
+  const play = () =>
+    track.load({ wav: afterPaint().then(calibrationWav) }, { plays: true });
   return (
     <>
       <ListCard>
@@ -40,8 +43,8 @@ export const FlashCheck = () => {
           note={t('trainer.calibration.check.note')}
           control={
             <PlayButton
-              isPlaying={isPlaying}
-              onPress={isPlaying ? track.pause : play}
+              isPlaying={isOn}
+              onPress={isOn ? track.release : play}
             />
           }
         />

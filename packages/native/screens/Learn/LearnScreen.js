@@ -37,6 +37,7 @@ export const LearnScreen = ({ navigation, route }) => {
       }>
       <ChipChoice
         scrolls
+        redrawsScreen
         label={t('learn.path.dance')}
         options={[...new Set([...learner.danceFocus, ...DANCES])]}
         labelOf={(each) => t(`common.dances.${each}`)}

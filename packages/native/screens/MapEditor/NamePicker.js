@@ -1,18 +1,13 @@
 import { nameFault, presetsFor } from '@unocho/core/sections';
 import { MAX_SECTION_NAME_LENGTH } from '@unocho/core/songs';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo, useRef, useState } from 'react';
-import { Chip, ChipRow } from '../../components/Chip';
+import { useRef, useState } from 'react';
+import { ChipRow, RadioChip } from '../../components/Chip';
 import { TextField } from '../../components/TextField';
 import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const MOST_OWN_NAMES = 12;
-
-// There are a dozen, and an edit changes two at most.
-const NameChip = memo(({ onChoose, ...props }) => (
-  <Chip role="radio" onPress={() => onChoose(props.label)} {...props} />
-));
 
 /** The dance's presets, the names already typed, and a field for another. */
 export const NamePicker = ({ dance, draft }) => {
@@ -52,14 +47,15 @@ export const NamePicker = ({ dance, draft }) => {
     <>
       <ChipRow role="radiogroup" label={t('editor.name.label')}>
         {options.map((option) => (
-          <NameChip
+          <RadioChip
             key={option}
+            option={option}
             label={option}
             isSelected={!hasField && option === name}
             onChoose={choose}
           />
         ))}
-        <NameChip
+        <RadioChip
           icon={Pencil}
           label={t('editor.name.own')}
           isSelected={hasField}

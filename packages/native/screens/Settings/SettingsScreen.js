@@ -57,6 +57,7 @@ export const SettingsScreen = () => {
       </ListCard>
       <Group title={t('settings.language')}>
         <ChipChoice
+          redrawsScreen
           label={t('settings.language')}
           options={Object.keys(LANGUAGES)}
           labelOf={(each) => LANGUAGES[each]}
