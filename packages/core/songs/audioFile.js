@@ -3,6 +3,7 @@ import { Problem } from '../problems/index.js';
 import {
   isMp4,
   isMp4CutOff,
+  isRf64,
   mp3DurationMs,
   withoutLeadingJunk,
   withTrueWavLength,
@@ -69,6 +70,7 @@ export const inspectAudio = async ({ name, bytes: picked }) => {
     );
   if (!picked.length) throw refusal('empty');
   if (isMp4(picked) && isMp4CutOff(picked)) throw refusal('cutOff');
+  if (isRf64(picked)) throw refusal('unsupported', { format: 'RF64' });
 
   // Pinned: 11.16 imports a default that Metro's bundles do not have.
   const { parseBuffer } = await import('music-metadata');

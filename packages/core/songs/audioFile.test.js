@@ -57,6 +57,12 @@ test('a wav is given its true length, and a tag after its sound is no part of it
   }
 });
 
+test('an RF64 recording is refused by that name', () =>
+  assert.rejects(inspect('RF64', WAV.subarray(4)), {
+    code: 'songs.problems.file.unsupported',
+    details: { name: 'song.mp3', format: 'RF64' },
+  }));
+
 test('an m4a that was cut off is refused as incomplete', () =>
   assert.rejects(inspect(M4A.slice(0, -1)), {
     code: 'songs.problems.file.cutOff',

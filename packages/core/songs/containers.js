@@ -21,6 +21,9 @@ export const withoutLeadingJunk = (bytes) => {
   return clean;
 };
 
+/** A wav's form for very long recordings, which the tag reader does not know. */
+export const isRf64 = (bytes) => /^(RF|BW)64$/.test(wordAt(bytes, 0));
+
 export const isMp4 = (bytes) => wordAt(bytes, 4) === 'ftyp';
 
 /** Whether an MPEG-4 file ends inside its sound or its index. */
