@@ -1,4 +1,5 @@
 import { button, expect, openApp, openTab, test, text } from './support/app.js';
+import { band, openEditor, saveMap } from './support/editor.js';
 import { ownPremium } from './support/premium.js';
 import { clicksFor, fileSong, linkSong } from './support/songs.js';
 import { audiblePlayers, playbackEpochMs } from './support/sound.js';
@@ -125,6 +126,33 @@ test("two tabs keep each other's work", async ({ page, context }) => {
   expect(await storedTitles(page)).toEqual([
     'From the first',
     'From the second',
+  ]);
+});
+
+test('a map that another tab has saved meanwhile is replaced only on request', async ({
+  page,
+  context,
+}) => {
+  const song = linkSong({ sections: [['intro', 0, 4]] });
+  await openEditor(page, song);
+  await button(page, 'End: more').click();
+  const other = await context.newPage();
+  await other.goto(`/songs/${song.id}/map`);
+  await button(other, 'End: less').click();
+  expect(await saveMap(other)).toBe('intro 0-3');
+
+  await button(page, 'Save map').click();
+  await button(page, 'Cancel').click();
+  await expect(band(page, 'intro', 0, 5)).toBeVisible();
+  expect((await storedSongs(page))[0].sections).toMatchObject([
+    { endCount: 3 },
+  ]);
+
+  await button(page, 'Save map').click();
+  await button(page, 'Replace it').click();
+  await expect(button(page, 'Edit map')).toBeVisible();
+  expect((await storedSongs(page))[0].sections).toMatchObject([
+    { endCount: 5 },
   ]);
 });
 

@@ -34,6 +34,12 @@ export const withSections = (song, sections) => ({
     .sort((a, b) => a.startCount - b.startCount),
 });
 
+const mapTextOf = ({ beatMap, sections }) =>
+  JSON.stringify([beatMap, sections]);
+
+export const haveSameMap = (song, other) =>
+  song === other || mapTextOf(song) === mapTextOf(other);
+
 export const mapStateOf = ({ beatMap, sections }) => {
   if (!beatMap) return 'unmapped';
   return sections.length ? 'mapped' : 'beatsMarked';

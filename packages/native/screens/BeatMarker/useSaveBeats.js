@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasOne, withNewBeats } from '@unocho/core/marking';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { afterPaint } from '../../device/afterPaint';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { saveSong } from '../../stores/songs';
+import { useSaveMap } from '../../hooks/useSaveMap';
 
 /** Save, which waits for the follower, so that haste never costs its work. */
 export const useSaveBeats = (song, marking) => {
@@ -16,10 +15,10 @@ export const useSaveBeats = (song, marking) => {
   const isAsked = askedFor === draft;
   if (askedFor && !isAsked) setAskedFor(null);
 
+  const saveMap = useSaveMap(song);
   const saving = useAction(async () => {
-    await afterPaint();
     // A failed write is shown by every screen, and the draft stays.
-    if (!(await saveSong(withNewBeats(song, beatMap)))) return;
+    if (!(await saveMap((stored) => withNewBeats(stored, beatMap)))) return;
     allowLeaving();
     navigation.popTo('SongDetail', { songId: song.id });
   });

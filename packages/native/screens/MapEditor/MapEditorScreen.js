@@ -7,13 +7,12 @@ import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { songScreen } from '../../components/song/songScreen';
 import { UndoRedo } from '../../components/UndoRedo';
-import { afterPaint } from '../../device/afterPaint';
 import { useAction } from '../../hooks/useAction';
 import { useAwake } from '../../hooks/useAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSaveMap } from '../../hooks/useSaveMap';
 import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
-import { saveSong } from '../../stores/songs';
 import { NameNotice, OverlapNotice } from './FaultNotices';
 import { SectionCard } from './SectionCard';
 import { Timeline } from './Timeline/Timeline';
@@ -36,10 +35,11 @@ const MapEditor = ({ song, navigation }) => {
   // The selected section's own field says what is wrong with its name.
   const unseen = misnamed.find((section) => section !== draft.selected);
 
+  const saveMap = useSaveMap(song);
   const save = useAction(async () => {
-    await afterPaint();
     // Every screen tells of a failed save; the draft stays, to be saved again.
-    if (!(await saveSong(withSections(song, draft.sections)))) return;
+    if (!(await saveMap((stored) => withSections(stored, draft.sections))))
+      return;
     allowLeaving();
     navigation.popTo('SongDetail', { songId: song.id });
   });
