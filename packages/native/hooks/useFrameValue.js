@@ -1,6 +1,5 @@
 import { useCallback, useRef, useSyncExternalStore } from 'react';
-import { onEveryFrame } from '../device/frames';
-import { onTrackChange } from '../playback/trackState';
+import { watchClocks } from '../playback/watchClocks';
 
 /**
  * A primitive that depends on a track's clock. It is read on every render, seek
@@ -11,18 +10,14 @@ export const useFrameValue = (read, isActive = true) => {
   const latest = useRef();
   latest.current = { read, value: read() };
 
-  const watchClock = useCallback(
-    (onChange) => {
-      const readAgain = () => {
+  const subscribe = useCallback(
+    (onChange) =>
+      watchClocks(() => {
         latest.current.value = latest.current.read();
         onChange();
-      };
-      const stops = [onTrackChange(readAgain)];
-      if (isActive) stops.push(onEveryFrame(readAgain));
-      return () => stops.forEach((stop) => stop());
-    },
+      }, isActive),
     [isActive],
   );
 
-  return useSyncExternalStore(watchClock, () => latest.current.value);
+  return useSyncExternalStore(subscribe, () => latest.current.value);
 };

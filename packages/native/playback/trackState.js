@@ -1,5 +1,6 @@
 import { Problem } from '@unocho/core/problems';
 import { createStore } from 'zustand';
+import { tellOfClockChange } from './watchClocks';
 
 export const EMPTY_TRACK = {
   status: 'empty',
@@ -9,18 +10,10 @@ export const EMPTY_TRACK = {
   seeksRoughly: false,
 };
 
-const listeners = new Set();
-
-/** Hears of any track's start, stop or jump, until the result is called. */
-export const onTrackChange = (listener) => {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-};
-
 /** `jumps` counts the times that the clock has been moved. */
 export const createTrackState = () => {
   const store = createStore(() => ({ ...EMPTY_TRACK, rate: 1, jumps: 0 }));
-  store.subscribe(() => listeners.forEach((listener) => listener()));
+  store.subscribe(tellOfClockChange);
   return {
     ...store,
     is: (status) => store.getState().status === status,

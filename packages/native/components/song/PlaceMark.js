@@ -1,12 +1,16 @@
 import { clamp } from '@unocho/core/numbers';
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { MOVING } from '../../device/motion';
+import { Shifted } from '../../device/Shifted';
 import { themedStyles } from '../../hooks/useTheme';
+import { watchClocks } from '../../playback/watchClocks';
+
+// About a point each, and few enough that a whole song's line seldom moves.
+const STOPS = 500;
 
 const useStyles = themedStyles(({ colors }) => ({
   // As wide as the picture and slid along it, so that moving needs no layout.
   slide: {
-    ...MOVING,
     position: 'absolute',
     top: 0,
     bottom: 0,
@@ -25,13 +29,25 @@ const useStyles = themedStyles(({ colors }) => ({
   },
 }));
 
-/** An upright line, a `share` of the way across a picture of a song. */
-export const PlaceMark = ({ share, style }) => {
+/**
+ * An upright line, `readShare()` of the way across a picture of a song. While
+ * `isMoving`, that is read on every frame.
+ */
+export const PlaceMark = ({ readShare, isMoving, style }) => {
   const styles = useStyles();
-  const translateX = `${clamp(share, 0, 1) * 100}%`;
+  const slide = useRef();
+  useLayoutEffect(() => {
+    let shown;
+    const follow = () => {
+      const stop = Math.round(clamp(readShare(), 0, 1) * STOPS);
+      if (stop !== shown) slide.current.shiftTo((shown = stop) / STOPS);
+    };
+    follow();
+    return watchClocks(follow, isMoving);
+  }, [readShare, isMoving]);
   return (
-    <View style={[styles.slide, { transform: [{ translateX }] }]}>
+    <Shifted ref={slide} style={styles.slide}>
       <View style={[styles.mark, style]} />
-    </View>
+    </Shifted>
   );
 };

@@ -36,7 +36,7 @@ export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
   const finishTask = () => goTo('check');
   // A song in another app has no place until it has been joined.
   const hasPlace = !isLink || player.isPlaying;
-  const repairing = { track: player.track, isLink, hasPlace, marking };
+  const repairing = { track: player.track, hasPlace };
   // A repair shows in the strip first.
   const settled = useAFrameLate(marking);
 
@@ -79,8 +79,13 @@ export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
             isEndHeard={heardMap === settled.beatMap}
             goTo={goTo}
           />
-          <Repairs {...repairing} goTo={goTo} />
-          <FineRepairs {...repairing} />
+          <Repairs
+            {...repairing}
+            isLink={isLink}
+            marking={settled}
+            goTo={goTo}
+          />
+          <FineRepairs {...repairing} marking={marking} />
         </Deferred>
       )}
     </>

@@ -9,6 +9,7 @@ import { Row } from '../../components/Layout';
 import { PlayButton } from '../../components/PlayButton';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSecond } from '../../hooks/useSecond';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
 import { skipEights } from './Stretch';
 
@@ -17,11 +18,14 @@ export const Transport = ({ player, marking, click }) => {
   const t = useTranslator();
   const isNarrow = useIsNarrow();
   const { track, isPlaying } = player;
+  const skipBy = useSteadyHandler((eights) =>
+    skipEights(track, marking.beatMap, eights),
+  );
   const skip = (eights, icon, name) => (
     <IconButton
       icon={icon}
       label={t(`marker.check.${name}`)}
-      onPress={() => skipEights(track, marking.beatMap, eights)}
+      onPress={() => skipBy(eights)}
     />
   );
   return (

@@ -37,7 +37,10 @@ export const Timeline = ({ caption, onSeek }) => {
     <>
       <View style={styles.bands}>
         <SectionBands song={song} height={18} />
-        <PlaceMark share={shownMs / lengthMs} style={styles.playhead} />
+        <PlaceMark
+          readShare={() => shownMs / lengthMs}
+          style={styles.playhead}
+        />
       </View>
       {caption && (
         <Row>

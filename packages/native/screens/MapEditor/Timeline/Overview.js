@@ -55,7 +55,12 @@ const Place = ({ viewport, ms, draggedMs, endMs }) => {
   useEffect(() => {
     if (draggedMs !== null) viewport.centreOn(draggedMs);
   }, [viewport, draggedMs]);
-  return <PlaceMark share={(draggedMs ?? ms) / endMs} style={styles.place} />;
+  return (
+    <PlaceMark
+      readShare={() => (draggedMs ?? ms) / endMs}
+      style={styles.place}
+    />
+  );
 };
 
 /** The whole song, with a frame on what the timeline shows. A press goes there. */

@@ -1,0 +1,19 @@
+import { onEveryFrame } from '../device/frames';
+
+const listeners = new Set();
+
+export const tellOfClockChange = () =>
+  listeners.forEach((listener) => listener());
+
+/**
+ * Calls `listener` when any track starts, stops or jumps, and on every frame
+ * too if `isPlaying`, until the result is called.
+ */
+export const watchClocks = (listener, isPlaying) => {
+  listeners.add(listener);
+  const stopFrames = isPlaying ? onEveryFrame(listener) : undefined;
+  return () => {
+    listeners.delete(listener);
+    stopFrames?.();
+  };
+};
