@@ -131,12 +131,19 @@ test('a positive nudge makes the count come later', () => {
   assert.equal(withNudge(playingClock(), () => 20).timeAt(1000), 980);
 });
 
-test('a delay drops its guess at the first measurement, and shrugs off a stall', () => {
+test('a delay drops a guess that is far out, and shrugs off a stall', () => {
   const delay = createDelay(60);
   assert.equal(delay.usualMs(), 60);
   delay.note(150);
   assert.equal(delay.usualMs(), 150);
   [140, 160, 140, 900, 160, 150].forEach(delay.note);
-  assertNear(delay.usualMs(), 150, 2);
-  assert.equal(delay.longMs(), 160);
+  assert.equal(delay.usualMs(), 150);
+});
+
+test('a fair guess steadies a delay only until it has been measured a few times', () => {
+  const delay = createDelay(60);
+  delay.note(90);
+  assert.equal(delay.usualMs(), 70);
+  [90, 90, 90].forEach(delay.note);
+  assert.equal(delay.usualMs(), 90);
 });

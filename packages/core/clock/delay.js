@@ -1,20 +1,27 @@
-import { percentile } from '../numbers/index.js';
+import { mean, median } from '../numbers/index.js';
 
 const TIMES_KEPT = 32;
+const FEW_TIMES = 4;
+// A start falls anywhere in an audio buffer. Further out than that is a stall.
+const SPREAD_MS = 40;
 
 /**
- * How long a device takes over something, by the latest times that it took. A
- * start falls anywhere in an audio buffer, so the middle of the spread misses
- * by least. The rare stall is left out of it.
+ * How long a device takes over something, by the latest times that it took. The
+ * guess steadies the first few of them, unless they show it to be far out.
  */
 export const createDelay = (guessMs) => {
   let timesMs = [];
-  const at = (share) => percentile(timesMs, share) ?? guessMs;
   return {
     note: (ms) => {
       timesMs = [...timesMs.slice(1 - TIMES_KEPT), ms];
     },
-    usualMs: () => (at(0.2) + at(0.8)) / 2,
-    longMs: () => at(0.8),
+    usualMs: () => {
+      const middleMs = median(timesMs) ?? guessMs;
+      const guesses = timesMs.length < FEW_TIMES ? [guessMs, guessMs] : [];
+      const likely = [...timesMs, ...guesses].filter(
+        (ms) => Math.abs(ms - middleMs) <= SPREAD_MS,
+      );
+      return mean(likely) ?? middleMs;
+    },
   };
 };

@@ -1,7 +1,7 @@
 import { sleep } from './alarms';
 import { INAUDIBLE, noticeNeededMs, startInStep } from './inStep';
 
-const CLOSE_ENOUGH_MS = 22;
+const CLOSE_ENOUGH_MS = 24;
 const MOST_TRIES = 4;
 // With this long to go, another try costs nothing.
 const SPARE_TIME_MS = 800;

@@ -7,12 +7,12 @@ export const INAUDIBLE = 0.0001;
 const GLANCE_MS = 4;
 const LONGEST_START_MS = 1500;
 
-const seeking = createDelay(12);
+const seeking = createDelay(4);
 // From `play()` until the position moves.
-const starting = createDelay(60);
+const starting = createDelay(64);
 
 /** How far ahead a deck must be asked for, to be playing by then. */
-export const noticeNeededMs = () => seeking.longMs() + starting.usualMs();
+export const noticeNeededMs = () => seeking.usualMs() + starting.usualMs();
 
 /**
  * Starts a deck so that its time matches `targetAt(instant)`. No player takes a
