@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { PILL } from '../config/theme';
+import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
@@ -20,6 +21,20 @@ const useStyles = themedStyles(({ colors }) => ({
   step: { alignItems: 'center', justifyContent: 'center' },
 }));
 
+const StepButton = ({ by, label, isAllowed, onStep }) => {
+  const t = useTranslator();
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={t(by < 0 ? 'common.lower' : 'common.raise', { label })}
+      isDisabled={!isAllowed}
+      onPress={() => onStep(by)}
+      style={styles.step}>
+      <Icon as={by < 0 ? Minus : Plus} size={18} />
+    </Touchable>
+  );
+};
+
 /** `text`, under any `caption`, between − and +, which call `onStep(∓1)`. */
 export const Stepper = ({
   label,
@@ -31,17 +46,8 @@ export const Stepper = ({
   fills,
   style,
 }) => {
-  const t = useTranslator();
   const styles = useStyles();
-  const button = (step, icon, key, isAllowed) => (
-    <Touchable
-      label={t(key, { label })}
-      isDisabled={!isAllowed}
-      onPress={() => onStep(step)}
-      style={styles.step}>
-      <Icon as={icon} size={18} />
-    </Touchable>
-  );
+  const step = useSteadyHandler(onStep);
   return (
     <Row
       role="group"
@@ -50,7 +56,7 @@ export const Stepper = ({
       justify="space-between"
       fills={fills}
       style={[styles.pill, style]}>
-      {button(-1, Minus, 'common.lower', canLower)}
+      <StepButton by={-1} label={label} isAllowed={canLower} onStep={step} />
       <Column gap={0} style={styles.value}>
         {caption && (
           <AppText
@@ -67,7 +73,7 @@ export const Stepper = ({
           {text}
         </AppText>
       </Column>
-      {button(1, Plus, 'common.raise', canRaise)}
+      <StepButton by={1} label={label} isAllowed={canRaise} onStep={step} />
     </Row>
   );
 };

@@ -17,6 +17,20 @@ const styles = StyleSheet.create({
   length: { flex: 1, textAlign: 'right' },
 });
 
+const Times = ({ ms, caption, durationMs }) => (
+  <Row>
+    <AppText variant="note" tone="note" style={styles.time}>
+      {formatTime(ms)}
+    </AppText>
+    <AppText variant="note" tone="note">
+      {caption}
+    </AppText>
+    <AppText variant="note" tone="note" style={styles.length}>
+      {durationMs && formatTime(durationMs)}
+    </AppText>
+  </Row>
+);
+
 /**
  * The song's sections with a playhead. A press or a drag calls `onSeek(ms)`,
  * and so do arrow keys and screen readers, an eight at a time.
@@ -43,17 +57,7 @@ export const Timeline = ({ caption, onSeek }) => {
         />
       </View>
       {caption && (
-        <Row>
-          <AppText variant="note" tone="note" style={styles.time}>
-            {formatTime(shownMs)}
-          </AppText>
-          <AppText variant="note" tone="note">
-            {caption}
-          </AppText>
-          <AppText variant="note" tone="note" style={styles.length}>
-            {song.durationMs && formatTime(song.durationMs)}
-          </AppText>
-        </Row>
+        <Times ms={shownMs} caption={caption} durationMs={song.durationMs} />
       )}
     </>
   );
