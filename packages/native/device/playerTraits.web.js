@@ -2,6 +2,9 @@
 export const stretchLeadMs = (rate) =>
   rate === 1 ? 0 : Math.max(0, 8 + 46 * (1 - rate));
 
+// Chromium's position scatters while it resamples.
+export const FIRST_READING_ERROR_MS = 6;
+
 // A page that was just reloaded has had no press yet.
 export const mayAutoplay = () => navigator.userActivation.hasBeenActive;
 

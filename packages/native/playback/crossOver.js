@@ -1,7 +1,8 @@
+import { FIRST_READING_ERROR_MS } from '../device/playerTraits';
 import { sleep } from './alarms';
 import { INAUDIBLE, noticeNeededMs, startInStep } from './inStep';
 
-const CLOSE_ENOUGH_MS = 24;
+const CLOSE_ENOUGH_MS = 24 + FIRST_READING_ERROR_MS;
 const MOST_TRIES = 4;
 // With this long to go, another try costs nothing.
 const SPARE_TIME_MS = 800;

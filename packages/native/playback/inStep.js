@@ -7,12 +7,13 @@ export const INAUDIBLE = 0.0001;
 const GLANCE_MS = 4;
 const LONGEST_START_MS = 1500;
 
-const seeking = createDelay(4);
+// The longer of the last two counts: files differ, and spare time does no harm.
+let seeksMs = [4];
 // From `play()` until the position moves.
 const starting = createDelay(64);
 
 /** How far ahead a deck must be asked for, to be playing by then. */
-export const noticeNeededMs = () => seeking.usualMs() + starting.usualMs();
+export const noticeNeededMs = () => Math.max(...seeksMs) + starting.usualMs();
 
 /**
  * Starts a deck so that its time matches `targetAt(instant)`. No player takes a
@@ -26,7 +27,7 @@ export const startInStep = async (deck, targetAt, { rate, isWanted }) => {
   const cueMs = Math.max(0, targetAt(cuedAtMs + noticeNeededMs()));
   deck.pause();
   await deck.seek(cueMs);
-  seeking.note(performance.now() - cuedAtMs);
+  seeksMs = [...seeksMs.slice(-1), performance.now() - cuedAtMs];
   await sleep((cueMs - targetAt(performance.now())) / rate - lagMs);
   if (isOff()) return null;
 
