@@ -1,6 +1,6 @@
 import { range } from '@unocho/core/numbers';
 import { button, expect, openApp, test, text } from './support/app.js';
-import { centreOf } from './support/editor.js';
+import { centreOf, openEditor } from './support/editor.js';
 import { clicksFor, fileSong } from './support/songs.js';
 
 test.use({ hasTouch: true });
@@ -34,11 +34,7 @@ const swipe = async (control, { across = 0, down = 0 }) => {
 test('a tap presses once, and a disabled control not at all', async ({
   page,
 }) => {
-  await openApp(page, {
-    path: `/songs/${song.id}/map`,
-    songs: [song],
-    files: clicksFor(song),
-  });
+  await openEditor(page, song);
   await button(page, 'End: more').tap();
   await button(page, 'Previous section').tap({ force: true });
   await button(page, 'End: more').tap();

@@ -1,4 +1,5 @@
 import { timeOfBeat, timeOfEight } from '../beats/index.js';
+import { areAlike } from '../storage/index.js';
 
 const USUAL_SONG_MS = 5 * 60_000;
 const SAME_EDIT_WITHIN_MS = 500;
@@ -34,11 +35,9 @@ export const withSections = (song, sections) => ({
     .sort((a, b) => a.startCount - b.startCount),
 });
 
-const mapTextOf = ({ beatMap, sections }) =>
-  JSON.stringify([beatMap, sections]);
-
 export const haveSameMap = (song, other) =>
-  song === other || mapTextOf(song) === mapTextOf(other);
+  areAlike(song.beatMap, other.beatMap) &&
+  areAlike(song.sections, other.sections);
 
 export const mapStateOf = ({ beatMap, sections }) => {
   if (!beatMap) return 'unmapped';

@@ -3,7 +3,8 @@ const isObject = (value) =>
 
 const isRecordList = (value) => Array.isArray(value) && value.every(isObject);
 
-const areAlike = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+export const areAlike = (a, b) =>
+  a === b || JSON.stringify(a) === JSON.stringify(b);
 
 const byKey = (records = []) =>
   new Map(records.map((each) => [each.id ?? JSON.stringify(each), each]));
