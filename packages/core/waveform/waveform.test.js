@@ -13,6 +13,15 @@ test('mono is the mean of both channels over four samples', () => {
   assert.deepEqual([...finish(outlineOf([left])).mono], [0.5, -1]);
 });
 
+test('an inverted channel does not cancel the other', () => {
+  const left = secondWith(0.5, 400, 600);
+  const inverted = left.map((sample) => -sample);
+  assert.deepEqual(
+    finish(outlineOf([left, inverted])),
+    finish(outlineOf([left, left])),
+  );
+});
+
 test('a quiet stroke is drawn at full height, in its own bar', () => {
   const { peaks } = finish(outlineOf([secondWith(-0.1, 400, 600)]));
   const bars = barsBetween(peaks, 0, 1000, 5);
