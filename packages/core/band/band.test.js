@@ -7,8 +7,8 @@ import {
   countOfBeat,
   timeOfBeat,
 } from '../beats/index.js';
+import { DANCES } from '../dances/index.js';
 import { range } from '../numbers/index.js';
-import { DANCES } from '../songs/index.js';
 import {
   claveBeats,
   GROOVES,

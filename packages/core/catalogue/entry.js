@@ -71,7 +71,11 @@ export const haveSameAudio = (a, b) =>
 /** An entry as an ordinary song, which keeps the entry's `download`. */
 export const songOfEntry = (entry) => {
   const { id, bpm, firstBeatMs, beatMap, sections } = entry;
-  const song = createSong({ ...entry, source: 'catalogue' });
+  const song = createSong({
+    ...entry,
+    source: 'catalogue',
+    oneStatus: 'confirmed',
+  });
   return withSections(
     withBeatMap(song, beatMap ?? steadyBeatMap(bpm, firstBeatMs)),
     colorSections(

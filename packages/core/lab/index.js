@@ -7,7 +7,7 @@ import {
   partsOf,
   usualClave,
 } from '../band/index.js';
-import { DANCES } from '../songs/index.js';
+import { DANCES } from '../dances/index.js';
 
 export const LAB_CHOICES = {
   claveDirection: CLAVE_DIRECTIONS,

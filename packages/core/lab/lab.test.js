@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as v from 'valibot';
-import { DANCES } from '../songs/index.js';
+import { DANCES } from '../dances/index.js';
 import {
   LabPresetSchema,
   mixOf,

@@ -8,9 +8,9 @@ import {
   layoutOf,
   notesOf,
 } from '../band/index.js';
+import { DANCES } from '../dances/index.js';
 import { drawNormal, mean, range, seededRandom } from '../numbers/index.js';
 import { LEVELS } from '../profile/index.js';
-import { DANCES } from '../songs/index.js';
 import { planRound, scoreRound } from '../training/index.js';
 import {
   drawQuiz,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DANCES } from '../dances/index.js';
 import { LEVELS } from '../profile/index.js';
-import { DANCES } from '../songs/index.js';
 import {
   lessonsOf,
   needsSlowerTry,

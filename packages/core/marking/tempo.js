@@ -1,16 +1,8 @@
 import { beatAtTime, bpmOf, isTempoInRange } from '../beats/index.js';
+import { danceOf } from '../dances/index.js';
 import { gapsOf, range, roundToTenth } from '../numbers/index.js';
 
 export const TEMPO_FACTORS = { half: 0.5, double: 2 };
-
-// Counts a minute, with room at both ends for slow and fast songs.
-const USUAL_BPM = {
-  salsa: [140, 250],
-  bachata: [105, 160],
-  merengue: [110, 190],
-  kizomba: [72, 140],
-  rumba: [160, 260],
-};
 
 export const scaledBpm = (bpm, factor) => roundToTenth(bpm * factor);
 
@@ -18,7 +10,7 @@ export const canScale = (bpm, factor) => isTempoInRange(scaledBpm(bpm, factor));
 
 /** 'half' or 'double' where only that is a usual tempo for the dance, or null. */
 export const tempoHint = (dance, bpm) => {
-  const [least, most] = USUAL_BPM[dance];
+  const [least, most] = danceOf(dance).usualBpm;
   const isUsual = (factor) =>
     canScale(bpm, factor) && bpm * factor >= least && bpm * factor <= most;
   if (isUsual(1)) return null;

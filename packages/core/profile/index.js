@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DANCES } from '../songs/index.js';
+import { DANCES } from '../dances/index.js';
 
 export const LEVELS = ['beginner', 'improver', 'advanced'];
 

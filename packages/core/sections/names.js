@@ -1,14 +1,8 @@
 import * as v from 'valibot';
+import { danceOf } from '../dances/index.js';
 import { plainText, SectionNameSchema } from '../songs/index.js';
 
 const ALWAYS = ['intro', 'cuerpo', 'coro', 'mambo'];
-const BY_DANCE = {
-  salsa: ['montuno', 'solo'],
-  bachata: ['derecho', 'majao'],
-  merengue: ['paseo', 'jaleo'],
-  kizomba: ['tarraxinha', 'ponte'],
-  rumba: ['diana', 'canto', 'montuno'],
-};
 
 const USUAL_NEXT = new Map([
   ['intro', 'cuerpo'],
@@ -24,7 +18,7 @@ const USUAL_NEXT = new Map([
 /** Dancers use these words in every language, so they are not translated. */
 export const presetsFor = (dance) => [
   ...ALWAYS,
-  ...BY_DANCE[dance],
+  ...danceOf(dance).sectionNames,
   'break',
   'outro',
 ];

@@ -9,7 +9,7 @@ import {
   withTrueWavLength,
 } from './containers.js';
 import { MEGABYTE } from './fileSize.js';
-import { DurationSchema, MAX_TITLE_LENGTH } from './schema.js';
+import { DurationSchema, MAX_TITLE_LENGTH } from './fields.js';
 
 export const MAX_AUDIO_BYTES = 50 * MEGABYTE;
 

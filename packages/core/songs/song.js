@@ -1,5 +1,6 @@
 import { timeOfBeat, timeOfEight } from '../beats/index.js';
 import { areAlike } from '../storage/index.js';
+import { emptyMap, mapOf } from './map.js';
 
 const USUAL_SONG_MS = 5 * 60_000;
 const SAME_EDIT_WITHIN_MS = 500;
@@ -13,8 +14,7 @@ export const createSong = (fields) => ({
   bpm: null,
   firstBeatMs: null,
   beatsPerCount: 1,
-  beatMap: null,
-  sections: [],
+  ...emptyMap(),
   downloaded: Boolean(fields.fileUri),
   premium: false,
   createdAt: new Date().toISOString(),
@@ -35,9 +35,18 @@ export const withSections = (song, sections) => ({
     .sort((a, b) => a.startCount - b.startCount),
 });
 
+/** The song with another whole map, such as `mapOf` gives, in place of its own. */
+export const withMap = (song, map) =>
+  withSections(
+    withBeatMap({ ...song, ...emptyMap(), ...map }, map.beatMap),
+    map.sections ?? [],
+  );
+
+// The signature is the audio's, and may be added to a map at any time.
+const handworkOf = (song) => ({ ...mapOf(song), signature: null });
+
 export const haveSameMap = (song, other) =>
-  areAlike(song.beatMap, other.beatMap) &&
-  areAlike(song.sections, other.sections);
+  areAlike(handworkOf(song), handworkOf(other));
 
 export const mapStateOf = ({ beatMap, sections }) => {
   if (!beatMap) return 'unmapped';
@@ -59,6 +68,22 @@ export const songLengthMs = ({ durationMs, beatMap, sections }) => {
     ? timeOfEight(beatMap, sections.at(-1).endCount)
     : USUAL_SONG_MS;
   return Math.max(mappedMs, beatMap.anchors.at(-1)[1]);
+};
+
+/** The `{ startMs, endMs }` stretches whose count is confirmed or sure. */
+export const trustedSpans = (song) => {
+  if (!song.beatMap || !['confirmed', 'sure'].includes(song.oneStatus))
+    return [];
+  return song.doubts.reduce(
+    (spans, doubt) =>
+      spans
+        .flatMap(({ startMs, endMs }) => [
+          { startMs, endMs: Math.min(endMs, doubt.startMs) },
+          { startMs: Math.max(startMs, doubt.endMs), endMs },
+        ])
+        .filter(({ startMs, endMs }) => startMs < endMs),
+    [{ startMs: Math.max(0, song.firstBeatMs), endMs: songLengthMs(song) }],
+  );
 };
 
 /** Whether other audio is too much longer or shorter to be the same edit. */

@@ -20,7 +20,7 @@ const migrated = ({ version, state }, migrations) => {
       .slice(version - 1)
       .reduce((older, migrate) => migrate(older), state);
   } catch {
-    // A migration expects a sound state, so this one is damaged.
+    // A migration expects a valid state, so this one is damaged.
     return null;
   }
 };
@@ -43,12 +43,12 @@ export const salvageSaved = ({ current, issues }, schema) => {
     issues.some(
       ({ path }) => path?.[0].key === field && path[1]?.key === index,
     );
-  const sound = Object.entries(current ?? {}).map(([field, value]) => [
+  const valid = Object.entries(current ?? {}).map(([field, value]) => [
     field,
     Array.isArray(value)
       ? value.filter((_, index) => !isDamaged(field, index))
       : value,
   ]);
-  const { success, output } = v.safeParse(schema, Object.fromEntries(sound));
+  const { success, output } = v.safeParse(schema, Object.fromEntries(valid));
   return success ? output : null;
 };

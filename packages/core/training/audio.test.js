@@ -4,7 +4,7 @@ import { loadBundledBank } from '../../scripts/sounds/bundled.js';
 import { clickStrokes, mixWav, readWav } from '../audio/index.js';
 import { renderPiece } from '../band/index.js';
 import { beatsBetween, steadyBeatMap, timeOfBeat } from '../beats/index.js';
-import { DANCES } from '../songs/index.js';
+import { DANCES } from '../dances/index.js';
 import { mixRound, planRound, scoreRound, stageAt } from './index.js';
 
 const bank = await loadBundledBank();

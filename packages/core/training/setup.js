@@ -7,7 +7,7 @@ import {
   usualClave,
 } from '../band/index.js';
 import { BpmSchema } from '../beats/index.js';
-import { DANCES } from '../songs/index.js';
+import { DANCES } from '../dances/index.js';
 import { TRAINER_MODES } from './modes.js';
 import { fitsRound } from './plan.js';
 

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import * as v from 'valibot';
 import { BAND_TEMPO } from '../band/index.js';
 import { steadyBeatMap } from '../beats/index.js';
+import { DANCES } from '../dances/index.js';
 import { LEVELS, newProfile } from '../profile/index.js';
-import { DANCES } from '../songs/index.js';
 import {
   firstSetup,
   obstacleOf,

@@ -1,5 +1,6 @@
+import { danceOf } from '@unocho/core/dances';
 import { StyleSheet, View } from 'react-native';
-import { DANCE_COLORS, PILL, tightLine } from '../config/theme';
+import { PILL, tightLine } from '../config/theme';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -32,7 +33,7 @@ export const IconBadge = ({
 );
 
 export const DanceBadge = ({ dance, size = 40 }) => (
-  <Badge color={DANCE_COLORS[dance]} size={size}>
+  <Badge color={danceOf(dance).color} size={size}>
     <AppText
       variant="title"
       tone="onColor"

@@ -1,5 +1,5 @@
+import { DANCES } from '@unocho/core/dances';
 import { LEVELS } from '@unocho/core/profile';
-import { DANCES } from '@unocho/core/songs';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';

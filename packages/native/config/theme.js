@@ -66,14 +66,6 @@ const PALETTES = {
   },
 };
 
-export const DANCE_COLORS = {
-  salsa: ROSE[600],
-  bachata: '#6d28d9',
-  merengue: '#b45309',
-  kizomba: '#0f766e',
-  rumba: '#0369a1',
-};
-
 export const GRADIENTS = {
   bright: [ROSE[600], ROSE[900]],
   deep: [ROSE[900], ROSE[950]],

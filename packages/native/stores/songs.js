@@ -1,4 +1,4 @@
-import { SongSchema } from '@unocho/core/songs';
+import { emptyMap, SongSchema } from '@unocho/core/songs';
 import * as v from 'valibot';
 import { createSavedStore } from './savedStore';
 
@@ -6,6 +6,12 @@ import { createSavedStore } from './savedStore';
 export const useSongs = createSavedStore({
   name: 'songs',
   schema: v.object({ songs: v.array(SongSchema) }),
+  migrations: [
+    // Version 2 keeps more with a map, which version 1 would drop unseen.
+    ({ songs }) => ({
+      songs: songs.map((song) => ({ ...emptyMap(), ...song })),
+    }),
+  ],
   initial: () => ({ songs: [] }),
 });
 

@@ -1,3 +1,4 @@
+import { DANCES } from '@unocho/core/dances';
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { describe, test } from 'node:test';
@@ -9,7 +10,6 @@ import {
   timeOfEight,
 } from '@unocho/core/beats';
 import { range, sum, wrap } from '@unocho/core/numbers';
-import { DANCES } from '@unocho/core/songs';
 import { mapOfScore, notesOfScore, pieceOf } from './arrange.js';
 import { tuneOf } from './melody.js';
 import { publishedSong } from './published.js';

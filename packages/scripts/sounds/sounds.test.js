@@ -1,4 +1,5 @@
 // The band with the sounds that ship, judged by its mixed audio.
+import { DANCES } from '@unocho/core/dances';
 import assert from 'node:assert/strict';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,7 +8,6 @@ import { readWav, voiceInstrument } from '@unocho/core/audio';
 import { GROOVES, partsOf, renderLoop, renderPiece } from '@unocho/core/band';
 import { beatMsOf, MAX_BPM, timeOfBeat } from '@unocho/core/beats';
 import { range, sum } from '@unocho/core/numbers';
-import { DANCES } from '@unocho/core/songs';
 import { loadBundledBank, SOUNDS_FOLDER } from './bundled.js';
 import { centsOff, hzOfNote, powerAt, worstOffsetMs } from './listening.js';
 import { framesOf, peakOf, rmsOf } from './shaping.js';

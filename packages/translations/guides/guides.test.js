@@ -1,8 +1,8 @@
+import { DANCES } from '@unocho/core/dances';
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { GUIDES, TOPICS } from '@unocho/core/learning';
-import { DANCES } from '@unocho/core/songs';
 import { LANGUAGES, STRINGS } from '../index.js';
 
 const read = (path) => readFileSync(new URL(path, import.meta.url), 'utf8');

@@ -1,4 +1,5 @@
-import { DANCES, joinFacts } from '@unocho/core/songs';
+import { DANCES } from '@unocho/core/dances';
+import { joinFacts } from '@unocho/core/songs';
 import Drum from 'lucide-react-native/icons/drum';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Landmark from 'lucide-react-native/icons/landmark';

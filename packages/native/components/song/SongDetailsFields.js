@@ -1,4 +1,5 @@
-import { DANCES, MAX_TITLE_LENGTH } from '@unocho/core/songs';
+import { DANCES } from '@unocho/core/dances';
+import { MAX_TITLE_LENGTH } from '@unocho/core/songs';
 import { useTranslator } from '../../hooks/useTranslator';
 import { ChipChoice } from '../Chip';
 import { Group } from '../Group';

@@ -1,6 +1,6 @@
 import { GROOVES, hasClave } from '@unocho/core/band';
+import { DANCES } from '@unocho/core/dances';
 import { LAB_CHOICES, usualMix } from '@unocho/core/lab';
-import { DANCES } from '@unocho/core/songs';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Volume from 'lucide-react-native/icons/volume-2';
 import { memo, useState } from 'react';

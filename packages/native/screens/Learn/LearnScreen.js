@@ -1,5 +1,5 @@
+import { DANCES } from '@unocho/core/dances';
 import { currentDanceOf, guideById, standingOn } from '@unocho/core/learning';
-import { DANCES } from '@unocho/core/songs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { IconBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';

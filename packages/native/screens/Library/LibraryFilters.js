@@ -1,4 +1,4 @@
-import { DANCES } from '@unocho/core/songs';
+import { DANCES } from '@unocho/core/dances';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';

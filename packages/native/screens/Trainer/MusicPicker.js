@@ -1,6 +1,7 @@
 import { BAND_TEMPO } from '@unocho/core/band';
 import { timeOfEight } from '@unocho/core/beats';
-import { DANCES, formatTime, joinFacts } from '@unocho/core/songs';
+import { DANCES } from '@unocho/core/dances';
+import { formatTime, joinFacts } from '@unocho/core/songs';
 import {
   grooveFor,
   ROUND_RATES,

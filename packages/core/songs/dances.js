@@ -1,1 +1,0 @@
-export const DANCES = ['salsa', 'bachata', 'merengue', 'kizomba', 'rumba'];
