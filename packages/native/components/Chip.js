@@ -1,7 +1,6 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { MARGIN, PILL } from '../config/theme';
-import { afterPaint } from '../device/afterPaint';
 import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import { themedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
@@ -86,27 +85,9 @@ export const RadioChip = memo(({ option, onChoose, ...props }) => (
   <Chip role="radio" onPress={() => onChoose(option)} {...props} />
 ));
 
-/**
- * One choice among `options`, each shown as `labelOf(option)`. Where a choice
- * `redrawsScreen`, the chip shows it a frame before `onChange` is called.
- */
-export const ChipChoice = ({
-  options,
-  labelOf,
-  value,
-  onChange,
-  redrawsScreen,
-  ...props
-}) => {
-  const [coming, setComing] = useState(null);
-  const choose = useSteadyHandler(async (option) => {
-    if (redrawsScreen) {
-      setComing({ option });
-      await afterPaint();
-      setComing(null);
-    }
-    onChange(option);
-  });
+/** One choice among `options`, each shown as `labelOf(option)`. */
+export const ChipChoice = ({ options, labelOf, value, onChange, ...props }) => {
+  const choose = useSteadyHandler(onChange);
   return (
     <ChipRow role="radiogroup" {...props}>
       {options.map((option) => (
@@ -114,7 +95,7 @@ export const ChipChoice = ({
           key={String(option)}
           option={option}
           label={labelOf(option)}
-          isSelected={option === (coming ? coming.option : value)}
+          isSelected={option === value}
           onChoose={choose}
         />
       ))}

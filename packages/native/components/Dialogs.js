@@ -9,7 +9,6 @@ import { useTranslator } from '../hooks/useTranslator';
 import { hideMessage, useDialogs } from '../stores/dialogs';
 import { AppText } from './AppText';
 import { Backdrop, Dimming } from './Backdrop';
-import { Deferred } from './Deferred';
 import { PillButton } from './PillButton';
 
 const MESSAGE_MS = 2500;
@@ -52,37 +51,35 @@ const Question = ({ title, text, confirmLabel, cancelLabel, answer }) => {
   const styles = useStyles();
   const entrance = useEntrance();
   return (
-    <Deferred>
-      <AlertDialog isOpen onClose={() => answer(false)}>
-        <Backdrop onPress={() => answer(false)} />
-        <AlertDialogContent
-          aria-modal
-          role="alertdialog"
-          aria-label={title}
-          style={styles.dialog}
-          {...entrance}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={{ gap: GAP }}>
-            <AppText
-              role="heading"
-              aria-level={2}
-              variant="heading"
-              numberOfLines={4}>
-              {title}
-            </AppText>
-            <AppText tone="note">{text}</AppText>
-          </ScrollView>
-          <PillButton
-            kind="outline"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={() => answer(false)}
-            style={styles.confirm}
-          />
-          <PillButton label={confirmLabel} onPress={() => answer(true)} />
-        </AlertDialogContent>
-      </AlertDialog>
-    </Deferred>
+    <AlertDialog isOpen onClose={() => answer(false)}>
+      <Backdrop onPress={() => answer(false)} />
+      <AlertDialogContent
+        aria-modal
+        role="alertdialog"
+        aria-label={title}
+        style={styles.dialog}
+        {...entrance}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={{ gap: GAP }}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            numberOfLines={4}>
+            {title}
+          </AppText>
+          <AppText tone="note">{text}</AppText>
+        </ScrollView>
+        <PillButton
+          kind="outline"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={() => answer(false)}
+          style={styles.confirm}
+        />
+        <PillButton label={confirmLabel} onPress={() => answer(true)} />
+      </AlertDialogContent>
+    </AlertDialog>
   );
 };
 

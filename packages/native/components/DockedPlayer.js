@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { joinFacts } from '@unocho/core/songs';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
-import { useGo } from '../hooks/useGo';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { nameOfPlace, nextPlaceOf, placeOf } from '../stores/countAlong/place';
@@ -61,13 +60,13 @@ const Dock = () => {
   const t = useTranslator();
   const styles = useStyles();
   const { colors } = useTheme();
-  const go = useGo();
+  const navigation = useNavigation();
   const song = useCountAlong((session) => session.song);
   const via = useCountAlong((session) => session.via);
   const track = useCountAlong((session) => session.track);
   const isPlaying = useCountAlong(isCounting);
   const open = () =>
-    go.to('CountAlong', {
+    navigation.navigate('CountAlong', {
       songId: song.id,
       ...(via === 'link' && { via }),
     });

@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MARGIN } from '../config/theme';
-import { useGo } from '../hooks/useGo';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
@@ -25,7 +25,7 @@ export const Header = ({
 }) => {
   const t = useTranslator();
   const styles = useStyles();
-  const go = useGo();
+  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   return (
     <View role="banner" style={[styles.header, { paddingTop: top }]}>
@@ -34,7 +34,7 @@ export const Header = ({
           <HeaderAction
             icon={ChevronLeft}
             label={t('common.back')}
-            onPress={go.back}
+            onPress={navigation.goBack}
           />
         )}
         <AppText

@@ -1,5 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { useGo } from '../hooks/useGo';
 import { useTranslator } from '../hooks/useTranslator';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
@@ -7,7 +7,7 @@ import { Screen } from './Screen';
 /** Stands where a premium song, lesson or guide would, and leads to the Store. */
 export const LockedScreen = ({ title }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   return (
     <Screen title={title}>
       <EmptyState
@@ -16,7 +16,7 @@ export const LockedScreen = ({ title }) => {
         text={t('common.locked.text')}
         action={{
           label: t('common.locked.action'),
-          onPress: () => go.to('Store'),
+          onPress: () => navigation.navigate('Store'),
         }}
       />
     </Screen>

@@ -7,9 +7,7 @@ import { holdFocus, setPageTitle } from '../device/page';
 import { useOverflow } from '../hooks/useOverflow';
 import { themedStyles } from '../hooks/useTheme';
 import { DockedPlayer } from './DockedPlayer';
-import { FadeOut } from './FadeOut';
 import { Header } from './Header';
-import { useHasOpened } from './RouteFrame';
 import { StorageNotice } from './StorageNotice';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -44,7 +42,6 @@ export const Screen = ({
   children,
 }) => {
   const styles = useStyles();
-  const hasOpened = useHasOpened();
   const { bottom, left, right } = useSafeAreaInsets();
   const page = useRef();
   useFocusEffect(useCallback(() => holdFocus(page.current), []));
@@ -68,40 +65,37 @@ export const Screen = ({
             style={column}
           />
         )}
-        {(hasOpened || banner) && (
-          <View role="main" style={[styles.fills, clearOfEdges]}>
-            {!banner && <StorageNotice style={[column, styles.notice]} />}
-            {scrolls ? (
-              <ScrollView
-                ref={scrollRef}
-                {...measuring}
-                {...(hasNoControls && {
-                  tabIndex: 0,
-                  role: 'group',
-                  'aria-label': title,
-                })}
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ flexGrow: 1 }}>
-                {banner}
-                <View
-                  style={[
-                    column,
-                    styles.content,
-                    footer && { paddingBottom: 4 },
-                  ]}>
-                  {children}
-                </View>
-              </ScrollView>
-            ) : (
-              <View style={[column, styles.fills]}>{children}</View>
-            )}
-            {footer && overflows && <View style={styles.edge} />}
-            {footer && <View style={[column, styles.footer]}>{footer}</View>}
-            <FadeOut />
-            <DockedPlayer />
-          </View>
-        )}
+        <View role="main" style={[styles.fills, clearOfEdges]}>
+          {!banner && <StorageNotice style={[column, styles.notice]} />}
+          {scrolls ? (
+            <ScrollView
+              ref={scrollRef}
+              {...measuring}
+              {...(hasNoControls && {
+                tabIndex: 0,
+                role: 'group',
+                'aria-label': title,
+              })}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ flexGrow: 1 }}>
+              {banner}
+              <View
+                style={[
+                  column,
+                  styles.content,
+                  footer && { paddingBottom: 4 },
+                ]}>
+                {children}
+              </View>
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fills]}>{children}</View>
+          )}
+          {footer && overflows && <View style={styles.edge} />}
+          {footer && <View style={[column, styles.footer]}>{footer}</View>}
+          <DockedPlayer />
+        </View>
       </KeyboardAvoidingView>
     </View>
   );

@@ -16,7 +16,6 @@ import { useTranslator } from '../hooks/useTranslator';
 import { noteSheet } from '../stores/dialogs';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
-import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -59,50 +58,48 @@ export const Sheet = ({ title, onClose, children }) => {
   );
   useEffect(noteSheet, []);
   return (
-    <Deferred>
-      <Actionsheet isOpen onClose={onClose}>
-        <Backdrop onPress={onClose} />
-        <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
-          <ActionsheetContent
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            animate={IN_PLACE}
-            style={styles.sheet}
-            {...entrance}>
-            <ThemeProvider mode={mode}>
-              <ActionsheetDragIndicatorWrapper>
-                <ActionsheetDragIndicator />
-              </ActionsheetDragIndicatorWrapper>
-              <Row justify="space-between" style={styles.top}>
-                <AppText
-                  role="heading"
-                  aria-level={2}
-                  variant="heading"
-                  numberOfLines={2}>
-                  {title}
-                </AppText>
-                <IconButton
-                  icon={X}
-                  tone="note"
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </Row>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroller}
-                contentContainerStyle={[
-                  styles.body,
-                  { paddingBottom: bottom + GAP },
-                ]}>
-                {children}
-              </ScrollView>
-            </ThemeProvider>
-          </ActionsheetContent>
-        </KeyboardAvoidingView>
-      </Actionsheet>
-    </Deferred>
+    <Actionsheet isOpen onClose={onClose}>
+      <Backdrop onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+        <ActionsheetContent
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          animate={IN_PLACE}
+          style={styles.sheet}
+          {...entrance}>
+          <ThemeProvider mode={mode}>
+            <ActionsheetDragIndicatorWrapper>
+              <ActionsheetDragIndicator />
+            </ActionsheetDragIndicatorWrapper>
+            <Row justify="space-between" style={styles.top}>
+              <AppText
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                numberOfLines={2}>
+                {title}
+              </AppText>
+              <IconButton
+                icon={X}
+                tone="note"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={[
+                styles.body,
+                { paddingBottom: bottom + GAP },
+              ]}>
+              {children}
+            </ScrollView>
+          </ThemeProvider>
+        </ActionsheetContent>
+      </KeyboardAvoidingView>
+    </Actionsheet>
   );
 };
 

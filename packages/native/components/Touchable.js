@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { TOUCH } from '../config/theme';
 import { eventTimeMs } from '../device/eventTime';
-import { onRelease } from '../device/press';
 import { useSteadyHandler } from '../hooks/useSteadyHandler';
 
 const styles = StyleSheet.create({
@@ -44,33 +43,21 @@ const TimedPressable = ({ onTap, disabled, style, ...props }) => {
   );
 };
 
-let lastPressed;
-
-// A double press must not carry on into what its first half brought up.
-const isMeant = (control, isSecond) => {
-  const isAnother = control !== lastPressed;
-  lastPressed = control;
-  return !(isSecond && isAnother);
-};
-
 // With steady handlers, a new `onPress` alone does not render the Pressable.
 const ReleasedPressable = ({ onPress, role, disabled, ...props }) => {
-  const press = useSteadyHandler((control, isSecond) => {
-    if (!disabled && isMeant(control, isSecond)) onPress();
-  });
+  const press = useSteadyHandler(() => onPress());
   // On web, Pressable answers the space bar only as a button.
   const pressOnSpace = useSteadyHandler((event) => {
     if (event.key !== ' ' || role === 'button' || disabled) return;
     event.preventDefault();
     if (!event.repeat) onPress();
   });
-  const [releasing] = useState(() => onRelease(press));
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onKeyDown={pressOnSpace}
-      {...releasing}
+      onPress={press}
       {...props}
     />
   );

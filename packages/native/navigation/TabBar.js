@@ -6,7 +6,6 @@ import { Touchable } from '../components/Touchable';
 import { COLUMN_WIDTH } from '../config/theme';
 import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
-import { changeScreen } from '../stores/transition';
 
 const EVEN_TABS_WIDTH = 360;
 
@@ -46,9 +45,7 @@ const Tab = ({ name, icon, isSelected, navigation }) => {
       role="tab"
       label={label}
       aria-selected={isSelected}
-      onPress={() =>
-        isSelected || changeScreen(() => navigation.navigate(name))
-      }
+      onPress={() => isSelected || navigation.navigate(name)}
       style={[styles.tab, width >= EVEN_TABS_WIDTH && styles.even]}>
       <Icon as={icon} tone={tone} />
       <AppText

@@ -1,7 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { RouteFrame } from '../components/RouteFrame';
 import { MARGIN } from '../config/theme';
 import { SCREENS_SLIDE, useReducedMotion } from '../device/motion';
+import { RouteFrame } from './RouteFrame';
 
 /*
  * A route is { path, screen }. `path` is its address on web, and `screen` is a

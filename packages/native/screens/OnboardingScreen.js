@@ -13,7 +13,6 @@ import { StorageNotice } from '../components/StorageNotice';
 import { COLUMN_WIDTH, GRADIENTS, PILL } from '../config/theme';
 import { useTranslator } from '../hooks/useTranslator';
 import { finishOnboarding } from '../stores/profile';
-import { changeScreen } from '../stores/transition';
 
 const styles = StyleSheet.create({
   banner: {
@@ -83,7 +82,7 @@ export const OnboardingScreen = () => {
         <PillButton
           label={t('settings.dancer.start')}
           isDisabled={dancer.danceFocus.length === 0}
-          onPress={() => changeScreen(() => finishOnboarding(dancer))}
+          onPress={() => finishOnboarding(dancer)}
         />
       }>
       <StorageNotice />

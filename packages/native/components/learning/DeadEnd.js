@@ -1,5 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
@@ -7,7 +7,7 @@ import { Screen } from '../Screen';
 /** For an address whose lesson or guide cannot be shown. Leads to the paths. */
 export const DeadEnd = ({ dance, title, text }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const paths = { screen: 'Learn', params: { dance }, pop: true };
   return (
     <Screen title={t('common.tabs.LearnTab')}>
@@ -18,7 +18,7 @@ export const DeadEnd = ({ dance, title, text }) => {
         action={{
           label: t('learn.path.open'),
           onPress: () =>
-            go.backTo('Tabs', { screen: 'LearnTab', params: paths }),
+            navigation.popTo('Tabs', { screen: 'LearnTab', params: paths }),
         }}
       />
     </Screen>

@@ -1,10 +1,10 @@
 import { DANCES } from '@unocho/core/dances';
 import { joinFacts } from '@unocho/core/songs';
+import { useNavigation } from '@react-navigation/native';
 import Drum from 'lucide-react-native/icons/drum';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
-import { useGo } from '../../hooks/useGo';
 import { useLocks } from '../../hooks/useLocks';
 import { useTranslator } from '../../hooks/useTranslator';
 import { DanceBadge, IconBadge } from '../Badge';
@@ -19,7 +19,7 @@ const TOPIC_ICONS = {
 
 export const GuideRow = ({ guide }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const isLocked = useLocks()(guide);
   const { id, topic } = guide;
   return (
@@ -38,7 +38,9 @@ export const GuideRow = ({ guide }) => {
       )}
       trailing={isLocked ? <Icon as={Lock} tone="note" size={20} /> : null}
       onPress={() =>
-        isLocked ? go.to('Store') : go.to('Guide', { guideId: id })
+        isLocked
+          ? navigation.navigate('Store')
+          : navigation.navigate('Guide', { guideId: id })
       }
     />
   );

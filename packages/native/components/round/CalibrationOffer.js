@@ -1,5 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import Headphones from 'lucide-react-native/icons/headphones';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useLessonResults } from '../../stores/lessonResults';
 import { useSessions } from '../../stores/sessions';
@@ -8,13 +8,13 @@ import { Notice } from '../Notice';
 
 export const CalibrationNotice = (props) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   return (
     <Notice
       icon={Headphones}
       action={{
         label: t('trainer.calibration.open'),
-        onPress: () => go.to('Calibration'),
+        onPress: () => navigation.navigate('Calibration'),
       }}
       {...props}
     />

@@ -11,7 +11,6 @@ import { IconBadge } from '../Badge';
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
 import { Screen } from '../Screen';
-import { AfterTapping } from './AfterTapping';
 import { BigScore } from './BigScore';
 import { CalibrationNotice } from './CalibrationOffer';
 import { TapPlot } from './TapPlot';
@@ -112,7 +111,7 @@ const Incomplete = ({ result: { status, taps, problem }, children }) => {
 export const RoundResult = ({ title, footer, result, score, ...rest }) => {
   const Outcome = result.status === 'complete' ? Scored : Incomplete;
   return (
-    <Screen title={title} footer={<AfterTapping>{footer}</AfterTapping>}>
+    <Screen title={title} footer={footer}>
       <Outcome result={result} score={score ?? result.score} {...rest} />
     </Screen>
   );

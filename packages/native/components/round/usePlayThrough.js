@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useAwake } from '../../hooks/useAwake';
 import { useTrack } from '../../hooks/useTrack';
-import { changeScreen } from '../../stores/transition';
 
 const ENDINGS = { ended: 'ended', paused: 'interrupted', failed: 'failed' };
 
@@ -41,6 +40,6 @@ export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
   }, [status]);
 
   const isLoading = status === 'empty' || status === 'loading';
-  const stop = () => changeScreen(() => end('stopped'));
+  const stop = () => end('stopped');
   return { track, isLoading, stop };
 };

@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { joinFacts, mapStateOf } from '@unocho/core/songs';
 import { StyleSheet, View } from 'react-native';
-import { useGo } from '../../hooks/useGo';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
 import { DanceBadge } from '../Badge';
@@ -15,10 +15,11 @@ const styles = StyleSheet.create({
 
 export const SongRow = ({ song, isGreyed, children, ...props }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const { dance, tempo, service } = useSongFacts(song);
   const state = mapStateOf(song);
-  const open = (screen) => () => go.to(screen, { songId: song.id });
+  const open = (screen) => () =>
+    navigation.navigate(screen, { songId: song.id });
   const note = joinFacts(
     dance,
     tempo,

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { isOwnSong } from '@unocho/core/songs';
 import Music from 'lucide-react-native/icons/music';
 import Pointer from 'lucide-react-native/icons/pointer';
-import { useGo } from '../../hooks/useGo';
 import { useLocks } from '../../hooks/useLocks';
 import { useSong } from '../../hooks/useSong';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -12,7 +11,7 @@ import { Screen } from '../Screen';
 
 const SongGone = () => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   // A song deleted from its own screen must not flash this on the way out.
   if (!useIsFocused()) return null;
   return (
@@ -23,7 +22,7 @@ const SongGone = () => {
         text={t('songs.gone.text')}
         action={{
           label: t('songs.gone.action'),
-          onPress: () => go.backTo('Tabs', { screen: 'LibraryTab' }),
+          onPress: () => navigation.popTo('Tabs', { screen: 'LibraryTab' }),
         }}
       />
     </Screen>
@@ -32,7 +31,7 @@ const SongGone = () => {
 
 const BeatsFirst = ({ song }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   return (
     <Screen title={song.title}>
       <EmptyState
@@ -41,7 +40,7 @@ const BeatsFirst = ({ song }) => {
         text={t('songs.unmapped.text')}
         action={{
           label: t('songs.markBeats'),
-          onPress: () => go.instead('BeatMarker', { songId: song.id }),
+          onPress: () => navigation.replace('BeatMarker', { songId: song.id }),
         }}
       />
     </Screen>

@@ -12,7 +12,6 @@ import { UndoRedo } from '../../components/UndoRedo';
 import { useAwake } from '../../hooks/useAwake';
 import { useSongTrack } from '../../hooks/useTrack';
 import { useTranslator } from '../../hooks/useTranslator';
-import { changeScreen } from '../../stores/transition';
 import { CheckStep } from './CheckStep';
 import { MarkerFooter } from './MarkerFooter';
 import { OneStep } from './OneStep';
@@ -38,11 +37,10 @@ const BeatMarker = ({ song }) => {
   }
   const { step, task } = marking.beatMap ? place : { step: 'tap' };
   const scroller = useRef();
-  const goTo = (toStep, toTask) =>
-    changeScreen(() => {
-      setPlace({ step: toStep, task: toTask });
-      scroller.current?.scrollTo({ y: 0, animated: false });
-    });
+  const goTo = (toStep, toTask) => {
+    setPlace({ step: toStep, task: toTask });
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  };
 
   const [hasClick, setClick] = useState(true);
   // A click would pull the taps towards the beats that they are to replace.

@@ -1,6 +1,4 @@
 import { memo, useState } from 'react';
-import { Deferred } from '../../components/Deferred';
-import { useAFrameLate } from '../../hooks/useAFrameLate';
 import { useIsShort } from '../../hooks/useIsShort';
 import { BeatStrip } from './BeatStrip';
 import { Doubts } from './Doubts';
@@ -37,8 +35,6 @@ export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
   // A song in another app has no place until it has been joined.
   const hasPlace = !isLink || player.isPlaying;
   const repairing = { track: player.track, hasPlace };
-  // A repair shows in the strip first.
-  const settled = useAFrameLate(marking);
 
   return (
     <>
@@ -69,24 +65,23 @@ export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
         />
       )}
       {!task && (
-        <Deferred>
+        <>
           {marking.follower.stage !== 'followed' && (
             <FollowStatus marking={marking} />
           )}
           <WholeSong
             {...parts}
-            marking={settled}
-            isEndHeard={heardMap === settled.beatMap}
+            isEndHeard={heardMap === marking.beatMap}
             goTo={goTo}
           />
           <Repairs
             {...repairing}
             isLink={isLink}
-            marking={settled}
+            marking={marking}
             goTo={goTo}
           />
           <FineRepairs {...repairing} marking={marking} />
-        </Deferred>
+        </>
       )}
     </>
   );

@@ -11,7 +11,6 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Stepper } from '../../components/Stepper';
 import { useTranslator } from '../../hooks/useTranslator';
-import { changeScreen } from '../../stores/transition';
 import { TempoChips } from './TempoChips';
 
 const STEPPER = { minWidth: 148 };
@@ -88,7 +87,7 @@ export const FineRepairs = memo(({ track, hasPlace, marking }) => {
           title={t('marker.startOver')}
           note={t('marker.fine.startOver')}
           trailing={<Icon as={RotateCcw} tone="accent" size={20} />}
-          onPress={() => changeScreen(clear)}
+          onPress={clear}
         />
       </ListCard>
     </Group>

@@ -1,6 +1,5 @@
 import { MAX_BPM, MIN_BPM } from '@unocho/core/beats';
 import { hasBeats, markOne, startOnes } from '@unocho/core/marking';
-import { useDebounce } from 'use-debounce';
 import { Row } from '../../components/Layout';
 import { Notice, ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
@@ -8,12 +7,8 @@ import { buzzForTap } from '../../device/haptics';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useSaveBeats } from './useSaveBeats';
 
-// "This is 1" acts at touch-down, and its release must not press what follows it.
-const RELEASE_MS = 500;
-
 const StepButton = ({ song, player, marking, step, task, goTo }) => {
   const t = useTranslator();
-  const [settledStep] = useDebounce(step, RELEASE_MS);
   if (step === 'tap') {
     const onTap = (atMs) => {
       buzzForTap();
@@ -36,7 +31,6 @@ const StepButton = ({ song, player, marking, step, task, goTo }) => {
       fills
       kind="outline"
       label={t(task ? 'common.done' : 'marker.steps.check')}
-      isDisabled={settledStep === 'tap'}
       onPress={() => goTo('check')}
     />
   );

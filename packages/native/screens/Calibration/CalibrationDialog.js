@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   LEAST_CALIBRATION_TAPS,
   MAX_LATENCY_MS,
@@ -11,13 +12,10 @@ import { Group, GroupTitle } from '../../components/Group';
 import { Column, Row } from '../../components/Layout';
 import { Notice, ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
-import { AfterTapping } from '../../components/round/AfterTapping';
 import { Stepper } from '../../components/Stepper';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useProfile } from '../../stores/profile';
 import { setLatency } from '../../stores/trainer';
-import { changeScreen } from '../../stores/transition';
 import { CalibrationPage } from './CalibrationPage';
 import { FlashCheck } from './FlashCheck';
 import { Measuring } from './Measuring';
@@ -51,12 +49,12 @@ const Outcome = ({ latencyMs, refusal, problem }) => {
 
 export const CalibrationDialog = () => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const latencyMs = useProfile((profile) => profile.latencyMs);
   const [isMeasuring, setIsMeasuring] = useState(false);
   const [outcome, setOutcome] = useState({});
   const inMs = (ms) => t('trainer.ms', { ms });
-  const measure = () => changeScreen(() => setIsMeasuring(true));
+  const measure = () => setIsMeasuring(true);
 
   const finish = (found) => {
     if ('latencyMs' in found) setLatency(found.latencyMs);
@@ -75,7 +73,11 @@ export const CalibrationDialog = () => {
           label={t('trainer.calibration.again')}
           onPress={measure}
         />
-        <PillButton fills label={t('common.done')} onPress={go.back} />
+        <PillButton
+          fills
+          label={t('common.done')}
+          onPress={navigation.goBack}
+        />
       </Row>
     ) : (
       <PillButton label={t('trainer.calibration.start')} onPress={measure} />
@@ -83,8 +85,8 @@ export const CalibrationDialog = () => {
   return (
     <CalibrationPage
       closeLabel={t('common.close')}
-      onClose={go.back}
-      footer={<AfterTapping>{buttons}</AfterTapping>}>
+      onClose={navigation.goBack}
+      footer={buttons}>
       <Column accessible gap={0}>
         <GroupTitle isCentred>{t('trainer.calibration.delay')}</GroupTitle>
         <AppText variant="display" tone="accent" isCentred>

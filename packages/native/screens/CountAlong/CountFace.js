@@ -7,7 +7,6 @@ import { AppControls } from './AppControls';
 import { BigCount } from './BigCount';
 import { LinkControls } from './LinkControls';
 import { SectionCard } from './SectionCard';
-import { useJoinGuard } from './useJoinGuard';
 import { WatchNotice } from './WatchStatus';
 
 // On a shorter window, the dots and the gaps give their room to the number.
@@ -18,9 +17,8 @@ const Dots = () => <CountDots count={useCountAlong(countOf)} />;
 export const CountFace = () => {
   const isRoomy = !useIsShort(ROOMY_HEIGHT);
   const via = useCountAlong((session) => session.via);
-  const guard = useJoinGuard();
   return (
-    <Column gap={isRoomy ? GAP : 4} style={[{ flexGrow: 1 }, guard]}>
+    <Column gap={isRoomy ? GAP : 4} style={{ flexGrow: 1 }}>
       <SectionCard />
       <WatchNotice />
       <BigCount />

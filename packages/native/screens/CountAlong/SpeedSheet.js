@@ -28,7 +28,6 @@ export const SpeedSheet = ({ percent, onClose }) => {
         onStep={(steps) => choose(percent + steps * step)}
       />
       <ChipChoice
-        redrawsScreen
         justify="center"
         label={t('count.speed.title')}
         options={USUAL_PERCENTS}

@@ -24,7 +24,6 @@ import {
 } from '../../stores/countAlong/controls';
 import { isCounting, useCountAlong } from '../../stores/countAlong/state';
 import { showMessage } from '../../stores/dialogs';
-import { useJoinGuard } from './useJoinGuard';
 
 const styles = StyleSheet.create({
   controls: { width: '100%', maxWidth: 460, alignSelf: 'center' },
@@ -77,7 +76,6 @@ export const SyncControls = () => {
   const nudgeMs = useCountAlong((session) => session.nudgeMs);
   const resyncedAtMs = useCountAlong((session) => session.resyncedAtMs);
   const canResync = useCountAlong(isCounting);
-  const guard = useJoinGuard();
 
   const resync = (atMs) => {
     buzzForTap();
@@ -85,7 +83,7 @@ export const SyncControls = () => {
   };
 
   return (
-    <Column gap={6} style={[styles.controls, guard]}>
+    <Column gap={6} style={styles.controls}>
       {resyncedAtMs !== null && <KeepOffer resyncedAtMs={resyncedAtMs} />}
       <Row wraps gap={8} style={styles.row}>
         <Stepper

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { minutesOn } from '@unocho/core/practice';
 import Plus from 'lucide-react-native/icons/plus';
 import { IconBadge } from '../../components/Badge';
@@ -7,7 +8,6 @@ import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SongRow } from '../../components/song/SongRow';
-import { useGo } from '../../hooks/useGo';
 import { useSong, useStarterSong } from '../../hooks/useSong';
 import { useStreak } from '../../hooks/useStreak';
 import { useToday } from '../../hooks/useToday';
@@ -20,7 +20,7 @@ import { Tally } from './Tally';
 
 export const HomeScreen = () => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const today = useToday();
   const minutes = usePractice(({ msByDay }) => minutesOn(msByDay, today));
   const streak = useStreak().current;
@@ -56,7 +56,7 @@ export const HomeScreen = () => {
             leading={<IconBadge icon={Plus} />}
             title={t('songs.add.title')}
             note={t('home.addNote')}
-            onPress={() => go.to('AddSong')}
+            onPress={() => navigation.navigate('AddSong')}
           />
         </ListCard>
         {unmapped && (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   kindOf,
   lessonsOf,
@@ -13,7 +14,6 @@ import { IconBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
-import { useGo } from '../../hooks/useGo';
 import { useLearner } from '../../hooks/useLearner';
 import { useLessonText } from '../../hooks/useLessonText';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -22,7 +22,7 @@ const KIND_ICONS = { listening: Ear, tapping: Pointer };
 
 const Upcoming = ({ lesson, isLocked }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const { id, pathId, order } = lesson;
   return (
     <ListRow
@@ -38,7 +38,9 @@ const Upcoming = ({ lesson, isLocked }) => {
           : t('learn.minutes', { minutes: minutesOf(lesson) }),
       )}
       onPress={() =>
-        isLocked ? go.to('Store') : go.to('Lesson', { lessonId: id })
+        isLocked
+          ? navigation.navigate('Store')
+          : navigation.navigate('Lesson', { lessonId: id })
       }
     />
   );
@@ -46,13 +48,13 @@ const Upcoming = ({ lesson, isLocked }) => {
 
 const AllPassed = ({ pathCount }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   return (
     <ListRow
       leading={<IconBadge icon={Trophy} tone="good" tint="goodTint" />}
       title={t('learn.next.finished', { count: pathCount })}
       note={t('learn.next.finishedNote')}
-      onPress={() => go.to('LearnTab')}
+      onPress={() => navigation.navigate('LearnTab')}
     />
   );
 };

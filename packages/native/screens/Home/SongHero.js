@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { joinFacts } from '@unocho/core/songs';
 import Play from 'lucide-react-native/icons/play';
 import { AppText } from '../../components/AppText';
@@ -5,15 +6,15 @@ import { HeroCard } from '../../components/Card';
 import { PillButton } from '../../components/PillButton';
 import { SectionBands } from '../../components/song/SectionBands';
 import { Touchable } from '../../components/Touchable';
-import { useGo } from '../../hooks/useGo';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
 
 export const SongHero = ({ song, caption }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const { dance, tempo } = useSongFacts(song);
-  const open = (screen) => () => go.to(screen, { songId: song.id });
+  const open = (screen) => () =>
+    navigation.navigate(screen, { songId: song.id });
   return (
     <HeroCard>
       <Touchable onPress={open('SongDetail')}>

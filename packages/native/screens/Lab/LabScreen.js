@@ -12,7 +12,6 @@ import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { TempoSlider } from '../../components/TempoSlider';
-import { useAFrameLate } from '../../hooks/useAFrameLate';
 import { useAwake } from '../../hooks/useAwake';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { usePracticeTime } from '../../hooks/usePracticeTime';
@@ -48,7 +47,6 @@ export const LabScreen = () => {
   );
   const rows = useMemo(() => rowsOf(piece), [piece]);
   const loop = useLoop(piece);
-  const hasCursor = useAFrameLate(loop.isPlaying);
   useAwake();
   usePracticeTime(loop.isPlaying);
 
@@ -79,7 +77,7 @@ export const LabScreen = () => {
             key={row.part}
             {...row}
             isSolo={mix.solo === row.part}
-            readShare={hasCursor && loop.readShare}
+            readShare={loop.isPlaying && loop.readShare}
             onChange={setMix}
           />
         ))}

@@ -9,7 +9,6 @@ import { Chip, ChipChoice } from '../../components/Chip';
 import { GroupTitle } from '../../components/Group';
 import { Column, Row } from '../../components/Layout';
 import { MenuSheet } from '../../components/Sheet';
-import { afterPaint } from '../../device/afterPaint';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const Setting = ({ title, children }) => (
@@ -42,9 +41,7 @@ export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
   const choice = (name, props) => (
     <Choice name={name} value={mix[name]} onChange={onChange} {...props} />
   );
-  // The sheet closes first, since another band takes a while to draw.
-  const chooseDance = async (dance) => {
-    await afterPaint();
+  const chooseDance = (dance) => {
     if (dance !== mix.dance) onChange({ ...usualMix(dance), count: mix.count });
   };
   const dances = DANCES.map((dance) => ({

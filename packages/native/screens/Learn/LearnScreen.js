@@ -9,7 +9,6 @@ import { HeaderAction } from '../../components/IconButton';
 import { GuideRow } from '../../components/learning/GuideRow';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { useGo } from '../../hooks/useGo';
 import { useLearner } from '../../hooks/useLearner';
 import { useTranslator } from '../../hooks/useTranslator';
 import { LessonRow } from './LessonRow';
@@ -17,12 +16,11 @@ import { PathSummary } from './PathSummary';
 
 export const LearnScreen = ({ navigation, route }) => {
   const t = useTranslator();
-  const go = useGo();
   const learner = useLearner();
   const asked = route.params?.dance;
   const dance = DANCES.includes(asked) ? asked : currentDanceOf(learner);
   const { steps, next } = standingOn(dance, learner);
-  const openGuides = () => go.to('Guides');
+  const openGuides = () => navigation.navigate('Guides');
 
   return (
     <Screen
@@ -37,7 +35,6 @@ export const LearnScreen = ({ navigation, route }) => {
       }>
       <ChipChoice
         scrolls
-        redrawsScreen
         label={t('learn.path.dance')}
         options={[...new Set([...learner.danceFocus, ...DANCES])]}
         labelOf={(each) => t(`common.dances.${each}`)}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { kindOf, minutesOf } from '@unocho/core/learning';
 import { joinFacts } from '@unocho/core/songs';
 import Check from 'lucide-react-native/icons/check';
@@ -7,7 +8,6 @@ import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { useGo } from '../../hooks/useGo';
 import { useLessonText } from '../../hooks/useLessonText';
 import { useTranslator } from '../../hooks/useTranslator';
 
@@ -41,11 +41,13 @@ const noteOf = (t, { lesson, best, isOpen, isLocked, isPassed }) => {
 
 export const LessonRow = (step) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const { lesson, isOpen, isLocked } = step;
   const state = stateOf(step);
   const open = () =>
-    isLocked ? go.to('Store') : go.to('Lesson', { lessonId: lesson.id });
+    isLocked
+      ? navigation.navigate('Store')
+      : navigation.navigate('Lesson', { lessonId: lesson.id });
   return (
     <ListCard isSelected={state === 'next'}>
       <ListRow

@@ -1,9 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 
 // Rows further down than this are out of sight on a small phone.
@@ -11,7 +11,7 @@ const ROWS_IN_SIGHT = 4;
 
 export const PathSummary = ({ dance, steps, next }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const passed = steps.filter(({ isPassed }) => isPassed).length;
   const total = steps.length;
   return (
@@ -30,7 +30,7 @@ export const PathSummary = ({ dance, steps, next }) => {
           isSmall
           kind="tinted"
           label={t('learn.path.goTo', { order: next.order })}
-          onPress={() => go.to('Lesson', { lessonId: next.id })}
+          onPress={() => navigation.navigate('Lesson', { lessonId: next.id })}
         />
       )}
       {passed === total && (

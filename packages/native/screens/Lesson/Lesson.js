@@ -10,7 +10,6 @@ import { Round } from '../../components/round/Round';
 import { useLearner } from '../../hooks/useLearner';
 import { useLessonText } from '../../hooks/useLessonText';
 import { saveLessonResult } from '../../stores/lessonResults';
-import { changeScreen } from '../../stores/transition';
 import { Briefing } from './Briefing';
 import { LessonCard } from './LessonCard';
 import { Outcome } from './Outcome';
@@ -28,9 +27,8 @@ export const Lesson = ({ lesson }) => {
       ? tempoOf(lesson, { level, isSlower: true })
       : null,
   };
-  const moveTo = (next) => changeScreen(() => setStage(next));
-  const turnTo = (page) => moveTo({ name: 'reading', page });
-  const start = (bpm) => moveTo({ name: 'task', bpm });
+  const turnTo = (page) => setStage({ name: 'reading', page });
+  const start = (bpm) => setStage({ name: 'task', bpm });
   const finish = (played, mark) => {
     if (mark) saveLessonResult(mark);
     setStage({ name: 'outcome', played, mark });

@@ -1,10 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { lessonAfter, PASS_MARK } from '@unocho/core/learning';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { RoundResult } from '../../components/round/RoundResult';
-import { useGo } from '../../hooks/useGo';
 import { useLessonText } from '../../hooks/useLessonText';
 import { useLocks } from '../../hooks/useLocks';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -40,17 +40,17 @@ const NotYet = ({ lesson }) => {
 
 const Buttons = ({ lesson, isPassed, tempos, onTurn, onStart }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const next = lessonAfter(lesson);
   const again = {
     label: t('learn.outcome.again'),
     onPress: () => onStart(tempos.usual),
   };
   const review = { label: t('learn.outcome.review'), onPress: () => onTurn(0) };
-  const done = { label: t('common.done'), onPress: go.back };
+  const done = { label: t('common.done'), onPress: navigation.goBack };
   const onward = {
     label: t('learn.next.title'),
-    onPress: () => go.instead('Lesson', { lessonId: next.id }),
+    onPress: () => navigation.replace('Lesson', { lessonId: next.id }),
   };
   const slower = slowerButton(t, tempos.slower, onStart);
   const [main, ...lesser] = (

@@ -11,7 +11,6 @@ import { useAwake } from '../../hooks/useAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLessonText } from '../../hooks/useLessonText';
 import { useTranslator } from '../../hooks/useTranslator';
-import { changeScreen } from '../../stores/transition';
 import { Stage } from './Stage';
 import { StepHeading } from './StepHeading';
 
@@ -74,9 +73,7 @@ export const Quiz = ({ lesson, bpm, onFinish }) => {
           <PillButton
             label={t(isLast ? 'learn.quiz.finish' : 'learn.lesson.next')}
             isDisabled={!chosen}
-            onPress={() =>
-              isLast ? changeScreen(finish) : setIndex(index + 1)
-            }
+            onPress={() => (isLast ? finish() : setIndex(index + 1))}
           />
         </>
       }>

@@ -2,14 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Ear from 'lucide-react-native/icons/ear';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { Fragment, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
-import { Deferred } from '../../components/Deferred';
 import { Pattern } from '../../components/learning/Pattern';
 import { useExampleTrack } from '../../components/learning/useExampleTrack';
 import { ProblemNotice } from '../../components/Notice';
@@ -81,8 +80,6 @@ export const Stage = ({ example, caption, playsAtOnce, isByEar }) => {
   useEffect(() => {
     if (playsAtOnce) play();
   }, [example, playsAtOnce]);
-  // In a quiz, the verdict does not wait for the pattern.
-  const Timing = playsAtOnce ? Deferred : Fragment;
 
   return (
     <>
@@ -110,11 +107,9 @@ export const Stage = ({ example, caption, playsAtOnce, isByEar }) => {
       </Column>
       <ProblemNotice error={player.problem} />
       {!isByEar && (
-        <Timing>
-          <Card>
-            <Pattern example={example} player={player} />
-          </Card>
-        </Timing>
+        <Card>
+          <Pattern example={example} player={player} />
+        </Card>
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { availabilityOf } from '@unocho/core/catalogue';
 import { describeError } from '@unocho/core/problems';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -18,7 +19,6 @@ import {
   useDownloadProgress,
   useIsOffline,
 } from '../../hooks/useAvailability';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { cancelDownload, downloadSong } from '../../stores/downloads';
 
@@ -65,14 +65,14 @@ const DownloadButton = ({ song }) => {
 
 export const CatalogueRow = memo(({ song, ...props }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const availability = useAvailability(song);
   const isOffline = useIsOffline();
   const problem = useDownloadProblem(song);
   const open = () =>
     availability === 'locked'
-      ? go.to('Store')
-      : go.to('SongDetail', { songId: song.id });
+      ? navigation.navigate('Store')
+      : navigation.navigate('SongDetail', { songId: song.id });
   return (
     <SongRow
       song={song}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
@@ -5,7 +6,6 @@ import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const styles = StyleSheet.create({
@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
 /** The empty state of own songs, low enough to leave the catalogue in view. */
 export const FirstSongPrompt = ({ style }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   return (
     <Row style={[styles.fromTop, style]}>
       <IconBadge icon={Music} />
@@ -31,7 +31,7 @@ export const FirstSongPrompt = ({ style }) => {
           isSmall
           icon={Plus}
           label={t('songs.add.title')}
-          onPress={() => go.to('AddSong')}
+          onPress={() => navigation.navigate('AddSong')}
           style={styles.button}
         />
       </Column>

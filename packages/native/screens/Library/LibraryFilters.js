@@ -17,7 +17,6 @@ const DanceFilter = memo(({ dance, onChange }) => {
   return (
     <ChipChoice
       scrolls
-      redrawsScreen
       label={t('songs.fields.dance')}
       options={[null, ...DANCES]}
       labelOf={(each) =>

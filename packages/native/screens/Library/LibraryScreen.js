@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
@@ -7,7 +7,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { HeaderAction } from '../../components/IconButton';
 import { ImportMapsAction } from '../../components/MapSharing';
 import { Screen } from '../../components/Screen';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { retryCatalogue } from '../../stores/catalogue';
 import { LibraryFilters } from './LibraryFilters';
@@ -62,7 +61,7 @@ const Songs = () => {
 
 export const LibraryScreen = () => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   return (
     <Screen
       isTab
@@ -74,7 +73,7 @@ export const LibraryScreen = () => {
           <HeaderAction
             icon={Plus}
             label={t('songs.add.title')}
-            onPress={() => go.to('AddSong')}
+            onPress={() => navigation.navigate('AddSong')}
           />
         </>
       }>

@@ -1,9 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { recentEntries } from '@unocho/core/progress';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { useGo } from '../../hooks/useGo';
 import { useStreak } from '../../hooks/useStreak';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useLessonResults } from '../../stores/lessonResults';
@@ -17,7 +17,7 @@ const DAY_AND_MONTH = { day: 'numeric', month: 'short' };
 
 const History = () => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const dates = useDateFormat(DAY_AND_MONTH);
   const streak = useStreak();
   const { sessions } = useSessions();
@@ -27,7 +27,7 @@ const History = () => {
     [sessions, results],
   );
   const openTrainer = () =>
-    go.to('TrainTab', {
+    navigation.navigate('TrainTab', {
       screen: 'Trainer',
       initial: false,
       pop: true,

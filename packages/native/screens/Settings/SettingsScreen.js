@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { hasPremium } from '@unocho/core/premium';
 import { joinFacts } from '@unocho/core/songs';
 import { LANGUAGES } from '@unocho/translations';
@@ -14,7 +15,6 @@ import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { VoiceOptions } from '../../components/VoiceOptions';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useWatchStatus } from '../../hooks/useWatchStatus';
 import { useEntitlements } from '../../stores/entitlements';
@@ -23,7 +23,7 @@ import { DataSettings } from './DataSettings';
 
 export const SettingsScreen = () => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const { danceFocus, level, latencyMs, locale } = useProfile();
   const isPremium = useEntitlements(({ entitlements }) =>
     hasPremium(entitlements),
@@ -36,7 +36,7 @@ export const SettingsScreen = () => {
       leading={<IconBadge icon={icon} />}
       title={title}
       note={note}
-      onPress={screen && (() => go.to(screen))}
+      onPress={screen && (() => navigation.navigate(screen))}
     />
   );
   return (
@@ -57,7 +57,6 @@ export const SettingsScreen = () => {
       </ListCard>
       <Group title={t('settings.language')}>
         <ChipChoice
-          redrawsScreen
           label={t('settings.language')}
           options={Object.keys(LANGUAGES)}
           labelOf={(each) => LANGUAGES[each]}

@@ -17,7 +17,6 @@ import {
   MissingDownload,
 } from '../../components/song/DownloadNotice';
 import { useAvailability } from '../../hooks/useAvailability';
-import { useGo } from '../../hooks/useGo';
 import { useRemoveDownload } from '../../hooks/useRemoveDownload';
 import { useTranslator } from '../../hooks/useTranslator';
 import { downloadSong, updateDownload } from '../../stores/downloads';
@@ -78,13 +77,12 @@ const HeldAudio = ({ song, onGone }) => {
 
 export const CatalogueSongDetail = ({ song, navigation }) => {
   const t = useTranslator();
-  const go = useGo();
   const availability = useAvailability(song);
   const isLocked = availability === 'locked';
   const open = (params) =>
     isLocked
-      ? go.to('Store')
-      : go.to('CountAlong', { songId: song.id, ...params });
+      ? navigation.navigate('Store')
+      : navigation.navigate('CountAlong', { songId: song.id, ...params });
   const playsInApp = !['offline', 'linkOnly'].includes(availability);
 
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { mapStateOf } from '@unocho/core/songs';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -9,7 +10,6 @@ import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { MissingFile } from '../../components/song/MissingFile';
-import { useGo } from '../../hooks/useGo';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslator } from '../../hooks/useTranslator';
 import { OwnSongMenu } from './OwnSongMenu';
@@ -19,12 +19,12 @@ import { useIsFileMissing } from './useIsFileMissing';
 
 export const OwnSongDetail = ({ song }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const isFileMissing = useIsFileMissing(song);
   const openLink = useOpenLink(song);
   const state = mapStateOf(song);
   const open = (screen, params) =>
-    go.to(screen, { songId: song.id, ...params });
+    navigation.navigate(screen, { songId: song.id, ...params });
 
   return (
     <Screen

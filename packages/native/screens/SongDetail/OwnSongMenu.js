@@ -7,16 +7,15 @@ import { useState } from 'react';
 import { HeaderAction } from '../../components/IconButton';
 import { MenuSheet } from '../../components/Sheet';
 import { useDeleteSong } from '../../hooks/useDeleteSong';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 
 export const OwnSongMenu = ({ song }) => {
   const t = useTranslator();
   const navigation = useNavigation();
-  const go = useGo();
   const deleteSong = useDeleteSong();
   const [isOpen, setOpen] = useState(false);
-  const open = (screen) => () => go.to(screen, { songId: song.id });
+  const open = (screen) => () =>
+    navigation.navigate(screen, { songId: song.id });
   const items = [
     {
       icon: Tag,

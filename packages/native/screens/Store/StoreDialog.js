@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { hasPremium } from '@unocho/core/premium';
 import { useEffect, useState } from 'react';
 import { AppText } from '../../components/AppText';
@@ -5,7 +6,6 @@ import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import {
   loadOffer,
@@ -17,7 +17,7 @@ import { PremiumPitch } from './PremiumPitch';
 
 export const StoreDialog = () => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const isOwned = useEntitlements(({ entitlements }) =>
     hasPremium(entitlements),
   );
@@ -41,7 +41,7 @@ export const StoreDialog = () => {
   const owned = (
     <>
       <Notice kind="good" text={t('store.owned')} />
-      <PillButton label={t('common.done')} onPress={go.back} />
+      <PillButton label={t('common.done')} onPress={navigation.goBack} />
     </>
   );
   const onSale = (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { rowsOf } from '@unocho/core/band';
 import { MAIN_MODES } from '@unocho/core/training';
 import Drum from 'lucide-react-native/icons/drum';
@@ -13,7 +14,6 @@ import { PillButton } from '../../components/PillButton';
 import { TargetStrip } from '../../components/round/TargetStrip';
 import { Screen } from '../../components/Screen';
 import { StrokeRow } from '../../components/StrokeRow';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useSessions } from '../../stores/sessions';
 import { changeSetup } from '../../stores/trainer';
@@ -60,8 +60,8 @@ const TrainerHero = ({ onOpen }) => {
 
 export const TrainScreen = () => {
   const t = useTranslator();
-  const go = useGo();
-  const openTrainer = () => go.to('Trainer');
+  const navigation = useNavigation();
+  const openTrainer = () => navigation.navigate('Trainer');
   return (
     <Screen isTab title={t('common.tabs.TrainTab')}>
       <TrainerHero onOpen={openTrainer} />
@@ -70,7 +70,7 @@ export const TrainScreen = () => {
           leading={<IconBadge icon={Drum} />}
           title={t('lab.title')}
           note={t('trainer.train.labNote')}
-          onPress={() => go.to('Lab')}>
+          onPress={() => navigation.navigate('Lab')}>
           <Column gap={3} style={styles.picture}>
             {LAB_ROWS.map(({ part, slots }) => (
               <StrokeRow key={part} slots={slots} />

@@ -45,7 +45,6 @@ export const ModePicker = ({ setup, song }) => {
   return (
     <Group title={t('trainer.setup.mode')}>
       <ChipChoice
-        redrawsScreen
         label={t('trainer.setup.mode')}
         options={MAIN_MODES}
         labelOf={(mode) => t(`trainer.modes.${mode}.name`)}
@@ -59,7 +58,6 @@ export const ModePicker = ({ setup, song }) => {
         <TargetStrip mode={setup.mode} clave={setup} />
         {isContratiempo && (
           <ChipChoice
-            redrawsScreen
             label={t('trainer.setup.pattern')}
             options={CONTRATIEMPO_MODES}
             labelOf={(mode) => t(`trainer.modes.${mode}.pattern`)}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { BAND_TEMPO } from '@unocho/core/band';
 import { timeOfEight } from '@unocho/core/beats';
 import { DANCES } from '@unocho/core/dances';
@@ -16,7 +17,6 @@ import { ChipChoice } from '../../components/Chip';
 import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
 import { TempoSlider } from '../../components/TempoSlider';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useProfile } from '../../stores/profile';
 import { changeSetup } from '../../stores/trainer';
@@ -70,7 +70,7 @@ const SongOptions = ({ setup, song, onChooseAnother }) => {
 /** One of the band's grooves at a tempo, or a song from a place at a speed. */
 export const MusicPicker = ({ setup, song }) => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const level = useProfile((profile) => profile.level);
   const [isChoosing, setIsChoosing] = useState(false);
   const dances = DANCES.filter((dance) => suitsMode(dance, setup.mode));
@@ -116,7 +116,7 @@ export const MusicPicker = ({ setup, song }) => {
         <SongSheet
           mode={setup.mode}
           onChoose={({ id }) => changeSetup({ songId: id, fromEight: 0 })}
-          onOpenLibrary={() => go.to('LibraryTab')}
+          onOpenLibrary={() => navigation.navigate('LibraryTab')}
           onClose={() => setIsChoosing(false)}
         />
       )}

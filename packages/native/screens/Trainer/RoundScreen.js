@@ -11,18 +11,15 @@ import { Round } from '../../components/round/Round';
 import { RoundResult } from '../../components/round/RoundResult';
 import { Screen } from '../../components/Screen';
 import { isFileMissing, MissingFile } from '../../components/song/MissingFile';
-import { useGo } from '../../hooks/useGo';
 import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
 import { saveSession } from '../../stores/sessions';
-import { changeScreen } from '../../stores/transition';
 import { useSetup } from './useSetup';
 
 const ROOMY_HEIGHT = 780;
 
 export const RoundScreen = ({ navigation }) => {
   const t = useTranslator();
-  const go = useGo();
   const { setup, song } = useSetup();
   // Opened by its address, it waits: a browser makes no sound before a press.
   const [hasStarted, setHasStarted] = useState(() =>
@@ -51,7 +48,7 @@ export const RoundScreen = ({ navigation }) => {
           text={t(`trainer.modes.${setup.mode}.line`)}
           action={{
             label: t('trainer.setup.start'),
-            onPress: () => changeScreen(() => setHasStarted(true)),
+            onPress: () => setHasStarted(true),
           }}
         />
       </Screen>
@@ -70,13 +67,13 @@ export const RoundScreen = ({ navigation }) => {
           <PillButton
             fills={isShort}
             label={t('trainer.round.again')}
-            onPress={() => changeScreen(() => setResult(null))}
+            onPress={() => setResult(null)}
           />
           <PillButton
             fills={isShort}
             kind="outline"
             label={t('common.done')}
-            onPress={go.back}
+            onPress={navigation.goBack}
           />
         </Buttons>
       }>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
@@ -5,7 +6,6 @@ import { PillButton } from '../../components/PillButton';
 import { CalibrationOffer } from '../../components/round/CalibrationOffer';
 import { Screen } from '../../components/Screen';
 import { ToggleRow } from '../../components/Toggle';
-import { useGo } from '../../hooks/useGo';
 import { useTranslator } from '../../hooks/useTranslator';
 import { changeSetup } from '../../stores/trainer';
 import { ModePicker } from './ModePicker';
@@ -16,7 +16,7 @@ const HELPS = ['showsNumbers', 'hasVoice'];
 
 export const TrainerScreen = () => {
   const t = useTranslator();
-  const go = useGo();
+  const navigation = useNavigation();
   const { setup, song } = useSetup();
   return (
     <Screen
@@ -26,7 +26,7 @@ export const TrainerScreen = () => {
           isIconFilled
           icon={Play}
           label={t('trainer.setup.start')}
-          onPress={() => go.to('Round')}
+          onPress={() => navigation.navigate('Round')}
         />
       }>
       <CalibrationOffer />

@@ -14,7 +14,6 @@ import { useStore } from 'zustand';
 import { Card } from '../../../components/Card';
 import { MOVING } from '../../../device/motion';
 import { onWheel } from '../../../device/wheel';
-import { useAFrameLate } from '../../../hooks/useAFrameLate';
 import { useIsShort } from '../../../hooks/useIsShort';
 import { useSongOutline } from '../../../hooks/useSongOutline';
 import { Lane } from './Lane';
@@ -81,7 +80,6 @@ export const Timeline = ({ song, draft, player }) => {
     [viewport, eights, startMs, endMs],
   );
   useRevealSelected(viewport, song, draft);
-  const lateSections = useAFrameLate(draft.sections);
 
   const fullHeight = useIsShort() ? LOW_WAVE_HEIGHT : WAVE_HEIGHT;
   const waveHeight = song.fileUri && !problem ? fullHeight : NO_WAVE_HEIGHT;
@@ -103,7 +101,7 @@ export const Timeline = ({ song, draft, player }) => {
     <View>
       <Overview
         beatMap={song.beatMap}
-        sections={lateSections}
+        sections={draft.sections}
         endMs={endMs}
         player={player}
         viewport={viewport}
