@@ -25,11 +25,11 @@ const nextTask = () => new Promise((resume) => setTimeout(resume));
 /**
  * Runs a generator to its end without freezing the screen, and resolves with
  * what it returns, or with null once `signal` aborts. What it yields goes to
- * `onProgress`, once a slice. Between slices it awaits `breathe()`.
+ * `onProgress`, once a slice. After each slice it awaits `betweenSlices()`.
  */
 export const runInSlices = async (
   generator,
-  { onProgress, signal, breathe = nextTask } = {},
+  { onProgress, signal, betweenSlices = nextTask } = {},
 ) => {
   while (!signal?.aborted) {
     const endMs = performance.now() + SLICE_MS;
@@ -38,7 +38,7 @@ export const runInSlices = async (
     while (!step.done && performance.now() < endMs);
     if (step.done) return step.value;
     onProgress?.(step.value);
-    await breathe();
+    await betweenSlices();
   }
   return null;
 };

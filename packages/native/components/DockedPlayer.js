@@ -63,7 +63,7 @@ const Dock = () => {
   const navigation = useNavigation();
   const song = useCountAlong((session) => session.song);
   const via = useCountAlong((session) => session.via);
-  const track = useCountAlong((session) => session.track);
+  const player = useCountAlong((session) => session.player);
   const isPlaying = useCountAlong(isCounting);
   const open = () =>
     navigation.navigate('CountAlong', {
@@ -95,7 +95,7 @@ const Dock = () => {
             isSolid={false}
             tone="onColor"
             isPlaying={isPlaying}
-            onPress={track.toggle}
+            onPress={player.toggle}
           />
         )}
         <IconButton

@@ -1,8 +1,8 @@
 import { useCallback, useRef, useSyncExternalStore } from 'react';
-import { watchClocks } from '../playback/watchClocks';
+import { onPositionChange } from '../playback/positionChanges';
 
 /**
- * A primitive that depends on a track's clock. It is read on every render, seek
+ * A primitive that depends on a player's clock. It is read on every render, seek
  * and stop, and on every frame while `isActive`; only a change renders.
  */
 export const useFrameValue = (read, isActive = true) => {
@@ -12,7 +12,7 @@ export const useFrameValue = (read, isActive = true) => {
 
   const subscribe = useCallback(
     (onChange) =>
-      watchClocks(() => {
+      onPositionChange(() => {
         latest.current.value = latest.current.read();
         onChange();
       }, isActive),

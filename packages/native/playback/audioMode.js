@@ -1,4 +1,4 @@
-import { setMixesWithOthers } from '../device/player';
+import { setMixesWithOthers } from '../device/nativePlayer';
 
 let current = { mixes: null };
 

@@ -1,6 +1,6 @@
 import { createBeatCounter } from '@unocho/core/counting';
 import { onEveryFrame } from '../device/frames';
-import { setAlarm } from './alarms';
+import { setTimer } from './timers';
 
 // A change waits for the next frame to be seen, so it is made a little early.
 const FRAME_LEAD_MS = 12;
@@ -8,7 +8,7 @@ const WAITING_MS = 20;
 
 /**
  * Tells `onPosition` where a clock is in a song, and `onStrike` of each beat as
- * it falls. It wakes on every frame, and on an alarm for when nothing is drawn.
+ * it falls. It wakes on every frame, and on a timer for when nothing is drawn.
  */
 export const createBeatTicker = (clock, { onPosition, onStrike }) => {
   const counter = createBeatCounter();
@@ -16,7 +16,7 @@ export const createBeatTicker = (clock, { onPosition, onStrike }) => {
   /** Starts afresh. While playing, returns what stops it. */
   const follow = ({ song, rate, isPlaying }) => {
     let shown;
-    let cancelAlarm;
+    let cancelTimer;
     const tick = () => {
       const atMs = performance.now();
       const ms = clock.timeAt(atMs + FRAME_LEAD_MS);
@@ -25,10 +25,10 @@ export const createBeatTicker = (clock, { onPosition, onStrike }) => {
       if (reading.position !== shown) onPosition((shown = reading.position));
       return reading.nextInMs;
     };
-    const onAlarm = () => {
+    const onTimer = () => {
       const nextInMs = tick();
-      cancelAlarm = setAlarm(
-        onAlarm,
+      cancelTimer = setTimer(
+        onTimer,
         clock.isRunning() ? nextInMs : WAITING_MS,
       );
     };
@@ -37,9 +37,9 @@ export const createBeatTicker = (clock, { onPosition, onStrike }) => {
     tick();
     if (!isPlaying) return;
     const stopFrames = onEveryFrame(tick);
-    cancelAlarm = setAlarm(onAlarm, 0);
+    cancelTimer = setTimer(onTimer, 0);
     return () => {
-      cancelAlarm();
+      cancelTimer();
       stopFrames();
     };
   };

@@ -1,5 +1,5 @@
 import { FIRST_READING_ERROR_MS } from '../device/playerTraits';
-import { sleep } from './alarms';
+import { sleep } from './timers';
 import { INAUDIBLE, noticeNeededMs, startInStep } from './inStep';
 
 const CLOSE_ENOUGH_MS = 24 + FIRST_READING_ERROR_MS;

@@ -1,8 +1,8 @@
 import { createPlayerClock } from '@unocho/core/clock';
 import { clamp } from '@unocho/core/numbers';
-import { createPlayer } from '../device/player';
+import { createNativePlayer } from '../device/nativePlayer';
 import { stretchLeadMs } from '../device/playerTraits';
-import { ringDueAlarms, setAlarm } from './alarms';
+import { runDueTimers, setTimer } from './timers';
 import { openSource } from './sources';
 
 // Reading the position blocks on Android, so it is brisk only while it matters.
@@ -63,7 +63,7 @@ const createDeck = (file, onLoaded) => {
       briskUntilMs = nowMs + SETTLING_MS;
     }
     const isBrisk = nowMs < briskUntilMs;
-    cancelPoll = setAlarm(poll, isBrisk ? BRISK_POLL_MS : STEADY_POLL_MS);
+    cancelPoll = setTimer(poll, isBrisk ? BRISK_POLL_MS : STEADY_POLL_MS);
   };
 
   const follow = () => {
@@ -72,7 +72,7 @@ const createDeck = (file, onLoaded) => {
     stillSinceMs = performance.now();
     briskUntilMs = stillSinceMs + SETTLING_MS;
     cancelPoll?.();
-    cancelPoll = setAlarm(poll, BRISK_POLL_MS);
+    cancelPoll = setTimer(poll, BRISK_POLL_MS);
   };
 
   const finish = () => {
@@ -96,7 +96,7 @@ const createDeck = (file, onLoaded) => {
         noticeOutsideChange(playing);
       } else if (!isPlaying) noticeOutsideSeek();
     }
-    ringDueAlarms();
+    runDueTimers();
   };
 
   const isAtEnd = () => player.positionMs() > deck.durationMs - FAR_MS;
@@ -115,7 +115,7 @@ const createDeck = (file, onLoaded) => {
     deck.onEvent('moved');
   };
 
-  const player = createPlayer(file.uri, onStatus);
+  const player = createNativePlayer(file.uri, onStatus);
 
   const deck = {
     clock,
@@ -174,7 +174,7 @@ export const openDeck = async (source) => {
   const { deck, player } = createDeck(file, onLoaded);
   if (player.isLoaded()) onLoaded();
   const giveUp = () => onLoaded(new Error('The player never loaded'));
-  const error = await loading.finally(setAlarm(giveUp, LONGEST_LOAD_MS));
+  const error = await loading.finally(setTimer(giveUp, LONGEST_LOAD_MS));
   if (error) {
     deck.release();
     throw error;

@@ -1,5 +1,5 @@
 import { createDelay } from '@unocho/core/clock';
-import { sleep } from './alarms';
+import { sleep } from './timers';
 
 // Not 0: a browser may move a silent player off the sound card and its clock.
 export const INAUDIBLE = 0.0001;

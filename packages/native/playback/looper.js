@@ -1,25 +1,25 @@
-import { setAlarm } from './alarms';
+import { setTimer } from './timers';
 
 const NOTICE_MS = 2500;
 const CHECK_EVERY_MS = 200;
 
-/** Takes a track from `endMs` back to `startMs` until the result is called. */
-export const keepLooping = (track, { startMs, endMs }) => {
+/** Takes a player from `endMs` back to `startMs` until the result is called. */
+export const keepLooping = (player, { startMs, endMs }) => {
   let isTurning = false;
   let cancelCheck;
 
   const check = async () => {
-    cancelCheck = setAlarm(check, CHECK_EVERY_MS);
-    const { status, rate, source } = track.getState();
-    const leftMs = (endMs - track.clock.timeAt(performance.now())) / rate;
+    cancelCheck = setTimer(check, CHECK_EVERY_MS);
+    const { status, rate, source } = player.getState();
+    const leftMs = (endMs - player.clock.timeAt(performance.now())) / rate;
     if (status === 'ended') {
       // The file ran out before the last eight did.
-      track.seek(startMs);
-      track.play();
+      player.seek(startMs);
+      player.play();
     } else if (status === 'playing' && leftMs < NOTICE_MS && !isTurning) {
       isTurning = true;
       const placeOf = (ms) => ms - endMs + startMs;
-      await track.handOver(source, { atMs: endMs, placeOf });
+      await player.switchTo(source, { atMs: endMs, placeOf });
       isTurning = false;
     }
   };
@@ -27,6 +27,6 @@ export const keepLooping = (track, { startMs, endMs }) => {
   check();
   return () => {
     cancelCheck();
-    track.stay();
+    player.cancelSwitch();
   };
 };

@@ -5,7 +5,7 @@ import { DECODE_RATE_HZ, outlineOf } from '@unocho/core/waveform';
 import { decodeFile } from '../device/decoder';
 import { cache, documents } from '../device/files';
 import { findCopy, removeCopies, saveCopy } from './songCopies';
-import { clearStage } from './stage';
+import { releasePlayers } from './openPlayers';
 
 // Decoding holds the whole song in memory: 21 MB a minute.
 const LONGEST_DECODE_MINUTES = 12;
@@ -100,13 +100,13 @@ export const openSongFile = async (song) => {
 
 /** Stops a song wherever it plays, and removes what was made from its file. */
 export const forgetSongAudio = async (song) => {
-  clearStage(song.id);
+  releasePlayers(song.id);
   jobs = jobs.filter((job) => job.song.id !== song.id);
   await removeCopies(song);
 };
 
 /** Stops everything, and lets go of every file, so that all can be deleted. */
 export const silenceAll = () => {
-  clearStage();
+  releasePlayers();
   jobs = [];
 };

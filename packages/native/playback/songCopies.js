@@ -1,5 +1,5 @@
 import { cache } from '../device/files';
-import { songIdsOnStage } from './stage';
+import { loadedSongIds } from './openPlayers';
 
 // About five songs of four minutes.
 const MOST_BYTES = 220 * 1024 * 1024;
@@ -18,7 +18,7 @@ const removeAll = (copies) =>
 
 const makeRoomFor = async (size) => {
   const copies = await cache.list(FOLDER);
-  const inUse = songIdsOnStage().map(songPrefix);
+  const inUse = loadedSongIds().map(songPrefix);
   let bytes = size;
   await removeAll(
     copies

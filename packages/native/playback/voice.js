@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/shallow';
-import { sleep } from './alarms';
+import { sleep } from './timers';
 import { enterAudioMode } from './audioMode';
 import { INAUDIBLE, startInStep } from './inStep';
-import { openVoiceTake } from './voiceTake';
+import { openVoiceClip } from './voiceClip';
 
 const FIRST_CHECK_MS = 40;
 const LONGEST_START_MS = 600;
@@ -17,25 +17,25 @@ const IN_STEP_MS = 4;
 const EASING = 0.03;
 
 /**
- * The count voice, a track of its own that is held to a clock. With `mixes`, it
+ * The count voice, a player of its own that is held to a clock. With `mixes`, it
  * plays over other apps. `onInterrupted` hears of a call or pulled headphones.
  */
 export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
-  let take = null;
+  let clip = null;
   let speaking = null;
   let cueing = null;
   let turn = 0;
 
-  const takeFor = (script) => {
+  const clipFor = (script) => {
     const ms = clock.timeAt(performance.now());
-    if (take && shallow(take.script, script) && take.covers(ms)) return take;
-    if (take !== speaking?.take) take?.release();
-    return (take = openVoiceTake(script, ms));
+    if (clip && shallow(clip.script, script) && clip.covers(ms)) return clip;
+    if (clip !== speaking?.clip) clip?.release();
+    return (clip = openVoiceClip(script, ms));
   };
 
-  const hush = () => {
+  const stopSpeaking = () => {
     speaking?.deck.pause();
-    if (speaking && speaking.take !== take) speaking.take.release();
+    if (speaking && speaking.clip !== clip) speaking.clip.release();
     speaking = null;
   };
 
@@ -67,7 +67,7 @@ export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
     do await sleep(FIRST_CHECK_MS);
     while (!areBothRunning() && performance.now() < untilMs);
 
-    while (isWanted() && take.covers(clock.timeAt(performance.now()))) {
+    while (isWanted() && clip.covers(clock.timeAt(performance.now()))) {
       const nowMs = performance.now();
       const aheadMs = deck.clock.timeAt(nowMs) - targetAt(nowMs);
       const offMs = clock.isRunning() ? Math.abs(aheadMs) : 0;
@@ -84,7 +84,7 @@ export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
   const speak = async (script, isWanted) => {
     await enterAudioMode({ mixes });
     while (isWanted()) {
-      const current = takeFor(script);
+      const current = clipFor(script);
       const decks = await current.decks;
       if (!isWanted()) return;
       const deck = decks.find((each) => each !== speaking?.deck);
@@ -92,8 +92,8 @@ export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
       const isInStep = await cue(deck, targetAt, isWanted);
       if (!isWanted()) return;
       deck.setVolume(1);
-      hush();
-      speaking = { deck, take: current };
+      stopSpeaking();
+      speaking = { deck, clip: current };
       cueing = null;
       const mostOffMs = isInStep ? OUT_OF_STEP_MS : LOST_MS;
       await holdInStep(deck, targetAt, mostOffMs, isWanted);
@@ -110,14 +110,14 @@ export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
     cueing?.pause();
     cueing = null;
     // Across a loop's seam the count runs on, so the old deck may finish its word.
-    const runsOn = clock.isRunning() && shallow(speaking?.take.script, script);
-    if (!isPlaying || !runsOn) hush();
+    const runsOn = clock.isRunning() && shallow(speaking?.clip.script, script);
+    if (!isPlaying || !runsOn) stopSpeaking();
     if (!script) {
-      take?.release();
-      take = null;
+      clip?.release();
+      clip = null;
       return;
     }
-    const work = isPlaying ? speak(script, isWanted) : takeFor(script).decks;
+    const work = isPlaying ? speak(script, isWanted) : clipFor(script).decks;
     work.catch((error) => isWanted() && onError(error));
   };
 

@@ -15,7 +15,7 @@ const nameKeyOf = (part, variant) =>
     ? `learn.example.bells.${part}`
     : `band.parts.${part}`;
 
-const LiveRuler = ({ player: { readPlace, isOn }, ...props }) => (
+const LiveRuler = ({ playback: { readPlace, isOn }, ...props }) => (
   <CountRuler
     litCount={useFrameValue(() => readPlace().count, isOn)}
     {...props}
@@ -23,27 +23,27 @@ const LiveRuler = ({ player: { readPlace, isOn }, ...props }) => (
 );
 
 /** The eight that is being heard, or at rest the one that matters most. */
-export const Pattern = ({ example, player }) => {
+export const Pattern = ({ example, playback }) => {
   const t = useTranslator();
   const drawings = useMemo(() => drawingsOf(example), [example]);
-  const eight = useFrameValue(() => player.readPlace().eight, player.isOn);
+  const eight = useFrameValue(() => playback.readPlace().eight, playback.isOn);
   const { rows, variant } =
     drawings[eight] ??
     drawings.find(({ hasBreak }) => hasBreak) ??
     drawings.at(-1);
-  const readShare = () => player.readPlace().share;
+  const readShare = () => playback.readPlace().share;
   return (
     <Column gap={8}>
       {rows.map(({ part, slots }) => (
         <Column key={part} gap={4}>
           <AppText variant="label">{t(nameKeyOf(part, variant))}</AppText>
-          <StrokeRow slots={slots} readShare={player.isOn && readShare} />
+          <StrokeRow slots={slots} readShare={playback.isOn && readShare} />
         </Column>
       ))}
       <LiveRuler
         slotsPerBeat={rows.at(-1).slots.length / COUNTS}
         marks={example.marks}
-        player={player}
+        playback={playback}
       />
     </Column>
   );

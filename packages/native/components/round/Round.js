@@ -61,7 +61,7 @@ export const Round = ({ round, title, onFinish }) => {
   const [plan] = useState(() => planRound(round));
   // Outside this component's state, so that a tap renders only the meter.
   const [taps] = useState(() => createStore(() => ({ tapsMs: [] })));
-  const { track, isLoading, stop } = usePlayThrough({
+  const { player, isLoading, stop } = usePlayThrough({
     makeWav: () => wavOf(plan, language),
     rate: plan.rate,
     onEnd: (ending) =>
@@ -73,7 +73,7 @@ export const Round = ({ round, title, onFinish }) => {
   });
   usePracticeTime(!isLoading);
 
-  const timeAt = (atMs) => track.heardAt(atMs) / plan.rate;
+  const timeAt = (atMs) => player.heardAt(atMs) / plan.rate;
   const stage = useFrameValue(() => stageAt(plan, timeAt()));
   // A bar that is cut into eights, or sets off on a 1, would give the count away.
   const showsEights = plan.helps.numbers && plan.mode !== 'silent';

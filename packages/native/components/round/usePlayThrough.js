@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useAwake } from '../../hooks/useAwake';
-import { useTrack } from '../../hooks/useTrack';
+import { usePlayer } from '../../hooks/usePlayer';
 
 const ENDINGS = { ended: 'ended', paused: 'interrupted', failed: 'failed' };
 
@@ -10,20 +10,20 @@ const ENDINGS = { ended: 'ended', paused: 'interrupted', failed: 'failed' };
  * with 'ended', 'stopped', 'interrupted' or 'failed'.
  */
 export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
-  const { track, status, problem } = useTrack();
+  const { player, status, problem } = usePlayer();
   const isOver = useRef(false);
   useAwake();
 
   const end = (ending) => {
     if (isOver.current) return;
     isOver.current = true;
-    track.pause();
+    player.pause();
     onEnd({ status: ending, problem });
   };
   const endUnasked = useEffectEvent(end);
   const begin = useEffectEvent(() => {
-    track.setRate(rate);
-    track.load({ wav: makeWav() }, { plays: true });
+    player.setRate(rate);
+    player.load({ wav: makeWav() }, { plays: true });
   });
 
   useEffect(() => {
@@ -41,5 +41,5 @@ export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
 
   const isLoading = status === 'empty' || status === 'loading';
   const stop = () => end('stopped');
-  return { track, isLoading, stop };
+  return { player, isLoading, stop };
 };

@@ -49,13 +49,13 @@ export const isFileMissing = (problem) =>
 export const MissingFile = ({ song }) =>
   isOwnSong(song) ? <Reimport song={song} /> : <MissingDownload song={song} />;
 
-/** Why a song's track failed, if it did, and the way on. */
-export const TrackProblem = ({ song, track, problem, plays }) =>
+/** Why a song's player failed, if it did, and the way on. */
+export const PlayerProblem = ({ song, player, problem, plays }) =>
   isFileMissing(problem) ? (
     <MissingFile song={song} />
   ) : (
     <ProblemNotice
       error={problem}
-      onRetry={() => track.load({ song }, { fromMs: track.heardAt(), plays })}
+      onRetry={() => player.load({ song }, { fromMs: player.heardAt(), plays })}
     />
   );

@@ -3,7 +3,7 @@ import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Shifted } from '../../device/Shifted';
 import { themedStyles } from '../../hooks/useTheme';
-import { watchClocks } from '../../playback/watchClocks';
+import { onPositionChange } from '../../playback/positionChanges';
 
 // About a point each, and few enough that a whole song's line seldom moves.
 const STOPS = 500;
@@ -43,7 +43,7 @@ export const PlaceMark = ({ readShare, isMoving, style }) => {
       if (stop !== shown) slide.current.shiftTo((shown = stop) / STOPS);
     };
     follow();
-    return watchClocks(follow, isMoving);
+    return onPositionChange(follow, isMoving);
   }, [readShare, isMoving]);
   return (
     <Shifted ref={slide} style={styles.slide}>

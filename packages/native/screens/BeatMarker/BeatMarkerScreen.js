@@ -5,12 +5,12 @@ import { Screen } from '../../components/Screen';
 import {
   isFileMissing,
   MissingFile,
-  TrackProblem,
+  PlayerProblem,
 } from '../../components/song/MissingFile';
 import { songScreen } from '../../components/song/songScreen';
 import { UndoRedo } from '../../components/UndoRedo';
 import { useAwake } from '../../hooks/useAwake';
-import { useSongTrack } from '../../hooks/useTrack';
+import { useSongPlayer } from '../../hooks/usePlayer';
 import { useTranslator } from '../../hooks/useTranslator';
 import { CheckStep } from './CheckStep';
 import { MarkerFooter } from './MarkerFooter';
@@ -26,8 +26,8 @@ const STEP_NAMES = Object.keys(STEPS);
 const BeatMarker = ({ song }) => {
   const t = useTranslator();
   useAwake();
-  const player = useSongTrack(song);
-  const { track } = player;
+  const playback = useSongPlayer(song);
+  const { player } = playback;
 
   // Check has two tasks of its own: 'ones' and 'slip'.
   const [place, setPlace] = useState({ step: song.beatMap ? 'check' : 'tap' });
@@ -49,15 +49,15 @@ const BeatMarker = ({ song }) => {
     step !== 'tap' &&
     task !== 'ones' &&
     (hasClick || step === 'one' || task === 'slip');
-  const clickProblem = useClick(song, track, clicks ? marking.beatMap : null);
+  const clickProblem = useClick(song, player, clicks ? marking.beatMap : null);
 
-  const playIfUnmarked = useEffectEvent(() => song.beatMap ?? track.play());
+  const playIfUnmarked = useEffectEvent(() => song.beatMap ?? player.play());
   useEffect(() => {
     if (song.fileUri) playIfUnmarked();
   }, [song.fileUri]);
 
   const canGoOn = hasBeats(marking.draft);
-  const parts = { song, player, marking, goTo };
+  const parts = { song, playback, marking, goTo };
   const Step = STEPS[step];
   return (
     <Screen
@@ -65,7 +65,7 @@ const BeatMarker = ({ song }) => {
       actions={<UndoRedo {...marking.history} />}
       scrollRef={scroller}
       footer={<MarkerFooter {...parts} step={step} task={task} />}>
-      {isFileMissing(player.problem) ? (
+      {isFileMissing(playback.problem) ? (
         <MissingFile song={song} />
       ) : (
         <>
@@ -75,7 +75,11 @@ const BeatMarker = ({ song }) => {
             canGoOn={canGoOn}
             onChoose={goTo}
           />
-          <TrackProblem song={song} track={track} problem={player.problem} />
+          <PlayerProblem
+            song={song}
+            player={player}
+            problem={playback.problem}
+          />
           <ProblemNotice error={clickProblem} />
           <Step
             {...parts}

@@ -85,11 +85,11 @@ export const BeatStrip = ({ height, ...parts }) => {
   const t = useTranslator();
   const styles = useStyles();
   const { beatMap, follower } = parts.marking;
-  const { track, isPlaying } = parts.player;
+  const { player, isPlaying } = parts.playback;
   const page = useFrameValue(
     () =>
       Math.floor(
-        (beatAtTime(beatMap, track.heardAt()) + LEAD_IN_BEATS) / COUNTS,
+        (beatAtTime(beatMap, player.heardAt()) + LEAD_IN_BEATS) / COUNTS,
       ),
     isPlaying,
   );

@@ -25,21 +25,21 @@ const WholeSong = memo(({ isEndHeard, goTo, ...parts }) => (
   </TempoCard>
 ));
 
-export const CheckStep = ({ song, player, marking, task, click, goTo }) => {
+export const CheckStep = ({ song, playback, marking, task, click, goTo }) => {
   const isShort = useIsShort();
   // The beats whose last 1s the user has heard and found right.
   const [heardMap, setHeardMap] = useState(null);
-  const parts = { song, player, marking };
+  const parts = { song, playback, marking };
   const isLink = song.source === 'link';
   const finishTask = () => goTo('check');
   // A song in another app has no place until it has been joined.
-  const hasPlace = !isLink || player.isPlaying;
-  const repairing = { track: player.track, hasPlace };
+  const hasPlace = !isLink || playback.isPlaying;
+  const repairing = { player: playback.player, hasPlace };
 
   return (
     <>
       {isLink && <SongPlayer {...parts} showsTempo />}
-      {isLink && !player.isPlaying ? (
+      {isLink && !playback.isPlaying ? (
         !task && <MusicPad {...parts} />
       ) : (
         <>

@@ -41,14 +41,14 @@ const Place = ({ icon, tone, text, onListen, onDelete }) => {
 };
 
 /** The places where the count is likeliest to be wrong. */
-export const Doubts = ({ song, player, marking, isEndHeard, onCheckEnd }) => {
+export const Doubts = ({ song, playback, marking, isEndHeard, onCheckEnd }) => {
   const t = useTranslator();
   const { beatMap, follower, repair } = marking;
   const listenTo = (ms) =>
     song.source !== 'link' &&
     (() => {
-      player.track.seek(timeOfEight(beatMap, eightAtTime(beatMap, ms) - 1));
-      player.track.play();
+      playback.player.seek(timeOfEight(beatMap, eightAtTime(beatMap, ms) - 1));
+      playback.player.play();
     });
   return (
     <>

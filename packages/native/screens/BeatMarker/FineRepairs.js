@@ -44,19 +44,19 @@ const StepperRow = memo(({ kind, size, text, repair }) => {
   return <FineRow name={kind} control={stepper} />;
 });
 
-const StartRow = memo(({ time, track, hasPlace, repair }) => {
+const StartRow = memo(({ time, player, hasPlace, repair }) => {
   const t = useTranslator();
   const chip = (
     <Chip
       label={t('marker.fine.start.action')}
       isDisabled={!hasPlace}
-      onPress={() => repair('start', { ms: track.heardAt() })}
+      onPress={() => repair('start', { ms: player.heardAt() })}
     />
   );
   return <FineRow name="start" values={{ time }} control={chip} />;
 });
 
-export const FineRepairs = memo(({ track, hasPlace, marking }) => {
+export const FineRepairs = memo(({ player, hasPlace, marking }) => {
   const t = useTranslator();
   const { draft, beatMap, repair, clear } = marking;
   const totalOf = (kind) =>
@@ -79,7 +79,7 @@ export const FineRepairs = memo(({ track, hasPlace, marking }) => {
         <FineRow name="tempo" control={<TempoChips marking={marking} />} />
         <StartRow
           time={formatTime(timeOfBeat(beatMap, 0))}
-          track={track}
+          player={player}
           hasPlace={hasPlace}
           repair={repair}
         />

@@ -3,10 +3,10 @@ import { CountDots } from '../../components/CountDots';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useTranslator } from '../../hooks/useTranslator';
 
-export const LiveDots = ({ player: { track, isPlaying }, marking }) => {
+export const LiveDots = ({ playback: { player, isPlaying }, marking }) => {
   const t = useTranslator();
   const count = useFrameValue(
-    () => positionAt({ beatMap: marking.beatMap }, track.heardAt()).count,
+    () => positionAt({ beatMap: marking.beatMap }, player.heardAt()).count,
     isPlaying,
   );
   return (

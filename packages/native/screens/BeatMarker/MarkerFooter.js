@@ -7,20 +7,20 @@ import { buzzForTap } from '../../device/haptics';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useSaveBeats } from './useSaveBeats';
 
-const StepButton = ({ song, player, marking, step, task, goTo }) => {
+const StepButton = ({ song, playback, marking, step, task, goTo }) => {
   const t = useTranslator();
   if (step === 'tap') {
     const onTap = (atMs) => {
       buzzForTap();
       const mark = song.source === 'link' ? startOnes : markOne;
-      marking.edit(mark, player.track.heardAt(atMs));
+      marking.edit(mark, playback.player.heardAt(atMs));
       if (!marking.isOutOfRange) goTo('one');
     };
     return (
       <PillButton
         fills
         label={t('marker.one.pad')}
-        isDisabled={!hasBeats(marking.draft) || !player.isPlaying}
+        isDisabled={!hasBeats(marking.draft) || !playback.isPlaying}
         onTap={onTap}
       />
     );

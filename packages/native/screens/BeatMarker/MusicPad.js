@@ -18,17 +18,17 @@ const COMPACT = {
   style: { minHeight: 96, paddingVertical: 8 },
 };
 
-const padForFile = (t, { track, status, isPlaying }) => {
+const padForFile = (t, { player, status, isPlaying }) => {
   if (isPlaying) return null;
   return {
     icon: Play,
     hint: t(status === 'loading' ? 'count.loading' : 'marker.pad.paused'),
     isDisabled: status === 'loading' || status === 'failed',
-    onTap: track.play,
+    onTap: player.play,
   };
 };
 
-const padForLink = (t, { track, isPlaying }, marking, secondsToGo) => {
+const padForLink = (t, { player, isPlaying }, marking, secondsToGo) => {
   if (isPlaying && !secondsToGo) return null;
   const look = { gradient: GRADIENTS.deep, icon: null };
   if (isPlaying) {
@@ -48,7 +48,7 @@ const padForLink = (t, { track, isPlaying }, marking, secondsToGo) => {
       title: t('marker.link.join'),
       titleVariant: 'title',
       hint: t('marker.link.joinHint', { time: formatTime(oneMs) }),
-      onTap: (atMs) => track.startAt(oneMs, atMs),
+      onTap: (atMs) => player.startAt(oneMs, atMs),
     };
   }
   return {
@@ -59,7 +59,7 @@ const padForLink = (t, { track, isPlaying }, marking, secondsToGo) => {
     hint: t('marker.link.startHint'),
     onTap: (atMs) => {
       if (marking.draft.taps.length) marking.clear();
-      track.startAt(-COUNTDOWN_MS, atMs);
+      player.startAt(-COUNTDOWN_MS, atMs);
     },
   };
 };
@@ -68,22 +68,22 @@ const padForLink = (t, { track, isPlaying }, marking, secondsToGo) => {
  * A pad that calls `onTap(ms, touchMs)` with the time in the song that was
  * heard. While the song is not playing, it gets it playing instead.
  */
-export const MusicPad = ({ song, player, marking, onTap, ...pad }) => {
+export const MusicPad = ({ song, playback, marking, onTap, ...pad }) => {
   const t = useTranslator();
   const isShort = useIsShort();
-  const { track, isPlaying } = player;
+  const { player, isPlaying } = playback;
   const isLink = song.source === 'link';
   const secondsToGo = useFrameValue(
-    () => Math.max(0, Math.ceil(-track.heardAt() / 1000)),
+    () => Math.max(0, Math.ceil(-player.heardAt() / 1000)),
     isLink && isPlaying,
   );
   return (
     <TapPad
       {...pad}
-      onTap={(atMs) => onTap(track.heardAt(atMs), atMs)}
+      onTap={(atMs) => onTap(player.heardAt(atMs), atMs)}
       {...(isLink
-        ? padForLink(t, player, marking, secondsToGo)
-        : padForFile(t, player))}
+        ? padForLink(t, playback, marking, secondsToGo)
+        : padForFile(t, playback))}
       {...(isShort && COMPACT)}
     />
   );

@@ -16,11 +16,11 @@ import { MusicPad } from './MusicPad';
 import { SongPlayer } from './SongPlayer';
 import { TempoHint } from './TempoChips';
 
-export const OneStep = ({ song, player, marking }) => {
+export const OneStep = ({ song, playback, marking }) => {
   const t = useTranslator();
   const isShort = useIsShort();
   const isNarrow = useIsNarrow();
-  const parts = { song, player, marking };
+  const parts = { song, playback, marking };
   const isLink = song.source === 'link';
   const { draft } = marking;
   const move = (by, icon, name) => (

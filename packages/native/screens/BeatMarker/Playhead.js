@@ -6,12 +6,12 @@ const styles = StyleSheet.create({
 });
 
 /** A line across a stretch of the song, at the player or under the finger. */
-export const Playhead = ({ player, fromMs = 0, toMs, draggedMs, style }) => (
+export const Playhead = ({ playback, fromMs = 0, toMs, draggedMs, style }) => (
   <PlaceMark
     readShare={() =>
-      ((draggedMs ?? player.track.heardAt()) - fromMs) / (toMs - fromMs)
+      ((draggedMs ?? playback.player.heardAt()) - fromMs) / (toMs - fromMs)
     }
-    isMoving={player.isPlaying}
+    isMoving={playback.isPlaying}
     style={[styles.line, style]}
   />
 );

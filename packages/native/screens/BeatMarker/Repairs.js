@@ -32,18 +32,18 @@ const OneButton = ({ onOne, ...props }) => {
 };
 
 /** The repairs that most songs need, if they need any. */
-export const Repairs = memo(({ track, isLink, hasPlace, marking, goTo }) => {
+export const Repairs = memo(({ player, isLink, hasPlace, marking, goTo }) => {
   const t = useTranslator();
   const { beatMap, repair } = marking;
   const [pressed, setPressed] = useState(null);
 
   const onOne = (touchMs) => {
-    const ms = track.heardAt(touchMs);
+    const ms = player.heardAt(touchMs);
     const isOneAlready = withOneFrom(beatMap, ms) === beatMap;
     if (!isOneAlready) repair('oneFrom', { ms });
     const outcome = isOneAlready ? 'oneAlready' : 'restarted';
     showMessage(t(`marker.repairs.${outcome}`, { time: formatTime(ms) }));
-    const isPlaying = track.getState().status === 'playing';
+    const isPlaying = player.getState().status === 'playing';
     const slackMs = isPlaying ? FINGER_SLACK_MS : EYE_SLACK_MS;
     setPressed({ ms, slackMs });
   };
@@ -86,7 +86,7 @@ export const Repairs = memo(({ track, isLink, hasPlace, marking, goTo }) => {
         kind="outline"
         label={t('marker.repairs.ones')}
         onPress={() => {
-          if (!isLink) track.play();
+          if (!isLink) player.play();
           goTo('check', 'ones');
         }}
       />

@@ -24,16 +24,18 @@ import { showMessage } from '../../stores/dialogs';
 import { MusicPad } from './MusicPad';
 
 // Plays the span of each new question. Playing on past it would change the answer.
-const useListen = ({ track, isPlaying }, question, { fromMs, toMs }) => {
+const useListen = ({ player, isPlaying }, question, { fromMs, toMs }) => {
   const listen = () => {
-    track.seek(fromMs);
-    track.play();
+    player.seek(fromMs);
+    player.play();
   };
   const onQuestion = useEffectEvent(listen);
   useEffect(() => onQuestion(), [question]);
 
-  const isOver = useFrameValue(() => track.heardAt() > toMs, isPlaying);
-  const onOver = useEffectEvent(() => track.heardAt() > toMs && track.pause());
+  const isOver = useFrameValue(() => player.heardAt() > toMs, isPlaying);
+  const onOver = useEffectEvent(
+    () => player.heardAt() > toMs && player.pause(),
+  );
   useEffect(() => {
     if (isOver) onOver();
   }, [isOver]);
@@ -52,13 +54,13 @@ const wordsFor = (t, search, span) => {
 /** "Still on 1 at the end?", and after a no, the search for where it slipped. */
 export const SlipSearch = ({ onHolds, onMended, ...parts }) => {
   const t = useTranslator();
-  const { player, marking } = parts;
+  const { playback, marking } = parts;
   const { beatMap, draft, follower } = marking;
   const [endMs] = useState(() => musicEndMs(follower.peaks));
   const [search, setSearch] = useState(null);
   const isFound = Boolean(search) && !listensLeft(search);
   const span = search ? searchSpan(beatMap, search) : endSpan(beatMap, endMs);
-  const listen = useListen(player, search, {
+  const listen = useListen(playback, search, {
     ...span,
     ...(isFound && { toMs: Infinity }),
   });

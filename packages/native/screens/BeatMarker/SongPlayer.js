@@ -53,19 +53,19 @@ const Overview = ({ peaks, lengthMs, ms }) => {
   );
 };
 
-const FilePlayer = ({ song, player, peaks, tempo }) => {
+const FilePlayer = ({ song, playback, peaks, tempo }) => {
   const t = useTranslator();
-  const { track, isPlaying } = player;
-  const ms = useSecond(track.heardAt, isPlaying);
+  const { player, isPlaying } = playback;
+  const ms = useSecond(player.heardAt, isPlaying);
   return (
     <Card style={styles.card}>
-      <PlayButton isPlaying={isPlaying} onPress={track.toggle} />
+      <PlayButton isPlaying={isPlaying} onPress={player.toggle} />
       <SeekArea
         label={t('count.place')}
         ms={ms}
         toMs={song.durationMs}
-        onSeek={track.seek}
-        onStep={(step) => track.seek(track.heardAt() + step * STEP_MS)}
+        onSeek={player.seek}
+        onStep={(step) => player.seek(player.heardAt() + step * STEP_MS)}
         style={styles.wave}>
         {(draggedMs) => (
           <Overview
@@ -82,17 +82,17 @@ const FilePlayer = ({ song, player, peaks, tempo }) => {
   );
 };
 
-const LinkPlayer = ({ song, player, tempo }) => {
+const LinkPlayer = ({ song, playback, tempo }) => {
   const t = useTranslator();
   const openLink = useOpenLink(song);
-  const ms = useSecond(player.track.heardAt, player.isPlaying);
-  if (!player.isPlaying && !tempo) {
+  const ms = useSecond(playback.player.heardAt, playback.isPlaying);
+  if (!playback.isPlaying && !tempo) {
     return <PillButton kind="outline" {...openLink} />;
   }
   const stop = {
     icon: CircleStop,
     label: t('marker.link.stop'),
-    onPress: player.track.pause,
+    onPress: playback.player.pause,
   };
   return (
     <Card style={styles.card}>
@@ -101,16 +101,16 @@ const LinkPlayer = ({ song, player, tempo }) => {
           {song.title}
         </AppText>
         <AppText variant="note" tone="note" style={styles.time}>
-          {joinFacts(player.isPlaying && formatTime(ms), tempo)}
+          {joinFacts(playback.isPlaying && formatTime(ms), tempo)}
         </AppText>
       </Column>
-      <Chip {...(player.isPlaying ? stop : openLink)} />
+      <Chip {...(playback.isPlaying ? stop : openLink)} />
     </Card>
   );
 };
 
 /** Where the song is, and with `showsTempo` its BPM. */
-export const SongPlayer = ({ song, player, marking, showsTempo }) => {
+export const SongPlayer = ({ song, playback, marking, showsTempo }) => {
   const t = useTranslator();
   const Player = song.source === 'link' ? LinkPlayer : FilePlayer;
   const tempo = showsTempo
@@ -119,7 +119,7 @@ export const SongPlayer = ({ song, player, marking, showsTempo }) => {
   return (
     <Player
       song={song}
-      player={player}
+      playback={playback}
       peaks={marking.follower.peaks}
       tempo={tempo}
     />

@@ -5,29 +5,29 @@ import { useSecond } from '../../hooks/useSecond';
 import { Playhead } from './Playhead';
 
 /** Goes to the 1 of a later eight, or of an earlier one. */
-export const skipEights = (track, beatMap, eights) => {
+export const skipEights = (player, beatMap, eights) => {
   // A player can land a hair before the 1 that it was sent to.
-  const eight = eightAtTime(beatMap, track.heardAt() + 1);
-  track.seek(timeOfEight(beatMap, eight + eights));
+  const eight = eightAtTime(beatMap, player.heardAt() + 1);
+  player.seek(timeOfEight(beatMap, eight + eights));
 };
 
 /** A picture of part of the song under a playhead. A file song seeks in it. */
 export const Stretch = ({
   song,
-  player,
+  playback,
   marking,
   label,
   span,
   playheadStyle,
   children,
 }) => {
-  const ms = useSecond(player.track.heardAt, player.isPlaying);
+  const ms = useSecond(playback.player.heardAt, playback.isPlaying);
   const draw = (draggedMs) => (
     <>
       {children}
       <Playhead
         {...span}
-        player={player}
+        playback={playback}
         draggedMs={draggedMs}
         style={playheadStyle}
       />
@@ -45,8 +45,8 @@ export const Stretch = ({
       {...span}
       label={label}
       ms={ms}
-      onSeek={player.track.seek}
-      onStep={(eights) => skipEights(player.track, marking.beatMap, eights)}>
+      onSeek={playback.player.seek}
+      onStep={(eights) => skipEights(playback.player, marking.beatMap, eights)}>
       {draw}
     </SeekArea>
   );

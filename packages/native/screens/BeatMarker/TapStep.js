@@ -33,11 +33,11 @@ const describeTaps = (t, { draft, isSteady }) => {
   );
 };
 
-export const TapStep = ({ song, player, marking }) => {
+export const TapStep = ({ song, playback, marking }) => {
   const t = useTranslator();
   const isShort = useIsShort();
   const { draft, bpm } = marking;
-  const parts = { song, player, marking };
+  const parts = { song, playback, marking };
   const awaitsOne = hasBeats(draft) && !hasOne(draft) && !marking.isOutOfRange;
   return (
     <>

@@ -14,12 +14,12 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { skipEights } from './Stretch';
 
 /** Without a `click` to switch, the BPM takes its place. */
-export const Transport = ({ player, marking, click }) => {
+export const Transport = ({ playback, marking, click }) => {
   const t = useTranslator();
   const isNarrow = useIsNarrow();
-  const { track, isPlaying } = player;
+  const { player, isPlaying } = playback;
   const skipBy = useSteadyHandler((eights) =>
-    skipEights(track, marking.beatMap, eights),
+    skipEights(player, marking.beatMap, eights),
   );
   const skip = (eights, icon, name) => (
     <IconButton
@@ -32,11 +32,11 @@ export const Transport = ({ player, marking, click }) => {
     <Row gap={4}>
       <Row fills>
         <AppText variant="note" tone="note">
-          {formatTime(useSecond(track.heardAt, isPlaying))}
+          {formatTime(useSecond(player.heardAt, isPlaying))}
         </AppText>
       </Row>
       {skip(-1, SkipBack, 'previous')}
-      <PlayButton size={56} isPlaying={isPlaying} onPress={track.toggle} />
+      <PlayButton size={56} isPlaying={isPlaying} onPress={player.toggle} />
       {skip(1, SkipForward, 'next')}
       <Row fills justify="flex-end">
         {click ? (

@@ -15,20 +15,20 @@ const withClick = async (song, beatMap, signal) => {
 };
 
 /**
- * Keeps a click on the beats of `beatMap` mixed into the track, or none for
+ * Keeps a click on the beats of `beatMap` mixed into the player, or none for
  * null. Gives what went wrong, if the song could not be mixed.
  */
-export const useClick = (song, track, beatMap) => {
+export const useClick = (song, player, beatMap) => {
   const [clicked] = useDebounce(beatMap, SETTLE_MS);
   const [problem, setProblem] = useState(null);
 
   const mix = useEffectEvent(async (signal) => {
-    if ((track.getState().source?.clicked ?? null) === clicked) return;
+    if ((player.getState().source?.clicked ?? null) === clicked) return;
     const wav = clicked && (await withClick(song, clicked, signal));
     if (signal.aborted) return;
     setProblem(null);
-    signal.addEventListener('abort', track.stay);
-    await track.handOver({ song, wav, clicked });
+    signal.addEventListener('abort', player.cancelSwitch);
+    await player.switchTo({ song, wav, clicked });
   });
   useEffect(() => {
     const mixing = new AbortController();

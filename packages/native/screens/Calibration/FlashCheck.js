@@ -7,14 +7,14 @@ import { ProblemNotice } from '../../components/Notice';
 import { PlayButton } from '../../components/PlayButton';
 import { afterPaint } from '../../device/afterPaint';
 import { useFrameValue } from '../../hooks/useFrameValue';
-import { useTrack } from '../../hooks/useTrack';
+import { usePlayer } from '../../hooks/usePlayer';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const LIT_SHARE = 0.15;
 
-const Light = ({ track, isPlaying }) => {
+const Light = ({ player, isPlaying }) => {
   const isLit = useFrameValue(() => {
-    const click = clickAtTime(track.heardAt());
+    const click = clickAtTime(player.heardAt());
     return isPlaying && click >= 0 && click % 1 < LIT_SHARE;
   }, isPlaying);
   return (
@@ -30,21 +30,21 @@ const Light = ({ track, isPlaying }) => {
 /** Flashes when, by the saved delay, each click reaches the ear. */
 export const FlashCheck = () => {
   const t = useTranslator();
-  const { track, status, isPlaying, problem } = useTrack();
+  const { player, status, isPlaying, problem } = usePlayer();
   const isOn = isPlaying || status === 'loading';
   const play = () =>
-    track.load({ wav: afterPaint().then(calibrationWav) }, { plays: true });
+    player.load({ wav: afterPaint().then(calibrationWav) }, { plays: true });
   return (
     <>
       <ListCard>
         <ListRow
-          leading={<Light track={track} isPlaying={isPlaying} />}
+          leading={<Light player={player} isPlaying={isPlaying} />}
           title={t('trainer.calibration.check.title')}
           note={t('trainer.calibration.check.note')}
           control={
             <PlayButton
               isPlaying={isOn}
-              onPress={isOn ? track.release : play}
+              onPress={isOn ? player.release : play}
             />
           }
         />

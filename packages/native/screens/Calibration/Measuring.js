@@ -21,7 +21,7 @@ import { CalibrationPage } from './CalibrationPage';
 export const Measuring = ({ onFinish }) => {
   const t = useTranslator();
   const tapsMs = useRef([]);
-  const { track, stop } = usePlayThrough({
+  const { player, stop } = usePlayThrough({
     makeWav: calibrationWav,
     onEnd: ({ status, problem }) => {
       if (status === 'ended') onFinish(measureLatency(tapsMs.current));
@@ -29,7 +29,7 @@ export const Measuring = ({ onFinish }) => {
         onFinish(status === 'interrupted' ? { refusal: status } : { problem });
     },
   });
-  const clickNow = () => clickAtTime(track.clock.timeAt(performance.now()));
+  const clickNow = () => clickAtTime(player.clock.timeAt(performance.now()));
   const stage = useFrameValue(() =>
     clickNow() < LISTENING_CLICKS - 0.5 ? 'listen' : 'tap',
   );
@@ -49,7 +49,7 @@ export const Measuring = ({ onFinish }) => {
       <TapPad
         icon={stage === 'listen' ? Ear : Pointer}
         title={t('trainer.calibration.pad')}
-        onTap={(atMs) => tapsMs.current.push(track.clock.timeAt(atMs))}
+        onTap={(atMs) => tapsMs.current.push(player.clock.timeAt(atMs))}
       />
     </CalibrationPage>
   );

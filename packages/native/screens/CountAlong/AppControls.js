@@ -26,11 +26,11 @@ import { VoiceChip } from './VoiceChip';
 
 const Transport = () => {
   const t = useTranslator();
-  const track = useCountAlong((session) => session.track);
+  const player = useCountAlong((session) => session.player);
   const status = useCountAlong(({ playback }) => playback.status);
   const previous = useCountAlong((session) => neighboursOf(session).previous);
   const next = useCountAlong((session) => neighboursOf(session).next);
-  useFocusEffect(useCallback(() => onSpaceBar(track.toggle), [track]));
+  useFocusEffect(useCallback(() => onSpaceBar(player.toggle), [player]));
   return (
     <Row gap={22} justify="center">
       <IconButton
@@ -41,7 +41,7 @@ const Transport = () => {
       <PlayButton
         size={60}
         isPlaying={status === 'playing'}
-        onPress={track.toggle}
+        onPress={player.toggle}
       />
       <IconButton
         icon={SkipForward}

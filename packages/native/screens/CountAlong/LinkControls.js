@@ -17,7 +17,7 @@ import { VoiceChip } from './VoiceChip';
 export const LinkControls = () => {
   const t = useTranslator();
   const song = useCountAlong((session) => session.song);
-  const track = useCountAlong((session) => session.track);
+  const player = useCountAlong((session) => session.player);
   const openLink = useOpenLink(song);
   const moveTo = useCallback(
     (ms) => moveToEight(eightAtTime(song.beatMap, ms)),
@@ -35,7 +35,7 @@ export const LinkControls = () => {
           size={60}
           icon={Square}
           label={t('count.stop')}
-          onPress={track.pause}
+          onPress={player.pause}
         />
         <MoveEightChip eights={1} onMove={moveByEights} />
       </Row>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { EmptyState } from '../../components/EmptyState';
 import { PillButton } from '../../components/PillButton';
-import { TrackProblem } from '../../components/song/MissingFile';
+import { PlayerProblem } from '../../components/song/MissingFile';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useCountAlong } from '../../stores/countAlong/state';
 
@@ -10,14 +10,14 @@ import { useCountAlong } from '../../stores/countAlong/state';
 export const NoSound = () => {
   const t = useTranslator();
   const navigation = useNavigation();
-  const { song, track, playback } = useCountAlong();
+  const { song, player, playback } = useCountAlong();
   return (
     <>
       <EmptyState icon={VolumeX} title={t('count.noSound')} />
-      <TrackProblem
+      <PlayerProblem
         plays
         song={song}
-        track={track}
+        player={player}
         problem={playback.problem}
       />
       <PillButton

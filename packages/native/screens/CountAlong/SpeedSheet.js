@@ -13,8 +13,8 @@ const USUAL_PERCENTS = [least, 75, 100, most];
 export const SpeedSheet = ({ percent, onClose }) => {
   const t = useTranslator();
   const song = useCountAlong((session) => session.song);
-  const track = useCountAlong((session) => session.track);
-  const choose = (chosen) => track.setRate(chosen / 100);
+  const player = useCountAlong((session) => session.player);
+  const choose = (chosen) => player.setRate(chosen / 100);
   const labelOf = (value) => t('common.percent', { percent: value });
   const bpm = Math.round((song.bpm * percent) / 100);
   return (

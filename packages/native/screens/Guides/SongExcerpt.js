@@ -10,36 +10,36 @@ import { useIsOffline } from '../../hooks/useAvailability';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { usePracticeTime } from '../../hooks/usePracticeTime';
 import { useSong } from '../../hooks/useSong';
-import { useTrack } from '../../hooks/useTrack';
+import { usePlayer } from '../../hooks/usePlayer';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useCatalogueHealth } from '../../stores/catalogue';
 import { downloadSong } from '../../stores/downloads';
 import { ExampleCard } from './ExampleCard';
 
-const useExcerptTrack = (song, span) => {
+const useExcerptPlayback = (song, span) => {
   const navigation = useNavigation();
-  const { track, isPlaying, problem } = useTrack();
+  const { player, isPlaying, problem } = usePlayer();
   usePracticeTime(isPlaying);
 
   const isOver = useFrameValue(
-    () => isPlaying && track.heardAt() >= (span?.endMs ?? 0),
+    () => isPlaying && player.heardAt() >= (span?.endMs ?? 0),
     isPlaying,
   );
   useEffect(() => {
-    if (isOver) track.release();
-  }, [isOver, track]);
+    if (isOver) player.release();
+  }, [isOver, player]);
 
   const play = async () => {
     const held = await downloadSong(song);
     // The reader may have left while it downloaded.
     if (!held || !navigation.isFocused()) return;
-    track.load({ song: held }, { fromMs: span.startMs, plays: true });
+    player.load({ song: held }, { fromMs: span.startMs, plays: true });
   };
   return {
-    track,
+    player,
     isPlaying,
     problem,
-    toggle: isPlaying ? track.release : play,
+    toggle: isPlaying ? player.release : play,
   };
 };
 
@@ -50,10 +50,10 @@ export const SongExcerpt = ({ example: { songId, section }, caption }) => {
   const isOffline = useIsOffline();
   const isRefreshing = useCatalogueHealth((health) => health.isRefreshing);
   const span = song && spanOfExcerpt(song, section);
-  const { track, isPlaying, problem, toggle } = useExcerptTrack(song, span);
+  const { player, isPlaying, problem, toggle } = useExcerptPlayback(song, span);
 
   const heard = () =>
-    isPlaying && song ? positionAt(song, track.heardAt()) : {};
+    isPlaying && song ? positionAt(song, player.heardAt()) : {};
   const count = useFrameValue(() => heard().count, isPlaying);
   const name = useFrameValue(() => heard().section?.name, isPlaying);
   const isWithinReach = song?.fileUri || song?.isBundled || !isOffline;

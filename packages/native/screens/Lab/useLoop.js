@@ -5,7 +5,7 @@ import { wrap } from '@unocho/core/numbers';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { afterPaint } from '../../device/afterPaint';
-import { useTrack } from '../../hooks/useTrack';
+import { usePlayer } from '../../hooks/usePlayer';
 import { loadBank } from '../../playback';
 
 // A player's own looping leaves a gap, so each take hands over to the next.
@@ -16,13 +16,13 @@ const RENEW_WITH_MS_LEFT = 8000;
 // A dragged slider would otherwise call off each change before it is heard.
 const CHANGE_EVERY_MS = 300;
 
-const handOver = (track, piece, bank) => {
-  const { source } = track.getState();
+const switchTo = (player, piece, bank) => {
+  const { source } = player.getState();
   const takeMs = source?.piece === piece ? LATER_TAKE_MS : FIRST_TAKE_MS;
   const { wav, ...take } = renderLoop(piece, bank, takeMs);
   const next = { piece, ...take };
   const playing = source ?? next;
-  track.handOver(
+  player.switchTo(
     { wav, ...next },
     { placeOf: (ms) => placeInNextLoop(playing, next, ms) },
   );
@@ -30,7 +30,7 @@ const handOver = (track, piece, bank) => {
 
 /** Plays an eight of a piece without end, and follows changes to it. */
 export const useLoop = (piece) => {
-  const { track, status, isPlaying, problem } = useTrack();
+  const { player, status, isPlaying, problem } = usePlayer();
   const [error, setError] = useState(null);
   const wanted = useRef();
 
@@ -39,7 +39,7 @@ export const useLoop = (piece) => {
     afterPaint()
       .then(() => loadBank(instrumentsOf(asked)))
       .then((bank) => {
-        if (asked === wanted.current) handOver(track, asked, bank);
+        if (asked === wanted.current) switchTo(player, asked, bank);
         setError(null);
       })
       .catch(setError);
@@ -55,24 +55,24 @@ export const useLoop = (piece) => {
   useEffect(() => {
     if (!isPlaying) return;
     const timer = setInterval(() => {
-      if (track.getState().durationMs - track.heardAt() < RENEW_WITH_MS_LEFT)
+      if (player.getState().durationMs - player.heardAt() < RENEW_WITH_MS_LEFT)
         renew();
     }, RENEW_WITH_MS_LEFT / 3);
     return () => clearInterval(timer);
-  }, [isPlaying, track, renew]);
+  }, [isPlaying, player, renew]);
 
   /** How far the ear is through the eight, from 0 to 1, or null in silence. */
   const readShare = useCallback(() => {
-    const now = track.getState();
+    const now = player.getState();
     return now.status === 'playing'
-      ? wrap(beatAtTime(now.source.beatMap, track.heardAt()) / COUNTS, 1)
+      ? wrap(beatAtTime(now.source.beatMap, player.heardAt()) / COUNTS, 1)
       : null;
-  }, [track]);
+  }, [player]);
 
   return {
     isPlaying,
     isReady: !['empty', 'failed'].includes(status),
-    toggle: track.toggle,
+    toggle: player.toggle,
     readShare,
     renew,
     problem: error ?? problem,

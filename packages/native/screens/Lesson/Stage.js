@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Pattern } from '../../components/learning/Pattern';
-import { useExampleTrack } from '../../components/learning/useExampleTrack';
+import { useExamplePlayback } from '../../components/learning/useExamplePlayback';
 import { ProblemNotice } from '../../components/Notice';
 import { Touchable } from '../../components/Touchable';
 import { GRADIENTS, RADIUS, tightLine } from '../../config/theme';
@@ -53,7 +53,7 @@ const LiveCount = ({ readPlace, size }) => (
   </AppText>
 );
 
-const Sign = ({ player: { isOn, readPlace }, isByEar }) => {
+const Sign = ({ playback: { isOn, readPlace }, isByEar }) => {
   const { count, icon } = SIZES[useIsShort(TALL_WINDOW) ? 'short' : 'tall'];
   return (
     <Column aria-hidden style={[styles.sign, { height: count }]}>
@@ -75,8 +75,8 @@ const Sign = ({ player: { isOn, readPlace }, isByEar }) => {
 /** A large play button. Unless `isByEar`, it counts and shows the pattern. */
 export const Stage = ({ example, caption, playsAtOnce, isByEar }) => {
   const t = useTranslator();
-  const player = useExampleTrack(example);
-  const play = useEffectEvent(player.play);
+  const playback = useExamplePlayback(example);
+  const play = useEffectEvent(playback.play);
   useEffect(() => {
     if (playsAtOnce) play();
   }, [example, playsAtOnce]);
@@ -85,19 +85,19 @@ export const Stage = ({ example, caption, playsAtOnce, isByEar }) => {
     <>
       <Column gap={6} style={[styles.stage, !isByEar && styles.capped]}>
         <Touchable
-          label={t(`learn.example.${player.isOn ? 'pause' : 'play'}`, {
+          label={t(`learn.example.${playback.isOn ? 'pause' : 'play'}`, {
             caption,
           })}
-          onPress={player.toggle}
+          onPress={playback.toggle}
           style={styles.face}>
           <LinearGradient
             colors={GRADIENTS.deep}
             style={StyleSheet.absoluteFill}
           />
         </Touchable>
-        <Sign player={player} isByEar={isByEar} />
+        <Sign playback={playback} isByEar={isByEar} />
         <Row aria-hidden gap={6} style={styles.caption}>
-          {player.isOn && (
+          {playback.isOn && (
             <Icon isFilled as={Pause} tone="onColorNote" size={14} />
           )}
           <AppText variant="strong" tone="onColorNote">
@@ -105,10 +105,10 @@ export const Stage = ({ example, caption, playsAtOnce, isByEar }) => {
           </AppText>
         </Row>
       </Column>
-      <ProblemNotice error={player.problem} />
+      <ProblemNotice error={playback.problem} />
       {!isByEar && (
         <Card>
-          <Pattern example={example} player={player} />
+          <Pattern example={example} playback={playback} />
         </Card>
       )}
     </>

@@ -18,14 +18,14 @@ import { SectionCard } from './SectionCard';
 import { Timeline } from './Timeline/Timeline';
 import { Transport } from './Transport';
 import { useDraft } from './useDraft';
-import { usePlayer } from './usePlayer';
+import { useEditorPlayback } from './useEditorPlayback';
 
 const MapEditor = ({ song, navigation }) => {
   const t = useTranslator();
   const draft = useDraft(song);
-  const player = usePlayer(song, draft.reach);
+  const playback = useEditorPlayback(song, draft.reach);
   const cut = useSteadyHandler(draft.cut);
-  const add = useSteadyHandler(() => draft.add(player.track.heardAt()));
+  const add = useSteadyHandler(() => draft.add(playback.player.heardAt()));
   const allowLeaving = useLeaveGuard(draft.isChanged);
   useAwake();
 
@@ -71,8 +71,8 @@ const MapEditor = ({ song, navigation }) => {
       title={t('songs.detail.editMap')}
       actions={<UndoRedo {...draft.history} />}
       footer={footer}>
-      <Timeline song={song} draft={draft} player={player} />
-      <Transport song={song} player={player} onCut={cut} />
+      <Timeline song={song} draft={draft} playback={playback} />
+      <Transport song={song} playback={playback} onCut={cut} />
       {draft.selected ? (
         <SectionCard song={song} draft={draft} />
       ) : (

@@ -10,7 +10,7 @@ import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
-import { TrackProblem } from '../../components/song/MissingFile';
+import { PlayerProblem } from '../../components/song/MissingFile';
 import { MoveEightChip } from '../../components/song/MoveEightChip';
 import { roomForText } from '../../config/largeText';
 import { buzzForTap } from '../../device/haptics';
@@ -32,13 +32,13 @@ const ClockButton = ({ isPlaying, join, stop }) => {
   );
 };
 
-const LinkHelp = ({ song, player: { track, isPlaying, cueMs } }) => {
+const LinkHelp = ({ song, playback: { player, isPlaying, cueMs } }) => {
   const t = useTranslator();
   const openLink = useOpenLink(song);
   const moveByEights = (eights) => {
-    const ms = track.heardAt();
+    const ms = player.heardAt();
     const eight = eightAtTime(song.beatMap, ms) + eights;
-    if (eight >= 0) track.seek(sameCountIn(song.beatMap, ms, eight));
+    if (eight >= 0) player.seek(sameCountIn(song.beatMap, ms, eight));
   };
   const cue = eightAtTime(song.beatMap, cueMs) ? 'cueTime' : 'cueStart';
   return (
@@ -67,25 +67,25 @@ const LinkHelp = ({ song, player: { track, isPlaying, cueMs } }) => {
 };
 
 /** Plays the song, or follows it in another app, and cuts it as it goes. */
-export const Transport = memo(({ song, player, onCut }) => {
+export const Transport = memo(({ song, playback, onCut }) => {
   const t = useTranslator();
   const isNarrow = useIsNarrow();
-  const { track, isLink, isPlaying, problem } = player;
+  const { player, isLink, isPlaying, problem } = playback;
   const cut = () => {
     buzzForTap();
-    onCut(track.heardAt());
+    onCut(player.heardAt());
   };
   return (
     <>
       <Row gap={10}>
         {isLink ? (
-          <ClockButton {...player} />
+          <ClockButton {...playback} />
         ) : (
           <PlayButton
             size={52}
             isPlaying={isPlaying}
             isDisabled={Boolean(problem)}
-            onPress={track.toggle}
+            onPress={player.toggle}
           />
         )}
         <PillButton
@@ -96,8 +96,8 @@ export const Transport = memo(({ song, player, onCut }) => {
           onPress={cut}
         />
       </Row>
-      {isLink && <LinkHelp song={song} player={player} />}
-      <TrackProblem song={song} track={track} problem={problem} />
+      {isLink && <LinkHelp song={song} playback={playback} />}
+      <PlayerProblem song={song} player={player} problem={problem} />
     </>
   );
 });

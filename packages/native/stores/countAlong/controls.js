@@ -21,7 +21,7 @@ import {
 const { getState, setState } = useCountAlong;
 
 /** Goes to a time in the map. */
-export const seekTo = (ms) => getState().track.seek(ms + getState().nudgeMs);
+export const seekTo = (ms) => getState().player.seek(ms + getState().nudgeMs);
 
 export const nudge = (steps) => {
   const nudgeMs = getState().nudgeMs + steps * NUDGE_STEP_MS;
@@ -47,10 +47,10 @@ const loopFromLeadIn = (section) => {
 /** Goes to a section, taking a loop along, or with none to the start. */
 export const goToSection = (section) => {
   const looped = loopedSectionOf(getState());
-  const { song, track } = getState();
+  const { song, player } = getState();
   if (looped) loopFromLeadIn(section ?? looped);
   else if (section) seekTo(timeOfEight(song.beatMap, section.startCount));
-  else track.seek(0);
+  else player.seek(0);
 };
 
 /** Loops the section that is playing, or else the one that is nearest ahead. */
@@ -98,9 +98,9 @@ export const cueEight = (eight) =>
 
 // The tap says anew where the 1 is, so an earlier nudge no longer applies.
 const startOnEight = (eight, atMs) => {
-  const { song, track } = getState();
+  const { song, player } = getState();
   setState({ nudgeMs: 0 });
-  track.startAt(timeOfEight(song.beatMap, eight), atMs);
+  player.startAt(timeOfEight(song.beatMap, eight), atMs);
 };
 
 export const joinAt = (atMs) => startOnEight(joinEightOf(getState()), atMs);

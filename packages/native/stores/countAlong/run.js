@@ -4,10 +4,10 @@ import { translatorFor } from '@unocho/translations';
 import { shallow } from 'zustand/shallow';
 import { buzzForOne } from '../../device/haptics';
 import { keepAwake } from '../../device/keepAwake';
-import { setAlarm } from '../../playback/alarms';
+import { setTimer } from '../../playback/timers';
 import { createBeatTicker } from '../../playback/beatTicker';
 import { keepLooping } from '../../playback/looper';
-import { asPlaybackProblem } from '../../playback/trackState';
+import { asPlaybackProblem } from '../../playback/playerState';
 import { createVoice } from '../../playback/voice';
 import { showMessage } from '../dialogs';
 import { notePlayed, timePractice } from '../practice';
@@ -79,12 +79,12 @@ const giveUpVoice = (error) => {
 };
 
 const speakCounts = () => {
-  const { via, track } = getState();
+  const { via, player } = getState();
   // The voice has its own way to go to the ear, so it leaves that much earlier.
   const clock = withLatency(countClock, () => -readLatencyMs());
   const voice = createVoice(clock, {
     mixes: via === 'link',
-    onInterrupted: track.pause,
+    onInterrupted: player.pause,
     onError: giveUpVoice,
   });
   const stop = whenChanged(
@@ -112,16 +112,16 @@ const speakCounts = () => {
 
 const loopSection = () =>
   whenChanged(
-    (session) => [loopedSectionOf(session), session.playback.jumps],
+    (session) => [loopedSectionOf(session), session.playback.jumpCount],
     (session) => {
-      const { song, track } = session;
+      const { song, player } = session;
       const section = loopedSectionOf(session);
       if (!section) return;
       const span = loopSpan(song, section);
-      const ms = track.clock.timeAt(performance.now());
+      const ms = player.clock.timeAt(performance.now());
       const isInside =
         ms > span.startMs - LOOP_SLACK_MS && ms < span.endMs + LOOP_SLACK_MS;
-      if (isInside) return keepLooping(track, span);
+      if (isInside) return keepLooping(player, span);
       setState({ loopedId: null });
     },
   );
@@ -130,13 +130,13 @@ const endTappedCount = () =>
   whenChanged(
     ({ playback }) => playback,
     (session) => {
-      const { song, track, via } = session;
+      const { song, player, via } = session;
       if (via !== 'link' || !isCounting(session)) return;
       const end = () => {
-        track.pause();
-        track.seek(0);
+        player.pause();
+        player.seek(0);
       };
-      return setAlarm(end, countEndMs(song) - track.heardAt());
+      return setTimer(end, countEndMs(song) - player.heardAt());
     },
   );
 

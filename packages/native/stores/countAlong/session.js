@@ -2,8 +2,8 @@ import { timeOfEight } from '@unocho/core/beats';
 import { isOwnSong } from '@unocho/core/songs';
 import { shallow } from 'zustand/shallow';
 import { mayAutoplay } from '../../device/playerTraits';
-import { createTapTrack } from '../../playback/tapTrack';
-import { createTrack } from '../../playback/track';
+import { createLinkPlayer } from '../../playback/linkPlayer';
+import { createPlayer } from '../../playback/player';
 import { readLatencyMs } from '../profile';
 import { ownSongById, useSongs } from '../songs';
 import { runCount } from './run';
@@ -11,30 +11,31 @@ import { NO_SESSION, useCountAlong } from './state';
 
 const { getState, setState } = useCountAlong;
 
-export const closeCountAlong = () => getState().track?.release();
+export const closeCountAlong = () => getState().player?.release();
 
 // The song was edited, or given its audio again, while it was being counted.
 const adopt = (song) => {
-  const { savedSong, track, via } = getState();
+  const { savedSong, player, via } = getState();
   if (shallow(song, savedSong)) return;
   if (!song?.beatMap) return closeCountAlong();
   setState({ song, savedSong: song, resyncedAtMs: null, loopedId: null });
-  if (via === 'app' && song.fileUri !== savedSong.fileUri) track.load({ song });
+  if (via === 'app' && song.fileUri !== savedSong.fileUri)
+    player.load({ song });
 };
 
 const startSession = (song, via, cue) => {
   closeCountAlong();
-  const track =
+  const player =
     via === 'app'
-      ? createTrack({ readLatencyMs, onLockScreen: true })
-      : createTapTrack();
-  track.load({ song }, cue);
-  setState({ song, savedSong: song, via, track, playback: track.getState() });
+      ? createPlayer({ readLatencyMs, onLockScreen: true })
+      : createLinkPlayer();
+  player.load({ song }, cue);
+  setState({ song, savedSong: song, via, player, playback: player.getState() });
 
   const stops = [
     runCount(),
     useSongs.subscribe(() => isOwnSong(song) && adopt(ownSongById(song.id))),
-    track.subscribe((playback) => {
+    player.subscribe((playback) => {
       if (playback.status !== 'empty') return setState({ playback });
       stops.forEach((stop) => stop());
       setState(NO_SESSION);
@@ -47,7 +48,7 @@ const startSession = (song, via, cue) => {
  * given. A song that is being counted already carries on from where it is.
  */
 export const openCountAlong = (song, { via, section }) => {
-  const { savedSong, track, playback } = getState();
+  const { savedSong, player, playback } = getState();
   const isOpen = savedSong?.id === song.id && via === getState().via;
   const fromMs =
     section || via === 'link'
@@ -60,9 +61,9 @@ export const openCountAlong = (song, { via, section }) => {
   setState({ isDocked: false });
   if (!section) return;
   // In a music app, only a tap can say when that section comes.
-  if (via === 'link') track.pause();
-  track.seek(fromMs + getState().nudgeMs);
-  if (via === 'app') track.play();
+  if (via === 'link') player.pause();
+  player.seek(fromMs + getState().nudgeMs);
+  if (via === 'app') player.play();
 };
 
 /** Docks the count when its screen is left, unless there is nothing to go on with. */

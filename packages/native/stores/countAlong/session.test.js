@@ -46,7 +46,7 @@ describe('a song in the app', () => {
   test('a change to 75% makes no jump in the count', async () => {
     await countAlong(song, mambo);
     await wait(1000);
-    session().track.setRate(0.75);
+    session().player.setRate(0.75);
     await wait(4000);
     expect(log.shown).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 1]);
     expect(log.announced).toEqual(log.shown);
@@ -54,7 +54,7 @@ describe('a song in the app', () => {
 
   test('after JavaScript stalls across a 1, the next frame is right and nothing buzzes late', async () => {
     await countAlong(song);
-    await wait(950 - session().track.heardAt());
+    await wait(950 - session().player.heardAt());
     const { now } = performance;
     const stalled = jest
       .spyOn(performance, 'now')
@@ -173,7 +173,7 @@ describe('a song in a music app', () => {
     await wait(10_000);
     jest.setSystemTime(Date.now() + 20_000);
     AppState.addEventListener.mock.lastCall[1]('active');
-    expect(session().track.heardAt()).toBe(31_050);
+    expect(session().player.heardAt()).toBe(31_050);
     expect(place()).toEqual([7, 5]);
   });
 
@@ -185,15 +185,15 @@ describe('a song in a music app', () => {
     await join();
     await wait(ms - 50);
     controls.rejoinAt(performance.now());
-    expect(session().track.heardAt()).toBe(1000 + eight * 4000);
+    expect(session().player.heardAt()).toBe(1000 + eight * 4000);
   });
 
   test('it moves by an eight in phase, and starts again on the coming 1', async () => {
     await join();
     await wait(1200);
     controls.moveByEights(1);
-    expect(session().track.heardAt()).toBe(6250);
-    session().track.pause();
+    expect(session().player.heardAt()).toBe(6250);
+    session().player.pause();
     await wait(9000);
     controls.joinAt(performance.now());
     expect(place()).toEqual([2, 1]);

@@ -1,7 +1,7 @@
 import { withNudge } from '@unocho/core/clock';
 import { isCounted } from '@unocho/core/counting';
 import { create } from 'zustand';
-import { EMPTY_TRACK } from '../../playback/trackState';
+import { EMPTY_PLAYER } from '../../playback/playerState';
 
 export const NO_SESSION = {
   // The song as it is counted, which a re-sync makes differ from the saved one.
@@ -9,8 +9,8 @@ export const NO_SESSION = {
   savedSong: null,
   resyncedAtMs: null,
   via: null,
-  track: null,
-  playback: EMPTY_TRACK,
+  player: null,
+  playback: EMPTY_PLAYER,
   position: null,
   nudgeMs: 0,
   loopedId: null,
@@ -36,8 +36,8 @@ export const loopedSectionOf = ({ song, loopedId }) =>
 /** The time in the map that the dancer hears. */
 export const countClock = withNudge(
   {
-    timeAt: (atMs) => getState().track?.heardAt(atMs) ?? 0,
-    isRunning: () => Boolean(getState().track?.clock.isRunning()),
+    timeAt: (atMs) => getState().player?.heardAt(atMs) ?? 0,
+    isRunning: () => Boolean(getState().player?.clock.isRunning()),
   },
   () => getState().nudgeMs,
 );

@@ -38,8 +38,8 @@ const nextOneMs = () => {
   expect(voices()).toHaveLength(1);
   const [{ wav, positionMs }] = voices();
   const frame = wav.samples.indexOf(9000, Math.round(positionMs * 32));
-  const { track, playback } = session();
-  return track.heardAt() + (frame / 32 - positionMs) * playback.rate;
+  const { player, playback } = session();
+  return player.heardAt() + (frame / 32 - positionMs) * playback.rate;
 };
 
 const expectOneAt = (ms) => expect(Math.abs(nextOneMs() - ms)).toBeLessThan(6);
@@ -51,7 +51,7 @@ test('the voice follows seeks, the speed and the nudge', async () => {
   seekTo(29_200);
   await wait(2500);
   expectOneAt(33_000);
-  session().track.setRate(0.75);
+  session().player.setRate(0.75);
   await wait(3000);
   expectOneAt(37_000);
   nudge(1);
@@ -102,9 +102,9 @@ test('it is still in step after eleven minutes, and leaves nothing behind', asyn
 
 test('it stops with the song, and when it is switched off', async () => {
   await countAlong(song);
-  session().track.pause();
+  session().player.pause();
   expect(fakeAudio.audible()).toEqual([]);
-  session().track.play();
+  session().player.play();
   await wait(20);
   expect(voices()).toHaveLength(1);
   updateProfile({ voiceOn: false });

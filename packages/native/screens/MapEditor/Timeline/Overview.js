@@ -64,15 +64,15 @@ const Place = ({ viewport, ms, draggedMs, endMs }) => {
 };
 
 /** The whole song, with a frame on what the timeline shows. A press goes there. */
-export const Overview = ({ beatMap, sections, endMs, player, viewport }) => {
+export const Overview = ({ beatMap, sections, endMs, playback, viewport }) => {
   const t = useTranslator();
   const styles = useStyles();
-  const { heardAt } = player.track;
+  const { heardAt } = playback.player;
   const map = useMemo(() => ({ beatMap, sections }), [beatMap, sections]);
-  const ms = useSecond(heardAt, player.isPlaying);
+  const ms = useSecond(heardAt, playback.isPlaying);
   const go = useSteadyHandler((toMs) => {
     viewport.centreOn(toMs);
-    player.seek(toMs);
+    playback.seek(toMs);
   });
 
   return (

@@ -24,37 +24,40 @@ const useStyles = themedStyles(({ colors }) => ({
  * Where the song is. From the middle of the view on, it takes the view along;
  * once the user has scrolled it out of sight, it leaves them there.
  */
-export const Playhead = ({ viewport, player: { track, isPlaying, jumps } }) => {
+export const Playhead = ({
+  viewport,
+  playback: { player, isPlaying, jumpCount },
+}) => {
   const styles = useStyles();
   const turnsPages = useReducedMotion();
   useStore(viewport, ({ pxPerMs }) => pxPerMs);
   const px = useFrameValue(
     () =>
       PixelRatio.roundToNearestPixel(
-        pxOf(viewport.getState(), track.heardAt()),
+        pxOf(viewport.getState(), player.heardAt()),
       ),
     isPlaying,
   );
 
   const shownMs = useRef(0);
   useLayoutEffect(() => {
-    shownMs.current = track.heardAt();
+    shownMs.current = player.heardAt();
     viewport.reveal(shownMs.current);
-  }, [viewport, track, jumps]);
+  }, [viewport, player, jumpCount]);
   useLayoutEffect(() => {
-    if (isPlaying) viewport.reveal(track.heardAt());
-  }, [viewport, track, isPlaying]);
+    if (isPlaying) viewport.reveal(player.heardAt());
+  }, [viewport, player, isPlaying]);
 
   useLayoutEffect(() => {
     const view = viewport.getState();
-    const [beforeMs, ms] = [shownMs.current, track.heardAt()];
+    const [beforeMs, ms] = [shownMs.current, player.heardAt()];
     shownMs.current = ms;
     if (view.isHeld || !isInView(view, beforeMs)) return;
     if (!turnsPages && pxOf(view, beforeMs) > view.scrollPx + view.width / 2) {
       viewport.scrollBy((ms - beforeMs) * view.pxPerMs);
     }
     viewport.reveal(ms);
-  }, [viewport, track, turnsPages, px]);
+  }, [viewport, player, turnsPages, px]);
 
   return (
     <View style={[styles.playhead, { transform: [{ translateX: px }] }]} />

@@ -71,7 +71,7 @@ const useRevealSelected = (viewport, song, { selected, revision }) => {
 };
 
 /** The whole song at a glance, over a stretch of it to work on. */
-export const Timeline = ({ song, draft, player }) => {
+export const Timeline = ({ song, draft, playback }) => {
   const { peaks, problem } = useSongOutline(song);
   const [viewport] = useState(() => createViewport(draft.extent));
   const { eights, startMs, endMs } = draft.extent;
@@ -85,7 +85,7 @@ export const Timeline = ({ song, draft, player }) => {
   const waveHeight = song.fileUri && !problem ? fullHeight : NO_WAVE_HEIGHT;
   const height = RULER_HEIGHT + waveHeight + LANE_HEIGHT;
   const gestures = useGestures(viewport, ({ x }) =>
-    player.seek(viewport.msAt(x)),
+    playback.seek(viewport.msAt(x)),
   );
 
   const card = useRef(null);
@@ -103,7 +103,7 @@ export const Timeline = ({ song, draft, player }) => {
         beatMap={song.beatMap}
         sections={draft.sections}
         endMs={endMs}
-        player={player}
+        playback={playback}
         viewport={viewport}
       />
       <Draft value={draft}>
@@ -126,11 +126,11 @@ export const Timeline = ({ song, draft, player }) => {
                   song={song}
                   scroll={gestures.scroll}
                 />
-                <Playhead viewport={viewport} player={player} />
+                <Playhead viewport={viewport} playback={playback} />
               </Scrolled>
             </View>
           </GestureDetector>
-          <Toolbar viewport={viewport} song={song} player={player} />
+          <Toolbar viewport={viewport} song={song} playback={playback} />
         </Card>
       </Draft>
     </View>

@@ -20,10 +20,10 @@ const styles = StyleSheet.create({
   time: { flex: 1, marginLeft: 8 },
 });
 
-const Count = ({ song, player: { track, isPlaying } }) => {
+const Count = ({ song, playback: { player, isPlaying } }) => {
   const { colors } = useTheme();
   const count = useFrameValue(() => {
-    const place = positionAt(song, track.heardAt());
+    const place = positionAt(song, player.heardAt());
     return isPlaying || place.beat >= 0 ? place.count : null;
   }, isPlaying);
   return (
@@ -40,8 +40,8 @@ const Count = ({ song, player: { track, isPlaying } }) => {
   );
 };
 
-const Time = ({ song: { durationMs }, player: { track, isPlaying } }) => {
-  const time = useFrameValue(() => formatTime(track.heardAt()), isPlaying);
+const Time = ({ song: { durationMs }, playback: { player, isPlaying } }) => {
+  const time = useFrameValue(() => formatTime(player.heardAt()), isPlaying);
   return (
     <AppText variant="note" tone="note" numberOfLines={1} style={styles.time}>
       {durationMs ? `${time} / ${formatTime(durationMs)}` : time}
@@ -94,12 +94,12 @@ const ZoomButton = ({ viewport, heardAt, way }) => {
 };
 
 /** The count and the time at the playhead, and the buttons that move the view. */
-export const Toolbar = memo(({ viewport, song, player }) => {
-  const moving = { viewport, heardAt: player.track.heardAt };
+export const Toolbar = memo(({ viewport, song, playback }) => {
+  const moving = { viewport, heardAt: playback.player.heardAt };
   return (
     <Row gap={0} style={styles.bar}>
-      <Count song={song} player={player} />
-      <Time song={song} player={player} />
+      <Count song={song} playback={playback} />
+      <Time song={song} playback={playback} />
       <FollowButton {...moving} />
       <ZoomButton way="zoomOut" {...moving} />
       <ZoomButton way="zoomIn" {...moving} />

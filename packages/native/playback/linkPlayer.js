@@ -1,16 +1,20 @@
 import { createTapClock } from '@unocho/core/clock';
 import { AppState } from 'react-native';
-import { enterStage, leaveStage, takeStage } from './stage';
-import { createTrackState, EMPTY_TRACK } from './trackState';
+import {
+  registerPlayer,
+  unregisterPlayer,
+  pauseOtherPlayers,
+} from './openPlayers';
+import { createPlayerState, EMPTY_PLAYER } from './playerState';
 
 // Below this, the two clocks differ by their rounding.
 const SHORTEST_SLEEP_MS = 20;
 
 const wallLeadMs = () => Date.now() - performance.now();
 
-/** A song that plays in another app, with the face of a track. */
-export const createTapTrack = () => {
-  const { getState, setState, subscribe, is, jump } = createTrackState();
+/** A silent player for a song in another app: a clock that a tap starts. */
+export const createLinkPlayer = () => {
+  const { getState, setState, subscribe, is, jump } = createPlayerState();
   const clock = createTapClock();
   const heardAt = (atMs = performance.now()) => clock.timeAt(atMs);
   let appWatch;
@@ -26,7 +30,7 @@ export const createTapTrack = () => {
   };
 
   const startAt = (ms, atMs = performance.now()) => {
-    takeStage(track);
+    pauseOtherPlayers(player);
     clock.start(ms, atMs);
     watchForSleep();
     jump({ status: 'playing' });
@@ -53,14 +57,14 @@ export const createTapTrack = () => {
     jump();
   };
 
-  const track = {
+  const player = {
     getState,
     subscribe,
     clock,
     // Whoever tapped had already heard the sound, so no latency applies.
     heardAt,
     load: ({ song }, { fromMs = 0 } = {}) => {
-      enterStage(track);
+      registerPlayer(player);
       stopAt(fromMs);
       jump({ status: 'paused', source: { song }, durationMs: song.durationMs });
     },
@@ -72,9 +76,9 @@ export const createTapTrack = () => {
     seek,
     release: () => {
       stopAt(0);
-      leaveStage(track);
-      setState(EMPTY_TRACK);
+      unregisterPlayer(player);
+      setState(EMPTY_PLAYER);
     },
   };
-  return track;
+  return player;
 };

@@ -3,7 +3,7 @@ import { pieceOfExample, placeInExample } from '@unocho/core/learning';
 import { useMemo } from 'react';
 import { afterPaint } from '../../device/afterPaint';
 import { usePracticeTime } from '../../hooks/usePracticeTime';
-import { useTrack } from '../../hooks/useTrack';
+import { usePlayer } from '../../hooks/usePlayer';
 import { useLocale } from '../../hooks/useTranslator';
 import { loadBank } from '../../playback';
 
@@ -16,14 +16,14 @@ const wavOf = async (piece) => {
 };
 
 /** Plays an example, always from the top so that it counts in. */
-export const useExampleTrack = (example) => {
+export const useExamplePlayback = (example) => {
   const language = useLocale();
-  const { track, status, isPlaying, problem } = useTrack();
+  const { player, status, isPlaying, problem } = usePlayer();
   const layout = useMemo(() => layoutOf(example), [example]);
   usePracticeTime(isPlaying);
 
   const play = () =>
-    track.load(
+    player.load(
       { wav: wavOf(pieceOfExample(example, language)) },
       { plays: true },
     );
@@ -32,8 +32,8 @@ export const useExampleTrack = (example) => {
     isOn,
     problem,
     play,
-    toggle: isOn ? track.release : play,
+    toggle: isOn ? player.release : play,
     readPlace: () =>
-      isPlaying ? placeInExample(layout, track.heardAt()) : AT_REST,
+      isPlaying ? placeInExample(layout, player.heardAt()) : AT_REST,
   };
 };

@@ -1,8 +1,8 @@
 import { Problem } from '@unocho/core/problems';
 import { createStore } from 'zustand';
-import { tellOfClockChange } from './watchClocks';
+import { notifyPositionChange } from './positionChanges';
 
-export const EMPTY_TRACK = {
+export const EMPTY_PLAYER = {
   status: 'empty',
   problem: null,
   source: null,
@@ -10,15 +10,18 @@ export const EMPTY_TRACK = {
   seeksRoughly: false,
 };
 
-/** `jumps` counts the times that the clock has been moved. */
-export const createTrackState = () => {
-  const store = createStore(() => ({ ...EMPTY_TRACK, rate: 1, jumps: 0 }));
-  store.subscribe(tellOfClockChange);
+/** `jumpCount` counts the times that the clock has been moved. */
+export const createPlayerState = () => {
+  const store = createStore(() => ({ ...EMPTY_PLAYER, rate: 1, jumpCount: 0 }));
+  store.subscribe(notifyPositionChange);
   return {
     ...store,
     is: (status) => store.getState().status === status,
     jump: (changes) =>
-      store.setState(({ jumps }) => ({ ...changes, jumps: jumps + 1 })),
+      store.setState(({ jumpCount }) => ({
+        ...changes,
+        jumpCount: jumpCount + 1,
+      })),
   };
 };
 

@@ -2,23 +2,33 @@ import { withLatency } from '@unocho/core/clock';
 import { enterAudioMode } from './audioMode';
 import { prepareCrossOver } from './crossOver';
 import { openDeck } from './deck';
-import { enterStage, leaveStage, takeStage } from './stage';
-import { asPlaybackProblem, createTrackState, EMPTY_TRACK } from './trackState';
+import {
+  registerPlayer,
+  unregisterPlayer,
+  pauseOtherPlayers,
+} from './openPlayers';
+import {
+  asPlaybackProblem,
+  createPlayerState,
+  EMPTY_PLAYER,
+} from './playerState';
 
 // The bytes are in a file by now, and too many to keep.
 const withoutWav = ({ wav, ...rest }) => rest;
 
 /**
- * Something that plays in the app: see docs/playback.md. With `onLockScreen`,
- * its song shows there and can be resumed from there.
+ * Plays a song or a rendered wav. A player holds its controls (`load`, `play`,
+ * `pause`, `seek`, `switchTo`…), its place (`heardAt`, `clock`) and a state of
+ * `{ status, problem, source, durationMs, rate, seeksRoughly, jumpCount }`.
+ * With `onLockScreen`, its song shows there and can be resumed from there.
  */
-export const createTrack = ({ readLatencyMs, onLockScreen = false }) => {
-  const { getState, setState, subscribe, is, jump } = createTrackState();
+export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
+  const { getState, setState, subscribe, is, jump } = createPlayerState();
   let deck = null;
   let volume = 1;
   // Where and whether to start, while there is no deck yet to be told.
   let cue = { ms: 0, plays: false };
-  // Each load or hand-over outdates the one before it.
+  // Each load or switch outdates the one before it.
   let turn = 0;
 
   const clock = {
@@ -53,7 +63,7 @@ export const createTrack = ({ readLatencyMs, onLockScreen = false }) => {
     // After a call the system resumes every player, even a round that is over.
     else if (!onLockScreen) deck.pause();
     else {
-      takeStage(track);
+      pauseOtherPlayers(player);
       setState({ status: 'playing' });
     }
   };
@@ -77,7 +87,7 @@ export const createTrack = ({ readLatencyMs, onLockScreen = false }) => {
 
   const play = async () => {
     if (is('empty') || is('failed') || is('playing')) return;
-    takeStage(track);
+    pauseOtherPlayers(player);
     cue.plays = true;
     if (!deck) return;
     if (clock.timeAt(performance.now()) >= deck.durationMs) seek(0);
@@ -110,8 +120,8 @@ export const createTrack = ({ readLatencyMs, onLockScreen = false }) => {
   const load = async (source, { fromMs = 0, plays = false } = {}) => {
     const myTurn = eject();
     cue = { ms: Math.max(0, fromMs), plays };
-    (plays ? takeStage : enterStage)(track);
-    jump({ ...EMPTY_TRACK, status: 'loading', source: withoutWav(source) });
+    (plays ? pauseOtherPlayers : registerPlayer)(player);
+    jump({ ...EMPTY_PLAYER, status: 'loading', source: withoutWav(source) });
     const opened = await openOnTurn(source, myTurn);
     if (!opened) return;
     insert(opened);
@@ -123,7 +133,7 @@ export const createTrack = ({ readLatencyMs, onLockScreen = false }) => {
     else setState({ status: 'paused' });
   };
 
-  const handOver = async (source, { placeOf = (ms) => ms, atMs } = {}) => {
+  const switchTo = async (source, { placeOf = (ms) => ms, atMs } = {}) => {
     const placeNow = () => placeOf(clock.timeAt(performance.now()));
     if (!deck) return load(source, { fromMs: placeNow(), plays: cue.plays });
     const myTurn = ++turn;
@@ -163,19 +173,19 @@ export const createTrack = ({ readLatencyMs, onLockScreen = false }) => {
     jump({ durationMs, seeksRoughly, source: withoutWav(source) });
   };
 
-  const track = {
+  const player = {
     getState,
     subscribe,
     clock,
     heardAt: (atMs = performance.now()) => heard.timeAt(atMs),
     load,
-    handOver,
+    switchTo,
     play,
     pause,
     toggle: () => (is('playing') ? pause() : play()),
     seek,
-    /** Calls off a hand-over that has not crossed yet. */
-    stay: () => {
+    /** Calls off a switch that has not crossed yet. */
+    cancelSwitch: () => {
       if (deck) turn++;
     },
     setRate: (rate) => {
@@ -189,9 +199,9 @@ export const createTrack = ({ readLatencyMs, onLockScreen = false }) => {
     release: () => {
       eject();
       cue = { ms: 0, plays: false };
-      leaveStage(track);
-      setState(EMPTY_TRACK);
+      unregisterPlayer(player);
+      setState(EMPTY_PLAYER);
     },
   };
-  return track;
+  return player;
 };

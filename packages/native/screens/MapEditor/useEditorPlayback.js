@@ -3,23 +3,23 @@ import { countEndMs } from '@unocho/core/counting';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useSteadyHandler } from '../../hooks/useSteadyHandler';
-import { useSongTrack } from '../../hooks/useTrack';
+import { useSongPlayer } from '../../hooks/usePlayer';
 
 /**
- * The song's track, as the editor moves it. `onReach(eight)` hears how far a
+ * The song's player, as the editor moves it. `onReach(eight)` hears how far a
  * song in another app has played.
  */
-export const usePlayer = (song, onReach) => {
-  const { track, isPlaying, problem, jumps } = useSongTrack(song);
+export const useEditorPlayback = (song, onReach) => {
+  const { player, isPlaying, problem, jumpCount } = useSongPlayer(song);
   const isLink = song.source === 'link';
   const isFollowingApp = isLink && isPlaying;
 
   const eightNear = (ms) => Math.max(0, nearestEight(song.beatMap, ms));
-  const heardMs = () => Math.min(track.heardAt(), countEndMs(song));
+  const heardMs = () => Math.min(player.heardAt(), countEndMs(song));
   // A tap-started clock waits on a 1, since a 1 is what the user will tap.
-  const cue = (ms) => track.seek(timeOfEight(song.beatMap, eightNear(ms)));
+  const cue = (ms) => player.seek(timeOfEight(song.beatMap, eightNear(ms)));
   const stop = useSteadyHandler(() => {
-    track.pause();
+    player.pause();
     cue(heardMs());
   });
 
@@ -41,24 +41,24 @@ export const usePlayer = (song, onReach) => {
   }, [eight, isOver, isFollowingApp]);
 
   const seek = useSteadyHandler((ms) => {
-    if (!isLink) track.seek(Math.max(0, Math.min(ms, countEndMs(song))));
+    if (!isLink) player.seek(Math.max(0, Math.min(ms, countEndMs(song))));
     // The other app would play on, and the user would lose their place in it.
     else if (!isPlaying) cue(ms);
   });
-  const join = useSteadyHandler((atMs) => track.startAt(cueMs, atMs));
+  const join = useSteadyHandler((atMs) => player.startAt(cueMs, atMs));
 
   return useMemo(
     () => ({
-      track,
+      player,
       isPlaying,
       problem,
-      jumps,
+      jumpCount,
       isLink,
       cueMs,
       seek,
       stop,
       join,
     }),
-    [track, isPlaying, problem, jumps, isLink, cueMs, seek, stop, join],
+    [player, isPlaying, problem, jumpCount, isLink, cueMs, seek, stop, join],
   );
 };

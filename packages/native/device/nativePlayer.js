@@ -15,7 +15,7 @@ export const setMixesWithOthers = (mixes) =>
   });
 
 /** One expo-audio player, in milliseconds. */
-export const createPlayer = (uri, onStatus) => {
+export const createNativePlayer = (uri, onStatus) => {
   const player = createAudioPlayer(
     { uri },
     // Without the session kept, iOS closes it whenever one player pauses.

@@ -7,27 +7,27 @@ import { beatsBetween } from '@unocho/core/beats';
 import { isCounted } from '@unocho/core/counting';
 import { clamp } from '@unocho/core/numbers';
 import { runInSlices } from '@unocho/core/slices';
-import { sleep } from './alarms';
+import { sleep } from './timers';
 import { openDeck } from './deck';
 import { loadBank } from './soundBank';
 import { openSource } from './sources';
 
 // 19 MB, and the whole of most songs.
-const LONGEST_TAKE_MS = 5 * 60_000;
+const LONGEST_CLIP_MS = 5 * 60_000;
 const MARGIN_MS = 5000;
 
-// An alarm, since a new take may be needed where timers stop: in the background.
-const breathe = () => sleep(0);
+// Our own timer, since a new clip may be needed where timers stop: in the background.
+const betweenSlices = () => sleep(0);
 
 const render = async ({ beatMap, rate, endMs, ...words }, fromMs, toMs) => {
-  await breathe();
+  await betweenSlices();
   const bank = await loadBank([voiceInstrument(words.language)]);
   const beats = beatsBetween(beatMap, fromMs, Math.min(toMs, endMs))
     .filter(isCounted)
     .map(({ ms, count }) => ({ ms: (ms - fromMs) / rate, count }));
   const strokes = voiceStrokes(beats, words, bank);
   return runInSlices(mixWavInSteps(strokes, (toMs - fromMs) / rate), {
-    breathe,
+    betweenSlices,
   });
 };
 
@@ -36,8 +36,8 @@ const render = async ({ beatMap, rate, endMs, ...words }, fromMs, toMs) => {
  * one can be cued while the other speaks. It is rendered for the song's speed,
  * so the words themselves are never stretched.
  */
-export const openVoiceTake = (script, aroundMs) => {
-  const spanMs = LONGEST_TAKE_MS * script.rate;
+export const openVoiceClip = (script, aroundMs) => {
+  const spanMs = LONGEST_CLIP_MS * script.rate;
   const [firstMs, lastMs] = [-MARGIN_MS, script.endMs + 2 * MARGIN_MS];
   const latestFromMs = Math.max(firstMs, lastMs - spanMs);
   const fromMs = clamp(aroundMs - spanMs / 3, firstMs, latestFromMs);
