@@ -18,41 +18,82 @@ const SERVICES = {
   'deezer.com': 'Deezer',
   'deezer.page.link': 'Deezer',
   'tidal.com': 'Tidal',
-  'music.amazon.com': 'Amazon Music',
   'bandcamp.com': 'Bandcamp',
+};
+// Amazon has a host for each country.
+const AMAZON_HOST = /^music\.amazon\.(com|(com?\.)?[a-z]{2})$/;
+
+const COLLECTION_PATH =
+  /\/(albums?|(user-)?playlists?|artists?|sets|mix|stations?|channel|user|results|search)(\/|$)|^\/@[^/]+\/?$/;
+// Some services name a song as a part of its album.
+const SONG_IN_COLLECTION = /\/track\/|[?&](i|trackAsin)=/;
+
+const START_PARAMETERS = ['t', 'start', 'time_continue'];
+
+const knownServiceOf = ({ hostname }) => {
+  if (AMAZON_HOST.test(hostname)) return 'Amazon Music';
+  const hosts = Object.keys(SERVICES);
+  return SERVICES[hosts.find((host) => `.${hostname}`.endsWith(`.${host}`))];
 };
 
 /** The music service behind a link, or else the name of its site. */
 export const serviceOf = (link) => {
-  const host = new URL(link).hostname.replace(/^www\./, '');
-  const known = Object.keys(SERVICES).find((name) =>
-    `.${host}`.endsWith(`.${name}`),
-  );
-  return SERVICES[known] ?? host;
+  const url = new URL(link);
+  return knownServiceOf(url) ?? url.hostname.replace(/^www\./, '');
 };
 
-const refusal = (reason, details) =>
-  new Problem(`songs.problems.link.${reason}`, details);
-
-/** The https link in pasted text, which may hold a sentence around it. */
-export const readLink = (pasted) => {
-  if (pasted.length > MAX_LINK_TEXT_LENGTH) {
-    throw refusal('tooLong', { limit: MAX_LINK_TEXT_LENGTH });
+/** The link that opens a song at 0:00. On other sites, `t` may mean anything. */
+export const withoutStartTime = (link) => {
+  const url = new URL(link);
+  if (!knownServiceOf(url)) return link;
+  for (const name of START_PARAMETERS) {
+    if (url.searchParams.has(name)) url.searchParams.delete(name);
   }
-  // Chat apps wrap links in quotes and in invisible direction marks.
-  const text = pasted
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069“”‘’«»]/g, ' ')
-    .trim();
-  if (!text) throw refusal('required');
-  const links = find(text, 'url', { defaultProtocol: 'https' })
+  if (url.hash.startsWith('#t=')) url.hash = '';
+  return url.href;
+};
+
+const isCollection = (url) =>
+  Boolean(knownServiceOf(url)) &&
+  COLLECTION_PATH.test(url.pathname) &&
+  !SONG_IN_COLLECTION.test(url.pathname + url.search);
+
+// Chat apps put quotes, emoji and invisible direction marks right beside a link.
+const NOT_IN_A_LINK = /[^ -~\p{L}\p{N}\p{Mn}]|\ufe0f/gu;
+
+/** The links in a text, with the one that is likeliest to be the song's first. */
+const linksIn = (text) =>
+  find(text, 'url', { defaultProtocol: 'https' })
     // "Mr.Salsa" or "feat.la" in a title is not a link to a song.
-    .filter(({ value }) => value.includes('/'))
-    .map(({ href }) => href);
-  const secure = links.find(
-    (link) => /^https:\/\//i.test(link) && URL.canParse(link),
-  );
-  if (secure) return new URL(secure).href;
-  const hasOtherScheme =
-    links.length > 0 || /^(?!https:)[\w+.-]+:\S/i.test(text);
-  throw refusal(hasOtherScheme ? 'notHttps' : 'missing');
+    .filter(({ value, href }) => value.includes('/') && URL.canParse(href))
+    .map(({ value, href }) => {
+      const url = new URL(href);
+      const signs = [
+        value.includes('://'),
+        url.protocol === 'https:' && value.includes('://'),
+        knownServiceOf(url),
+        knownServiceOf(url) && !isCollection(url),
+      ];
+      return { url, rank: signs.filter(Boolean).length };
+    })
+    .sort((a, b) => b.rank - a.rank)
+    .map(({ url }) => url);
+
+const refusal = (reason) =>
+  new Problem(`songs.problems.link.${reason}`, { limit: MAX_LINK_TEXT_LENGTH });
+
+/** The https link to a song in pasted text, which may hold a sentence around it. */
+export const readLink = (pasted) => {
+  if (pasted.length > MAX_LINK_TEXT_LENGTH) throw refusal('tooLong');
+  if (!pasted.trim()) throw refusal('required');
+  const text = pasted.replace(NOT_IN_A_LINK, ' ').trim();
+  const [url] = linksIn(text);
+  if (url?.protocol !== 'https:') {
+    const hasOtherScheme = url || /^(?!https:)[\w+.-]+:\S/i.test(text);
+    throw refusal(hasOtherScheme ? 'notHttps' : 'missing');
+  }
+  if (isCollection(url)) throw refusal('notOneSong');
+  // An accent takes six characters once it is encoded.
+  if (url.href.length > MAX_LINK_TEXT_LENGTH) throw refusal('tooLong');
+  return withoutStartTime(url.href);
 };

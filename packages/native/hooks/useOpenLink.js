@@ -1,4 +1,4 @@
-import { serviceOf } from '@unocho/core/songs';
+import { serviceOf, withoutStartTime } from '@unocho/core/songs';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { openLink } from '../device/links';
 import { showMessage } from '../stores/dialogs';
@@ -12,7 +12,7 @@ export const useOpenLink = ({ link, title }) => {
     icon: ExternalLink,
     label: t('songs.link.open', { service: serviceOf(link) }),
     onPress: async () => {
-      if (!(await openLink(link)))
+      if (!(await openLink(withoutStartTime(link))))
         showMessage(t('songs.link.playManually', { title }));
     },
   };
