@@ -35,6 +35,7 @@ export const Screen = ({
   hasBack,
   isWide,
   hasNoControls,
+  hasDock = true,
   scrolls = true,
   banner,
   footer,
@@ -94,7 +95,7 @@ export const Screen = ({
           )}
           {footer && overflows && <View style={styles.edge} />}
           {footer && <View style={[column, styles.footer]}>{footer}</View>}
-          <DockedPlayer />
+          {hasDock && <DockedPlayer />}
         </View>
       </KeyboardAvoidingView>
     </View>

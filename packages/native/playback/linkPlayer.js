@@ -63,6 +63,7 @@ export const createLinkPlayer = () => {
     clock,
     // Whoever tapped had already heard the sound, so no latency applies.
     heardAt,
+    tappedAt: heardAt,
     load: ({ song }, { fromMs = 0 } = {}) => {
       registerPlayer(player);
       stopAt(fromMs);

@@ -1,4 +1,4 @@
-import { withLatency } from '@unocho/core/clock';
+import { soundDelayOf, withLatency } from '@unocho/core/clock';
 import { enterAudioMode } from './audioMode';
 import { prepareCrossOver } from './crossOver';
 import { openDeck } from './deck';
@@ -36,7 +36,7 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
       deck ? Math.min(deck.clock.timeAt(atMs), deck.durationMs) : cue.ms,
     isRunning: () => Boolean(deck?.clock.isRunning()),
   };
-  const heard = withLatency(clock, readLatencyMs);
+  const heard = withLatency(clock, () => soundDelayOf(readLatencyMs()));
 
   const eject = () => {
     deck?.release();
@@ -178,6 +178,7 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
     subscribe,
     clock,
     heardAt: (atMs = performance.now()) => heard.timeAt(atMs),
+    tappedAt: withLatency(clock, readLatencyMs).timeAt,
     load,
     switchTo,
     play,

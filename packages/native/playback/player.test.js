@@ -30,6 +30,14 @@ test('the heard time is the position, less the latency', async () => {
   expect(player.heardAt(performance.now() - 50)).toBeCloseTo(positionMs - 350);
 });
 
+test('a habit of tapping early moves taps, and not what is shown', async () => {
+  const player = await playing();
+  const [{ positionMs }] = fakeAudio.audible();
+  updateProfile({ latencyMs: -60 });
+  expect(player.heardAt()).toBeCloseTo(positionMs);
+  expect(player.tappedAt(performance.now() - 60)).toBeCloseTo(positionMs);
+});
+
 test('a seek is exact, and a change of speed keeps the pitch', async () => {
   const player = await playing();
   player.setRate(0.5);

@@ -73,7 +73,11 @@ export const Round = ({ round, title, onFinish }) => {
   });
   usePracticeTime(!isLoading);
 
-  const timeAt = (atMs) => player.heardAt(atMs) / plan.rate;
+  const timeAt = () => player.heardAt() / plan.rate;
+  const addTap = (atMs) =>
+    taps.setState(({ tapsMs }) => ({
+      tapsMs: [...tapsMs, player.tappedAt(atMs) / plan.rate],
+    }));
   const stage = useFrameValue(() => stageAt(plan, timeAt()));
   // A bar that is cut into eights, or sets off on a 1, would give the count away.
   const showsEights = plan.helps.numbers && plan.mode !== 'silent';
@@ -83,6 +87,7 @@ export const Round = ({ round, title, onFinish }) => {
     <Screen
       title={title}
       hasBack={false}
+      hasDock={false}
       actions={
         <HeaderAction icon={X} label={t('trainer.round.stop')} onPress={stop} />
       }>
@@ -102,9 +107,7 @@ export const Round = ({ round, title, onFinish }) => {
         icon={PAD_ICONS[stage] ?? Pointer}
         title={t(`trainer.pad.${plan.mode}`)}
         buzzes={stage !== 'muted'}
-        onTap={(atMs) =>
-          taps.setState(({ tapsMs }) => ({ tapsMs: [...tapsMs, timeAt(atMs)] }))
-        }
+        onTap={addTap}
       />
     </Screen>
   );

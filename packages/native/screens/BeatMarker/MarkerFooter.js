@@ -13,7 +13,7 @@ const StepButton = ({ song, playback, marking, step, task, goTo }) => {
     const onTap = (atMs) => {
       buzzForTap();
       const mark = song.source === 'link' ? startOnes : markOne;
-      marking.edit(mark, playback.player.heardAt(atMs));
+      marking.edit(mark, playback.player.tappedAt(atMs));
       if (!marking.isOutOfRange) goTo('one');
     };
     return (

@@ -80,7 +80,7 @@ export const MusicPad = ({ song, playback, marking, onTap, ...pad }) => {
   return (
     <TapPad
       {...pad}
-      onTap={(atMs) => onTap(player.heardAt(atMs), atMs)}
+      onTap={(atMs) => onTap(player.tappedAt(atMs), atMs)}
       {...(isLink
         ? padForLink(t, playback, marking, secondsToGo)
         : padForFile(t, playback))}

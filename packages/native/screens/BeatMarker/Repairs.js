@@ -38,7 +38,7 @@ export const Repairs = memo(({ player, isLink, hasPlace, marking, goTo }) => {
   const [pressed, setPressed] = useState(null);
 
   const onOne = (touchMs) => {
-    const ms = player.heardAt(touchMs);
+    const ms = player.tappedAt(touchMs);
     const isOneAlready = withOneFrom(beatMap, ms) === beatMap;
     if (!isOneAlready) repair('oneFrom', { ms });
     const outcome = isOneAlready ? 'oneAlready' : 'restarted';

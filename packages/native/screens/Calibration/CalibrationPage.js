@@ -9,6 +9,7 @@ export const CalibrationPage = ({ closeLabel, onClose, ...props }) => {
     <Screen
       title={t('trainer.calibration.title')}
       hasBack={false}
+      hasDock={false}
       actions={<HeaderAction icon={X} label={closeLabel} onPress={onClose} />}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { withLatency } from '@unocho/core/clock';
+import { soundDelayOf, withLatency } from '@unocho/core/clock';
 import { countEndMs, loopSpan } from '@unocho/core/counting';
 import { translatorFor } from '@unocho/translations';
 import { shallow } from 'zustand/shallow';
@@ -81,7 +81,7 @@ const giveUpVoice = (error) => {
 const speakCounts = () => {
   const { via, player } = getState();
   // The voice has its own way to go to the ear, so it leaves that much earlier.
-  const clock = withLatency(countClock, () => -readLatencyMs());
+  const clock = withLatency(countClock, () => -soundDelayOf(readLatencyMs()));
   const voice = createVoice(clock, {
     mixes: via === 'link',
     onInterrupted: player.pause,
