@@ -37,6 +37,7 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
     isRunning: () => Boolean(deck?.clock.isRunning()),
   };
   const heard = withLatency(clock, () => soundDelayOf(readLatencyMs()));
+  const tapped = withLatency(clock, readLatencyMs);
 
   const eject = () => {
     deck?.release();
@@ -178,7 +179,7 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
     subscribe,
     clock,
     heardAt: (atMs = performance.now()) => heard.timeAt(atMs),
-    tappedAt: withLatency(clock, readLatencyMs).timeAt,
+    tappedAt: (atMs = performance.now()) => tapped.timeAt(atMs),
     load,
     switchTo,
     play,
