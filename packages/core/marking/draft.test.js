@@ -16,12 +16,14 @@ import {
   addTap,
   applyRepairs,
   continuesRun,
+  displacedSections,
   hasBeats,
   hasOne,
   lastHeardOneMs,
   latestOnes,
   markOne,
   newDraft,
+  pressOne,
   scaleTempo,
   shortPhrases,
   startOnes,
@@ -45,11 +47,51 @@ test('it takes eight taps and a 1, and a bounce is not a tap', () => {
   assert.equal(hasOne(markOne(eight, 5000)), true);
 });
 
-test('a tap after more than 2.5 s starts a new run, but waiting for the 1 erases nothing', () => {
+test('a tap after more than 2.5 s starts a new run, which replaces the taps only once it is whole', () => {
   const draft = tapped(evenly(8, 500));
   assert.equal(tap(draft, 7000).taps.length, 9);
-  assert.deepEqual(tap(draft, 7001).taps, [7001]);
-  assert.deepEqual(markOne(draft, 60_000).taps, draft.taps);
+  const next = range(8).map((at) => 7001 + at * 400);
+  assert.deepEqual(next.slice(0, 7).reduce(tap, draft).taps, draft.taps);
+  assert.deepEqual(next.reduce(tap, markOne(draft, 5000)), tapped(next));
+  assert.deepEqual(tap(tapped([1000, 1500]), 7001).taps, [7001]);
+});
+
+test('waiting for the 1 erases nothing, even with a press on the pad', () => {
+  const draft = tapped(evenly(8, 500));
+  assert.deepEqual(markOne(tap(draft, 56_000), 60_000).taps, draft.taps);
+});
+
+test('a stray tap leaves a saved map and its repairs alone', () => {
+  const draft = addRepair(newDraft(steadyBeatMap(120, 0)), { kind: 'swap' });
+  const { savedMap, repairs } = tap(draft, 1000);
+  assert.deepEqual([savedMap, repairs], [draft.savedMap, draft.repairs]);
+});
+
+test('a finger that keeps time after "This is 1" leaves the 1, and a later press moves it', () => {
+  const presses = [5000, 5500, 6000, 6500];
+  const draft = presses.reduce(pressOne, tapped(evenly(8, 500)));
+  assert.equal(countAt(mapOf(draft), 5000), 1);
+  assert.equal(continuesRun(draft, pressOne(draft, 7000)), true);
+  assert.equal(countAt(mapOf(pressOne(draft, 9500)), 9500), 1);
+});
+
+test('on a half-tempo map with the 1 on the 5, Swap and 2× repair both in either order', () => {
+  const swap = (draft) => addRepair(draft, { kind: 'swap' });
+  const nudge = (draft) => addRepair(draft, { kind: 'shift', by: 10 });
+  const double = (draft) => scaleTempo(draft, 2);
+  const halve = (draft) => scaleTempo(draft, 0.5);
+  const slow = steadyBeatMap(75, 1600);
+  for (const [edits, count] of [
+    [[swap, double], 1],
+    [[double, swap], 1],
+    [[swap, nudge, double], 1],
+    [[swap, double, halve, double], 1],
+    [[swap, swap, double], 5],
+  ]) {
+    const draft = edits.reduce((made, edit) => edit(made), newDraft(slow));
+    const map = applyRepairs(slow, draft.repairs);
+    assert.deepEqual([map.bpm, countAt(map, 32_000)], [150, count]);
+  }
 });
 
 test('a seek between two taps starts a new run', () => {
@@ -107,7 +149,9 @@ test('someone who taps as they step, leaving out 4 and 8, gets the right map', (
 test('a run of taps is one step to undo, and so is a run of 1s', () => {
   const draft = tapped(evenly(8, 500));
   assert.equal(continuesRun(draft, tap(draft, 5000)), true);
-  assert.equal(continuesRun(draft, tap(draft, 9000)), false);
+  const next = tap(draft, 9000);
+  assert.equal(continuesRun(draft, next), false);
+  assert.equal(continuesRun(next, tap(next, 9500)), true);
   const first = startOnes(draft, 5000);
   assert.equal(continuesRun(draft, first), false);
   assert.equal(continuesRun(first, tapOne(first, 9000)), true);
@@ -185,16 +229,17 @@ test('any run of repairs leaves a song that can be saved and counted', () => {
       assert.ok(v.is(SongSchema, saved), where);
 
       const beats = beatsBetween(map, 0, SONG_MS);
-      const isSound = ({ beat, ms, count }) =>
+      const isValid = ({ beat, ms, count }) =>
         count >= 1 && count <= 8 && beatAtTime(map, ms) === beat;
-      assert.ok(beats.every(isSound), where);
+      assert.ok(beats.every(isValid), where);
       assert.ok(Math.min(...gapsOf(beats.map(({ ms }) => ms))) > 0, where);
 
       const edges = saved.sections.flatMap((each) => [
         each.startCount,
         each.endCount,
       ]);
-      assert.equal(saved.sections.length, song.sections.length, where);
+      const { removed } = displacedSections(song, map);
+      assert.equal(saved.sections.length + removed.length, 5, where);
       assert.ok(
         gapsOf(edges).every((eights, at) => eights >= (at % 2 ? 0 : 1)),
         where,

@@ -25,7 +25,7 @@ import {
   withoutRestart,
   withStartAt,
 } from './ones.js';
-import { withNewBeats } from './sections.js';
+import { displacedSections, withNewBeats } from './sections.js';
 
 const SONG_MS = 180_000;
 const STEADY = steadyBeatMap(120, 0);
@@ -199,11 +199,40 @@ test('sections keep their lengths when 1 and 5 are swapped', () => {
   assert.deepEqual(withNewBeats(swapped, LIVE), song);
 });
 
-test('no section is lost when the music starts after it', () => {
+const displacedNames = (song, beatMap) =>
+  Object.values(displacedSections(song, beatMap)).map((sections) =>
+    sections.map(({ name }) => name),
+  );
+
+test('a later start pushes no section along, and names those that it costs', () => {
   const song = linkSong({ beatMap: STEADY, sections: SECTIONS });
-  assert.deepEqual(eightsOf(withNewBeats(song, withStartAt(STEADY, 20_000))), [
-    ['intro', 0, 1],
-    ['cuerpo', 1, 7],
+  const started = withStartAt(STEADY, 20_000);
+  assert.deepEqual(eightsOf(withNewBeats(song, started)), [
+    ['cuerpo', 0, 7],
     ['coro', 9, 17],
   ]);
+  assert.deepEqual(displacedNames(song, started), [['intro'], ['cuerpo']]);
+});
+
+test('½× names the sections that longer eights would move, and the others come back whole with 2×', () => {
+  const sections = [
+    ['intro', 0, 3],
+    ['break', 3, 4],
+    ['cuerpo', 4, 8],
+    ['coro', 8, 10],
+  ];
+  const song = linkSong({ beatMap: STEADY, sections });
+  const halved = withTempoScaled(STEADY, 0.5);
+  assert.deepEqual(displacedNames(song, halved), [[], ['intro', 'break']]);
+  const back = withNewBeats(withNewBeats(song, halved), STEADY);
+  assert.deepEqual(eightsOf(back).slice(2), sections.slice(2));
+});
+
+test('moving the 1 displaces no section, however short', () => {
+  const sections = range(30).map((eight) => ['coro', eight, eight + 1]);
+  const song = linkSong({ beatMap: steadyBeatMap(120, 1700), sections });
+  for (const by of [-3, -1, 1, 4]) {
+    const moved = withOnesMoved(song.beatMap, by);
+    assert.deepEqual(displacedNames(song, moved), [[], []], `by ${by}`);
+  }
 });
