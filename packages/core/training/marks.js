@@ -1,6 +1,9 @@
-import { withoutBounces } from '../beats/index.js';
+import { beatAtTime, withoutBounces } from '../beats/index.js';
+import { gapsOf, mean, standardDeviation } from '../numbers/index.js';
 
 const RIGHT_BEAT_SHARE = 0.25;
+// In beats. A tap that follows sooner than this is no new count.
+const SHORTEST_COUNT = 0.6;
 
 /** How near a tap has to be for the dancer to be told "on time". */
 export const ON_TIME_MS = 25;
@@ -16,12 +19,40 @@ const timingOf = (offsetMs, beatMs) => {
   return offsetMs < 0 ? 'early' : 'late';
 };
 
+// A dancer who drifts far enough in silence meets the beats again, but on the
+// wrong count. So their own count is followed from each tap to the next.
+const withDriftMissed = (beatMap, marks) => {
+  let last;
+  return marks.map((mark) => {
+    const { beat, isMuted } = mark.target;
+    const place = beatAtTime(beatMap, mark.ms);
+    if (!isMuted || !last) last = { place, beat };
+    else if (place - last.place >= SHORTEST_COUNT) {
+      last = { place, beat: last.beat + Math.round(place - last.place) };
+    }
+    return last.beat === beat ? mark : { ...mark, timing: 'off' };
+  });
+};
+
+const withStraysMissed = (marks) => {
+  const farthestFirst = [...marks].sort(
+    (a, b) => Math.abs(b.offsetMs) - Math.abs(a.offsetMs),
+  );
+  const nearest = new Map(farthestFirst.map((mark) => [mark.target, mark]));
+  return marks.map((mark) =>
+    nearest.get(mark.target) === mark
+      ? mark
+      : { ...mark, timing: 'off', isStray: true },
+  );
+};
+
 /**
  * The taps that are scored, each with its nearest target. `timing` is 'onTime',
- * 'early' or 'late' on the right beat, and 'off' elsewhere.
+ * 'early' or 'late' on the right beat, and 'off' elsewhere. A tap `isStray` if
+ * its target has a nearer one.
  */
-export const markTaps = (plan, tapsMs) =>
-  withoutBounces(tapsMs)
+export const markTaps = (plan, tapsMs) => {
+  const marks = withoutBounces(tapsMs)
     .filter((ms) => plan.opensMs <= ms && ms < plan.closesMs)
     .map((ms) => {
       const target = nearestTarget(plan, ms);
@@ -29,13 +60,28 @@ export const markTaps = (plan, tapsMs) =>
       const timing = timingOf(offsetMs, target.beatMs);
       return { ms, target, offsetMs, timing };
     });
+  return withStraysMissed(withDriftMissed(plan.beatMap, marks));
+};
 
-/** Targets hit, each once, out of the larger of the taps and the targets. */
+export const isHit = ({ timing }) => timing !== 'off';
+
+/** Targets hit, out of the larger of the taps and the targets. */
 export const tallyOf = ({ targets }, marks, isCounted = () => true) => {
   const aimed = marks.filter(({ target }) => isCounted(target));
-  const hits = aimed.filter(({ timing }) => timing !== 'off');
   return {
-    right: new Set(hits.map(({ target }) => target)).size,
+    right: aimed.filter(isHit).length,
     total: Math.max(aimed.length, targets.filter(isCounted).length),
+  };
+};
+
+/** The mean offset and the steadiness of taps, without the stray ones. */
+export const timingFiguresOf = (marks) => {
+  const offsetsMs = marks
+    .filter(({ isStray }) => !isStray)
+    .map(({ offsetMs }) => offsetMs);
+  return {
+    meanOffsetMs: mean(offsetsMs),
+    // A gap played, less the gap between its targets, is a change of offset.
+    steadinessMs: standardDeviation(gapsOf(offsetsMs)) ?? 0,
   };
 };

@@ -1,7 +1,8 @@
-import { timeOfBeat } from '../beats/index.js';
-import { clamp, gapsOf, mean, standardDeviation } from '../numbers/index.js';
-import { markTaps, tallyOf } from './marks.js';
-import { suspectsLatency, verdictOf } from './verdict.js';
+import { beatAtTime, COUNTS } from '../beats/index.js';
+import { clamp } from '../numbers/index.js';
+import { isHit, markTaps, tallyOf, timingFiguresOf } from './marks.js';
+import { suspicionsOf } from './suspicions.js';
+import { verdictOf } from './verdict.js';
 
 export const LEAST_TAPS = 8;
 
@@ -15,35 +16,41 @@ const talliesOf = (plan, marks) => {
   );
 };
 
-// A dancer who is a beat ahead all the way taps once before scoring opens. That
-// tap counts towards the eight, so that they hear what went wrong.
-const hasJumpedTheStart = ({ beatMap, startBeat, opensMs }, tapsMs) =>
-  tapsMs.some(
-    (ms) => timeOfBeat(beatMap, startBeat - 0.5) <= ms && ms < opensMs,
-  );
+// A dancer on the wrong counts may tap once before scoring opens, or after it
+// closes. That tap counts towards the eight, so that they hear what went wrong.
+const hasMissOutside = ({ beatMap, opensMs, closesMs }, tapsMs, marks) => {
+  const isAnEightApart = (a, b) => {
+    const beats = Math.abs(beatAtTime(beatMap, a) - beatAtTime(beatMap, b));
+    return Math.round(beats) === COUNTS;
+  };
+  return tapsMs
+    .filter((ms) => ms < opensMs || ms >= closesMs)
+    .some((ms) =>
+      marks.some((mark) => !isHit(mark) && isAnEightApart(mark.ms, ms)),
+    );
+};
 
 /** The result of a round that was played to its end. */
 export const scoreRound = (plan, tapsMs) => {
   const marks = markTaps(plan, tapsMs);
-  const taps = marks.length + (hasJumpedTheStart(plan, tapsMs) ? 1 : 0);
+  const taps = marks.length + (hasMissOutside(plan, tapsMs, marks) ? 1 : 0);
   if (taps < LEAST_TAPS) return { status: 'incomplete', taps };
 
-  const offsetsMs = marks.map(({ offsetMs }) => offsetMs);
   const { right, total } = tallyOf(plan, marks);
   const accuracy = right / total;
-  const meanOffsetMs = mean(offsetsMs);
-  // A gap played, less the gap between its targets, is a change of offset.
-  const steadinessMs = standardDeviation(gapsOf(offsetsMs));
+  const { meanOffsetMs, steadinessMs } = timingFiguresOf(marks);
   const timing = 100 - Math.abs(meanOffsetMs) / 2 - steadinessMs / 2;
-  const figures = { marks, meanOffsetMs, steadinessMs };
+  const verdict = verdictOf(plan, marks);
   return {
-    ...figures,
     status: 'complete',
+    marks,
     taps,
+    meanOffsetMs,
+    steadinessMs,
     score: Math.round(clamp(timing, 0, 100) * accuracy),
     beatAccuracyPct: accuracy * 100,
-    verdict: verdictOf(plan, { ...figures, accuracy }),
-    suspectsLatency: suspectsLatency(plan, marks),
+    verdict,
+    ...suspicionsOf(plan, marks, verdict),
     tallies: talliesOf(plan, marks),
     targets: plan.targets,
     bpm: plan.bpm,

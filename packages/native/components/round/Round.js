@@ -64,9 +64,10 @@ export const Round = ({ round, title, onFinish }) => {
   const { player, isLoading, stop } = usePlayThrough({
     makeWav: () => wavOf(plan, language),
     rate: plan.rate,
+    // Once the last beat is scored, nothing that ends the music loses the round.
     onEnd: (ending) =>
       onFinish(
-        ending.status === 'ended'
+        ending.status === 'ended' || ending.heardMs / plan.rate >= plan.closesMs
           ? scoreRound(plan, taps.getState().tapsMs)
           : ending,
       ),

@@ -23,15 +23,12 @@ const styles = StyleSheet.create({
   reason: { maxWidth: 290 },
 });
 
-const sentenceOf = (t, { code, played, mode, beats }) =>
-  t(
-    `trainer.verdicts.${code}`,
-    played && {
-      count: beats,
-      played: listCounts(t, played),
-      wanted: t(`trainer.subjects.${mode}`),
-    },
-  );
+const sentenceOf = (t, { code, count, played, mode }) =>
+  t(`trainer.verdicts.${code}`, {
+    count,
+    played: played && listCounts(t, played),
+    wanted: mode && t(`trainer.subjects.${mode}`),
+  });
 
 const Figure = ({ value, unit }) => (
   <Card

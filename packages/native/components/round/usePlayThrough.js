@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useAwake } from '../../hooks/useAwake';
@@ -6,19 +7,21 @@ import { usePlayer } from '../../hooks/usePlayer';
 const ENDINGS = { ended: 'ended', paused: 'interrupted', failed: 'failed' };
 
 /**
- * Plays a wav once, from mounting. `onEnd({ status, problem })` is called once,
- * with 'ended', 'stopped', 'interrupted' or 'failed'.
+ * Plays a wav once, from mounting. `onEnd({ status, problem, heardMs })` is
+ * called once, with 'ended', 'stopped', 'interrupted' or 'failed'.
  */
 export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
   const { player, status, problem } = usePlayer();
+  const navigation = useNavigation();
   const isOver = useRef(false);
   useAwake();
 
   const end = (ending) => {
     if (isOver.current) return;
     isOver.current = true;
+    const heardMs = player.heardAt();
     player.pause();
-    onEnd({ status: ending, problem });
+    onEnd({ status: ending, problem, heardMs });
   };
   const endUnasked = useEffectEvent(end);
   const begin = useEffectEvent(() => {
@@ -34,6 +37,11 @@ export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
     });
     return () => leaving.remove();
   }, []);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => endUnasked('stopped')),
+    [navigation],
+  );
 
   useEffect(() => {
     if (status in ENDINGS) endUnasked(ENDINGS[status]);

@@ -42,7 +42,9 @@ const Outcome = ({ latencyMs, refusal, problem }) => {
   ) : (
     <Notice
       kind="good"
-      text={t('trainer.calibration.measured', { ms: latencyMs })}
+      text={t(`trainer.calibration.${latencyMs < 0 ? 'early' : 'measured'}`, {
+        ms: Math.abs(latencyMs),
+      })}
     />
   );
 };
@@ -53,6 +55,7 @@ export const CalibrationDialog = () => {
   const latencyMs = useProfile((profile) => profile.latencyMs);
   const [isMeasuring, setIsMeasuring] = useState(false);
   const [outcome, setOutcome] = useState({});
+  const isSet = 'latencyMs' in outcome;
   const inMs = (ms) => t('trainer.ms', { ms });
   const measure = () => setIsMeasuring(true);
 
@@ -62,26 +65,26 @@ export const CalibrationDialog = () => {
     setIsMeasuring(false);
   };
 
+  const setByHand = (ms) => {
+    setLatency(ms);
+    setOutcome(isSet ? { latencyMs: ms } : {});
+  };
+
   if (isMeasuring) return <Measuring onFinish={finish} />;
 
-  const buttons =
-    'latencyMs' in outcome ? (
-      <Row>
-        <PillButton
-          fills
-          kind="outline"
-          label={t('trainer.calibration.again')}
-          onPress={measure}
-        />
-        <PillButton
-          fills
-          label={t('common.done')}
-          onPress={navigation.goBack}
-        />
-      </Row>
-    ) : (
-      <PillButton label={t('trainer.calibration.start')} onPress={measure} />
-    );
+  const buttons = isSet ? (
+    <Row>
+      <PillButton
+        fills
+        kind="outline"
+        label={t('trainer.calibration.again')}
+        onPress={measure}
+      />
+      <PillButton fills label={t('common.done')} onPress={navigation.goBack} />
+    </Row>
+  ) : (
+    <PillButton label={t('trainer.calibration.start')} onPress={measure} />
+  );
   return (
     <CalibrationPage
       closeLabel={t('common.close')}
@@ -101,7 +104,7 @@ export const CalibrationDialog = () => {
           canLower={latencyMs > MIN_LATENCY_MS}
           canRaise={latencyMs < MAX_LATENCY_MS}
           onStep={(step) =>
-            setLatency(
+            setByHand(
               clamp(latencyMs + step * STEP_MS, MIN_LATENCY_MS, MAX_LATENCY_MS),
             )
           }
@@ -112,7 +115,7 @@ export const CalibrationDialog = () => {
           options={SHORTCUTS_MS}
           labelOf={inMs}
           value={latencyMs}
-          onChange={setLatency}
+          onChange={setByHand}
         />
       </Group>
       <FlashCheck />

@@ -1,3 +1,4 @@
+import { timeOfEight } from '@unocho/core/beats';
 import { joinFacts } from '@unocho/core/songs';
 import { roundOf, tipFor } from '@unocho/core/training';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -7,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
+import { CheckOneNotice } from '../../components/round/CheckOneNotice';
 import { Round } from '../../components/round/Round';
 import { RoundResult } from '../../components/round/RoundResult';
 import { Screen } from '../../components/Screen';
@@ -78,6 +80,12 @@ export const RoundScreen = ({ navigation }) => {
         </Buttons>
       }>
       {song && isFileMissing(result.problem) && <MissingFile song={song} />}
+      {song && result.suspectsMap && (
+        <CheckOneNotice
+          song={song}
+          atMs={timeOfEight(song.beatMap, setup.fromEight)}
+        />
+      )}
     </RoundResult>
   );
 };
