@@ -14,6 +14,7 @@ const USAGE = `Usage: npm run catalogue:publish -- MAP.unocho.json [options]
   --link URL         where the song is in a music app (default: the map's link)
   --id ID            its id (default: from its title); an id in use is replaced
   --premium, --free  whether it is locked (default: as before, or free)
+  --clave CLAVE      its clave, such as 2-3,son or 3-2,rumba (default: as before)
   --bundle           also make it the song that ships inside the app
   --folder FOLDER    the catalogue to add it to (default: packages/catalogue/content)`;
 
@@ -23,6 +24,7 @@ const OPTIONS = {
   audio: TEXT,
   link: TEXT,
   id: TEXT,
+  clave: TEXT,
   folder: TEXT,
   premium: SWITCH,
   free: SWITCH,
@@ -44,11 +46,13 @@ const publish = async () => {
   const { audio, link, id, folder, premium, free, bundle, help } = values;
   if (help) return USAGE;
   if (positionals.length !== 1 || (premium && free)) throw new Error(USAGE);
+  const [claveDirection, claveType] = values.clave?.split(',') ?? [];
   const entry = await publishSong({
     map: fileAt(positionals[0], MAX_SHARED_BYTES),
     audio: audio && fileAt(audio, MAX_AUDIO_BYTES),
     link,
     id,
+    clave: { claveDirection, claveType },
     premium: free ? false : premium,
     folder: resolve(folder ?? CONTENT_FOLDER),
     bundleInto: bundle && BUNDLED_FOLDER,

@@ -57,7 +57,7 @@ const describeAudio = (audio, song) => {
   };
 };
 
-const entryOf = ({ map, audio, link, id, premium }) => {
+const entryOf = ({ map, audio, link, id, premium, clave }) => {
   const [shared, ...others] = readSharedMaps(map);
   demand(
     !others.length,
@@ -69,6 +69,7 @@ const entryOf = ({ map, audio, link, id, premium }) => {
     id: id ?? idOf(shared.title),
     link: link === undefined ? shared.link : readLink(link),
     premium: Boolean(premium),
+    ...clave,
   };
   const draft = { ...song, ...(audio && describeAudio(audio, song)) };
   // Read back as the app will read it.
@@ -105,6 +106,8 @@ const addSong = async ({ folder, bundleInto, ...song }) => {
   );
   // Correcting a premium song must not give it away.
   entry.premium = song.premium ?? replaced?.premium ?? false;
+  entry.claveDirection ??= replaced?.claveDirection;
+  entry.claveType ??= replaced?.claveType;
   demand(
     !bundleInto || (entry.download?.url.endsWith('.m4a') && !entry.premium),
     'The song inside the app must be free, with m4a audio.',

@@ -69,6 +69,14 @@ test('a replaced song keeps its place and its lock, and drops its old audio', as
   assert.ok(!existsSync(join(content.folder, old.download.url)));
 });
 
+test('a song keeps its clave through a correction', async () => {
+  const clave = { claveDirection: '3-2', claveType: 'rumba' };
+  await content.publish({}, { id: 'tambora', clave });
+  await content.publish({ sections: [] }, { id: 'tambora' });
+  const [{ claveDirection, claveType }] = content.entries();
+  assert.deepEqual({ claveDirection, claveType }, clave);
+});
+
 test('a corrected map keeps the audio that it shares with the old one', async () => {
   await content.publish({ sections: [] }, { id: 'tambora' });
   assertIsAudioOf(content.entries()[0], content.tamboraPath);
@@ -81,6 +89,7 @@ for (const [what, song, options, reason] of [
   ['a song with no beats', { beatMap: null }, {}, /no beats/],
   ['several songs', {}, { map: { name: 'all', bytes: backup } }, /several/],
   ['no audio and no link', {}, { audio: undefined }, /audio or a link/],
+  ['half a clave', {}, { clave: { claveType: 'son' } }, /both its direction/],
   ['an http link', {}, { link: 'http://example.com/a' }, /notHttps/],
   ['another edit', {}, { audio: longerEdit }, /made on 20 s/],
   ['a map past the end', { beatMap: steadyBeatMap(60, 15_000) }, {}, /ended/],

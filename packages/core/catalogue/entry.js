@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { CLAVE_DIRECTIONS, CLAVE_TYPES } from '../band/index.js';
 import { BpmSchema, LONGEST_SONG_MS, steadyBeatMap } from '../beats/index.js';
 import { colorSections } from '../sections/index.js';
 import { SharedSongSchema } from '../sharing/index.js';
@@ -48,6 +49,8 @@ export const EntrySchema = v.pipe(
       v.minValue(-LONGEST_SONG_MS),
       v.maxValue(LONGEST_SONG_MS),
     ),
+    claveDirection: v.optional(v.picklist(CLAVE_DIRECTIONS)),
+    claveType: v.optional(v.picklist(CLAVE_TYPES)),
     premium: v.boolean(),
     download: v.nullish(DownloadSchema, null),
   }),
@@ -58,6 +61,10 @@ export const EntrySchema = v.pipe(
   v.check(
     ({ download, durationMs }) => !download || durationMs !== null,
     'A song with audio needs its durationMs',
+  ),
+  v.check(
+    ({ claveDirection, claveType }) => !claveDirection === !claveType,
+    'A clave needs both its direction and its type',
   ),
 );
 

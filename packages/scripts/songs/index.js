@@ -4,10 +4,11 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { eightsOf } from '@unocho/core/band';
 import { writeSharedMaps } from '@unocho/core/sharing';
 import { recordSoundsOf } from '../sounds/instruments.js';
 import { openSoundFont } from '../sounds/soundFont.js';
-import { mapOfScore, notesOfScore } from './arrange.js';
+import { mapOfScore, notesOfScore, pieceOf } from './arrange.js';
 import { SONG_RECIPES } from './guests.js';
 import { ARTIST, BUNDLED_SCORE, SCORES } from './scores/index.js';
 import { bankOf, mixSong, writeSong } from './studio.js';
@@ -40,8 +41,10 @@ const release = (score) => {
   const mapFile = join(folder, `${id}.unocho.json`);
   writeSong(mixSong(notes, song, bank), audioFile, song);
   writeFileSync(mapFile, writeSharedMaps([song]));
+  const [{ claveDirection, claveType }] = eightsOf(pieceOf(score));
   const flags = [
     ...['--audio', audioFile, '--id', id, premium ? '--premium' : '--free'],
+    ...(claveType ? ['--clave', `${claveDirection},${claveType}`] : []),
     ...(score === BUNDLED_SCORE ? ['--bundle'] : []),
   ];
   execFileSync(process.execPath, [PUBLISH, mapFile, ...flags], {

@@ -72,6 +72,12 @@ for (const score of SCORES) {
       });
     });
 
+    test('is published with the clave of every eight, if it has one', () => {
+      const claveOf = (each) => [each.claveDirection, each.claveType];
+      for (const eight of eights)
+        assert.deepEqual(claveOf(song), claveOf(eight));
+    });
+
     test('has a melody that fills its eights and dwells on no clash', () => {
       for (const { melody } of eights) {
         assert.ok([16, 32].includes(lettersOf(melody).length), melody);
