@@ -21,7 +21,7 @@ const CORE_LAYERS = `
   marking following counting clock
   catalogue sharing sections profile songs storage
   band audio waveform
-  dances beats slices numbers problems
+  dances beats touch slices numbers problems
 `.match(/\w+/g);
 
 const APP_LAYERS = `

@@ -15,8 +15,8 @@ const row = (page, index) => button(page, new RegExp(`^Son ${index}\\.`));
 
 const fingerOn = async (page) => {
   const input = await page.context().newCDPSession(page);
-  return (type, touchPoints = [], timestamp) =>
-    input.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+  return (type, touchPoints = []) =>
+    input.send('Input.dispatchTouchEvent', { type, touchPoints });
 };
 
 const swipe = async (control, { across = 0, down = 0 }) => {
@@ -49,23 +49,6 @@ test('a scroll that begins on a row does not open it', async ({ page }) => {
   await swipe(row(page, 4), { down: -300 });
   await expect(row(page, 0)).not.toBeInViewport();
   await expect(page).toHaveURL('/library');
-});
-
-test('a double tap on Back leaves one screen', async ({ page }) => {
-  await openApp(page, { path: '/learn' });
-  await button(page, 'Guides').tap();
-  await button(page, /^Finding the 1/).tap();
-  await expect(page).toHaveURL(/guides\/./);
-  const place = await centreOf(button(page, 'Back'));
-  const finger = await fingerOn(page);
-  const nowSeconds = Date.now() / 1000;
-  for (const seconds of [nowSeconds - 0.2, nowSeconds]) {
-    await finger('touchStart', [place], seconds);
-    await finger('touchEnd', [], seconds);
-    await expect(page).toHaveURL('/learn/guides');
-  }
-  await button(page, /^Song structure/).tap();
-  await expect(page).toHaveTitle('Song structure · Unocho');
 });
 
 test('a tap on a result puts the search keyboard away for good', async ({

@@ -55,11 +55,11 @@ test('a double tap does not carry on into the question that it brought up', asyn
   await press('Settings', 'tab');
   for (const [name, timestamp] of [
     ['Delete all my data', 1000],
-    ['Delete everything', 1200],
+    ['Delete everything', 1450],
   ]) {
-    const currentTarget = await screen.findByRole('button', { name });
+    const control = await screen.findByRole('button', { name });
     const nativeEvent = { timestamp, pageX: 200, pageY: 500 };
-    fireEvent.press(currentTarget, { currentTarget, nativeEvent });
+    fireEvent.press(control, { nativeEvent });
   }
   expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
 });

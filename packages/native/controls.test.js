@@ -1,5 +1,7 @@
+import { LISTENING_CLICKS, timeOfClick } from '@unocho/core/calibration';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
+import { useProfile } from './stores/profile';
 import { launch, press, wait } from './testing/launch';
 
 const onAndroid = (...args) => Platform.OS === 'android' && test(...args);
@@ -42,6 +44,31 @@ test('an error is spoken as well as shown', async () => {
   await press('Save and mark the beats');
   const [spoken] = AccessibilityInfo.announceForAccessibility.mock.lastCall;
   expect(screen.getAllByRole('alert').at(-1)).toHaveTextContent(spoken);
+});
+
+test('one more tap after calibration does not replace what was measured', async () => {
+  await launch();
+  await press('Settings', 'tab');
+  await press(/Sound delay/);
+  await press('Measure by tapping');
+  const touch = () => ({
+    nativeEvent: { timestamp: performance.now(), pageX: 187, pageY: 450 },
+  });
+  const pad = () => screen.queryByRole('button', { name: /^Tap / });
+  await wait(timeOfClick(LISTENING_CLICKS) + 40);
+  while (pad()) {
+    fireEvent(pad(), 'responderStart', touch());
+    await wait(timeOfClick(1) - timeOfClick(0));
+  }
+  const { latencyMs } = useProfile.getState();
+  const chip = screen.getByRole('radio', { name: /^150\sms/ });
+  fireEvent.press(chip, touch());
+  expect(useProfile.getState().latencyMs).toBe(latencyMs);
+  expect(latencyMs).not.toBe(150);
+
+  await wait(2000);
+  fireEvent.press(chip, touch());
+  expect(useProfile.getState().latencyMs).toBe(150);
 });
 
 onAndroid('Back closes a sheet, and not its screen', async () => {

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { newProfile } from '@unocho/core/profile';
+import { pressLikeAPerson } from './finger.js';
 import { watchPlayers } from './sound.js';
 import { savedCopy, storeFiles } from './storage.js';
 
@@ -10,6 +11,7 @@ export const test = base.extend({
   page: async ({ page }, use) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    await pressLikeAPerson(page);
     await use(page);
     expect(errors).toEqual([]);
   },
@@ -33,6 +35,7 @@ export const openApp = async (
     savedCopy(state),
   ]);
   await watchPlayers(page);
+  await pressLikeAPerson(page);
   await page.route(
     '**/blank',
     (route) => route.fulfill({ contentType: 'text/html' }),

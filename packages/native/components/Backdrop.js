@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tween } from '../device/Tween';
+import { Touchable } from './Touchable';
 
 // Its first frame is what answers the press, so that frame must show.
 const FIRST_OPACITY = 0.5;
@@ -22,7 +23,8 @@ export const Dimming = () => (
 
 /** Takes a press beside a sheet or a dialog. */
 export const Backdrop = ({ onPress }) => (
-  <Pressable
+  <Touchable
+    role="none"
     aria-hidden
     tabIndex={-1}
     onPress={onPress}

@@ -11,6 +11,7 @@ export const PlayButton = ({ isPlaying, ...props }) => {
       isIconFilled
       icon={isPlaying ? Pause : Play}
       label={t(isPlaying ? 'common.pause' : 'common.play')}
+      purpose="play or pause"
       {...props}
     />
   );

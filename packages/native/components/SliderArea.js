@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { TOUCH } from '../config/theme';
+import { useIsMeant } from '../hooks/useIsMeant';
 import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import { adjustable } from './adjustable';
 import { GestureCover } from './GestureCover';
@@ -32,6 +33,11 @@ export const SliderArea = ({
   const choose = useSteadyHandler(
     (touch, isDone) => isDone && onChoose(shareAt(touch)),
   );
+  const isMeant = useIsMeant();
+  const tap = useSteadyHandler((touch, isDone) => {
+    const { absoluteX: x, absoluteY: y } = touch;
+    choose(touch, isDone && isMeant({ x, y, atMs: performance.now() }));
+  });
   const [gesture] = useState(() =>
     Gesture.Race(
       Gesture.Pan()
@@ -41,7 +47,7 @@ export const SliderArea = ({
         .onUpdate(drag)
         .onEnd(choose)
         .onFinalize(letGo),
-      Gesture.Tap().runOnJS(true).onEnd(choose),
+      Gesture.Tap().runOnJS(true).onEnd(tap),
     ),
   );
 

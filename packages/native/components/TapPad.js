@@ -68,6 +68,8 @@ export const TapPad = ({
     <View style={[styles.pad, style]}>
       <Touchable
         label={title}
+        // Its title may change between two beats.
+        purpose="tap"
         accessibilityHint={hint}
         onTap={tap}
         isDisabled={isDisabled}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { TOUCH } from '../config/theme';
 import { eventTimeMs } from '../device/eventTime';
+import { useIsMeant } from '../hooks/useIsMeant';
 import { useSteadyHandler } from '../hooks/useSteadyHandler';
 
 const styles = StyleSheet.create({
@@ -13,12 +14,20 @@ const styles = StyleSheet.create({
 
 const ACTIVATE = [{ name: 'activate' }];
 
+// A browser's click has a `timeStamp`, and no `detail` if a key caused it.
+const tapOf = ({ pageX, pageY, timeStamp, timestamp = timeStamp, detail }) =>
+  timestamp === undefined || detail === 0
+    ? {}
+    : { x: pageX, y: pageY, atMs: eventTimeMs(timestamp) };
+
 // Pressable reports a touch late, and misses a second finger.
-const TimedPressable = ({ onTap, disabled, style, ...props }) => {
+const TimedPressable = ({ onTap, purpose, disabled, style, ...props }) => {
+  const isMeant = useIsMeant(purpose);
   const [pressed, setPressed] = useState(false);
   const onTouchDown = ({ nativeEvent }) => {
     setPressed(true);
-    onTap(eventTimeMs(nativeEvent.timestamp));
+    const tap = { ...tapOf(nativeEvent), isTimed: true };
+    if (isMeant(tap)) onTap(tap.atMs);
   };
   const onKeyDown = (event) => {
     if (disabled || event.repeat || !['Enter', ' '].includes(event.key)) return;
@@ -44,8 +53,11 @@ const TimedPressable = ({ onTap, disabled, style, ...props }) => {
 };
 
 // With steady handlers, a new `onPress` alone does not render the Pressable.
-const ReleasedPressable = ({ onPress, role, disabled, ...props }) => {
-  const press = useSteadyHandler(() => onPress());
+const ReleasedPressable = ({ onPress, purpose, role, disabled, ...props }) => {
+  const isMeant = useIsMeant(purpose);
+  const press = useSteadyHandler((event) => {
+    if (isMeant(tapOf(event?.nativeEvent ?? {}))) onPress();
+  });
   // On web, Pressable answers the space bar only as a button.
   const pressOnSpace = useSteadyHandler((event) => {
     if (event.key !== ' ' || role === 'button' || disabled) return;
@@ -66,9 +78,12 @@ const ReleasedPressable = ({ onPress, role, disabled, ...props }) => {
 /**
  * What every control is made of. `onPress` fires on release. Where timing
  * matters, `onTap(atMs)` fires at touch-down, with the touch's own time.
+ * Neither fires if the control has just appeared under a tapping finger, or has
+ * just changed its `purpose`, which is its label unless another is given.
  */
 export const Touchable = ({
   label,
+  purpose = label,
   role = 'button',
   isDisabled,
   style,
@@ -79,6 +94,7 @@ export const Touchable = ({
     <Control
       role={role}
       aria-label={label}
+      purpose={purpose}
       disabled={isDisabled}
       style={({ pressed }) => [
         styles.target,

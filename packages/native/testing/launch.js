@@ -6,8 +6,8 @@ import { documents } from '../device/files';
 import { phoneFaultsIn } from './phoneFaults';
 import { passTime } from './time';
 
-// A screen or a sheet is whole a frame after it opens.
-const OPENING_MS = 20;
+// Work that waits for a paint begins a frame after its press.
+const FRAME_MS = 20;
 
 /** Starts the whole app on a phone that has used it before. */
 export const launch = async ({
@@ -32,7 +32,7 @@ export const relaunch = async () => {
   render(<App />);
   await wait(0);
   await screen.findAllByRole('heading');
-  await wait(OPENING_MS);
+  await wait(FRAME_MS);
 };
 
 export const wait = (ms) => act(() => passTime(ms));
@@ -43,7 +43,7 @@ export const press = async (name, role = 'button') => {
   expect(phoneFaultsIn(screen.toJSON())).toEqual([]);
   fireEvent.press(control);
   await wait(0);
-  await wait(OPENING_MS);
+  await wait(FRAME_MS);
 };
 
 /** Touches a timed control, stamped as the phone would stamp it. */

@@ -40,7 +40,7 @@ const EdgeStepper = memo(({ edge, eight, beatMap, onStep, ...limits }) => {
   );
 });
 
-const Actions = memo(({ isFirst, isLast, onGo, onDelete }) => {
+const Actions = memo(({ id, isFirst, isLast, onGo, onDelete }) => {
   const t = useTranslator();
   const action = (icon, key, props) => (
     <IconButton
@@ -60,7 +60,7 @@ const Actions = memo(({ isFirst, isLast, onGo, onDelete }) => {
         isDisabled: isLast,
         onPress: () => onGo(1),
       })}
-      {action(Trash, 'delete', { onPress: onDelete })}
+      {action(Trash, 'delete', { purpose: id, onPress: onDelete })}
     </>
   );
 });
@@ -80,6 +80,7 @@ export const SectionCard = ({ song, draft }) => {
           {t('editor.section.title', { length: formatLength(song, selected) })}
         </GroupTitle>
         <Actions
+          id={selected.id}
           isFirst={index === 0}
           isLast={index === sections.length - 1}
           onGo={go}
