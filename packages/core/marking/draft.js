@@ -70,8 +70,11 @@ export const hasOne = ({ savedMap, proposal, oneMs, repairs, isConfirmed }) =>
 export const hasMovedOnes = ({ repairs }) =>
   repairs.some(({ kind }) => !FINE_REPAIRS.includes(kind));
 
-export const hasUnsavedWork = ({ taps, repairs }) =>
-  taps.length > 1 || repairs.length > 0;
+export const hasUnsavedWork = (draft, song) =>
+  Boolean(draft.proposal) ||
+  draft.taps.length > 1 ||
+  draft.repairs.length + draft.clearedMs.length > 0 ||
+  (Boolean(draft.savedMap) && draft.isConfirmed !== draftOf(song).isConfirmed);
 
 const runWithTap = (run, ms, gapMs) => {
   const dueMs = run.at(-1) + gapMs;

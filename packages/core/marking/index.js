@@ -1,6 +1,9 @@
+export { clearDoubt, runUpTo, shortPhraseIn } from './doubts.js';
 export * from './draft.js';
 export { offGridMs } from './grid.js';
+export * from './marking.js';
 export { shortPhrases, withOneFrom, withOneThroughout } from './ones.js';
+export { chooseOther, chooseOwn, hasChosenOther } from './question.js';
 export * from './repairs.js';
 export * from './sections.js';
 export * from './slip.js';

@@ -1,0 +1,120 @@
+import { isTempoInRange } from '../beats/index.js';
+import { fitLine, readTaps } from '../following/index.js';
+import { colorSections } from '../sections/index.js';
+import { withSections } from '../songs/index.js';
+import { openDoubts } from './doubts.js';
+import { hasMovedOnes, hasOne, isTapped } from './draft.js';
+import { agreesWith, chooseOwn, questionAbout } from './question.js';
+import { applyRepairs } from './repairs.js';
+import { carrySections, withNewBeats } from './sections.js';
+import { scaledBpm } from './tempo.js';
+
+// The same taps must give the very same map, or every repair is made again.
+const lines = new WeakMap();
+
+const lineOf = ({ taps, oneMs, scale }) => {
+  const known = lines.get(taps);
+  if (known?.oneMs === oneMs && known.scale === scale) return known.line;
+  const line = fitLine({ taps, oneMs, scale });
+  lines.set(taps, { oneMs, scale, line });
+  return line;
+};
+
+const firstMapOf = (draft, followed) =>
+  isTapped(draft)
+    ? (followed?.beatMap ?? lineOf(draft))
+    : (draft.savedMap ?? draft.proposal?.beatMap ?? null);
+
+// What the sound alone says. Taps rule the tempo, so it must fit them.
+const hearingFor = (draft, { proposal, followed }) =>
+  isTapped(draft)
+    ? (followed?.rival ?? followed)
+    : (draft.proposal ?? proposal);
+
+const verdictOn = ({ sureOf }, question) => {
+  if (sureOf.bar) return question?.kind ?? 'sure';
+  return sureOf.beat ? 'unsureOfOne' : 'unsureOfBeat';
+};
+
+// How far the 1 can be trusted. `ownMap` is the count before the question.
+const judgeOne = (song, draft, hearing, { beatMap, ownMap }) => {
+  const isAsSaved = draft.savedMap && !hasMovedOnes(draft);
+  const agrees = hearing && agreesWith(hearing, beatMap, song.durationMs);
+  const heardStatus = agrees ? hearing.oneStatus : 'unsure';
+  if (isAsSaved && song.oneStatus === 'confirmed') {
+    const oneStatus = hearing ? heardStatus : 'unchecked';
+    return { oneStatus, verdict: 'confirmed', question: null };
+  }
+  if (isAsSaved && song.oneStatus === 'sure') {
+    return { oneStatus: 'sure', verdict: 'sure', question: null };
+  }
+  if (!hearing) {
+    const oneStatus = isAsSaved ? song.oneStatus : 'unchecked';
+    return { oneStatus, verdict: 'unheard', question: null };
+  }
+  const question = questionAbout(hearing, ownMap, song.durationMs);
+  const verdict = verdictOn(hearing, question);
+  return { oneStatus: heardStatus, verdict, question };
+};
+
+const doubtsOf = (song, draft, hearing) => {
+  const chosen = draft.repairs.findLast(({ kind }) => kind === 'heard');
+  // A map that nothing has ever listened to has no doubts of its own yet.
+  const hasOwn = draft.savedMap && (song.oneStatus !== 'unchecked' || !hearing);
+  return (chosen?.hearing ?? (hasOwn ? song : hearing))?.doubts ?? [];
+};
+
+const suggestionsFor = (song, { proposal }, beatMap) =>
+  proposal && !song.sections.length
+    ? colorSections(
+        carrySections(proposal, beatMap).map((section, index) => ({
+          ...section,
+          id: `suggested-${index}`,
+        })),
+      )
+    : [];
+
+/**
+ * A marking is what a draft comes to, given an analysis of the song's sound:
+ * `{ onsets, proposal, followed }`, as far as it has come. It holds
+ * - `bpm` and `isSteady`, from the second tap on;
+ * - `beatMap`, or null while the draft has no beats;
+ * - `oneStatus` and `doubts`, as Save would store them;
+ * - `verdict` and `question`, which Check says and asks about the 1;
+ * - `suggestions`, the sections that a proposal offers a song that has none;
+ * - `blocker`, why it cannot be saved: 'noBeats', 'range', 'noOne' or null.
+ */
+export const markingOf = (song, draft, analysis = {}) => {
+  const reading = readTaps(draft.taps);
+  const firstMap = firstMapOf(draft, analysis.followed);
+  const mapOf = ({ repairs }) =>
+    firstMap && applyRepairs(firstMap, repairs, analysis.onsets);
+  const beatMap = mapOf(draft);
+  const bpm = beatMap?.bpm ?? (reading && scaledBpm(reading.bpm, draft.scale));
+  const beats = { draft, beatMap, bpm, isSteady: reading?.isSteady };
+  const range = bpm && !isTempoInRange(bpm) ? 'range' : null;
+  if (!beatMap) return { ...beats, blocker: range ?? 'noBeats' };
+
+  const hearing = hearingFor(draft, analysis);
+  const ownMap = mapOf(chooseOwn(draft));
+  return {
+    ...beats,
+    ...judgeOne(song, draft, hearing, { beatMap, ownMap }),
+    ...(draft.isConfirmed && { oneStatus: 'confirmed' }),
+    doubts: openDoubts(doubtsOf(song, draft, hearing), draft, beatMap),
+    suggestions: suggestionsFor(song, draft, beatMap),
+    blocker: range ?? (hasOne(draft) || hearing ? null : 'noOne'),
+  };
+};
+
+/** What Save stores. Suggested sections never replace the song's own. */
+export const markedSong = (song, marking, newId) => {
+  const { draft, beatMap, oneStatus, doubts, suggestions } = marking;
+  const marked = { ...withNewBeats(song, beatMap), oneStatus, doubts };
+  return draft.keepsSuggestions && !song.sections.length
+    ? withSections(
+        marked,
+        suggestions.map((section) => ({ ...section, id: newId() })),
+      )
+    : marked;
+};
