@@ -82,6 +82,44 @@ test('a sudden new tempo is not mistaken for short phrases', () => {
   assert.deepEqual(beatsOffCount(map, song.beats), []);
 });
 
+const beatsAt = (bpm, count, fromMs) =>
+  range(count).map((beat) => fromMs + (beat * 60_000) / bpm);
+const tapEveryOne = (song) =>
+  tapAlong(song, { every: 8, count: song.length / 8, leadMs: 0 });
+
+for (const [bpm, laterBpm] of [
+  [120, 90],
+  [100, 150],
+  [190, 115],
+  [96, 165],
+]) {
+  test(`the taps are followed from ${bpm} BPM to ${laterBpm}`, () => {
+    const first = beatsAt(bpm, 161, 500);
+    const song = [...first, ...beatsAt(laterBpm, 160, first.at(-1)).slice(1)];
+    const map = fitOnes(steadyBeatMap(bpm, 500), tapEveryOne(song));
+    assert.deepEqual(beatsOffCount(map, song), []);
+  });
+}
+
+test('the taps are followed after a stop of any length', () => {
+  for (const stopMs of [150, 450, 1150, 2450, 4100]) {
+    const first = beatsAt(180, 161, 500);
+    const rest = beatsAt(180, 160, first.pop() + stopMs);
+    const ones = tapEveryOne([...first, ...rest]);
+    const map = fitOnes(steadyBeatMap(180, 500), ones);
+    assert.deepEqual(beatsOffCount(map, rest.slice(8)), [], `${stopMs} ms`);
+  }
+});
+
+test('tapping every beat, 1 and 5, or every other 1 is no change of tempo', () => {
+  const song = beatsAt(130, 241, 500);
+  for (const every of [1, 4, 16]) {
+    const taps = tapAlong(song, { every, count: 240 / every + 1, leadMs: 0 });
+    const map = fitOnes(steadyBeatMap(130, 500), taps);
+    assert.deepEqual(beatsOffCount(map, song), [], `every ${every}`);
+  }
+});
+
 test('the count is right for the next eight after each of the first taps', () => {
   const ones = tapsOn(onesFrom(16, 4), { leadMs: 0 });
   for (const count of range(5)) {
