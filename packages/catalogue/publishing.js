@@ -106,8 +106,10 @@ const addSong = async ({ folder, bundleInto, ...song }) => {
   );
   // Correcting a premium song must not give it away.
   entry.premium = song.premium ?? replaced?.premium ?? false;
-  entry.claveDirection ??= replaced?.claveDirection;
-  entry.claveType ??= replaced?.claveType;
+  if (replaced?.claveType) {
+    entry.claveDirection ??= replaced.claveDirection;
+    entry.claveType ??= replaced.claveType;
+  }
   demand(
     !bundleInto || (entry.download?.url.endsWith('.m4a') && !entry.premium),
     'The song inside the app must be free, with m4a audio.',
