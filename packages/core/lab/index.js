@@ -8,6 +8,7 @@ import {
   usualClave,
 } from '../band/index.js';
 import { DANCES } from '../dances/index.js';
+import { withUnusualChosen, withUsual } from '../training/index.js';
 
 export const LAB_CHOICES = {
   claveDirection: CLAVE_DIRECTIONS,
@@ -23,6 +24,8 @@ export const LabPresetSchema = v.pipe(
     dance: v.picklist(DANCES),
     variant: v.string(),
     instruments: v.array(v.string()),
+    solo: v.nullable(v.string()),
+    hasVoice: v.boolean(),
     bpm: v.pipe(
       v.number(),
       v.integer(),
@@ -34,15 +37,17 @@ export const LabPresetSchema = v.pipe(
     claveType: v.picklist(LAB_CHOICES.claveType),
   }),
   v.check(
-    ({ dance, variant, instruments }) =>
+    ({ dance, variant, instruments, solo }) =>
       GROOVES[dance].variants.includes(variant) &&
-      instruments.every((part) => partsOf(dance).includes(part)),
+      instruments
+        .concat(solo ?? [])
+        .every((part) => partsOf(dance).includes(part)),
   ),
 );
 
-// A mix is a preset without its id and name, and with a `solo` part or null.
+// A mix is a preset without its id and name, and with a `chosen` list.
 
-export const usualMix = (dance) => {
+const usualBand = (dance) => {
   const { bpm, variants } = GROOVES[dance];
   return {
     dance,
@@ -50,10 +55,19 @@ export const usualMix = (dance) => {
     instruments: partsOf(dance),
     solo: null,
     bpm,
-    count: 8,
     ...usualClave(dance),
   };
 };
+
+export const usualMix = (dance, hasVoice = false) => ({
+  ...usualBand(dance),
+  count: 8,
+  hasVoice,
+  chosen: [],
+});
+
+export const withDance = (mix, dance) =>
+  dance === mix.dance ? mix : withUsual(mix, usualBand(dance));
 
 const soundingIn = ({ instruments, solo }) => (solo ? [solo] : instruments);
 
@@ -72,21 +86,30 @@ export const withPart = (mix, part, isOn) => ({
   ),
 });
 
-export const presetOf = ({ solo, ...mix }, id, name) => ({
+/** A name that is in use gets a number, so that no two presets look alike. */
+export const freePresetName = (wanted, presets, number = 1) => {
+  const name = number > 1 ? `${wanted} (${number})` : wanted;
+  return presets.some((preset) => preset.name === name)
+    ? freePresetName(wanted, presets, number + 1)
+    : name;
+};
+
+export const presetOf = ({ chosen, ...mix }, id, name) => ({
   ...mix,
   id,
   name,
-  instruments: soundingIn({ ...mix, solo }),
 });
 
-export const mixOf = ({ id, name, ...mix }) => ({ ...mix, solo: null });
+export const mixOf = ({ id, name, ...mix }) =>
+  withUnusualChosen(mix, [usualBand(mix.dance)]);
 
+/** `voice` is the `{ language, pattern }` of a mix that is counted aloud. */
 export const pieceOfMix = (mix, voice) => {
-  const { instruments, solo, count, ...piece } = mix;
+  const { instruments, solo, count, hasVoice, chosen, ...piece } = mix;
   return {
     ...piece,
     parts: soundingIn(mix),
-    voice: voice && { ...voice, countTo: count },
+    voice: hasVoice ? { ...voice, countTo: count } : null,
   };
 };
 

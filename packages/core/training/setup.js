@@ -8,6 +8,7 @@ import {
 } from '../band/index.js';
 import { BpmSchema } from '../beats/index.js';
 import { DANCES } from '../dances/index.js';
+import { DANCE_SETTINGS, withUnusualChosen, withUsual } from './choices.js';
 import { TRAINER_MODES } from './modes.js';
 import { fitsRound } from './plan.js';
 
@@ -28,10 +29,11 @@ export const SetupSchema = v.object({
   rate: v.picklist(ROUND_RATES),
   showsNumbers: v.boolean(),
   hasVoice: v.boolean(),
+  chosen: v.array(v.picklist(DANCE_SETTINGS)),
 });
 
-/** The band for a dance, with its own clave, at a tempo to suit the level. */
-export const grooveFor = (dance, level) => {
+// The band for a dance, with its own clave, at a tempo to suit the level.
+const grooveFor = (dance, level) => {
   const bpm = GROOVES[dance].bpm * SHARE_OF_USUAL_TEMPO[level];
   return { dance, bpm: Math.round(bpm / 5) * 5, ...usualClave(dance) };
 };
@@ -44,7 +46,20 @@ export const firstSetup = ({ danceFocus, level, voiceOn }) => ({
   rate: 1,
   showsNumbers: true,
   hasVoice: voiceOn,
+  chosen: [],
 });
+
+export const withBand = (setup, dance, level) =>
+  withUsual(setup, { ...grooveFor(dance, level), songId: null });
+
+/** Version 1 did not record what the dancer had chosen. */
+export const setupFromVersion1 = (setup) =>
+  withUnusualChosen(
+    setup,
+    Object.keys(SHARE_OF_USUAL_TEMPO).map((level) =>
+      grooveFor(setup.dance, level),
+    ),
+  );
 
 /** Where a round can start in a song: its first 1, and its sections. */
 export const startsOf = (song) => {

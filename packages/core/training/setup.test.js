@@ -10,7 +10,10 @@ import {
   obstacleOf,
   playableSetup,
   SetupSchema,
+  setupFromVersion1,
   startsOf,
+  withBand,
+  withChoices,
 } from './index.js';
 
 // Ten eights of four seconds.
@@ -37,6 +40,31 @@ test('every dancer starts with a set-up that the trainer can play', () => {
     });
     assert.ok(BAND_TEMPO.minBpm <= tempos[0] && tempos[0] < tempos[2], dance);
   }
+});
+
+test('a dance brings its tempo and clave, but never over a choice', () => {
+  const first = firstSetup(newProfile('en'));
+  const inRumba = (setup) => {
+    const { bpm, claveDirection, claveType } = ['kizomba', 'rumba'].reduce(
+      (before, dance) => withBand(before, dance, 'advanced'),
+      setup,
+    );
+    return [bpm, claveDirection, claveType];
+  };
+  assert.deepEqual(inRumba(withChoices(first, { mode: 'on2' })), [
+    190,
+    '3-2',
+    'rumba',
+  ]);
+  assert.deepEqual(
+    inRumba(withChoices(first, { bpm: 100, claveType: 'son' })),
+    [100, '3-2', 'son'],
+  );
+  assert.deepEqual(inRumba(setupFromVersion1({ ...first, bpm: 101 })), [
+    101,
+    '3-2',
+    'rumba',
+  ]);
 });
 
 test('a round starts at the first 1, or at a section with 32 beats after it', () => {

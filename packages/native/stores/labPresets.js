@@ -6,6 +6,15 @@ import { createSavedStore } from './savedStore';
 export const useLabPresets = createSavedStore({
   name: 'labPresets',
   schema: v.object({ presets: v.array(LabPresetSchema) }),
+  migrations: [
+    ({ presets }) => ({
+      presets: presets.map((preset) => ({
+        solo: null,
+        hasVoice: false,
+        ...preset,
+      })),
+    }),
+  ],
   initial: () => ({ presets: [] }),
 });
 

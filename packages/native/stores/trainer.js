@@ -1,4 +1,10 @@
-import { firstSetup, SetupSchema } from '@unocho/core/training';
+import {
+  firstSetup,
+  setupFromVersion1,
+  SetupSchema,
+  withBand,
+  withChoices,
+} from '@unocho/core/training';
 import * as v from 'valibot';
 import { updateProfile, useProfile } from './profile';
 import { createSavedStore } from './savedStore';
@@ -10,14 +16,25 @@ export const useTrainer = createSavedStore({
     setup: v.nullable(SetupSchema),
     isCalibrated: v.boolean(),
   }),
+  migrations: [
+    ({ setup, ...rest }) => ({
+      ...rest,
+      setup: setup && setupFromVersion1(setup),
+    }),
+  ],
   initial: () => ({ setup: null, isCalibrated: false }),
 });
 
-export const changeSetup = (changes) => {
-  const setup =
-    useTrainer.getState().setup ?? firstSetup(useProfile.getState());
-  return useTrainer.setState({ setup: { ...setup, ...changes } });
-};
+const currentSetup = () =>
+  useTrainer.getState().setup ?? firstSetup(useProfile.getState());
+
+export const changeSetup = (changes) =>
+  useTrainer.setState({ setup: withChoices(currentSetup(), changes) });
+
+export const chooseBand = (dance) =>
+  useTrainer.setState({
+    setup: withBand(currentSetup(), dance, useProfile.getState().level),
+  });
 
 export const setLatency = (latencyMs) => {
   updateProfile({ latencyMs });

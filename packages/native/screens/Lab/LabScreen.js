@@ -1,6 +1,7 @@
 import { BAND_TEMPO, rowsOf } from '@unocho/core/band';
 import { COUNTS } from '@unocho/core/beats';
 import { pieceOfMix, usualMix } from '@unocho/core/lab';
+import { withChoices } from '@unocho/core/training';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -33,17 +34,12 @@ const Count = ({ loop, length }) => {
 export const LabScreen = () => {
   const t = useTranslator();
   const { locale, voiceOn, voicePattern } = useProfile();
-  const [mix, setMix] = useState(() => usualMix('salsa'));
-  const [hasVoice, setVoice] = useState(voiceOn);
+  const [mix, setMix] = useState(() => usualMix('salsa', voiceOn));
   const [showsPresets, setShowsPresets] = useState(false);
 
   const piece = useMemo(
-    () =>
-      pieceOfMix(
-        mix,
-        hasVoice ? { language: locale, pattern: voicePattern } : null,
-      ),
-    [mix, hasVoice, locale, voicePattern],
+    () => pieceOfMix(mix, { language: locale, pattern: voicePattern }),
+    [mix, locale, voicePattern],
   );
   const rows = useMemo(() => rowsOf(piece), [piece]);
   const loop = useLoop(piece);
@@ -85,14 +81,9 @@ export const LabScreen = () => {
       <TempoSlider
         {...BAND_TEMPO}
         bpm={mix.bpm}
-        onChange={(bpm) => setMix((before) => ({ ...before, bpm }))}
+        onChange={(bpm) => setMix((before) => withChoices(before, { bpm }))}
       />
-      <MixChoices
-        mix={mix}
-        onChange={setMix}
-        hasVoice={hasVoice}
-        onVoice={setVoice}
-      />
+      <MixChoices mix={mix} onChange={setMix} />
       {showsPresets && (
         <PresetsSheet
           mix={mix}

@@ -1,6 +1,7 @@
 import { GROOVES, hasClave } from '@unocho/core/band';
 import { DANCES } from '@unocho/core/dances';
-import { LAB_CHOICES, usualMix } from '@unocho/core/lab';
+import { LAB_CHOICES, withDance } from '@unocho/core/lab';
+import { withChoices } from '@unocho/core/training';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Volume from 'lucide-react-native/icons/volume-2';
 import { memo, useState } from 'react';
@@ -28,12 +29,14 @@ const Choice = memo(({ name, options, labels, value, onChange }) => {
       options={options ?? LAB_CHOICES[name]}
       labelOf={(option) => t(`${labels ?? `lab.${name}`}.${option}`)}
       value={value}
-      onChange={(chosen) => onChange((mix) => ({ ...mix, [name]: chosen }))}
+      onChange={(chosen) =>
+        onChange((mix) => withChoices(mix, { [name]: chosen }))
+      }
     />
   );
 });
 
-export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
+export const MixChoices = ({ mix, onChange }) => {
   const t = useTranslator();
   const [isChoosingDance, setChoosingDance] = useState(false);
   const { variants } = GROOVES[mix.dance];
@@ -41,13 +44,10 @@ export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
   const choice = (name, props) => (
     <Choice name={name} value={mix[name]} onChange={onChange} {...props} />
   );
-  const chooseDance = (dance) => {
-    if (dance !== mix.dance) onChange({ ...usualMix(dance), count: mix.count });
-  };
   const dances = DANCES.map((dance) => ({
     leading: <DanceBadge dance={dance} size={32} />,
     title: t(`common.dances.${dance}`),
-    onPress: () => chooseDance(dance),
+    onPress: () => onChange(withDance(mix, dance)),
   }));
 
   return (
@@ -76,8 +76,8 @@ export const MixChoices = ({ mix, onChange, hasVoice, onVoice }) => {
         <Chip
           icon={Volume}
           label={t('lab.voice')}
-          isSelected={hasVoice}
-          onPress={() => onVoice(!hasVoice)}
+          isSelected={mix.hasVoice}
+          onPress={() => onChange({ ...mix, hasVoice: !mix.hasVoice })}
         />
       </Setting>
       {isChoosingDance && (

@@ -1,4 +1,9 @@
-import { MAX_PRESET_NAME_LENGTH, mixOf } from '@unocho/core/lab';
+import { GROOVES, hasClave } from '@unocho/core/band';
+import {
+  freePresetName,
+  MAX_PRESET_NAME_LENGTH,
+  mixOf,
+} from '@unocho/core/lab';
 import { joinFacts } from '@unocho/core/songs';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -17,6 +22,22 @@ import {
   useLabPresets,
 } from '../../stores/labPresets';
 
+const describePreset = (t, preset) => {
+  const { dance, bpm, variant, count, hasVoice, solo, instruments } = preset;
+  const nameOf = (part) => t(`band.parts.${part}`);
+  return joinFacts(
+    t('common.bpm', { bpm }),
+    GROOVES[dance].variants.length > 1 && t(`band.variants.${variant}`),
+    hasClave(dance) &&
+      t(`lab.clave.${preset.claveType}`, { direction: preset.claveDirection }),
+    t(`lab.count.${count}`),
+    hasVoice && t('lab.voice'),
+    solo
+      ? t('lab.soloOf', { name: nameOf(solo) })
+      : instruments.map(nameOf).join(', '),
+  );
+};
+
 export const PresetsSheet = ({ mix, onLoad, onClose }) => {
   const t = useTranslator();
   const { presets } = useLabPresets();
@@ -27,7 +48,7 @@ export const PresetsSheet = ({ mix, onLoad, onClose }) => {
   );
 
   const save = async () => {
-    const name = typed.trim() || suggested;
+    const name = freePresetName(typed.trim() || suggested, presets);
     onClose();
     if (await savePreset(mix, name))
       showMessage(t('lab.presets.saved', { name }));
@@ -41,11 +62,6 @@ export const PresetsSheet = ({ mix, onLoad, onClose }) => {
     });
     if (isAgreed) deletePreset(id);
   };
-  const noteOn = ({ bpm, instruments }) =>
-    joinFacts(
-      t('common.bpm', { bpm }),
-      instruments.map((part) => t(`band.parts.${part}`)).join(', '),
-    );
 
   return (
     <Sheet title={t('lab.presets.title')} onClose={onClose}>
@@ -63,7 +79,7 @@ export const PresetsSheet = ({ mix, onLoad, onClose }) => {
             key={preset.id}
             leading={<DanceBadge dance={preset.dance} />}
             title={preset.name}
-            note={noteOn(preset)}
+            note={describePreset(t, preset)}
             onPress={() => {
               onClose();
               onLoad(mixOf(preset));

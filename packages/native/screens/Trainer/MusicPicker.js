@@ -3,12 +3,7 @@ import { BAND_TEMPO } from '@unocho/core/band';
 import { timeOfEight } from '@unocho/core/beats';
 import { DANCES } from '@unocho/core/dances';
 import { formatTime, joinFacts } from '@unocho/core/songs';
-import {
-  grooveFor,
-  ROUND_RATES,
-  startsOf,
-  suitsMode,
-} from '@unocho/core/training';
+import { ROUND_RATES, startsOf, suitsMode } from '@unocho/core/training';
 import { useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { DanceBadge } from '../../components/Badge';
@@ -18,8 +13,7 @@ import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
 import { TempoSlider } from '../../components/TempoSlider';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useProfile } from '../../stores/profile';
-import { changeSetup } from '../../stores/trainer';
+import { changeSetup, chooseBand } from '../../stores/trainer';
 import { SongSheet } from './SongSheet';
 
 const A_SONG = 'song';
@@ -71,16 +65,10 @@ const SongOptions = ({ setup, song, onChooseAnother }) => {
 export const MusicPicker = ({ setup, song }) => {
   const t = useTranslator();
   const navigation = useNavigation();
-  const level = useProfile((profile) => profile.level);
   const [isChoosing, setIsChoosing] = useState(false);
   const dances = DANCES.filter((dance) => suitsMode(dance, setup.mode));
   const choose = (music) =>
-    music === A_SONG
-      ? setIsChoosing(true)
-      : changeSetup({
-          ...(music !== setup.dance && grooveFor(music, level)),
-          songId: null,
-        });
+    music === A_SONG ? setIsChoosing(true) : chooseBand(music);
 
   return (
     <Group title={t('trainer.setup.music')}>
@@ -102,7 +90,6 @@ export const MusicPicker = ({ setup, song }) => {
         <SongOptions
           setup={setup}
           song={song}
-
           onChooseAnother={() => setIsChoosing(true)}
         />
       ) : (
