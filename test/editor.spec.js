@@ -156,7 +156,7 @@ test('deleting every section returns the song to beatsMarked, and Save leaves on
     await expect(band(page, ...section)).toBeHidden();
   }
   await button(page, 'Save map').dblclick();
-  await expect(button(page, 'Add sections')).toBeVisible();
+  await expect(page.getByText('No sections yet')).toBeVisible();
   expect((await storedSongs(page)).map(mapStateOf)).toEqual(['beatsMarked']);
   await expect(page).toHaveURL(/songs\/son$/);
 });

@@ -44,7 +44,7 @@ test('a song is added, marked, mapped, and counted after an update', async () =>
   tap('This is 1');
   await press('Save');
 
-  await press('Add sections');
+  await press('Edit map');
   await press('Add section');
   await press('Own name', 'radio');
   fireEvent.changeText(screen.getByLabelText('Section name'), 'moña');

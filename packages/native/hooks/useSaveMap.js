@@ -1,5 +1,6 @@
+import { Problem } from '@unocho/core/problems';
 import { haveSameMap } from '@unocho/core/songs';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { afterPaint } from '../device/afterPaint';
 import { confirm } from '../stores/dialogs';
 import { ownSongById, saveSong } from '../stores/songs';
@@ -8,12 +9,13 @@ import { useTranslator } from './useTranslator';
 /**
  * `saveMap(withEdits)` stores `withEdits(song)`, and resolves to whether it did.
  * It asks first if the map has been saved from elsewhere since it was opened.
+ * A write that fails leaves the old map, and throws a `Problem`.
  */
 export const useSaveMap = (song) => {
   const t = useTranslator();
-  const known = useRef(song);
+  const [opened] = useState(song);
   const mayReplace = (stored) =>
-    haveSameMap(stored, known.current) ||
+    haveSameMap(stored, opened) ||
     confirm({
       title: t('songs.changed.title'),
       text: t('songs.changed.text'),
@@ -25,9 +27,9 @@ export const useSaveMap = (song) => {
     await afterPaint();
     const stored = ownSongById(song.id);
     if (!stored) return false;
-    const saving = saveSong(withEdits(stored));
-    // A save that fails stays in the store, and must not be taken for another's.
-    known.current = ownSongById(song.id);
-    return saving;
+    if (await saveSong(withEdits(stored))) return true;
+    // Left in the store, the edits would be written later, even after Discard.
+    await saveSong(stored);
+    throw new Problem('marker.notSaved');
   };
 };

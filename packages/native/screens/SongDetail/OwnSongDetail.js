@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { mapStateOf } from '@unocho/core/songs';
+import ChartGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Layout';
 import { ShareMapAction } from '../../components/MapSharing';
-import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { MissingFile } from '../../components/song/MissingFile';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslator } from '../../hooks/useTranslator';
+import { CountStatus } from './CountStatus';
 import { OwnSongMenu } from './OwnSongMenu';
 import { SectionList } from './SectionList';
 import { SongSummary } from './SongSummary';
@@ -25,6 +26,12 @@ export const OwnSongDetail = ({ song }) => {
   const state = mapStateOf(song);
   const open = (screen, params) =>
     navigation.navigate(screen, { songId: song.id, ...params });
+  const editMap = {
+    kind: 'outline',
+    icon: Pencil,
+    label: t('songs.detail.editMap'),
+    onPress: () => open('MapEditor'),
+  };
 
   return (
     <Screen
@@ -56,23 +63,24 @@ export const OwnSongDetail = ({ song }) => {
             onPress={() => open('CountAlong')}
             style={{ flexGrow: 4 }}
           />
-          <PillButton
-            kind="outline"
-            icon={Pencil}
-            label={t('songs.detail.editMap')}
-            onPress={() => open('MapEditor')}
-            style={{ flexGrow: 1 }}
-          />
+          {state === 'mapped' && (
+            <PillButton {...editMap} style={{ flexGrow: 1 }} />
+          )}
         </Row>
       )}
       {openLink && <PillButton kind="outline" {...openLink} />}
+      {song.beatMap && (
+        <CountStatus
+          song={song}
+          onCheck={(atMs) => open('BeatMarker', { step: 'check', atMs })}
+        />
+      )}
       {state === 'beatsMarked' && (
-        <Notice
-          text={t('songs.detail.noSections')}
-          action={{
-            label: t('songs.detail.addSections'),
-            onPress: () => open('MapEditor'),
-          }}
+        <EmptyState
+          icon={ChartGantt}
+          title={t('songs.detail.noSections.title')}
+          text={t('songs.detail.noSections.text')}
+          action={editMap}
         />
       )}
       {state === 'mapped' && (

@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+import { mapOf } from '@unocho/core/songs';
+import { linkSong } from '../../../test/support/songs';
+import { ownSongById } from '../stores/songs';
+import { disk } from '../testing/fakeFileSystem';
+import { launch, press } from '../testing/launch';
+
+test.each([
+  ['Beat Marker', [/The 1 has not been checked/, 'Swap 1 and 5', 'Save']],
+  ['Map Editor', ['Edit map', 'Delete section', 'Save map']],
+])(
+  'a map that %s failed to save is not written after Discard',
+  async (_, presses) => {
+    const song = linkSong({ sections: [['coro', 0, 4]] });
+    await launch({ songs: [song] });
+    await press('Library', 'tab');
+    await press(/Son del Puerto/);
+    disk.roomBytes = 0;
+    for (const name of presses) await press(name);
+    expect(await screen.findByText(/not saved yet/)).toBeVisible();
+    await press('Back');
+    await press('Discard');
+
+    disk.roomBytes = Infinity;
+    await press('Try again');
+    expect(screen.queryByText(/could not be saved/)).toBeNull();
+    expect(mapOf(ownSongById(song.id))).toEqual(mapOf(song));
+  },
+);
