@@ -98,12 +98,12 @@ test('check 10: a cached entitlement opens a premium lesson offline', async ({
   });
   expect(await page.evaluate(() => navigator.onLine)).toBe(false);
 
-  await row(page, 'Don’t let the bass fool you').click();
-  await expect(text(page, 'The bass arrives early')).toBeVisible();
+  await row(page, 'Find 2 and 6').click();
+  await expect(text(page, 'the conga makes a dry crack')).toBeVisible();
   await button(page, 'Skip').click();
   await button(page, 'Start').click();
   await playbackEpochMs(page);
-  await expect(button(page, 'Tap on the 1')).toBeVisible();
+  await expect(button(page, 'Tap on 2 and 6')).toBeVisible();
   expect(await storedState(page, 'entitlements')).toEqual({ entitlements });
 });
 
@@ -111,9 +111,9 @@ test('a lesson that is not bought or not reached stays shut, also by its address
   page,
 }) => {
   await openApp(page, { path: '/learn' });
-  await row(page, 'Don’t let the bass fool you').click();
+  await row(page, 'Find 2 and 6').click();
   await expect(page).toHaveURL(/\/store$/);
-  await page.goto('/lessons/salsa-bass');
+  await page.goto('/lessons/salsa-on-two');
   await expect(text(page, 'Part of Unocho Premium')).toBeVisible();
   await page.goto('/lessons/constructor');
   await expect(text(page, 'no lesson or guide by that name')).toBeVisible();

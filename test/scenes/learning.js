@@ -13,6 +13,7 @@ export const learning = {
     const answer = () =>
       page.getByRole('group').getByRole('button').last().click();
     await open({ path: '/lessons/salsa-one-or-five', stores: HISTORY });
+    await show('lesson-tune');
     await press('learn.lesson.skip');
     await press('learn.lesson.start');
     await show('quiz');
@@ -27,7 +28,7 @@ export const learning = {
   },
 
   'closed doors': async ({ page, open, show, see }) => {
-    await open({ path: '/lessons/salsa-bass' });
+    await open({ path: '/lessons/salsa-on-two' });
     await show('lesson-locked');
     await page.goto('/lessons/salsa-full-band');
     await see('learn.path.open');

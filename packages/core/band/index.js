@@ -6,3 +6,4 @@ export { notesOf } from './notes.js';
 export { eightsOf, isInMutedBar, layoutOf } from './piece.js';
 export * from './render.js';
 export * from './rows.js';
+export * from './tunes.js';

@@ -131,6 +131,14 @@ export const SAX = {
   letters: ARPEGGIO,
 };
 
+export const TRUMPET = {
+  instrument: 'trumpet',
+  level: 0.7,
+  lowestNote: 64,
+  hit: '4',
+  letters: ARPEGGIO,
+};
+
 export const KEYS = {
   instrument: 'keys',
   level: 0.55,

@@ -22,7 +22,7 @@ import { lettersOf, swapBars } from './notation.js';
  *   counts       fewer than 8 makes a short phrase
  *   break        a pattern for everyone: X hits, and = keeps to the groove
  *   patterns     by part, played as written in place of the groove's
- *   chords, transpose    the app bundles only the notes of each groove's own
+ *   chords, transpose    the app bundles only the notes of its grooves and tunes
  */
 
 // Room for the first attack, and for a player to get going.

@@ -5,6 +5,7 @@ import {
   lettersOf,
   notesOf,
   rowsOf,
+  TUNES,
 } from '../band/index.js';
 import {
   BAR_BEATS,
@@ -52,6 +53,25 @@ export const stoppingOn = (stop) => ({
   eights: [{}, {}, STOPS[stop]],
   marks: [STOP_COUNTS[stop]],
 });
+
+/** A dance's tune, with its restful chord on 5, where it would mislead. */
+export const tuneRestingOnFive = (dance) => {
+  const { line, home, away } = TUNES[dance];
+  return { ...line, chords: `${away.at(-1)} ${home}` };
+};
+
+/**
+ * A dance's tune over chords that take 16 counts, as in most choruses: every
+ * other eight is tense on 1 and comes home on 5.
+ */
+export const tuneOver = (dance, eights = [{}, {}, {}, {}]) => {
+  const { line, home, away } = TUNES[dance];
+  const round = [`${home} ${away[0]}`, `${away[1]} ${home}`];
+  return {
+    ...line,
+    eights: eights.map((eight, at) => ({ ...eight, chords: round[at % 2] })),
+  };
+};
 
 export const exampleOf = (fields) => ({ eights: 4, marks: [], ...fields });
 

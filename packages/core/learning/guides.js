@@ -4,6 +4,7 @@ import {
   COUNTED,
   COUNTED_IN,
   exampleOf,
+  tuneOver,
 } from './examples.js';
 
 export const TOPICS = ['musicality', 'instruments', 'history'];
@@ -37,7 +38,11 @@ export const GUIDES = [
         marks: [1, 3, 5, 7],
       }),
       bar: salsa({ parts: ['conga'], ...calling('oneFive') }),
-      eight: salsa({ ...calling('one'), ...CONGA_AND_PIANO }),
+      eight: salsa({
+        ...tuneOver('salsa'),
+        ...calling('one'),
+        shows: ['conga', 'trumpet'],
+      }),
       song: excerpt('calle-ocho', 'cuerpo'),
     },
   },
@@ -134,6 +139,11 @@ export const GUIDES = [
         parts: ['clave', 'piano'],
         ...calling('one'),
       }),
+      sixteen: salsa({
+        ...tuneOver('salsa'),
+        parts: ['conga', 'piano'],
+        ...calling('one'),
+      }),
     },
   },
   {
@@ -182,6 +192,11 @@ export const GUIDES = [
     topic: 'history',
     examples: {
       percussion: merengue({
+        parts: ['tambora', 'guira'],
+        ...calling('oneFive'),
+      }),
+      maco: merengue({
+        variant: 'maco',
         parts: ['tambora', 'guira'],
         ...calling('oneFive'),
       }),

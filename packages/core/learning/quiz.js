@@ -1,3 +1,4 @@
+import { TUNES } from '../band/index.js';
 import { COUNTS } from '../beats/index.js';
 import { range } from '../numbers/index.js';
 import {
@@ -19,16 +20,16 @@ const EIGHTS_BEFORE_STOP = 3;
 
 const drawBelow = (limit, random) => Math.floor(random() * limit);
 
-// Independent draws, but never a set that one button alone would pass.
-const drawAnswers = (answers, random) => {
+// One draw for each question, but never so many alike that they make a pass.
+const drawEvenly = (options, random) => {
   const drawn = range(QUESTIONS).map(
-    () => answers[drawBelow(answers.length, random)],
+    () => options[drawBelow(options.length, random)],
   );
-  const isLopsided = answers.some(
-    (answer) =>
-      drawn.filter((each) => each === answer).length >= ANSWERS_TO_PASS,
+  const isLopsided = options.some(
+    (option) =>
+      drawn.filter((each) => each === option).length >= ANSWERS_TO_PASS,
   );
-  return isLopsided ? drawAnswers(answers, random) : drawn;
+  return isLopsided ? drawEvenly(options, random) : drawn;
 };
 
 // The entry is counted back from the stop, so the clip's length tells nothing.
@@ -41,7 +42,7 @@ const stopClip = (answer, random) => {
   };
 };
 
-// A pattern has no direction by itself: the count-in or the chords place the 1.
+// A pattern has no direction by itself: the count-in or the tune places the 1.
 const settingClip = ({ help, task }, answer, random) => ({
   [task.quiz]: answer,
   ...(help === 'arrangement'
@@ -49,20 +50,32 @@ const settingClip = ({ help, task }, answer, random) => ({
     : { eights: 2, ...COUNTED_IN }),
 });
 
+// The home chord is on 1 or on 5 by lot, so only the tune shows which is which.
+const tuneOf = ({ pathId }, homeCount, random) => {
+  const { line, home, away } = TUNES[pathId];
+  const other = away[drawBelow(away.length, random)];
+  const chords = homeCount === 1 ? `${home} ${other}` : `${other} ${home}`;
+  return { ...line, chords };
+};
+
 /**
  * A fresh set of `{ answer, clip, replay }`. The replay is the clip with a
  * voice on 1 and 5.
  */
-export const drawQuiz = (lesson, bpm, random = Math.random) =>
-  drawAnswers(lesson.task.answers, random).map((answer) => {
+export const drawQuiz = (lesson, bpm, random = Math.random) => {
+  const { task } = lesson;
+  const homeCounts = drawEvenly([1, 5], random);
+  return drawEvenly(task.answers, random).map((answer, index) => {
     const clip = exampleOf({
-      ...lesson.task.piece,
+      ...(task.hasTune && tuneOf(lesson, homeCounts[index], random)),
+      ...task.piece,
       dance: lesson.pathId,
       bpm: Math.round(bpm * (1 + TEMPO_SPREAD * (random() - 0.5))),
-      ...(lesson.task.quiz === 'stop'
+      ...(task.quiz === 'stop'
         ? stopClip(answer, random)
         : settingClip(lesson, answer, random)),
     });
     const { voice } = calling('oneFive');
     return { answer, clip, replay: { ...clip, voice } };
   });
+};

@@ -10,13 +10,18 @@ const triesAt = (lesson, results) =>
 
 /**
  * Where a learner stands on a path: `steps` of `{ lesson, best, isPassed,
- * isOpen }`, and the lesson to take `next`, or null once all are passed.
+ * isOpen }`, and the lesson to take `next`. That is null once they have passed
+ * all that their level did not skip.
  */
-export const standingOn = (dance, { level, results, isLocked }) => {
+export const standingOn = (dance, { level, results }) => {
   const lessons = lessonsOf(dance);
   const opening = lessons.findIndex(({ minLevel }) => minLevel === level);
   const tries = lessons.map((lesson) => triesAt(lesson, results));
   const passes = tries.map((each) => each.some(({ passed }) => passed));
+
+  const reached = Math.max(opening, passes.lastIndexOf(true) + 1);
+  const hasPassed = (id) =>
+    results.some(({ lessonId, passed }) => passed && lessonId === id);
 
   const steps = lessons.map((lesson, index) => {
     const scores = tries[index].map(({ score }) => score);
@@ -25,16 +30,18 @@ export const standingOn = (dance, { level, results, isLocked }) => {
       best: scores.length ? Math.max(...scores) : null,
       isPassed: passes[index],
       // One that was tried stays open when the level is lowered.
-      isOpen: index <= opening || passes[index - 1] || scores.length > 0,
+      isOpen:
+        index <= reached || hasPassed(lesson.alsoOpenedBy) || scores.length > 0,
     };
   });
-  // Nobody's first lesson is one that they would have to buy.
-  const owned = lessons.filter((lesson) => !isLocked(lesson));
-  const start = Math.min(opening, owned.length - 1);
-  const next = [...steps.slice(start), ...steps].find(
-    ({ isPassed }) => !isPassed,
+  // No level skips finding the 1 in a full band, which is free on every path.
+  const start = Math.min(
+    opening,
+    lessons.findIndex(({ help }) => help === 'arrangement'),
   );
-  return { steps, next: next?.lesson ?? null };
+  const isFinished = passes[start] && passes.slice(opening).every(Boolean);
+  const next = steps.slice(start).find(({ isPassed }) => !isPassed);
+  return { steps, next: isFinished ? null : next.lesson };
 };
 
 export const stepOf = ({ pathId, order }, learner) =>

@@ -15,6 +15,11 @@ export const roundOfLesson = ({ pathId, help, task }, bpm) => ({
   entersAtRandom: help === 'arrangement',
 });
 
-/** Beginners tap early and unevenly, so at first only the right beat counts. */
-export const markingOf = ({ help }) =>
-  ['voice', 'guide'].includes(help) ? 'accuracy' : 'timing';
+/**
+ * Beginners tap early and unevenly, so only the right beat counts while they
+ * have help, and wherever the point is to find the 1.
+ */
+export const markingOf = ({ help, skill }) =>
+  ['voice', 'guide'].includes(help) || skill === 'beat1'
+    ? 'accuracy'
+    : 'timing';

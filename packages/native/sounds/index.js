@@ -81,6 +81,12 @@ export const SOUND_FILES = {
       clips: clips['cata']['band/cata.wav'],
     },
   ],
+  trumpet: [
+    {
+      asset: require('./band/trumpet.wav'),
+      clips: clips['trumpet']['band/trumpet.wav'],
+    },
+  ],
   'voice-en': [
     {
       asset: require('./voice/en-short-1.wav'),

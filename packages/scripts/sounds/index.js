@@ -2,7 +2,7 @@
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { encodeWav, SAMPLE_RATE, voiceInstrument } from '@unocho/core/audio';
-import { CLAVE_DIRECTIONS, GROOVES, notesOf } from '@unocho/core/band';
+import { CLAVE_DIRECTIONS, GROOVES, notesOf, TUNES } from '@unocho/core/band';
 import { SOUNDS_FOLDER } from './bundled.js';
 import { recordSoundsOf } from './instruments.js';
 import { RECIPES } from './recipes.js';
@@ -11,14 +11,21 @@ import { openSoundFont } from './soundFont.js';
 import { LANGUAGES, recordVoice } from './voice.js';
 import { writeFormatted } from './writeFormatted.js';
 
+const pieces = [
+  ...Object.keys(GROOVES).map((dance) => ({ dance })),
+  ...Object.entries(TUNES).flatMap(([dance, { line, home, away }]) =>
+    [home, ...away].map((chords) => ({ dance, ...line, chords })),
+  ),
+];
+
 // Every variant, on both sides of the clave, and a break's hit on every chord.
-const everyNote = Object.entries(GROOVES).flatMap(([dance, { variants }]) =>
+const everyNote = pieces.flatMap((piece) =>
   CLAVE_DIRECTIONS.flatMap((claveDirection) =>
     notesOf({
-      dance,
+      ...piece,
       claveDirection,
       eights: [
-        ...variants.map((variant) => ({ variant })),
+        ...GROOVES[piece.dance].variants.map((variant) => ({ variant })),
         { break: 'XXXXXXXX' },
       ],
     }),

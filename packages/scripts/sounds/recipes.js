@@ -65,5 +65,6 @@ export const RECIPES = {
   segunda: { program: 24, lengthMs: 260, effects: 'treble 5' },
   requinto: { program: 25, lengthMs: 480, effects: 'highpass 250' },
   sax: { program: 65, lengthMs: 300 },
+  trumpet: { program: 56, velocity: 112, lengthMs: 480 },
   keys: { program: 4, lengthMs: 1400 },
 };

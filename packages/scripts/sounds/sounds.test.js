@@ -47,6 +47,7 @@ describe('the bundled sounds', () => {
       'requinto',
       'segunda',
       'sax',
+      'trumpet',
       'keys',
     ]) {
       for (const [note, { samples }] of Object.entries(bank[name])) {

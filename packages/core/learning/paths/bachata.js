@@ -4,19 +4,22 @@ import {
   COUNTED,
   COUNTED_IN,
   stoppingOn,
+  tuneOver,
+  tuneRestingOnFive,
   WITH_SILENCES,
 } from '../examples.js';
 
 const BONGO = { parts: ['bongo'] };
+const GUITARS = { parts: ['segunda', 'requinto'] };
 const MAJAO = { variant: 'majao' };
 const PERCUSSION = ['bongo', 'guira'];
 const RHYTHM = { parts: [...PERCUSSION, 'bass'] };
-const SEGUNDA = { parts: ['segunda'] };
+const VERSE = [{}, {}, {}, BREAK_ON_FIVE];
 
 export const bachata = {
   bpm: { beginner: 108, improver: 122, advanced: 136 },
-  opensAt: { beginner: 1, improver: 2, advanced: 4 },
-  freeLessons: 3,
+  opensAt: { beginner: 1, improver: 2, advanced: 5 },
+  freeLessons: 4,
   lessons: [
     {
       name: 'pulse',
@@ -43,14 +46,42 @@ export const bachata = {
       skill: 'beat1',
       help: 'guide',
       cards: [
-        { ...SEGUNDA, ...calling('oneFive') },
-        { ...SEGUNDA, ...stoppingOn('five') },
-        { ...SEGUNDA, ...stoppingOn('one') },
+        { ...tuneOver('bachata'), ...GUITARS, ...calling('oneFive') },
+        { ...tuneRestingOnFive('bachata'), ...GUITARS, ...stoppingOn('five') },
+        { ...tuneRestingOnFive('bachata'), ...GUITARS, ...stoppingOn('one') },
       ],
-      task: { quiz: 'stop', answers: ['one', 'five'], piece: SEGUNDA },
+      task: {
+        quiz: 'stop',
+        answers: ['one', 'five'],
+        hasTune: true,
+        piece: GUITARS,
+      },
+    },
+    {
+      name: 'mid-song',
+      skill: 'beat1',
+      help: 'arrangement',
+      cards: [
+        {
+          ...tuneOver('bachata'),
+          ...calling('one'),
+          enterAtBeat: 3,
+          shows: ['bongo', 'requinto'],
+        },
+        {
+          ...tuneOver('bachata', [{}, BREAK_ON_FIVE, MAJAO, MAJAO]),
+          ...calling('one'),
+          shows: PERCUSSION,
+        },
+      ],
+      task: {
+        mode: 'onlyOne',
+        piece: tuneOver('bachata', [...VERSE, MAJAO, MAJAO, MAJAO, MAJAO]),
+      },
     },
     {
       name: 'majao',
+      alsoOpenedBy: 'bachata-one-or-five',
       skill: 'pulse',
       help: 'band',
       cards: [
@@ -70,25 +101,6 @@ export const bachata = {
       help: 'band',
       cards: [{ ...WITH_SILENCES, shows: PERCUSSION, marks: [4, 8] }],
       task: { mode: 'silent' },
-    },
-    {
-      name: 'mid-song',
-      skill: 'beat1',
-      help: 'arrangement',
-      cards: [
-        { ...calling('one'), enterAtBeat: 3, shows: ['bongo', 'segunda'] },
-        {
-          ...calling('one'),
-          eights: [{}, BREAK_ON_FIVE, MAJAO, MAJAO],
-          shows: PERCUSSION,
-        },
-      ],
-      task: {
-        mode: 'onlyOne',
-        piece: {
-          eights: [{}, {}, {}, BREAK_ON_FIVE, MAJAO, MAJAO, MAJAO, MAJAO],
-        },
-      },
     },
   ],
 };

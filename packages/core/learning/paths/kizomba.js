@@ -8,8 +8,8 @@ const SYNCOPATED = { variant: 'syncopated' };
 
 export const kizomba = {
   bpm: { beginner: 80, improver: 90, advanced: 102 },
-  opensAt: { beginner: 1, improver: 2, advanced: 4 },
-  freeLessons: 3,
+  opensAt: { beginner: 1, improver: 2, advanced: 5 },
+  freeLessons: 4,
   lessons: [
     {
       name: 'pulse',
@@ -46,25 +46,6 @@ export const kizomba = {
       },
     },
     {
-      name: 'syncopation',
-      skill: 'pulse',
-      help: 'band',
-      cards: [
-        { ...SYNCOPATED, ...COUNTED, shows: ['kick'], marks: [2, 4, 6, 8] },
-      ],
-      task: { mode: 'everyBeat', piece: SYNCOPATED },
-    },
-    {
-      name: 'silence',
-      skill: 'silence',
-      help: 'band',
-      cards: [
-        { ...COUNTED, eights: [{}, KEYS, {}], shows: ['kick', 'keys'] },
-        { ...WITH_SILENCES, shows: ['kick', 'keys'] },
-      ],
-      task: { mode: 'silent' },
-    },
-    {
       name: 'mid-song',
       skill: 'beat1',
       help: 'arrangement',
@@ -82,6 +63,26 @@ export const kizomba = {
           eights: [{}, {}, {}, {}, NO_DRUMS, NO_DRUMS, SYNCOPATED, SYNCOPATED],
         },
       },
+    },
+    {
+      name: 'syncopation',
+      alsoOpenedBy: 'kizomba-kick',
+      skill: 'pulse',
+      help: 'band',
+      cards: [
+        { ...SYNCOPATED, ...COUNTED, shows: ['kick'], marks: [2, 4, 6, 8] },
+      ],
+      task: { mode: 'everyBeat', piece: SYNCOPATED },
+    },
+    {
+      name: 'silence',
+      skill: 'silence',
+      help: 'band',
+      cards: [
+        { ...COUNTED, eights: [{}, KEYS, {}], shows: ['kick', 'keys'] },
+        { ...WITH_SILENCES, shows: ['kick', 'keys'] },
+      ],
+      task: { mode: 'silent' },
     },
   ],
 };

@@ -3,19 +3,22 @@ import {
   COUNTED,
   COUNTED_IN,
   stoppingOn,
+  tuneOver,
+  tuneRestingOnFive,
   WITH_SILENCES,
 } from '../examples.js';
 
 const MARCH = { parts: ['guira', 'kick', 'bass'] };
 const TAMBORA = { parts: ['tambora'] };
-const HARMONY = { shows: ['bass', 'piano'] };
+const SAX = { shows: ['tambora', 'sax'] };
 const COMBO = { parts: ['tambora', 'guira', 'bass', 'piano'] };
 const TRIO = { parts: ['tambora', 'guira', 'bass'] };
+const NO_PIANO = { parts: [...TRIO.parts, 'sax'] };
 
 export const merengue = {
   bpm: { beginner: 112, improver: 130, advanced: 150 },
-  opensAt: { beginner: 1, improver: 2, advanced: 4 },
-  freeLessons: 3,
+  opensAt: { beginner: 1, improver: 2, advanced: 5 },
+  freeLessons: 4,
   lessons: [
     {
       name: 'pulse',
@@ -34,6 +37,7 @@ export const merengue = {
       cards: [
         { ...TAMBORA, ...COUNTED_IN, marks: [4, 8] },
         { ...TAMBORA, ...calling('oneFive') },
+        { ...TAMBORA, ...calling('oneFive'), variant: 'maco' },
       ],
       task: { mode: 'on1', piece: TAMBORA, eights: 6 },
     },
@@ -42,18 +46,21 @@ export const merengue = {
       skill: 'beat1',
       help: 'band',
       cards: [
-        { parts: HARMONY.shows, ...calling('oneFive') },
-        { ...HARMONY, ...stoppingOn('one') },
-        { ...HARMONY, ...stoppingOn('five') },
+        {
+          ...tuneOver('merengue'),
+          ...SAX,
+          ...calling('oneFive'),
+          parts: ['tambora', 'bass', 'sax'],
+        },
+        { ...tuneRestingOnFive('merengue'), ...SAX, ...stoppingOn('one') },
+        { ...tuneRestingOnFive('merengue'), ...SAX, ...stoppingOn('five') },
       ],
-      task: { quiz: 'stop', answers: ['one', 'five'], piece: HARMONY },
-    },
-    {
-      name: 'silence',
-      skill: 'silence',
-      help: 'band',
-      cards: [{ ...WITH_SILENCES, shows: ['tambora', 'guira'] }],
-      task: { mode: 'silent' },
+      task: {
+        quiz: 'stop',
+        answers: ['one', 'five'],
+        hasTune: true,
+        piece: SAX,
+      },
     },
     {
       name: 'mid-song',
@@ -61,16 +68,24 @@ export const merengue = {
       help: 'arrangement',
       cards: [
         {
+          ...tuneOver('merengue', [TRIO, COMBO, {}, {}]),
           ...calling('one'),
-          eights: [TRIO, COMBO, {}, {}],
           shows: ['tambora', 'piano', 'sax'],
         },
-        { ...calling('one'), enterAtBeat: 2, shows: ['tambora', 'piano'] },
+        { ...tuneOver('merengue'), ...SAX, ...calling('one'), enterAtBeat: 2 },
       ],
       task: {
         mode: 'onlyOne',
-        piece: { eights: [COMBO, COMBO, COMBO, COMBO, {}, {}, {}, {}] },
+        piece: tuneOver('merengue', [NO_PIANO, NO_PIANO, {}, {}, {}, {}]),
       },
+    },
+    {
+      name: 'silence',
+      alsoOpenedBy: 'merengue-one-or-five',
+      skill: 'silence',
+      help: 'band',
+      cards: [{ ...WITH_SILENCES, shows: ['tambora', 'guira'] }],
+      task: { mode: 'silent' },
     },
   ],
 };

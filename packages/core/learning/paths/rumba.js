@@ -13,7 +13,7 @@ const NO_CATA = { parts: ['clave', ...DRUMS] };
 export const rumba = {
   bpm: { beginner: 130, improver: 160, advanced: 190 },
   opensAt: { beginner: 1, improver: 2, advanced: 4 },
-  freeLessons: 3,
+  freeLessons: 5,
   lessons: [
     {
       name: 'pulse',
@@ -58,16 +58,6 @@ export const rumba = {
       task: { quiz: 'stop', answers: ['one', 'five'], piece: { shows: DRUMS } },
     },
     {
-      name: 'silence',
-      skill: 'silence',
-      help: 'band',
-      cards: [
-        { parts: ['clave', 'cata'], ...COUNTED_IN },
-        { ...WITH_SILENCES, shows: ['clave', 'cata'] },
-      ],
-      task: { mode: 'silent' },
-    },
-    {
       name: 'mid-song',
       skill: 'beat1',
       help: 'arrangement',
@@ -78,6 +68,17 @@ export const rumba = {
         mode: 'onlyOne',
         piece: { eights: [{}, {}, {}, {}, NO_CATA, NO_CATA] },
       },
+    },
+    {
+      name: 'silence',
+      alsoOpenedBy: 'rumba-one-or-five',
+      skill: 'silence',
+      help: 'band',
+      cards: [
+        { parts: ['clave', 'cata'], ...COUNTED_IN },
+        { ...WITH_SILENCES, shows: ['clave', 'cata'] },
+      ],
+      task: { mode: 'silent' },
     },
   ],
 };

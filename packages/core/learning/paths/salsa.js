@@ -4,20 +4,27 @@ import {
   COUNTED,
   COUNTED_IN,
   stoppingOn,
+  tuneOver,
+  tuneRestingOnFive,
   WITH_SILENCES,
 } from '../examples.js';
 
 const BELLS = { variant: 'bells' };
 const CLAVE = { parts: ['clave'] };
+const CLAVE_AND_TUNE = { shows: ['clave', 'trumpet'] };
 const CONGA = { parts: ['conga'] };
 const DRUMS = { parts: ['conga', 'bongo'] };
-const PIANO = { parts: ['piano'] };
 const THREE_TWO = { claveDirection: '3-2' };
+const TRIO = {
+  parts: ['conga', 'piano', 'trumpet'],
+  shows: ['conga', 'trumpet'],
+};
+const VERSE = [{}, {}, {}, BREAK_ON_FIVE];
 
 export const salsa = {
   bpm: { beginner: 140, improver: 164, advanced: 188 },
-  opensAt: { beginner: 1, improver: 3, advanced: 7 },
-  freeLessons: 6,
+  opensAt: { beginner: 1, improver: 3, advanced: 9 },
+  freeLessons: 8,
   lessons: [
     {
       name: 'pulse',
@@ -54,14 +61,56 @@ export const salsa = {
       skill: 'beat1',
       help: 'guide',
       cards: [
-        { ...PIANO, ...calling('oneFive') },
-        { ...PIANO, ...stoppingOn('one') },
-        { ...PIANO, ...stoppingOn('five') },
+        { ...tuneOver('salsa'), ...TRIO, ...calling('oneFive') },
+        { ...tuneRestingOnFive('salsa'), ...TRIO, ...stoppingOn('one') },
+        { ...tuneRestingOnFive('salsa'), ...TRIO, ...stoppingOn('five') },
       ],
-      task: { quiz: 'stop', answers: ['one', 'five'], piece: PIANO },
+      task: {
+        quiz: 'stop',
+        answers: ['one', 'five'],
+        hasTune: true,
+        piece: TRIO,
+      },
+    },
+    {
+      name: 'bass',
+      skill: 'beat1',
+      help: 'band',
+      cards: [
+        { parts: ['conga', 'bass'], ...calling('oneFive') },
+        {
+          ...tuneOver('salsa'),
+          ...calling('one'),
+          shows: ['conga', 'bass', 'trumpet'],
+        },
+      ],
+      task: { mode: 'onlyOne', piece: tuneOver('salsa') },
+    },
+    {
+      name: 'mid-song',
+      skill: 'beat1',
+      help: 'arrangement',
+      cards: [
+        {
+          ...tuneOver('salsa'),
+          ...calling('one'),
+          enterAtBeat: 2,
+          shows: TRIO.shows,
+        },
+        {
+          ...tuneOver('salsa', [{}, BREAK_ON_FIVE, BELLS, BELLS]),
+          ...calling('one'),
+          shows: ['bongo', 'timbales'],
+        },
+      ],
+      task: {
+        mode: 'onlyOne',
+        piece: tuneOver('salsa', [...VERSE, BELLS, BELLS, BELLS, BELLS]),
+      },
     },
     {
       name: 'son-clave',
+      alsoOpenedBy: 'salsa-one-or-five',
       skill: 'clave',
       help: 'guide',
       cards: [
@@ -81,17 +130,8 @@ export const salsa = {
       task: { quiz: 'claveDirection', answers: ['2-3', '3-2'], piece: CLAVE },
     },
     {
-      name: 'bass',
-      skill: 'beat1',
-      help: 'band',
-      cards: [
-        { parts: ['conga', 'bass'], ...calling('oneFive') },
-        { ...calling('one'), shows: ['conga', 'piano', 'bass'] },
-      ],
-      task: { mode: 'onlyOne' },
-    },
-    {
       name: 'on-two',
+      alsoOpenedBy: 'salsa-bass',
       skill: 'pulse',
       help: 'band',
       cards: [
@@ -130,32 +170,19 @@ export const salsa = {
       skill: 'claveDirection',
       help: 'arrangement',
       cards: [
-        { ...calling('one'), shows: ['clave', 'piano'] },
-        { ...THREE_TWO, ...calling('one'), shows: ['clave', 'piano'] },
+        { ...tuneOver('salsa'), ...calling('one'), ...CLAVE_AND_TUNE },
+        {
+          ...tuneOver('salsa'),
+          ...calling('one'),
+          ...CLAVE_AND_TUNE,
+          ...THREE_TWO,
+        },
       ],
       task: {
         quiz: 'claveDirection',
         answers: ['2-3', '3-2'],
-        piece: { shows: ['clave', 'piano'] },
-      },
-    },
-    {
-      name: 'mid-song',
-      skill: 'beat1',
-      help: 'arrangement',
-      cards: [
-        { ...calling('one'), enterAtBeat: 2, shows: ['conga', 'piano'] },
-        {
-          ...calling('one'),
-          eights: [{}, BREAK_ON_FIVE, BELLS, BELLS],
-          shows: ['bongo', 'timbales'],
-        },
-      ],
-      task: {
-        mode: 'onlyOne',
-        piece: {
-          eights: [{}, {}, {}, BREAK_ON_FIVE, BELLS, BELLS, BELLS, BELLS],
-        },
+        hasTune: true,
+        piece: CLAVE_AND_TUNE,
       },
     },
   ],

@@ -1,6 +1,7 @@
 import { DANCES } from '@unocho/core/dances';
 import { currentDanceOf, guideById, standingOn } from '@unocho/core/learning';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import { useEffect } from 'react';
 import { IconBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';
@@ -11,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useLearner } from '../../hooks/useLearner';
 import { useTranslator } from '../../hooks/useTranslator';
+import { useProfile } from '../../stores/profile';
 import { LessonRow } from './LessonRow';
 import { PathSummary } from './PathSummary';
 
@@ -21,6 +23,16 @@ export const LearnScreen = ({ navigation, route }) => {
   const dance = DANCES.includes(asked) ? asked : currentDanceOf(learner);
   const { steps, next } = standingOn(dance, learner);
   const openGuides = () => navigation.navigate('Guides');
+
+  // A change of dances in Settings outranks an earlier choice here.
+  useEffect(
+    () =>
+      useProfile.subscribe((profile, before) => {
+        if (String(profile.danceFocus) !== String(before.danceFocus))
+          navigation.setParams({ dance: undefined });
+      }),
+    [navigation],
+  );
 
   return (
     <Screen

@@ -33,7 +33,7 @@ export const PathSummary = ({ dance, steps, next }) => {
           onPress={() => navigation.navigate('Lesson', { lessonId: next.id })}
         />
       )}
-      {passed === total && (
+      {!next && (
         <AppText variant="note" tone="note">
           {t('learn.path.finished')}
         </AppText>
