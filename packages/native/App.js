@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Dialogs, UnderDialogs } from './components/Dialogs';
 import { gluestackConfig } from './config/gluestack';
+import { logError } from './device/errorLog';
 import { keepForOffline } from './device/offline';
 import { FONT_FILES } from './fonts';
 import { ThemeProvider, useTheme } from './hooks/useTheme';
@@ -34,7 +35,8 @@ const Unocho = ({ startsAtHome }) => {
   // Nothing is stored before onboarding, and the first screen waits for neither.
   const isInUse = useProfile(({ id }) => id !== null) && hasData;
   useEffect(() => {
-    if (isInUse) Promise.allSettled([verifyEntitlements(), sweepStrayAudio()]);
+    if (isInUse)
+      Promise.all([verifyEntitlements(), sweepStrayAudio()]).catch(logError);
   }, [isInUse]);
   useEffect(() => (hasData ? followCatalogue() : undefined), [hasData]);
   useEffect(feedWatch, []);
@@ -54,7 +56,8 @@ const Unocho = ({ startsAtHome }) => {
   );
 };
 
-const onCrash = () => {
+const onCrash = (error) => {
+  logError(error);
   SplashScreen.hide();
   // The screen that follows has nothing to pause a song with.
   silenceAll();

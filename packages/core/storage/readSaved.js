@@ -14,27 +14,31 @@ const EnvelopeSchema = v.pipe(
 export const sequenceOf = (text) =>
   Number(text.match(/"sequence":\s*(\d+)/)?.[1] ?? Number.MAX_SAFE_INTEGER);
 
-const migrated = ({ version, state }, migrations) => {
-  try {
-    return migrations
-      .slice(version - 1)
-      .reduce((older, migrate) => migrate(older), state);
-  } catch {
-    // A migration expects a valid state, so this one is damaged.
-    return null;
-  }
-};
+const migrated = ({ version, state }, migrations) =>
+  migrations
+    .slice(version - 1)
+    .reduce((older, migrate) => migrate(older), state);
 
-/** Gives `{ state }`, or a `fault`: 'damaged' or 'newer'. */
+// The place and the rule only: a message would quote what the user stored.
+const causeOf = ([issue]) => `${v.getDotPath(issue) ?? 'JSON'}: ${issue.type}`;
+
+/** Gives `{ state }`, or a `fault`, 'damaged' or 'newer', with its `cause`. */
 export const readSaved = (text, { schema, migrations, version }) => {
   const envelope = v.safeParse(EnvelopeSchema, text);
-  if (!envelope.success) return { fault: 'damaged' };
+  if (!envelope.success)
+    return { fault: 'damaged', cause: causeOf(envelope.issues) };
   const saved = envelope.output;
   if (saved.version > version)
     return { fault: 'newer', version: saved.version };
-  const current = migrated(saved, migrations);
-  const { success, output, issues } = v.safeParse(schema, current);
-  return success ? { state: output } : { fault: 'damaged', current, issues };
+  try {
+    const current = migrated(saved, migrations);
+    const { success, output, issues } = v.safeParse(schema, current);
+    if (success) return { state: output };
+    return { fault: 'damaged', cause: causeOf(issues), current, issues };
+  } catch (cause) {
+    // A migration expects a valid state, so this one is damaged.
+    return { fault: 'damaged', cause };
+  }
 };
 
 /** The state without its damaged records, so that one cannot hide the rest. */

@@ -5,9 +5,16 @@ import { asidePathOf, findAwaiting, stopAwaiting } from './setAside.js';
 /**
  * State kept as versioned JSON. Phones cannot overwrite a file atomically, so
  * two files are written in turn and the higher sequence number is the newer.
- * `migrations[n]` turns the state of version n + 1 into that of n + 2.
+ * `migrations[n]` turns the state of version n + 1 into that of n + 2, and
+ * `onError` hears of what went wrong without stopping a load.
  */
-export const openSavedFile = ({ files, name, schema, migrations = [] }) => {
+export const openSavedFile = ({
+  files,
+  name,
+  schema,
+  migrations = [],
+  onError,
+}) => {
   const version = migrations.length + 1;
   const paths = [`${name}.a.json`, `${name}.b.json`];
   let latest;
@@ -29,9 +36,11 @@ export const openSavedFile = ({ files, name, schema, migrations = [] }) => {
     unreadable = [];
   };
 
+  const nextPath = () => paths.find((path) => path !== latest?.path);
+
   const save = async (state) => {
     await copyUnreadable();
-    const path = paths.find((each) => each !== latest?.path);
+    const path = nextPath();
     const sequence = (latest?.sequence ?? 0) + 1;
     await files.write(path, JSON.stringify({ sequence, version, state }));
     latest = { path, sequence };
@@ -86,6 +95,9 @@ export const openSavedFile = ({ files, name, schema, migrations = [] }) => {
       ...copy,
       asidePath: asidePathOf(copy, opened),
     }));
+    for (const { path, fault, cause } of failed) {
+      onError?.(new Error(`${path} is ${fault}`, { cause }));
+    }
     const flawed = !opened && failed.find(({ issues }) => issues);
     const salvaged = flawed ? salvageSaved(flawed, schema) : null;
     const source = salvaged ? flawed : opened;
@@ -95,11 +107,18 @@ export const openSavedFile = ({ files, name, schema, migrations = [] }) => {
       if (salvaged) await save(salvaged);
       else await copyUnreadable().then(removeUnreadable);
       state = await takeBack(state);
-    } catch {
+    } catch (error) {
       // A full disk must not lock the user out. The next save or launch retries.
+      onError?.(error);
     }
     return { state, fault: failed[0]?.fault ?? null };
   };
 
-  return { load, save, version };
+  /** Whether anyone else has saved since this last loaded or saved. */
+  const hasNewerCopy = async () => {
+    const text = await files.readText(nextPath());
+    return text !== null && sequenceOf(text) > (latest?.sequence ?? 0);
+  };
+
+  return { load, save, hasNewerCopy, version };
 };

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useTranslator } from '../hooks/useTranslator';
-import { saveAgain, useStorageHealth } from '../stores/savedStore';
+import { saveAgain } from '../stores/savedStore';
+import { useStorageHealth } from '../stores/storageHealth';
 import { Notice } from './Notice';
 
 /** Tells of a save that failed, or of data that had to be set aside. */

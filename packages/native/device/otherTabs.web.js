@@ -1,5 +1,7 @@
 const channel = new BroadcastChannel('unocho');
 
+export const HAS_OTHER_TABS = true;
+
 export const tellOtherTabs = (topic) => channel.postMessage(topic);
 
 export const hearOtherTabs = (topic, listener) =>

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { logError } from '../device/errorLog';
 import { useSteadyHandler } from './useSteadyHandler';
 
 /**
@@ -18,6 +19,7 @@ export const useAction = (action) => {
       await action(...values);
     } catch (thrown) {
       error = thrown;
+      logError(error);
     }
     isRunning.current = false;
     setState({ isBusy: false, error });

@@ -1,5 +1,8 @@
 import { Problem } from '@unocho/core/problems';
 import { SET_ASIDE_FOLDER } from '@unocho/core/storage';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { clearErrorLog, readErrorLog } from '../device/errorLog';
 import { cache, documents } from '../device/files';
 import { hearOtherTabs, tellOtherTabs } from '../device/otherTabs';
 import { shareFile } from '../device/share';
@@ -11,7 +14,7 @@ import { useLabPresets } from './labPresets';
 import { useLessonResults } from './lessonResults';
 import { dropPractice, usePractice } from './practice';
 import { useProfile } from './profile';
-import { loadStores, withoutSaving } from './savedStore';
+import { loadStore, withoutSaving } from './savedStore';
 import { useSessions } from './sessions';
 import { useSongs } from './songs';
 import { useTrainer } from './trainer';
@@ -32,7 +35,7 @@ export const SAVED_STORES = [
 const ERASED = 'erased';
 
 export const loadAllData = () =>
-  loadStores(SAVED_STORES).catch((cause) => {
+  Promise.all(SAVED_STORES.map(loadStore)).catch((cause) => {
     throw new Problem('storage.closed', { cause: cause.message }, { cause });
   });
 
@@ -41,6 +44,7 @@ const startAfresh = (clearDocuments) =>
     silenceAll();
     dropPractice();
     await cancelDownloads();
+    await clearErrorLog();
     await Promise.all([clearDocuments?.(), cache.clear()]);
     await loadAllData();
   });
@@ -64,5 +68,17 @@ export const shareSetAside = async () => {
   await shareFile({
     name: 'unocho-set-aside.json',
     text: JSON.stringify(copies),
+  });
+};
+
+export const shareErrorLog = async () => {
+  const report = {
+    app: Constants.expoConfig?.version,
+    system: `${Platform.OS} ${Platform.Version}`,
+    log: (await readErrorLog()).split('\n'),
+  };
+  await shareFile({
+    name: 'unocho-errors.json',
+    text: JSON.stringify(report, null, 2),
   });
 };

@@ -1,110 +1,59 @@
-import { mergeStates, openSavedFile } from '@unocho/core/storage';
 import { setAutoFreeze } from 'immer';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { immer } from 'zustand/middleware/immer';
-import { askBeforeClosing } from '../device/closing';
-import { documents } from '../device/files';
-import { hearOtherTabs, tellOtherTabs } from '../device/otherTabs';
+import { withLock } from '../device/lock';
+import { hearOtherTabs } from '../device/otherTabs';
+import { fileStorage } from './fileStorage';
+import { useStorageHealth } from './storageHealth';
 
 // Freezing would walk every anchor of every song on the first edit.
 setAutoFreeze(false);
 
-/** The stores whose last save failed, and why any data was set aside. */
-export const useStorageHealth = create(() => ({ unsaved: [], fault: null }));
-
-let stopAsking;
-useStorageHealth.subscribe(({ unsaved }) => {
-  stopAsking?.();
-  stopAsking = unsaved.length ? askBeforeClosing() : undefined;
-});
-
-const noteSave = (name, isSaved) =>
-  useStorageHealth.setState(({ unsaved }) => ({
-    unsaved: unsaved
-      .filter((each) => each !== name)
-      .concat(isSaved ? [] : name),
-  }));
-
-const keepers = new Map();
+const storesByName = new Map();
 let erasures = 0;
+
+export const loadStore = ({ persist: { getOptions, rehydrate } }) =>
+  withLock(getOptions().name, rehydrate);
 
 /**
  * A store of plain data that outlives the app. `setState` takes an immer
  * recipe or changes, and resolves to whether they reached the disk.
  */
-export const createSavedStore = ({ name, initial, ...format }) => {
-  const file = openSavedFile({ files: documents, name, ...format });
-  const { version } = file;
-  let queue = Promise.resolve();
-  const inTurn = (job) => (queue = queue.then(job, job));
-  let nextWrite = null;
-  let onDisk;
-  let opened;
-
-  const write = async () => {
-    nextWrite = null;
-    if (erasures) return false;
-    const state = store.getState();
-    try {
-      await file.save(state);
-    } catch {
-      noteSave(name, false);
-      return false;
-    }
-    onDisk = state;
-    noteSave(name, true);
-    tellOtherTabs(name);
-    return true;
-  };
-
-  // Changes made during a write share the next one.
-  const save = () => (nextWrite ??= inTurn(write));
-
-  // Read here and not by `rehydrate`, which would swallow a failure.
-  const read = async () => {
-    const { state, fault } = await file.load();
-    if (fault) useStorageHealth.setState({ fault });
-    const hasChanges =
-      nextWrite || useStorageHealth.getState().unsaved.includes(name);
-    const before = onDisk;
-    onDisk = state ?? initial();
-    opened =
-      before && hasChanges && !erasures
-        ? mergeStates(before, store.getState(), onDisk)
-        : onDisk;
-    store.persist.rehydrate();
-  };
-
+export const createSavedStore = (options) => {
+  const { name, initial } = options;
   const store = create(
     persist(immer(initial), {
       name,
-      version,
+      ...fileStorage({
+        ...options,
+        rehydrate: () => store.persist.rehydrate(),
+        isPaused: () => erasures > 0,
+      }),
       skipHydration: true,
-      storage: { getItem: () => ({ state: opened, version }), setItem: save },
+      // Starting empty after a failed read would overwrite the files.
+      onRehydrateStorage: () => (_, error) => {
+        if (error) throw error;
+      },
     }),
   );
-  const load = () => inTurn(read);
-  keepers.set(store, { name, load, save });
-  hearOtherTabs(name, load);
+  storesByName.set(name, store);
+  hearOtherTabs(name, () => loadStore(store));
   return store;
 };
 
-export const loadStores = (stores) =>
-  Promise.all(stores.map((store) => keepers.get(store).load()));
+const save = (name) => storesByName.get(name).setState({});
 
-export const saveAgain = () => {
-  const { unsaved } = useStorageHealth.getState();
-  keepers.forEach(({ name, save }) => unsaved.includes(name) && save());
-};
+export const saveAgain = () =>
+  useStorageHealth.getState().unsaved.forEach(save);
 
 /** Runs `erase` once every write has ended, and drops any save meanwhile. */
 export const withoutSaving = async (erase) => {
   erasures++;
   try {
-    await Promise.all([...keepers.values()].map(({ save }) => save()));
+    await Promise.all([...storesByName.keys()].map(save));
     await erase();
-    useStorageHealth.setState(useStorageHealth.getInitialState());
+    useStorageHealth.setState({ fault: null });
   } finally {
     erasures--;
   }

@@ -1,4 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
+import Bug from 'lucide-react-native/icons/bug';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { AppText } from '../../components/AppText';
@@ -8,14 +9,16 @@ import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
 import { ExportMapsRow } from '../../components/MapSharing';
 import { ProblemNotice } from '../../components/Notice';
+import { readErrorLog } from '../../device/errorLog';
 import { useAction } from '../../hooks/useAction';
 import { useTranslator } from '../../hooks/useTranslator';
 import {
   eraseAllData,
   listSetAside,
+  shareErrorLog,
   shareSetAside,
 } from '../../stores/allData';
-import { confirm } from '../../stores/dialogs';
+import { confirm, showMessage } from '../../stores/dialogs';
 
 export const DataSettings = () => {
   const t = useTranslator();
@@ -25,6 +28,11 @@ export const DataSettings = () => {
   }, []);
 
   const rescue = useAction(shareSetAside);
+  const report = useAction(async () =>
+    (await readErrorLog())
+      ? shareErrorLog()
+      : showMessage(t('settings.log.empty')),
+  );
   const erase = useAction(async () => {
     const isAgreed = await confirm({
       title: t('settings.erase.title'),
@@ -49,13 +57,19 @@ export const DataSettings = () => {
           />
         )}
         <ListRow
+          leading={<IconBadge icon={Bug} />}
+          title={t('settings.log.title')}
+          note={t('settings.log.note')}
+          onPress={report.run}
+        />
+        <ListRow
           leading={<IconBadge icon={Trash} tone="danger" tint="dangerTint" />}
           tone="danger"
           title={t('settings.erase.action')}
           onPress={erase.run}
         />
       </ListCard>
-      <ProblemNotice error={erase.error ?? rescue.error} />
+      <ProblemNotice error={erase.error ?? rescue.error ?? report.error} />
       <AppText variant="note" tone="note">
         {t('settings.privacy')}
       </AppText>
