@@ -6,8 +6,11 @@ export default defineConfig({
   testMatch: '*.spec.js',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // These play sound in real time, and a shared runner can stall for seconds.
-  retries: process.env.CI ? 2 : 0,
+  projects: [
+    // These keep time with playing audio, and a shared runner can stall for seconds.
+    { name: 'realtime', grep: /@realtime/, retries: process.env.CI ? 2 : 0 },
+    { name: 'flows', grepInvert: /@realtime/ },
+  ],
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -50,9 +50,17 @@ const whatIsWrong = () => {
   const isOnATab = shows('[role=navigation]');
   if (isOnATab && !hasDock && window.audiblePlayers().length)
     return 'a stray sound';
-  const slip =
+  return null;
+};
+
+// Looks at every change to the page, so that an error which goes away counts too.
+const watchForErrors = () => {
+  const error =
     /missed a step|perdió el paso|did not work|No ha funcionado|\[missing|undefined|NaN|Infinity/;
-  return document.body.innerText.match(slip)?.input ?? null;
+  new MutationObserver(() => {
+    const words = document.getElementById('root')?.textContent ?? '';
+    if (error.test(words)) window.reportFault(words);
+  }).observe(document, { subtree: true, childList: true, characterData: true });
 };
 
 for (const seed of SEEDS) {
@@ -69,6 +77,9 @@ for (const seed of SEEDS) {
     page.on('dialog', (leaving) => leaving.accept());
     // The walk may have moved on by the time that the file is chosen.
     page.on('filechooser', (chooser) => pickAFile(chooser).catch(() => {}));
+    let fault = null;
+    await page.exposeFunction('reportFault', (words) => (fault ??= words));
+    await page.addInitScript(watchForErrors);
     const path = ADDRESSES[seed % ADDRESSES.length];
     await openApp(page, { path, songs: SONGS, files: AUDIO });
 
@@ -77,10 +88,11 @@ for (const seed of SEEDS) {
       const { pathname } = new URL(page.url());
       const taken = await takeStep(page, { seed, step, addresses: ADDRESSES });
       trail.push(`${pathname} ${taken}`);
+      // A step may load the app anew.
+      await page.locator('[role=main]').first().waitFor({ state: 'attached' });
       await page.waitForTimeout(SETTLE_MS);
-      await expect(async () =>
-        expect(await page.evaluate(whatIsWrong), trail.join('\n')).toBeNull(),
-      ).toPass({ timeout: 15_000 });
+      const wrong = await page.evaluate(whatIsWrong);
+      expect(fault ?? wrong, trail.join('\n')).toBeNull();
     }
 
     await page.goto('/');
