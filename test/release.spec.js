@@ -95,5 +95,7 @@ test('from a plain static server, it adds, marks and counts a song with no servi
   await button(page, /Premium/).click();
   await expect(text(page, 'The store is unavailable')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
+  const privacy = await page.request.get('/privacy.html');
+  expect(await privacy.text()).toMatch(/collects nothing[^]*no recopila nada/);
   expect(unserved).toEqual([]);
 });

@@ -27,7 +27,7 @@ export const shell = {
   settings: async ({ open, show, press, pick }) => {
     await open({ ...LIBRARY, path: '/settings' });
     await show('settings');
-    for (const part of ['dancer', 'credits']) {
+    for (const part of ['dancer', 'privacy', 'credits']) {
       await pick('button', `settings.${part}.title`);
       await show(`settings-${part}`);
       await press('common.back');

@@ -13,6 +13,7 @@ import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { ProgressScreen } from '../screens/Progress/ProgressScreen';
 import { CreditsScreen } from '../screens/Settings/CreditsScreen';
 import { DancerScreen } from '../screens/Settings/DancerScreen';
+import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TrainScreen } from '../screens/Train/TrainScreen';
 import { RoundScreen } from '../screens/Trainer/RoundScreen';
@@ -43,6 +44,7 @@ export const TABS = {
   SettingsTab: tabStack(Settings, {
     Settings: { path: 'settings', screen: () => SettingsScreen },
     Dancer: { path: 'settings/dancer', screen: () => DancerScreen },
+    Privacy: { path: 'settings/privacy', screen: () => PrivacyScreen },
     Credits: { path: 'settings/credits', screen: () => CreditsScreen },
   }),
 };

@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { addLaunchStyle } from './launchPage.js';
 import { makeOfflineReady } from './offlineWeb.js';
+import { addPrivacyPage } from './privacyPage.js';
 import { fromRoot, run } from './run.js';
 
 const NOT_SOURCE =
@@ -55,6 +56,7 @@ export const exportApp = async ({ folder, platforms }) => {
   run(`npx expo export ${flags.join(' ')}`, { folder, env: QUIET });
   if (platforms.includes('web')) {
     addLaunchStyle(output);
+    addPrivacyPage(output);
     await makeOfflineReady(output);
   }
   writeFileSync(stamp, fingerprint);

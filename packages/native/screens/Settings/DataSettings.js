@@ -2,7 +2,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import Bug from 'lucide-react-native/icons/bug';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
-import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
@@ -70,9 +69,6 @@ export const DataSettings = () => {
         />
       </ListCard>
       <ProblemNotice error={erase.error ?? rescue.error ?? report.error} />
-      <AppText variant="note" tone="note">
-        {t('settings.privacy')}
-      </AppText>
     </Group>
   );
 };

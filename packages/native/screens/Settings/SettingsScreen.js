@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Watch from 'lucide-react-native/icons/watch';
 import { IconBadge } from '../../components/Badge';
@@ -80,6 +81,12 @@ export const SettingsScreen = () => {
       </Group>
       <DataSettings />
       <ListCard>
+        {row(
+          ShieldCheck,
+          t('settings.privacy.title'),
+          t('settings.privacy.note'),
+          'Privacy',
+        )}
         {row(
           Info,
           t('settings.credits.title'),
