@@ -4,10 +4,17 @@ const NAME = 'unocho-watch';
 
 const channel = new BroadcastChannel(NAME);
 
+// Until a preview has been opened, the app is on a phone with no watch.
+let isPaired = false;
+
 export const previewLink = {
   send: (message) => channel.postMessage(message),
-  isReachable: async () =>
-    (await navigator.locks.query()).held.some(({ name }) => name === NAME),
+  isReachable: async () => {
+    const { held } = await navigator.locks.query();
+    const isOpen = held.some(({ name }) => name === NAME);
+    isPaired ||= isOpen;
+    return isPaired ? isOpen : null;
+  },
 };
 
 /** The preview's end. Its lock is let go on disconnecting, or on closing. */

@@ -15,6 +15,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { PlayButton } from './PlayButton';
 import { Touchable } from './Touchable';
+import { WatchNotice } from './WatchNotice';
 
 const useStyles = themedStyles(({ colors }) => ({
   dock: { backgroundColor: colors.dock },
@@ -24,6 +25,7 @@ const useStyles = themedStyles(({ colors }) => ({
     alignSelf: 'center',
     paddingRight: 6,
   },
+  notice: { paddingHorizontal: MARGIN, paddingBottom: 8 },
   // Beside the words, so that its name does not change on every beat.
   cover: { position: 'absolute', inset: 0 },
   song: {
@@ -105,6 +107,7 @@ const Dock = () => {
           onPress={closeCountAlong}
         />
       </Row>
+      <WatchNotice tone="onColorNote" style={styles.notice} />
     </View>
   );
 };

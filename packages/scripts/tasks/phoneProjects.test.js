@@ -4,6 +4,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import appConfig from '../../native/app.config.js';
 import { fromRoot } from './run.js';
 
 const ask = async (command, env) => {
@@ -21,16 +22,11 @@ const config = await ask(INTROSPECT);
 const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 
-const linkedOn = async (platform, env) => {
-  const command = `expo-modules-autolinking react-native-config -p ${platform}`;
-  return (await ask(command, env)).dependencies;
-};
-
 // Gradle merges these into the app's own manifest.
 const librariesPermissions = async () => {
-  const [{ modules }, linked] = await Promise.all([
+  const [{ modules }, { dependencies: linked }] = await Promise.all([
     ask('expo-modules-autolinking resolve -p android'),
-    linkedOn('android'),
+    ask('expo-modules-autolinking react-native-config -p android'),
   ]);
   return [
     ...modules.flatMap(({ projects }) => projects),
@@ -67,7 +63,10 @@ test('Android backs up by the rules that leave audio out', () => {
 
 test('iOS asks only to play in the background', () => {
   assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['audio']);
-  assert.deepEqual(ios.entitlements, {});
+  // Shared files wait in the group's folder.
+  assert.deepEqual(ios.entitlements, {
+    'com.apple.security.application-groups': ['group.app.unocho'],
+  });
   assert.deepEqual(
     Object.keys(ios.infoPlist).filter((key) => /UsageDescription/.test(key)),
     // The development client's, which it takes out of a release build.
@@ -75,21 +74,61 @@ test('iOS asks only to play in the background', () => {
   );
 });
 
-test('the watch target and its library come only with the switch', async () => {
-  const [withWatch, ...linked] = await Promise.all([
+test('iOS has the scene manifest that its version 27 demands', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+});
+
+const targetsOf = ({ extra }) =>
+  extra.eas.build.experimental.ios.appExtensions.map((each) => each.targetName);
+
+test('iOS offers Unocho in the share sheet, and to open audio and maps', () => {
+  assert.deepEqual(targetsOf(config), ['expo-sharing-extension']);
+  assert.deepEqual(ios.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes, [
+    'public.audio',
+    'public.json',
+  ]);
+  // The app deletes what it was handed, so that must be a copy.
+  assert.equal(ios.infoPlist.LSSupportsOpeningDocumentsInPlace, false);
+});
+
+test('Android offers Unocho for links, audio and maps', () => {
+  const [{ 'intent-filter': filters }] = manifest.application[0].activity;
+  const typesFor = (name) =>
+    filters
+      .filter(({ action }) => action[0].$['android:name'].endsWith(name))
+      .flatMap(({ data }) => data)
+      .flatMap(({ $ }) => $['android:mimeType'] ?? []);
+  const files = ['audio/*', 'application/json', 'application/octet-stream'];
+  assert.deepEqual(typesFor('VIEW'), files);
+  assert.deepEqual(typesFor('SEND'), ['text/plain', ...files]);
+  assert.deepEqual(typesFor('SEND_MULTIPLE'), ['audio/*']);
+});
+
+test('the watch target and its module come only with the switch', async () => {
+  const [withWatch, { modules }] = await Promise.all([
     ask(INTROSPECT, WITH_WATCH),
-    linkedOn('ios'),
-    linkedOn('ios', WITH_WATCH),
-    linkedOn('android', WITH_WATCH),
+    ask('expo-modules-autolinking resolve -p apple'),
   ]);
-  const targetsOf = ({ extra }) =>
-    extra?.eas?.build?.experimental.ios.appExtensions ?? [];
-  assert.deepEqual(targetsOf(config), []);
-  assert.deepEqual(targetsOf(withWatch), [
-    { bundleIdentifier: 'app.unocho.watch', targetName: 'UnochoWatch' },
-  ]);
-  assert.deepEqual(
-    linked.map((libraries) => 'react-native-watch-connectivity' in libraries),
-    [false, true, false],
+  assert.ok(targetsOf(withWatch).includes('UnochoWatch'));
+  const pods = modules.flatMap((each) => each.pods).map((pod) => pod.podName);
+  assert.ok(pods.includes('UnochoWatchLink'));
+
+  const podfileWith = async (EXPO_PUBLIC_WATCH) => {
+    Object.assign(process.env, { EXPO_PUBLIC_WATCH });
+    const modResults = { contents: '  use_expo_modules!\n' };
+    const { mods } = appConfig({ config: { plugins: [] } });
+    await mods?.ios.podfile({ modResults, modRequest: {} });
+    return modResults.contents;
+  };
+  assert.match(await podfileWith(''), /exclude: \['@unocho\/watch'\]/);
+  assert.doesNotMatch(await podfileWith('1'), /exclude/);
+});
+
+test('the watch face may run on with the wrist down', () => {
+  assert.match(
+    readFileSync(fromRoot('packages/watch/targets/face/Info.plist'), 'utf8'),
+    /WKBackgroundModes<\/key>\s*<array>\s*<string>physical-therapy/,
   );
 });

@@ -1,5 +1,6 @@
 import { CountDots } from '../../components/CountDots';
 import { Column } from '../../components/Layout';
+import { WatchNotice } from '../../components/WatchNotice';
 import { GAP } from '../../config/theme';
 import { useIsShort } from '../../hooks/useIsShort';
 import { countOf, useCountAlong } from '../../stores/countAlong/state';
@@ -7,7 +8,6 @@ import { AppControls } from './AppControls';
 import { BigCount } from './BigCount';
 import { LinkControls } from './LinkControls';
 import { SectionCard } from './SectionCard';
-import { WatchNotice } from './WatchStatus';
 
 // On a shorter window, the dots and the gaps give their room to the number.
 const ROOMY_HEIGHT = 660;

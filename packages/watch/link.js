@@ -1,2 +1,0 @@
-// Only iOS has a watch face so far.
-export const openWatchLink = () => undefined;
