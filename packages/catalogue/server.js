@@ -1,4 +1,5 @@
 import { MANIFEST_NAME } from '@unocho/core/catalogue';
+import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import { once } from 'node:events';
@@ -46,7 +47,7 @@ export const createCatalogueServer = (folder = CONTENT_FOLDER) => {
     .disable('x-powered-by')
     .enable('strict routing')
     .use(cors({ methods: ['GET', 'HEAD'] }))
-    .get(`/${MANIFEST_NAME}`, sendFile(ALWAYS_ASK))
+    .get(`/${MANIFEST_NAME}`, compression(), sendFile(ALWAYS_ASK))
     .get(AUDIO_PATH, sendFile(KEEP))
     .use(refuse, hideError);
 };

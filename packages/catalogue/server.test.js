@@ -6,6 +6,7 @@ import { request } from 'node:http';
 import { basename, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { after, test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 import { makeCatalogue } from '../../test/support/catalogue.js';
 
 const content = await makeCatalogue();
@@ -31,6 +32,15 @@ const ask = async (path, options) => {
   const { statusCode: status, headers } = response;
   return { status, headers, body: await buffer(response) };
 };
+
+test('the manifest travels compressed, and audio as it is', async () => {
+  const headers = { 'Accept-Encoding': 'gzip' };
+  const manifest = await ask('/manifest.json', { headers });
+  const text = gunzipSync(manifest.body);
+  assert.deepEqual(JSON.parse(text).songs, content.entries());
+  assert.ok(manifest.body.length < text.length / 2);
+  assert.deepEqual((await ask(audioPath, { headers })).body, audio);
+});
 
 test('the manifest is sent again only when it has changed', async () => {
   const first = await ask('/manifest.json');

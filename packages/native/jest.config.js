@@ -7,7 +7,7 @@ const UNCOMPILED = [
   '@legendapp',
   '@shopify/flash-list',
   'lucide-react-native',
-  'immer',
+  'immer|p-timeout',
   // music-metadata and what it imports
   'music-metadata|file-type|strtok3|token-types|uint8array-extras',
   '@tokenizer|@borewit|win-guid|media-typer|content-type',

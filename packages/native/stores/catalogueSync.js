@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { onNetworkChange } from '../device/network';
-import { refreshCatalogue } from './catalogue';
-import { cancelDownloads } from './downloads';
+import { refreshCatalogue, useCatalogueHealth } from './catalogue';
+import { cancelDownloads, forgetPastOutage } from './downloads';
 import { useProfile } from './profile';
 
 /** Keeps the manifest fresh in the background, until the result is called. */
@@ -15,6 +15,7 @@ export const followCatalogue = () => {
   const stops = [
     () => onReturn.remove(),
     onNetworkChange(refresh),
+    useCatalogueHealth.subscribe(forgetPastOutage),
     useProfile.subscribe(({ id }, before) => {
       if (id === before.id) return;
       if (id) refresh();

@@ -4,6 +4,7 @@ import { Problem } from '@unocho/core/problems';
 import { create } from 'zustand';
 import { readAssetBytes } from '../device/assets';
 import { sha256Of } from '../device/digest';
+import { logError } from '../device/errorLog';
 import { documents } from '../device/files';
 import { forgetSongAudio } from '../playback';
 import { services } from '../services';
@@ -15,7 +16,7 @@ import {
   useDownloads,
 } from './catalogue';
 
-/** By song id: `{ progress }` while it downloads, `{ problem }` if it failed. */
+/** By song id: `{ progress }` while it downloads, `{ problem, retry }` if it failed. */
 export const useTransfers = create(() => new Map());
 
 const noteTransfer = (id, transfer) =>
@@ -97,7 +98,8 @@ const transfer = (id, fetchAudio) => {
   };
   const done = run()
     .catch((problem) => {
-      note({ problem });
+      logError(problem);
+      note({ problem, retry: () => transfer(id, fetchAudio) });
       return null;
     })
     .finally(() => running.get(id).request === request && running.delete(id));
@@ -113,6 +115,21 @@ export const downloadSong = async (song) => {
 
 /** Swaps a song's audio and map for those that the catalogue has now. */
 export const updateDownload = ({ id }) => transfer(id, fromCatalogue);
+
+const failedInOutage = new WeakSet();
+
+/** Hears the catalogue's health, and drops an outage's errors once it is over. */
+export const forgetPastOutage = (health) => {
+  if (health.isRefreshing) return;
+  useTransfers.getState().forEach((state, id) => {
+    if (!state?.problem) return;
+    if (health.failure) failedInOutage.add(state);
+    else if (failedInOutage.has(state)) noteTransfer(id, undefined);
+  });
+};
+
+export const retryDownload = ({ id }) =>
+  useTransfers.getState().get(id)?.retry?.();
 
 export const cancelDownload = ({ id }) => {
   running.get(id)?.request.abort();

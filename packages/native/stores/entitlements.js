@@ -3,7 +3,9 @@ import {
   PREMIUM_PRODUCT,
   verified,
 } from '@unocho/core/premium';
+import pTimeout from 'p-timeout';
 import * as v from 'valibot';
+import { logError } from '../device/errorLog';
 import { services } from '../services';
 import { createSavedStore } from './savedStore';
 
@@ -13,27 +15,45 @@ export const useEntitlements = createSavedStore({
   initial: () => ({ entitlements: [] }),
 });
 
-const answerTo = (asking) => asking.catch(() => ({ status: 'unavailable' }));
+const PRICE_WAIT_MS = 10_000;
+// Buying and restoring may have the user sign in first.
+const ACCOUNT_WAIT_MS = 60_000;
 
-const settle = async (asking) => {
+const answerTo = (asking) =>
+  asking.catch((error) => {
+    logError(error);
+    return { status: 'unavailable' };
+  });
+
+const within = (milliseconds, asking) =>
+  pTimeout(asking, { milliseconds, fallback: () => ({ status: 'slow' }) });
+
+// This outlasts the wait, so a payment that is confirmed late still counts.
+const keepAnswer = async (asking) => {
   const answer = await answerTo(asking);
   const before = useEntitlements.getState().entitlements;
   const entitlements = verified(before, answer, new Date());
   if (entitlements !== before && entitlements.length)
     await useEntitlements.setState({ entitlements });
-  return answer.status;
+  return answer;
 };
 
 export const verifyEntitlements = () =>
-  settle(services.billing.getActiveEntitlements());
+  keepAnswer(services.billing.getActiveEntitlements());
 
 export const purchase = (productId) =>
-  settle(services.billing.purchase(productId));
+  within(ACCOUNT_WAIT_MS, keepAnswer(services.billing.purchase(productId)));
 
-export const restorePurchases = () => settle(services.billing.restore());
+export const restorePurchases = () =>
+  within(ACCOUNT_WAIT_MS, keepAnswer(services.billing.restore()));
 
-/** The premium product with its price, or null if it is not on sale now. */
+/** `{ offer }`, the premium product with its price, or else a `status`. */
 export const loadOffer = async () => {
-  const { products } = await answerTo(services.billing.getProducts());
-  return products?.find(({ id }) => id === PREMIUM_PRODUCT) ?? null;
+  const { status, products } = await within(
+    PRICE_WAIT_MS,
+    answerTo(services.billing.getProducts()),
+  );
+  const offer = products?.find(({ id }) => id === PREMIUM_PRODUCT);
+  if (offer) return { offer };
+  return { status: status === 'slow' ? status : 'unavailable' };
 };

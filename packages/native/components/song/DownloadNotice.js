@@ -1,3 +1,4 @@
+import { describeError } from '@unocho/core/problems';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {
   useDownloadProblem,
@@ -5,12 +6,16 @@ import {
 } from '../../hooks/useAvailability';
 import { useTranslator } from '../../hooks/useTranslator';
 import { refreshCatalogue, useCatalogueHealth } from '../../stores/catalogue';
-import { cancelDownload, downloadSong } from '../../stores/downloads';
+import {
+  cancelDownload,
+  downloadSong,
+  retryDownload,
+} from '../../stores/downloads';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Column, Row } from '../Layout';
-import { Notice, ProblemNotice } from '../Notice';
+import { Notice } from '../Notice';
 import { ProgressRing } from '../ProgressRing';
 
 /** Why the catalogue is out of reach, while it is, and then `consequence`. */
@@ -36,7 +41,17 @@ export const DownloadNotice = ({ song }) => {
   const t = useTranslator();
   const progress = useDownloadProgress(song);
   const problem = useDownloadProblem(song);
-  if (problem) return <ProblemNotice error={problem} />;
+  if (problem) {
+    const action = {
+      label: t('common.tryAgain'),
+      // A guide can show several of these.
+      spokenLabel: `${t('common.tryAgain')}: ${song.title}`,
+      onPress: () => retryDownload(song),
+    };
+    return (
+      <Notice kind="danger" text={describeError(t, problem)} action={action} />
+    );
+  }
   if (progress === undefined) {
     return song?.fileUri || song?.isBundled ? null : (
       <OfflineNotice consequence={t('catalogue.offline.song')} />

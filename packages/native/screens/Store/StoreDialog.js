@@ -24,19 +24,18 @@ export const StoreDialog = () => {
   const [offer, setOffer] = useState(null);
   const [outcome, setOutcome] = useState(null);
 
-  const findOffer = async () => {
-    const found = await loadOffer();
-    setOffer(found);
-    setOutcome(found ? null : 'unavailable');
+  const ask = async (request) => {
+    setOutcome(null);
+    const answer = await request();
+    if (answer.offer) setOffer(answer.offer);
+    else setOutcome(answer.status);
   };
+  const { run: findOffer, isBusy: isFinding } = useAction(() => ask(loadOffer));
+  const buying = useAction(() => ask(() => purchase(offer.id)));
+  const restoring = useAction(() => ask(restorePurchases));
   useEffect(() => {
     findOffer();
-  }, []);
-
-  const ask = useAction(async (request) => {
-    setOutcome(null);
-    setOutcome(await request());
-  });
+  }, [findOffer]);
 
   const owned = (
     <>
@@ -54,17 +53,21 @@ export const StoreDialog = () => {
           action={!offer && { label: t('common.tryAgain'), onPress: findOffer }}
         />
       )}
-      {offer && (
+      {(offer || isFinding) && (
         <PillButton
-          label={t('store.buy', { price: offer.price })}
-          isBusy={ask.isBusy}
-          onPress={() => ask.run(() => purchase(offer.id))}
+          label={
+            offer ? t('store.buy', { price: offer.price }) : t('store.asking')
+          }
+          isBusy={isFinding || buying.isBusy}
+          isDisabled={!offer}
+          onPress={buying.run}
         />
       )}
       <PillButton
         kind="outline"
         label={t('store.restore')}
-        onPress={() => ask.run(restorePurchases)}
+        isBusy={restoring.isBusy}
+        onPress={restoring.run}
       />
     </>
   );
