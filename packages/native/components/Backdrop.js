@@ -1,33 +1,30 @@
 import { StyleSheet } from 'react-native';
-import { Tween } from '../device/Tween';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { Touchable } from './Touchable';
 
-// Its first frame is what answers the press, so that frame must show.
-const FIRST_OPACITY = 0.5;
-const DIMMING_MS = 250;
+const DIMMING = FadeIn.duration(200);
 
 const styles = StyleSheet.create({
-  window: { position: 'absolute', inset: 0, pointerEvents: 'auto' },
-  dimming: { backgroundColor: '#17171780' },
-  backdrop: { cursor: 'auto' },
+  dimming: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: '#17171780',
+    pointerEvents: 'auto',
+  },
+  target: { flex: 1, cursor: 'auto' },
 });
 
-/** Darkens the app at once, while a sheet or a dialog is still being drawn. */
-export const Dimming = () => (
-  <Tween
-    opacity={FIRST_OPACITY}
-    durationMs={DIMMING_MS}
-    style={[styles.window, styles.dimming]}
-  />
-);
-
-/** Takes a press beside a sheet or a dialog. */
+/**
+ * Darkens the app behind a sheet or a dialog, and takes a press beside it.
+ * gluestack's own would close it at the second half of a double tap.
+ */
 export const Backdrop = ({ onPress }) => (
-  <Touchable
-    role="none"
-    aria-hidden
-    tabIndex={-1}
-    onPress={onPress}
-    style={[styles.window, styles.backdrop]}
-  />
+  <Animated.View aria-hidden entering={DIMMING} style={styles.dimming}>
+    <Touchable
+      role="none"
+      tabIndex={-1}
+      onPress={onPress}
+      style={styles.target}
+    />
+  </Animated.View>
 );

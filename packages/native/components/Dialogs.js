@@ -8,7 +8,7 @@ import { themedStyles } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { hideMessage, useDialogs } from '../stores/dialogs';
 import { AppText } from './AppText';
-import { Backdrop, Dimming } from './Backdrop';
+import { Backdrop } from './Backdrop';
 import { PillButton } from './PillButton';
 
 const MESSAGE_MS = 2500;
@@ -103,12 +103,11 @@ const Message = ({ message }) => {
   );
 };
 
-const useIsCovered = () =>
-  useDialogs(({ question, sheets }) => Boolean(question || sheets));
-
 /** Hidden from a phone's screen reader while a sheet or question covers it. */
 export const UnderDialogs = ({ children }) => {
-  const isCovered = useIsCovered();
+  const isCovered = useDialogs(({ question, sheets }) =>
+    Boolean(question || sheets),
+  );
   return (
     <View
       collapsable={false}
@@ -125,7 +124,6 @@ export const Dialogs = () => {
   const { question, message } = useDialogs();
   return (
     <>
-      {useIsCovered() && <Dimming />}
       {question && <Question {...question} />}
       {message && <Message message={message} />}
     </>

@@ -1,8 +1,10 @@
-import { clamp } from '@unocho/core/numbers';
-import { useRef, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { clamp, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { TOUCH } from '../config/theme';
+import { afterPaint } from '../device/afterPaint';
 import { useIsMeant } from '../hooks/useIsMeant';
 import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import { adjustable } from './adjustable';
@@ -16,40 +18,54 @@ const styles = StyleSheet.create({
 
 /**
  * Makes a picture a slider. A place in it is a share of its width: `onDrag`
- * follows the finger and ends with null, and `onChoose` is where it let go.
- * The other props are those of `adjustable`.
+ * follows the finger and ends with null, as does the shared value `dragged` on
+ * the UI thread, and `onChoose` is where it let go. The other props are those
+ * of `adjustable`.
  */
 export const SliderArea = ({
+  dragged,
   onDrag,
   onChoose,
   style,
   children,
   ...slider
 }) => {
-  const width = useRef(1);
-  const shareAt = ({ x }) => clamp(x / width.current, 0, 1);
-  const drag = useSteadyHandler((touch) => onDrag(shareAt(touch)));
-  const letGo = useSteadyHandler(() => onDrag(null));
-  const choose = useSteadyHandler(
-    (touch, isDone) => isDone && onChoose(shareAt(touch)),
-  );
+  const width = useSharedValue(1);
   const isMeant = useIsMeant();
-  const tap = useSteadyHandler((touch, isDone) => {
-    const { absoluteX: x, absoluteY: y } = touch;
-    choose(touch, isDone && isMeant({ x, y, atMs: performance.now() }));
+  const drag = useSteadyHandler(onDrag);
+  const drop = useSteadyHandler((share, isDone) => {
+    if (isDone) onChoose(share);
+    onDrag(null);
+    // Once the choice has been drawn, or the old place would flash.
+    afterPaint().then(() => dragged?.set(null));
   });
-  const [gesture] = useState(() =>
-    Gesture.Race(
+  const tap = useSteadyHandler((share, x, y) => {
+    if (isMeant({ x, y, atMs: performance.now() })) onChoose(share);
+  });
+  const gesture = useMemo(() => {
+    const shareAt = ({ x }) => {
+      'worklet';
+      return clamp(x / width.get(), 0, 1);
+    };
+    return Gesture.Race(
       Gesture.Pan()
-        .runOnJS(true)
         // A finger that goes up or down is scrolling the screen.
         .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
-        .onUpdate(drag)
-        .onEnd(choose)
-        .onFinalize(letGo),
-      Gesture.Tap().runOnJS(true).onEnd(tap),
-    ),
-  );
+        .onUpdate((touch) => {
+          'worklet';
+          dragged?.set(shareAt(touch));
+          scheduleOnRN(drag, shareAt(touch));
+        })
+        .onEnd((touch, isDone) => {
+          'worklet';
+          scheduleOnRN(drop, shareAt(touch), isDone);
+        }),
+      Gesture.Tap().onStart((touch) => {
+        'worklet';
+        scheduleOnRN(tap, shareAt(touch), touch.absoluteX, touch.absoluteY);
+      }),
+    );
+  }, [width, dragged, drag, drop, tap]);
 
   return (
     <View {...adjustable(slider)} style={[styles.area, style]}>
@@ -57,7 +73,7 @@ export const SliderArea = ({
       <GestureCover
         gesture={gesture}
         touchAction="pan-y"
-        onLayout={(event) => (width.current = event.nativeEvent.layout.width)}
+        onLayout={(event) => width.set(event.nativeEvent.layout.width)}
       />
     </View>
   );

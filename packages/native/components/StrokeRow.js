@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { MOVING } from '../device/motion';
+import { MOVING } from '../config/motion';
 import { useFrameValue } from '../hooks/useFrameValue';
 import { themedStyles } from '../hooks/useTheme';
 import { Row } from './Layout';

@@ -1,4 +1,4 @@
-import { useReducedMotion } from '../device/motion';
+import { useReducedMotion } from 'react-native-reanimated';
 
 const AT_ONCE = { transition: { type: 'timing', duration: 0 } };
 

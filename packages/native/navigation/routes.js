@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { MARGIN } from '../config/theme';
-import { SCREENS_SLIDE, useReducedMotion } from '../device/motion';
 import { RouteFrame } from './RouteFrame';
 
 /*
@@ -16,14 +17,14 @@ const STACK_OPTIONS = {
   gestureResponseDistance: MARGIN,
 };
 
-// RouteFrame does the hiding.
+// As React Navigation has it on web, except that RouteFrame does the hiding.
 const IN_PLACE = { animation: 'none', detachPreviousScreen: false };
 
 /** A stack's screen options, with no slide for those who ask for less motion. */
 export const useStackOptions = (options) => ({
   ...STACK_OPTIONS,
   ...options,
-  ...(!SCREENS_SLIDE && IN_PLACE),
+  ...(Platform.OS === 'web' && IN_PLACE),
   ...(useReducedMotion() && { animation: 'none' }),
 });
 

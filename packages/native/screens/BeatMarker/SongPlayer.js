@@ -1,8 +1,8 @@
-import { clamp } from '@unocho/core/numbers';
 import { formatTime, joinFacts } from '@unocho/core/songs';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -29,13 +29,14 @@ const styles = StyleSheet.create({
   time: { fontVariant: ['tabular-nums'] },
 });
 
-const Overview = ({ peaks, lengthMs, ms }) => {
+const Overview = ({ peaks, lengthMs, share }) => {
   const { colors } = useTheme();
   const [width, setWidth] = useState(BAR_WIDTH);
   const bars = useMemo(
     () => tallBars(peaks, 0, lengthMs, Math.ceil(width / BAR_WIDTH)),
     [peaks, lengthMs, width],
   );
+  const played = useAnimatedStyle(() => ({ width: share.get() * width }));
   return (
     <>
       <View
@@ -43,12 +44,11 @@ const Overview = ({ peaks, lengthMs, ms }) => {
         style={styles.toCome}>
         <Waveform bars={bars} color={colors.faint} height={HEIGHT} />
       </View>
-      <View
-        style={[styles.played, { width: clamp(ms / lengthMs, 0, 1) * width }]}>
+      <Animated.View style={[styles.played, played]}>
         <View style={{ width }}>
           <Waveform bars={bars} color={colors.accent} height={HEIGHT} />
         </View>
-      </View>
+      </Animated.View>
     </>
   );
 };
@@ -62,17 +62,14 @@ const FilePlayer = ({ song, playback, peaks, tempo }) => {
       <PlayButton isPlaying={isPlaying} onPress={player.toggle} />
       <SeekArea
         label={t('count.place')}
-        ms={ms}
+        timeAt={player.heardAt}
+        isPlaying={isPlaying}
         toMs={song.durationMs}
         onSeek={player.seek}
         onStep={(step) => player.seek(player.heardAt() + step * STEP_MS)}
         style={styles.wave}>
-        {(draggedMs) => (
-          <Overview
-            peaks={peaks}
-            lengthMs={song.durationMs}
-            ms={draggedMs ?? ms}
-          />
+        {(share) => (
+          <Overview peaks={peaks} lengthMs={song.durationMs} share={share} />
         )}
       </SeekArea>
       <AppText variant="note" tone="note" style={styles.time}>

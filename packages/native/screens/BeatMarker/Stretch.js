@@ -1,8 +1,11 @@
 import { eightAtTime, timeOfEight } from '@unocho/core/beats';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Playhead } from '../../components/song/Playhead';
 import { SeekArea } from '../../components/song/SeekArea';
-import { useSecond } from '../../hooks/useSecond';
-import { Playhead } from './Playhead';
+
+const styles = StyleSheet.create({
+  playhead: { top: 0, bottom: 0, width: 2, marginLeft: -1 },
+});
 
 /** Goes to the 1 of a later eight, or of an earlier one. */
 export const skipEights = (player, beatMap, eights) => {
@@ -14,40 +17,25 @@ export const skipEights = (player, beatMap, eights) => {
 /** A picture of part of the song under a playhead. A file song seeks in it. */
 export const Stretch = ({
   song,
-  playback,
+  playback: { player, isPlaying },
   marking,
   label,
   span,
   playheadStyle,
   children,
-}) => {
-  const ms = useSecond(playback.player.heardAt, playback.isPlaying);
-  const draw = (draggedMs) => (
-    <>
-      {children}
-      <Playhead
-        {...span}
-        playback={playback}
-        draggedMs={draggedMs}
-        style={playheadStyle}
-      />
-    </>
-  );
-  if (song.source === 'link') {
-    return (
-      <View accessible role="img" aria-label={label}>
-        {draw()}
-      </View>
-    );
-  }
-  return (
-    <SeekArea
-      {...span}
-      label={label}
-      ms={ms}
-      onSeek={playback.player.seek}
-      onStep={(eights) => skipEights(playback.player, marking.beatMap, eights)}>
-      {draw}
-    </SeekArea>
-  );
-};
+}) => (
+  <SeekArea
+    {...span}
+    label={label}
+    timeAt={player.heardAt}
+    isPlaying={isPlaying}
+    onSeek={song.source !== 'link' && player.seek}
+    onStep={(eights) => skipEights(player, marking.beatMap, eights)}>
+    {(share) => (
+      <>
+        {children}
+        <Playhead share={share} style={[styles.playhead, playheadStyle]} />
+      </>
+    )}
+  </SeekArea>
+);

@@ -2,9 +2,8 @@ import { memo, useState } from 'react';
 import { ActivityIndicator, Text, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
+import { Pulse } from '../../components/Pulse';
 import { FONTS, PILL, ROSE, tightLine } from '../../config/theme';
-import { useReducedMotion } from '../../device/motion';
-import { Tween } from '../../device/Tween';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { countOf, useCountAlong } from '../../stores/countAlong/state';
@@ -72,7 +71,6 @@ const Numeral = ({ size }) => {
   const t = useTranslator();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isStill = useReducedMotion();
   const count = useCountAlong(countOf);
   const emphasis = EMPHASES[count] ?? PLAIN;
   const fontSize = Math.round(size * emphasis.size);
@@ -83,14 +81,11 @@ const Numeral = ({ size }) => {
         <Glow size={size} />
       </View>
       <View role="timer" aria-label={t('count.label')} style={styles.centre}>
-        <Tween
-          trigger={count}
-          scale={isStill ? 1 : emphasis.pulse}
-          durationMs={PULSE_MS}>
+        <Pulse trigger={count} scale={emphasis.pulse} durationMs={PULSE_MS}>
           <Text allowFontScaling={false} style={[styles.number, face]}>
             {count ?? '·'}
           </Text>
-        </Tween>
+        </Pulse>
       </View>
     </>
   );

@@ -1,9 +1,10 @@
 import { eightAtTime, timeOfEight } from '@unocho/core/beats';
 import { formatTime, songLengthMs } from '@unocho/core/songs';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
-import { PlaceMark } from '../../components/song/PlaceMark';
+import { Playhead } from '../../components/song/Playhead';
 import { SectionBands } from '../../components/song/SectionBands';
 import { SeekArea } from '../../components/song/SeekArea';
 import { useSecond } from '../../hooks/useSecond';
@@ -42,22 +43,24 @@ export const Timeline = ({ caption, onSeek }) => {
   const lengthMs = songLengthMs(song);
   // By the second, which keeps this work out of the frames that show a new count.
   const ms = useSecond(mapTimeNow, status === 'playing');
+  const [draggedMs, setDraggedMs] = useState(null);
   const step = (eights) => {
     const eight = eightAtTime(song.beatMap, mapTimeNow()) + eights;
     onSeek(timeOfEight(song.beatMap, Math.max(0, eight)));
   };
 
-  const drawAt = (shownMs) => (
+  const drawAt = (share) => (
     <>
       <View style={styles.bands}>
         <SectionBands song={song} height={18} />
-        <PlaceMark
-          readShare={() => shownMs / lengthMs}
-          style={styles.playhead}
-        />
+        <Playhead share={share} style={styles.playhead} />
       </View>
       {caption && (
-        <Times ms={shownMs} caption={caption} durationMs={song.durationMs} />
+        <Times
+          ms={draggedMs ?? ms}
+          caption={caption}
+          durationMs={song.durationMs}
+        />
       )}
     </>
   );
@@ -65,11 +68,13 @@ export const Timeline = ({ caption, onSeek }) => {
   return (
     <SeekArea
       label={t('count.place')}
-      ms={ms}
+      timeAt={mapTimeNow}
+      isPlaying={status === 'playing'}
       toMs={lengthMs}
+      onDrag={setDraggedMs}
       onSeek={onSeek}
       onStep={step}>
-      {(draggedMs) => drawAt(draggedMs ?? ms)}
+      {drawAt}
     </SeekArea>
   );
 };

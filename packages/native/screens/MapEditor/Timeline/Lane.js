@@ -1,26 +1,18 @@
 import { eightAtTime } from '@unocho/core/beats';
 import { dragEdge, EDGES, overlapsIn, sectionAt } from '@unocho/core/sections';
-import { sectionSpan } from '@unocho/core/songs';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
 import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
-import { themedStyles } from '../../../hooks/useTheme';
-import { useTranslator } from '../../../hooks/useTranslator';
+import { Band, Overlap } from './Band';
 import { Handle } from './Handle';
 import { LANE_HEIGHT } from './sizes';
-import { Stretch } from './Stretch';
 import { msOf } from './viewport';
 
 const NEAR_PX = 256;
-const NARROWEST_NAMED_PX = 42;
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   lane: {
     position: 'absolute',
     left: 0,
@@ -29,73 +21,7 @@ const useStyles = themedStyles(({ colors }) => ({
     height: LANE_HEIGHT,
     pointerEvents: 'box-none',
   },
-  band: { flex: 1, minWidth: 0, justifyContent: 'center', outlineOffset: -4 },
-  name: { marginLeft: 11, pointerEvents: 'none' },
-  selected: { zIndex: 1, borderWidth: 2, borderColor: colors.text },
-  overlap: {
-    zIndex: 2,
-    alignItems: 'center',
-    paddingTop: 1,
-    borderWidth: 2,
-    borderColor: colors.danger,
-    // Clear enough for a name to be read through it.
-    backgroundColor: `${colors.button}b3`,
-    pointerEvents: 'none',
-  },
-}));
-
-const Band = memo(({ viewport, song, section, isSelected, onSelect }) => {
-  const t = useTranslator();
-  const styles = useStyles();
-  const { name, color, startCount: start, endCount: end } = section;
-  const span = sectionSpan(song, section);
-  const hasRoom = useStore(
-    viewport,
-    ({ pxPerMs }) =>
-      (span.endMs - span.startMs) * pxPerMs >= NARROWEST_NAMED_PX,
-  );
-  return (
-    <Stretch
-      viewport={viewport}
-      style={[{ backgroundColor: color }, isSelected && styles.selected]}
-      {...span}>
-      <Touchable
-        label={t('editor.timeline.section', { name, start, end })}
-        aria-current={isSelected}
-        onPress={() => onSelect(section)}
-        style={styles.band}>
-        {hasRoom && (
-          <AppText
-            variant="label"
-            tone="onColor"
-            numberOfLines={1}
-            style={styles.name}>
-            {name}
-          </AppText>
-        )}
-      </Touchable>
-    </Stretch>
-  );
 });
-
-const Overlap = ({ viewport, song, overlap }) => {
-  const t = useTranslator();
-  const styles = useStyles();
-  const { startCount: start, endCount: end } = overlap;
-  return (
-    <Stretch
-      viewport={viewport}
-      style={styles.overlap}
-      {...sectionSpan(song, overlap)}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('editor.timeline.overlap', { start, end })}>
-        <Icon as={TriangleAlert} tone="onColor" size={14} />
-      </View>
-    </Stretch>
-  );
-};
 
 // Well past the view, since a browser ends a drag whose target is removed.
 const sectionsNear = (view, beatMap, sections) => {
@@ -109,8 +35,7 @@ const sectionsNear = (view, beatMap, sections) => {
 };
 
 /** The sections. A drag shows here alone, and becomes one edit as it ends. */
-export const Lane = ({ viewport, song, draft, scroll }) => {
-  const styles = useStyles();
+export const Lane = ({ viewport, scroller, song, draft, scroll }) => {
   const [drag, setDrag] = useState(null);
   const { eights } = draft.extent;
   const sections =
@@ -131,6 +56,7 @@ export const Lane = ({ viewport, song, draft, scroll }) => {
       {near.map((section) => (
         <Band
           key={section.id}
+          scroller={scroller}
           viewport={viewport}
           song={song}
           section={section}

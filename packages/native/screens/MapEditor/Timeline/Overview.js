@@ -1,14 +1,13 @@
 import { nearestEight, timeOfEight } from '@unocho/core/beats';
 import { clamp } from '@unocho/core/numbers';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { PlaceMark } from '../../../components/song/PlaceMark';
+import { Playhead } from '../../../components/song/Playhead';
 import { SectionBands } from '../../../components/song/SectionBands';
 import { SeekArea } from '../../../components/song/SeekArea';
 import { GAP } from '../../../config/theme';
-import { useSecond } from '../../../hooks/useSecond';
 import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
@@ -49,27 +48,12 @@ const Frame = ({ viewport }) => {
   );
 };
 
-// While it is dragged, the timeline goes along.
-const Place = ({ viewport, ms, draggedMs, endMs }) => {
-  const styles = useStyles();
-  useEffect(() => {
-    if (draggedMs !== null) viewport.centreOn(draggedMs);
-  }, [viewport, draggedMs]);
-  return (
-    <PlaceMark
-      readShare={() => (draggedMs ?? ms) / endMs}
-      style={styles.place}
-    />
-  );
-};
-
 /** The whole song, with a frame on what the timeline shows. A press goes there. */
 export const Overview = ({ beatMap, sections, endMs, playback, viewport }) => {
   const t = useTranslator();
   const styles = useStyles();
   const { heardAt } = playback.player;
   const map = useMemo(() => ({ beatMap, sections }), [beatMap, sections]);
-  const ms = useSecond(heardAt, playback.isPlaying);
   const go = useSteadyHandler((toMs) => {
     viewport.centreOn(toMs);
     playback.seek(toMs);
@@ -78,23 +62,20 @@ export const Overview = ({ beatMap, sections, endMs, playback, viewport }) => {
   return (
     <SeekArea
       label={t('count.place')}
-      ms={ms}
+      timeAt={heardAt}
+      isPlaying={playback.isPlaying}
       toMs={endMs}
+      onDrag={(ms) => ms !== null && viewport.centreOn(ms)}
       onSeek={go}
       onStep={(step) =>
         go(timeOfEight(beatMap, nearestEight(beatMap, heardAt()) + step))
       }
       style={styles.overview}>
-      {(draggedMs) => (
+      {(share) => (
         <>
           <SectionBands song={map} lengthMs={endMs} height={13} />
           <Frame viewport={viewport} />
-          <Place
-            viewport={viewport}
-            ms={ms}
-            draggedMs={draggedMs}
-            endMs={endMs}
-          />
+          <Playhead share={share} style={styles.place} />
         </>
       )}
     </SeekArea>

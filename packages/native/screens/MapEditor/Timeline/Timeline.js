@@ -8,21 +8,23 @@ import {
   useRef,
   useState,
 } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { Card } from '../../../components/Card';
-import { MOVING } from '../../../device/motion';
+import { MOVING } from '../../../config/motion';
 import { onWheel } from '../../../device/wheel';
 import { useIsShort } from '../../../hooks/useIsShort';
 import { useSongOutline } from '../../../hooks/useSongOutline';
+import { FollowedPlayhead } from './FollowedPlayhead';
 import { Lane } from './Lane';
 import { Overview } from './Overview';
-import { Playhead } from './Playhead';
 import { Ruler } from './Ruler';
 import { LANE_HEIGHT, RULER_HEIGHT } from './sizes';
 import { Toolbar } from './Toolbar';
 import { useGestures } from './useGestures';
+import { useScroller } from './useScroller';
 import { createViewport } from './viewport';
 
 const WAVE_HEIGHT = 64;
@@ -31,20 +33,30 @@ const NO_WAVE_HEIGHT = 14;
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  window: { overflow: 'hidden', cursor: 'pointer' },
-  sheet: { ...MOVING, flex: 1, pointerEvents: 'box-none' },
+  // A browser would scroll what is merely hidden, to show a focused band whole.
+  window: {
+    overflow: Platform.select({ web: 'clip', default: 'hidden' }),
+    cursor: 'pointer',
+  },
+  sheet: { flex: 1, pointerEvents: 'box-none' },
 });
 
 // Its children are made elsewhere, so scrolling does not render them.
-const Scrolled = ({ viewport, children }) => {
+const Scrolled = ({ viewport, scroller: { pannedPx }, children }) => {
+  const pixels = PixelRatio.get();
   const translateX = useStore(
     viewport,
-    ({ scrollPx }) => -PixelRatio.roundToNearestPixel(scrollPx),
+    ({ basePx }) => -Math.round(basePx * pixels) / pixels,
   );
+  const panned = useAnimatedStyle(() => ({
+    transform: [{ translateX: -Math.round(pannedPx.get() * pixels) / pixels }],
+  }));
   return (
-    <View style={[styles.sheet, { transform: [{ translateX }] }]}>
-      {children}
-    </View>
+    <Animated.View style={[styles.sheet, MOVING, panned]}>
+      <View style={[styles.sheet, { transform: [{ translateX }] }]}>
+        {children}
+      </View>
+    </Animated.View>
   );
 };
 
@@ -74,6 +86,7 @@ const useRevealSelected = (viewport, song, { selected, revision }) => {
 export const Timeline = ({ song, draft, playback }) => {
   const { peaks, problem } = useSongOutline(song);
   const [viewport] = useState(() => createViewport(draft.extent));
+  const scroller = useScroller(viewport);
   const { eights, startMs, endMs } = draft.extent;
   useLayoutEffect(
     () => viewport.change({ eights, startMs, endMs }),
@@ -84,7 +97,7 @@ export const Timeline = ({ song, draft, playback }) => {
   const fullHeight = useIsShort() ? LOW_WAVE_HEIGHT : WAVE_HEIGHT;
   const waveHeight = song.fileUri && !problem ? fullHeight : NO_WAVE_HEIGHT;
   const height = RULER_HEIGHT + waveHeight + LANE_HEIGHT;
-  const gestures = useGestures(viewport, ({ x }) =>
+  const gestures = useGestures(viewport, scroller, ({ x }) =>
     playback.seek(viewport.msAt(x)),
   );
 
@@ -114,7 +127,7 @@ export const Timeline = ({ song, draft, playback }) => {
                 viewport.change({ width: layout.width })
               }
               style={[styles.window, { height }]}>
-              <Scrolled viewport={viewport}>
+              <Scrolled scroller={scroller} viewport={viewport}>
                 <Ruler
                   viewport={viewport}
                   beatMap={song.beatMap}
@@ -122,11 +135,16 @@ export const Timeline = ({ song, draft, playback }) => {
                   waveHeight={waveHeight}
                 />
                 <LaneOfDraft
+                  scroller={scroller}
                   viewport={viewport}
                   song={song}
                   scroll={gestures.scroll}
                 />
-                <Playhead viewport={viewport} playback={playback} />
+                <FollowedPlayhead
+                  scroller={scroller}
+                  viewport={viewport}
+                  playback={playback}
+                />
               </Scrolled>
             </View>
           </GestureDetector>

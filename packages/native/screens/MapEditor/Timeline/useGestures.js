@@ -1,21 +1,27 @@
 import { mean } from '@unocho/core/numbers';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  useSharedValue,
+  withDecay,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { oncePerFrame } from '../../../device/frames';
-import { useReducedMotion } from '../../../device/motion';
 import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { LANE_HEIGHT } from './sizes';
 
 const withNewest = (draw) => oncePerFrame((touches) => draw(touches.at(-1)));
 
 /** Dragging and pinching the timeline, and tapping above its lane. */
-export const useGestures = (viewport, onTap) => {
+export const useGestures = (viewport, scroller, onTap) => {
   const tapped = useSteadyHandler(onTap);
-  const glides = !useReducedMotion();
-  useEffect(() => () => viewport.glide(0), [viewport]);
+  // Null once a second finger has made the drag a pinch.
+  const lastX = useSharedValue(null);
 
   return useMemo(() => {
-    // One object, since Babel gives each gesture callback its own copy of a `let`.
+    const { pannedPx, isPanning, limits, panBy } = scroller;
+    // An object, since Babel gives each gesture callback its own copy of a `let`.
     const touch = {};
     const hold = () => viewport.change({ isHeld: true });
     // Not at once: a browser ends a drag with a click on the band under it.
@@ -23,25 +29,32 @@ export const useGestures = (viewport, onTap) => {
       requestAnimationFrame(() => viewport.change({ isHeld: false }));
 
     const scroll = Gesture.Pan()
-      .runOnJS(true)
       .activeOffsetX([-6, 6])
       .failOffsetY([-14, 14])
       .onBegin(({ absoluteX }) => {
-        viewport.glide(0);
-        touch.lastX = absoluteX;
-        touch.hasPinched = false;
+        'worklet';
+        cancelAnimation(pannedPx);
+        lastX.set(absoluteX);
       })
-      .onStart(hold)
-      .onUpdate(
-        withNewest(({ absoluteX, numberOfPointers }) => {
-          touch.hasPinched ||= numberOfPointers > 1;
-          if (!touch.hasPinched) viewport.scrollBy(touch.lastX - absoluteX);
-          touch.lastX = absoluteX;
-        }),
-      )
+      .onStart(() => {
+        'worklet';
+        isPanning.set(true);
+        scheduleOnRN(hold);
+      })
+      .onUpdate(({ absoluteX, numberOfPointers }) => {
+        'worklet';
+        if (numberOfPointers > 1) lastX.set(null);
+        if (lastX.get() === null) return;
+        panBy(lastX.get() - absoluteX);
+        lastX.set(absoluteX);
+      })
       .onEnd(({ velocityX }) => {
-        if (glides && !touch.hasPinched) viewport.glide(-velocityX / 1000);
-        letGo();
+        'worklet';
+        const velocity = lastX.get() === null ? 0 : -velocityX;
+        pannedPx.set(
+          withDecay({ velocity, clamp: limits() }, () => isPanning.set(false)),
+        );
+        scheduleOnRN(letGo);
       });
 
     const pinch = Gesture.Pinch()
@@ -75,5 +88,5 @@ export const useGestures = (viewport, onTap) => {
       scroll,
       all: Gesture.Race(Gesture.Simultaneous(scroll, pinch), tap),
     };
-  }, [viewport, glides, tapped]);
+  }, [viewport, scroller, lastX, tapped]);
 };

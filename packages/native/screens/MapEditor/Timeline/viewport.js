@@ -1,17 +1,21 @@
 import { clamp } from '@unocho/core/numbers';
 import { createStore } from 'zustand';
-import { onNextFrame } from '../../../device/frames';
 
 const USUAL_EIGHT_PX = 22;
 const WIDEST_EIGHT_PX = 176;
 // Room for a handle at either end of the song.
 const END_PX = 16;
-const GLIDE_FADE_MS = 325;
-const STILL_PX_PER_MS = 0.02;
 
 /** Where a time lies along the whole timeline, of which `scrollPx` is hidden. */
-export const pxOf = ({ startMs, pxPerMs }, ms) =>
-  END_PX + (ms - startMs) * pxPerMs;
+export const pxOf = ({ startMs, pxPerMs }, ms) => {
+  'worklet';
+  return END_PX + (ms - startMs) * pxPerMs;
+};
+
+export const boxOf = (view, { startMs, endMs }) => ({
+  left: pxOf(view, startMs),
+  width: (endMs - startMs) * view.pxPerMs,
+});
 
 export const msOf = ({ startMs, pxPerMs }, px) =>
   startMs + (px - END_PX) / pxPerMs;
@@ -29,19 +33,27 @@ const withinLimits = (wanted) => {
     Math.min(wanted.eightPx, WIDEST_EIGHT_PX),
   );
   const lengthPx = eights * eightPx;
+  const lastPx = lengthPx + 2 * END_PX - width;
+  const scrollPx = clamp(wanted.scrollPx, 0, lastPx);
   return {
     ...wanted,
     eightPx,
     pxPerMs: lengthPx / (endMs - startMs),
-    scrollPx: clamp(wanted.scrollPx, 0, lengthPx + 2 * END_PX - width),
+    lastPx,
+    scrollPx,
+    basePx: scrollPx - wanted.pannedPx,
     canZoomIn: eightPx < WIDEST_EIGHT_PX,
     canZoomOut: eightPx > wholeSongPx,
   };
 };
 
 /**
- * The stretch of the timeline that is on screen. It lives outside React, so
- * that a frame of scrolling renders only the few views that it changes.
+ * The part of the timeline that is on screen. It lives outside React, so that
+ * a frame of scrolling renders only the few views that it changes.
+ *
+ * `scrollPx` is the sum of `pannedPx`, which the UI thread moves and reports to
+ * `notePan`, and `basePx`, which React draws. A zoom changes only the latter, so
+ * the new scale and the new place reach the screen in the same frame.
  */
 export const createViewport = (extent) => {
   const store = createStore(() =>
@@ -49,6 +61,7 @@ export const createViewport = (extent) => {
       ...extent,
       width: 0,
       scrollPx: 0,
+      pannedPx: 0,
       eightPx: USUAL_EIGHT_PX,
       isHeld: false,
     }),
@@ -58,23 +71,8 @@ export const createViewport = (extent) => {
     store.setState((view) => withinLimits({ ...view, ...changes }));
   const scrollBy = (px) => change({ scrollPx: getState().scrollPx + px });
   const msAt = (x) => msOf(getState(), getState().scrollPx + x);
-  let stopGliding;
-
-  const glide = (pxPerMs, fromMs = performance.now()) => {
-    stopGliding?.();
-    if (Math.abs(pxPerMs) < STILL_PX_PER_MS) return;
-    stopGliding = onNextFrame(() => {
-      const nowMs = performance.now();
-      const slower = pxPerMs * Math.exp((fromMs - nowMs) / GLIDE_FADE_MS);
-      scrollBy((pxPerMs - slower) * GLIDE_FADE_MS);
-      glide(slower, nowMs);
-    });
-  };
-
-  const centreOn = (ms) => {
-    glide(0);
+  const centreOn = (ms) =>
     change({ scrollPx: pxOf(getState(), ms) - getState().width / 2 });
-  };
 
   return {
     ...store,
@@ -82,8 +80,8 @@ export const createViewport = (extent) => {
     scrollBy,
     msAt,
     centreOn,
-    /** Scrolls on after a flick, ever slower. A speed of 0 stops it. */
-    glide,
+    notePan: (pannedPx) =>
+      change({ pannedPx, scrollPx: getState().basePx + pannedPx }),
     reveal: (ms) => {
       if (getState().width && !isInView(getState(), ms)) centreOn(ms);
     },
