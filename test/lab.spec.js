@@ -1,12 +1,7 @@
-import { readWav } from '@unocho/core/audio';
 import { beatMsOf } from '@unocho/core/beats';
-import { onsetsIn } from '../bench/heard/onsets.js';
 import { button, expect, openApp, test, text } from './support/app.js';
-import {
-  audiblePlayers,
-  bytesPlayedBy,
-  playbackEpochMs,
-} from './support/sound.js';
+import { strokesPlayed } from './support/rounds.js';
+import { audiblePlayers, playbackEpochMs } from './support/sound.js';
 
 const BEAT_MS = beatMsOf(180);
 
@@ -17,15 +12,8 @@ const solo = (page, part) =>
 
 // The counts on which the file that is playing strikes, in its first eight.
 const heardStrokes = async (page) => {
-  const [player] = await audiblePlayers(page);
-  const { samples, sampleRate } = readWav(await bytesPlayedBy(page, player));
-  const eight = samples.subarray(0, (7.75 * BEAT_MS * sampleRate) / 1000);
-  const recording = {
-    samples: Float32Array.from(eight, (sample) => sample / 32768),
-    sampleRate,
-    startMs: 0,
-  };
-  return onsetsIn(recording, { level: 0.02, quietMs: 100 }).map(
+  const options = { untilMs: 7.75 * BEAT_MS, level: 0.02, quietMs: 100 };
+  return (await strokesPlayed(page, options)).map(
     (ms) => 1 + Math.round((2 * ms) / BEAT_MS) / 2,
   );
 };

@@ -1,39 +1,36 @@
 const CHARTED_SESSIONS = 30;
 
-const percentOf = (tally) =>
-  tally?.total ? Math.round((100 * tally.right) / tally.total) : null;
-
-const entryOf = (at, timing, { beatOne, claveEar, silence }) => ({
-  atMs: Date.parse(at),
-  timing,
-  beatOne: percentOf(beatOne),
-  claveEar: percentOf(claveEar),
-  silence: percentOf(silence),
-});
+const valueOf = (entry, measure) => {
+  if (measure === 'timing') {
+    return (entry.completedAt ? entry.timingScore : entry.score) ?? null;
+  }
+  const tally = entry.tallies[measure];
+  return tally?.total ? Math.round((100 * tally.right) / tally.total) : null;
+};
 
 /**
- * The latest rounds and lessons, oldest first, each with its four measures. One
- * that a session did not test is null. Both lists are stored oldest first.
+ * The last 30 rounds and lessons that tested a measure, as runs of
+ * `{ atMs, value }` with the oldest first. Those that did not test it part one
+ * run from the next, but push nothing out. Both lists are stored oldest first.
  */
-export const recentEntries = ({ sessions, results }) =>
-  [
-    ...sessions
-      .slice(-CHARTED_SESSIONS)
-      .map((each) => entryOf(each.startedAt, each.score, each.tallies)),
-    ...results
-      .slice(-CHARTED_SESSIONS)
-      .map((each) => entryOf(each.completedAt, each.timingScore, each.tallies)),
-  ]
-    .sort((a, b) => a.atMs - b.atMs)
-    .slice(-CHARTED_SESSIONS);
-
-/** A measure's unbroken runs of `{ index, value }`, with gaps between them. */
-export const runsOf = (entries, measure) => {
-  const runs = [];
-  entries.forEach(({ [measure]: value }, index) => {
-    if (value === null) return;
-    if (runs.at(-1)?.at(-1).index !== index - 1) runs.push([]);
-    runs.at(-1).push({ index, value });
-  });
-  return runs;
+export const runsOf = ({ sessions, results }, measure) => {
+  const runs = [[]];
+  let [session, result] = [sessions.length - 1, results.length - 1];
+  for (
+    let found = 0;
+    found < CHARTED_SESSIONS && (session >= 0 || result >= 0);
+  ) {
+    const isRound =
+      result < 0 || sessions[session]?.startedAt > results[result].completedAt;
+    const entry = isRound ? sessions[session--] : results[result--];
+    const value = valueOf(entry, measure);
+    if (value !== null) {
+      runs[0].unshift({
+        atMs: Date.parse(entry.startedAt ?? entry.completedAt),
+        value,
+      });
+      found++;
+    } else if (runs[0].length) runs.unshift([]);
+  }
+  return runs.filter((run) => run.length);
 };

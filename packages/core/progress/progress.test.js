@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { range } from '../numbers/index.js';
 import {
   playedDays,
-  recentEntries,
   runsOf,
   streaksOf,
   trainedDays,
@@ -20,6 +19,9 @@ const streaksIn = (zone, today, times, msByDay = {}) => {
 };
 
 const atMinute = (minute) => new Date(minute * 60_000).toISOString();
+
+const valuesOf = (history, measure) =>
+  runsOf(history, measure).map((run) => run.map(({ value }) => value));
 
 test('a streak counts the days of the local calendar', () => {
   for (const zone of ['America/Havana', 'Pacific/Auckland', 'UTC']) {
@@ -78,10 +80,9 @@ test('the charts hold the last 30 rounds and lessons, in order', () => {
     timingScore: 2 * index + 1,
     tallies: {},
   }));
-  assert.deepEqual(
-    recentEntries({ sessions, results }).map(({ timing }) => timing),
+  assert.deepEqual(valuesOf({ sessions, results }, 'timing'), [
     range(30).map((index) => 70 + index),
-  );
+  ]);
 });
 
 test('what a session did not test is a gap, and a 0 is not', () => {
@@ -90,13 +91,27 @@ test('what a session did not test is a gap, and a 0 is not', () => {
     timingScore: null,
     tallies: right === null ? {} : { claveEar: { right, total: 4 } },
   }));
-  const entries = recentEntries({ sessions: [], results });
-  assert.deepEqual(runsOf(entries, 'claveEar'), [
-    [
-      { index: 0, value: 0 },
-      { index: 1, value: 75 },
-    ],
-    [{ index: 3, value: 100 }],
+  assert.deepEqual(valuesOf({ sessions: [], results }, 'claveEar'), [
+    [0, 75],
+    [100],
   ]);
-  assert.deepEqual(runsOf(entries, 'timing'), []);
+  assert.deepEqual(valuesOf({ sessions: [], results }, 'timing'), []);
+});
+
+test('clave ear is remembered however many rounds follow it', () => {
+  const tally = { right: 3, total: 5 };
+  const results = [
+    {
+      completedAt: atMinute(0),
+      timingScore: null,
+      tallies: { claveEar: tally },
+    },
+  ];
+  const sessions = range(100).map((index) => ({
+    startedAt: atMinute(1 + index),
+    mode: 'findOne',
+    tallies: { beatOne: tally },
+  }));
+  assert.deepEqual(valuesOf({ sessions, results }, 'claveEar'), [[60]]);
+  assert.deepEqual(valuesOf({ sessions, results }, 'timing'), []);
 });

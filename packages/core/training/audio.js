@@ -17,7 +17,7 @@ const AHEAD_MS = 40;
 const FADE_OUT_MS = 500;
 
 /** A copy of a stretch of a wav, with silence where it runs past either end. */
-const excerptOf = (wav, fromMs, durationMs) => {
+export const excerptOf = (wav, fromMs, durationMs) => {
   const { samples, channelCount, sampleRate } = readWav(wav);
   const frames = framesIn(durationMs, sampleRate);
   const excerpt = createWav({ frames, channelCount, sampleRate });
@@ -26,7 +26,7 @@ const excerptOf = (wav, fromMs, durationMs) => {
     samples.subarray(Math.max(0, first), first + frames * channelCount),
     Math.max(0, -first),
   );
-  return excerpt;
+  return excerpt.wav;
 };
 
 /** Holds a stretch at `gain`, with a ramp before it and another after it. */
@@ -65,20 +65,21 @@ const countStrokes = (plan, { language, bank }) => {
 };
 
 /**
- * The wav of a round, to be played at `plan.rate`: its stretch of the music,
- * counted in, with its muted bars silenced. `voice` is `{ language, bank }`.
+ * The wav of a round, to be played at `plan.rate`: `musicWav`, which is its
+ * stretch of the music, counted in and with its muted bars silenced.
+ * `voice` is `{ language, bank }`.
  */
 export const mixRound = (plan, musicWav, voice) => {
   const { beatMap, rate, startBeat, endBeat, helps } = plan;
   const lengthMs = plan.durationMs * rate;
   const aheadOf = (beat) => timeOfBeat(beatMap, beat) * rate - AHEAD_MS;
 
-  const music = excerptOf(musicWav, plan.source.fromMs, lengthMs);
+  const music = readWav(musicWav);
   if (plan.isCountedIn || helps.voice) {
     const toMs = helps.voice ? lengthMs : aheadOf(startBeat);
     soften(music, { fromMs: 0, toMs, gain: SHARED_GAIN });
   }
-  const wav = mixOverWav(music.wav, countStrokes(plan, voice));
+  const wav = mixOverWav(musicWav, countStrokes(plan, voice));
 
   const silence = (fromMs, toMs, rampMs) =>
     soften(readWav(wav), { fromMs, toMs, rampMs, gain: 0 });

@@ -1,11 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { fileSong } from '../../../test/support/songs.js';
 import { loadBundledBank } from '../../scripts/sounds/bundled.js';
 import { clickStrokes, mixWav, readWav } from '../audio/index.js';
 import { renderPiece } from '../band/index.js';
 import { beatsBetween, steadyBeatMap, timeOfBeat } from '../beats/index.js';
 import { DANCES } from '../dances/index.js';
-import { mixRound, planRound, scoreRound, stageAt } from './index.js';
+import {
+  counted,
+  excerptOf,
+  mixRound,
+  planDrop,
+  planRound,
+  scoreRound,
+  stageAt,
+} from './index.js';
 
 const bank = await loadBundledBank();
 const voice = { language: 'en', bank };
@@ -42,17 +51,24 @@ const peakOf = (wav, fromMs = 0, toMs = Infinity) => {
     .reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 };
 
+const mix = (plan, wav) =>
+  mixRound(
+    plan,
+    excerptOf(wav, plan.source.fromMs, plan.durationMs * plan.rate),
+    voice,
+  );
+
 const mixBand = (round) => {
   const plan = planRound(round);
   const { wav } = renderPiece(plan.source.piece, bank);
-  return { plan, wav: mixRound(plan, wav, voice) };
+  return { plan, wav: mix(plan, wav) };
 };
 
 test('every target of a song falls on its beat in the audio, at any speed', () => {
   const song = { beatMap: WANDERING };
   for (const rate of [0.5, 1, 1.25]) {
     const plan = planRound({ mode: 'everyBeat', song, fromEight: 1, rate });
-    const heardMs = onsetsMsOf(mixRound(plan, clicksOn(WANDERING), voice))
+    const heardMs = onsetsMsOf(mix(plan, clicksOn(WANDERING)))
       .map((ms) => ms / rate)
       .filter((ms) => plan.opensMs < ms && ms < plan.closesMs);
     const { score, taps } = scoreRound(plan, heardMs);
@@ -78,8 +94,25 @@ test('the targets follow a short phrase', () => {
 
 test('a song that starts at once is still counted in for a whole eight', () => {
   const plan = planRound({ mode: 'on1', song: { beatMap: WANDERING } });
-  const onsetsMs = onsetsMsOf(mixRound(plan, clicksOn(WANDERING), voice));
+  const onsetsMs = onsetsMsOf(mix(plan, clicksOn(WANDERING)));
   assert.equal(onsetsMs.filter((ms) => ms < plan.opensMs).length, 8);
+});
+
+test('a drop is the song alone, and its counted copy has a word on every beat', () => {
+  const song = fileSong({
+    beatMap: WANDERING,
+    durationMs: 30_000,
+    oneStatus: 'sure',
+  });
+  const drop = planDrop([song], [], () => 0.5);
+  const beats = beatsBetween(drop.beatMap, 0, drop.durationMs - 1);
+  const onsetsMs = onsetsMsOf(mix(drop, clicksOn(WANDERING)));
+  assert.equal(onsetsMs.length, beats.length);
+  const spoken = mix(counted(drop), mixWav([], 30_000));
+  beats.forEach(({ ms }, index) => {
+    assert.ok(Math.abs(onsetsMs[index] - ms) < 2);
+    assert.ok(peakOf(spoken, ms, ms + 50) > 1000);
+  });
 });
 
 test('nothing sounds in bars 3 and 4 of a silent count, not even the voice', () => {

@@ -1,7 +1,10 @@
-export { mixRound } from './audio.js';
+export * from './audio.js';
 export * from './choices.js';
+export * from './drops.js';
+export * from './findings.js';
 export { markTaps, ON_TIME_MS } from './marks.js';
 export * from './modes.js';
+export * from './obstacles.js';
 export { planRound, stageAt } from './plan.js';
 export * from './score.js';
 export * from './session.js';

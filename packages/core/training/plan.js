@@ -71,7 +71,8 @@ export const fitsRound = (song, fromEight) => {
   return timeOfBeat(song.beatMap, endBeat - 1) < song.durationMs;
 };
 
-const asHeard = ({ bpm, anchors, restarts }, fromMs, rate) => ({
+/** A song's beat map in the time of a passage that starts at `fromMs`. */
+export const asHeard = ({ bpm, anchors, restarts }, fromMs, rate) => ({
   bpm: bpm * rate,
   anchors: anchors.map(([beat, ms]) => [beat, (ms - fromMs) / rate]),
   restarts,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { roundToTenth } from '../numbers/index.js';
+import { tallyFindings } from './findings.js';
 import { TRAINER_MODES } from './modes.js';
 
 const TallySchema = v.optional(
@@ -12,8 +13,15 @@ export const TalliesSchema = v.object({
   claveEar: TallySchema,
 });
 
-export const TrainingSessionSchema = v.object({
+const EVERY_SESSION = {
   id: v.string(),
+  tallies: TalliesSchema,
+  durationMs: v.number(),
+  startedAt: v.pipe(v.string(), v.isoTimestamp()),
+};
+
+const RoundSchema = v.object({
+  ...EVERY_SESSION,
   mode: v.picklist(TRAINER_MODES),
   songId: v.nullable(v.string()),
   bpm: v.number(),
@@ -22,10 +30,19 @@ export const TrainingSessionSchema = v.object({
   steadinessMs: v.number(),
   beatAccuracyPct: v.number(),
   score: v.pipe(v.number(), v.minValue(0), v.maxValue(100)),
-  tallies: TalliesSchema,
-  durationMs: v.number(),
-  startedAt: v.pipe(v.string(), v.isoTimestamp()),
 });
+
+const FindOneSchema = v.object({
+  ...EVERY_SESSION,
+  mode: v.literal('findOne'),
+  songIds: v.array(v.string()),
+  tallies: v.required(TalliesSchema, ['beatOne']),
+});
+
+/** A round of the Tap Trainer, or of "Find the 1", which times no taps. */
+export const TrainingSessionSchema = v.union([RoundSchema, FindOneSchema]);
+
+export const isTimed = ({ mode }) => mode !== 'findOne';
 
 /** What is kept of a complete round, which ended at `now`. */
 export const sessionOf = ({ mode, song }, result, { id, now }) => ({
@@ -41,4 +58,14 @@ export const sessionOf = ({ mode, song }, result, { id, now }) => ({
   tallies: result.tallies,
   durationMs: result.durationMs,
   startedAt: new Date(now - result.durationMs).toISOString(),
+});
+
+/** What is kept of "Find the 1". `answers` are `{ drop, finding }`. */
+export const findOneSessionOf = (answers, { id, startedAtMs, now }) => ({
+  id,
+  mode: 'findOne',
+  songIds: [...new Set(answers.map(({ drop }) => drop.source.song.id))],
+  tallies: { beatOne: tallyFindings(answers.map(({ finding }) => finding)) },
+  durationMs: now - startedAtMs,
+  startedAt: new Date(startedAtMs).toISOString(),
 });

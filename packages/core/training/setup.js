@@ -3,13 +3,13 @@ import {
   CLAVE_DIRECTIONS,
   CLAVE_TYPES,
   GROOVES,
-  hasClave,
   usualClave,
 } from '../band/index.js';
 import { BpmSchema } from '../beats/index.js';
 import { DANCES } from '../dances/index.js';
 import { DANCE_SETTINGS, withUnusualChosen, withUsual } from './choices.js';
 import { TRAINER_MODES } from './modes.js';
+import { obstacleOf, suitsMode } from './obstacles.js';
 import { fitsRound } from './plan.js';
 
 export const ROUND_RATES = [0.5, 0.75, 0.9, 1, 1.25];
@@ -71,28 +71,28 @@ export const startsOf = (song) => {
   return [...top, ...sections].filter(({ eight }) => fitsRound(song, eight));
 };
 
-export const suitsMode = (dance, mode) =>
-  mode !== 'claveHits' || hasClave(dance);
-
-/** Why a song that plays in the app cannot be used in a mode, if it cannot. */
-export const obstacleOf = (song, mode) => {
-  if (!fitsRound(song, 0)) return 'tooShort';
-  return suitsMode(song.dance, mode) ? null : 'noClave';
-};
-
 /**
- * The nearest set-up that can be played, and its song. A song may since have
- * been deleted or mapped again, and only two dances have a clave.
+ * The nearest set-up that can be played, and its song. The chosen song may since
+ * have been deleted, locked or mapped again, and only two dances have a clave.
+ * A song that knows its clave brings it.
  */
-export const playableSetup = (setup, songs) => {
-  const { mode, dance, songId, fromEight } = setup;
-  const song = songs.find((each) => each.id === songId);
-  if (!song || obstacleOf(song, mode)) {
+export const playableSetup = (setup, song, isLocked) => {
+  const { mode, dance, fromEight } = setup;
+  if (!song || obstacleOf(song, mode, isLocked)) {
     const played = suitsMode(dance, mode) ? dance : 'salsa';
     return { setup: { ...setup, dance: played, songId: null } };
   }
   const isStart = startsOf(song).some(({ eight }) => eight === fromEight);
-  return { setup: { ...setup, fromEight: isStart ? fromEight : 0 }, song };
+  const { claveDirection, claveType } = song.claveType ? song : setup;
+  return {
+    setup: {
+      ...setup,
+      claveDirection,
+      claveType,
+      fromEight: isStart ? fromEight : 0,
+    },
+    song,
+  };
 };
 
 export const roundOf = ({ setup, song }) => {

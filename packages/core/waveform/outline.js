@@ -3,6 +3,12 @@ import { PEAKS_PER_SECOND } from './peaks.js';
 export const DECODE_RATE_HZ = 44_100;
 export const MONO_RATE_HZ = DECODE_RATE_HZ / 4;
 
+// Decoding holds the whole song in memory: 21 MB a minute.
+export const LONGEST_DECODE_MINUTES = 12;
+
+export const isTooLongToDecode = ({ durationMs }) =>
+  durationMs > LONGEST_DECODE_MINUTES * 60_000;
+
 const FRAMES_PER_PEAK = MONO_RATE_HZ / PEAKS_PER_SECOND;
 const PEAKS_PER_SLICE = 100;
 

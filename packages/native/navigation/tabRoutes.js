@@ -4,6 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Settings from 'lucide-react-native/icons/settings';
 import Target from 'lucide-react-native/icons/target';
+import { FindOneScreen } from '../screens/FindOne/FindOneScreen';
 import { GuideScreen } from '../screens/Guides/GuideScreen';
 import { GuidesScreen } from '../screens/Guides/GuidesScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -31,6 +32,7 @@ export const TABS = {
     Train: { path: 'train', screen: () => TrainScreen },
     Trainer: { path: 'train/tap', screen: () => TrainerScreen },
     Round: { path: 'train/tap/round', screen: () => RoundScreen },
+    FindOne: { path: 'train/find', screen: () => FindOneScreen },
     Lab: { path: 'train/lab', screen: () => LabScreen },
   }),
   LearnTab: tabStack(GraduationCap, {

@@ -1,14 +1,16 @@
 import { encodeWavInSteps } from '@unocho/core/audio';
 import { Problem } from '@unocho/core/problems';
 import { runInSlices } from '@unocho/core/slices';
-import { DECODE_RATE_HZ, outlineOf } from '@unocho/core/waveform';
+import {
+  DECODE_RATE_HZ,
+  isTooLongToDecode,
+  LONGEST_DECODE_MINUTES,
+  outlineOf,
+} from '@unocho/core/waveform';
 import { decodeFile } from '../device/decoder';
 import { cache, documents } from '../device/files';
 import { findCopy, removeCopies, saveCopy } from './songCopies';
 import { releasePlayers } from './openPlayers';
-
-// Decoding holds the whole song in memory: 21 MB a minute.
-const LONGEST_DECODE_MINUTES = 12;
 
 // Decodes that are waiting or running, and the last one that finished.
 let jobs = [];
@@ -39,7 +41,7 @@ const decode = async (song, isWanted) => {
 };
 
 const startJob = (song) => {
-  if (song.durationMs > LONGEST_DECODE_MINUTES * 60_000) {
+  if (isTooLongToDecode(song)) {
     const minutes = LONGEST_DECODE_MINUTES;
     throw new Problem('playback.problems.tooLong', { minutes });
   }

@@ -3,15 +3,22 @@ import * as v from 'valibot';
 import { newId } from '../device/ids';
 import { createSavedStore } from './savedStore';
 
-/** The Tap Trainer's complete rounds, oldest first. */
+/** The complete rounds of the Tap Trainer and "Find the 1", oldest first. */
 export const useSessions = createSavedStore({
   name: 'sessions',
   schema: v.object({ sessions: v.array(TrainingSessionSchema) }),
+  // Version 2 adds "Find the 1", whose rounds version 1 would drop as damaged.
+  migrations: [(state) => state],
   initial: () => ({ sessions: [] }),
 });
 
-export const saveSession = (round, result) => {
-  const session = sessionOf(round, result, { id: newId(), now: Date.now() });
-  const { sessions } = useSessions.getState();
-  return useSessions.setState({ sessions: [...sessions, session] });
+/** Adds a session, in place of an earlier save of the same one. */
+export const saveSession = (session) => {
+  const others = useSessions
+    .getState()
+    .sessions.filter(({ id }) => id !== session.id);
+  return useSessions.setState({ sessions: [...others, session] });
 };
+
+export const saveRound = (round, result) =>
+  saveSession(sessionOf(round, result, { id: newId(), now: Date.now() }));

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isTimed } from '@unocho/core/training';
 import Headphones from 'lucide-react-native/icons/headphones';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useLessonResults } from '../../stores/lessonResults';
@@ -25,7 +26,7 @@ export const CalibrationNotice = (props) => {
 export const CalibrationOffer = () => {
   const t = useTranslator();
   const isCalibrated = useTrainer((trainer) => trainer.isCalibrated);
-  const hasTrained = useSessions(({ sessions }) => sessions.length > 0);
+  const hasTrained = useSessions(({ sessions }) => sessions.some(isTimed));
   const hasTapped = useLessonResults(({ results }) =>
     results.some(({ timingScore }) => timingScore !== null),
   );

@@ -1,43 +1,24 @@
-import { voiceInstrument } from '@unocho/core/audio';
-import { instrumentsOf, renderPiece } from '@unocho/core/band';
 import { COUNTS, positionAt } from '@unocho/core/beats';
-import {
-  mixRound,
-  planRound,
-  scoreRound,
-  stageAt,
-} from '@unocho/core/training';
+import { planRound, scoreRound, stageAt } from '@unocho/core/training';
 import Ear from 'lucide-react-native/icons/ear';
 import Pointer from 'lucide-react-native/icons/pointer';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { createStore } from 'zustand';
-import { afterPaint } from '../../device/afterPaint';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { usePracticeTime } from '../../hooks/usePracticeTime';
 import { useLocale, useTranslator } from '../../hooks/useTranslator';
-import { loadBank, loadSongWav } from '../../playback';
 import { CountDots } from '../CountDots';
 import { HeaderAction } from '../IconButton';
 import { Screen } from '../Screen';
 import { TapPad } from '../TapPad';
 import { LiveMeter } from './LiveMeter';
 import { PlayedBar } from './PlayedBar';
+import { loadRoundWav } from './roundWav';
 import { usePlayThrough } from './usePlayThrough';
 
 const PAD_ICONS = { countIn: Ear, muted: VolumeX };
-
-const wavOf = async (plan, language) => {
-  const { song, piece } = plan.source;
-  const bank = await loadBank([
-    ...(piece ? instrumentsOf(piece) : []),
-    ...(plan.helps.voice ? [voiceInstrument(language)] : []),
-  ]);
-  await afterPaint();
-  const music = song ? await loadSongWav(song) : renderPiece(piece, bank).wav;
-  return mixRound(plan, music, { language, bank });
-};
 
 const LiveCount = ({ plan, timeAt }) => {
   const count = useFrameValue(() => {
@@ -62,7 +43,7 @@ export const Round = ({ round, title, onFinish }) => {
   // Outside this component's state, so that a tap renders only the meter.
   const [taps] = useState(() => createStore(() => ({ tapsMs: [] })));
   const { player, isLoading, stop } = usePlayThrough({
-    makeWav: () => wavOf(plan, language),
+    makeWav: () => loadRoundWav(plan, language),
     rate: plan.rate,
     // Once the last beat is scored, nothing that ends the music loses the round.
     onEnd: (ending) =>

@@ -39,7 +39,8 @@ export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
   }, []);
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => endUnasked('stopped')),
+    () =>
+      navigation.addListener('beforeRemove', () => endUnasked('interrupted')),
     [navigation],
   );
 

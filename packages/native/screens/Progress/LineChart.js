@@ -25,21 +25,23 @@ const styles = StyleSheet.create({
 const yOf = (value) =>
   LABEL_HEIGHT / 2 + (1 - value / 100) * (HEIGHT - LABEL_HEIGHT);
 
-const Lines = ({ runs, length, tone, width }) => {
+const Lines = ({ runs, tone, width }) => {
   const { colors } = useTheme();
-  const xOf = (index) =>
+  const points = runs.flat();
+  const xOf = (point) =>
     DOT_RADIUS +
-    (width - 2 * DOT_RADIUS) * (length > 1 ? index / (length - 1) : 0.5);
+    (width - 2 * DOT_RADIUS) *
+      (points.length > 1 ? points.indexOf(point) / (points.length - 1) : 0.5);
   const pathOf = (lines) =>
     lines
-      .map((line) => line.map(({ index, value }) => [xOf(index), yOf(value)]))
-      .map((points) => `M${points.join(' ')}`)
+      .map((line) => line.map((point) => [xOf(point), yOf(point.value)]))
+      .map((corners) => `M${corners.join(' ')}`)
       .join('');
-  const dot = ({ index, value }, radius) => (
+  const dot = (point, radius) => (
     <Circle
-      key={index}
-      cx={xOf(index)}
-      cy={yOf(value)}
+      key={xOf(point)}
+      cx={xOf(point)}
+      cy={yOf(point.value)}
       r={radius}
       fill={colors[tone]}
     />
@@ -66,8 +68,8 @@ const Lines = ({ runs, length, tone, width }) => {
 };
 
 /**
- * Runs of `{ index, value }`, from 0 to 100 over `length` places. Only a trail
- * of faint dots crosses the gap between two runs.
+ * Runs of `{ value }` from 0 to 100, evenly spaced. Only a trail of
+ * faint dots crosses the gap between two runs.
  */
 export const LineChart = (props) => {
   const [width, setWidth] = useState(0);

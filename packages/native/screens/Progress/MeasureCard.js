@@ -22,15 +22,14 @@ const styles = StyleSheet.create({
   tick: { fontSize: 12, lineHeight: 16 },
 });
 
-export const MeasureCard = memo(({ measure, entries, dates }) => {
+export const MeasureCard = memo(({ measure, sessions, results, dates }) => {
   const t = useTranslator();
   const title = t(`progress.measures.${measure}.title`);
-  const runs = runsOf(entries, measure);
-  const values = runs
-    .flat()
-    .map(({ value }) =>
-      measure === 'timing' ? value : t('common.percent', { percent: value }),
-    );
+  const runs = runsOf({ sessions, results }, measure);
+  const entries = runs.flat();
+  const values = entries.map(({ value }) =>
+    measure === 'timing' ? value : t('common.percent', { percent: value }),
+  );
   const dayOf = ({ atMs }) => dates.format(new Date(atMs));
   const ticks =
     entries.length > 1
@@ -64,7 +63,7 @@ export const MeasureCard = memo(({ measure, entries, dates }) => {
             ? t('progress.chart', { values: values.join(', ') })
             : source
         }>
-        <LineChart runs={runs} length={entries.length} tone={TONES[measure]} />
+        <LineChart runs={runs} tone={TONES[measure]} />
         <Row
           justify={captions.length > 1 ? 'space-between' : 'center'}
           style={styles.axis}>

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { recentEntries } from '@unocho/core/progress';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useMemo } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useStreak } from '../../hooks/useStreak';
@@ -22,10 +20,6 @@ const History = () => {
   const streak = useStreak();
   const { sessions } = useSessions();
   const { results } = useLessonResults();
-  const entries = useMemo(
-    () => recentEntries({ sessions, results }),
-    [sessions, results],
-  );
   const openTrainer = () =>
     navigation.navigate('TrainTab', {
       screen: 'Trainer',
@@ -36,12 +30,13 @@ const History = () => {
   return (
     <>
       {streak.best > 0 && <StreakCard {...streak} />}
-      {entries.length ? (
+      {sessions.length + results.length > 0 ? (
         MEASURES.map((measure) => (
           <MeasureCard
             key={measure}
             measure={measure}
-            entries={entries}
+            sessions={sessions}
+            results={results}
             dates={dates}
           />
         ))

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { rowsOf } from '@unocho/core/band';
-import { MAIN_MODES } from '@unocho/core/training';
+import { isTimed, MAIN_MODES } from '@unocho/core/training';
 import Drum from 'lucide-react-native/icons/drum';
+import Ear from 'lucide-react-native/icons/ear';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -14,6 +15,7 @@ import { PillButton } from '../../components/PillButton';
 import { TargetStrip } from '../../components/round/TargetStrip';
 import { Screen } from '../../components/Screen';
 import { StrokeRow } from '../../components/StrokeRow';
+import { useSong } from '../../hooks/useSong';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useSessions } from '../../stores/sessions';
 import { changeSetup } from '../../stores/trainer';
@@ -28,7 +30,8 @@ const styles = StyleSheet.create({
 
 const TrainerHero = ({ onOpen }) => {
   const t = useTranslator();
-  const last = useSessions(({ sessions }) => sessions.at(-1));
+  const last = useSessions(({ sessions }) => sessions.findLast(isTimed));
+  const song = useSong(last?.songId);
   return (
     <HeroCard>
       <Column gap={2}>
@@ -40,7 +43,8 @@ const TrainerHero = ({ onOpen }) => {
         </AppText>
         <AppText tone="onColorNote">
           {last
-            ? t('trainer.train.last', {
+            ? t(song ? 'trainer.train.lastSong' : 'trainer.train.last', {
+                song: song?.title,
                 score: last.score,
                 mode: t(`trainer.modes.${last.mode}.name`),
                 tempo: t('common.bpm', { bpm: Math.round(last.bpm) }),
@@ -66,6 +70,12 @@ export const TrainScreen = () => {
     <Screen isTab title={t('common.tabs.TrainTab')}>
       <TrainerHero onOpen={openTrainer} />
       <ListCard>
+        <ListRow
+          leading={<IconBadge icon={Ear} />}
+          title={t('findOne.title')}
+          note={t('findOne.note')}
+          onPress={() => navigation.navigate('FindOne')}
+        />
         <ListRow
           leading={<IconBadge icon={Drum} />}
           title={t('lab.title')}

@@ -11,6 +11,14 @@ import { changeSetup } from '../../stores/trainer';
 
 const ClaveChoice = ({ setup, song }) => {
   const t = useTranslator();
+  if (song?.claveType) {
+    const clave = t(`lab.clave.${song.claveType}`, {
+      direction: song.claveDirection,
+    });
+    return (
+      <AppText tone="note">{t('trainer.setup.knownClave', { clave })}</AppText>
+    );
+  }
   return (
     <>
       <Row wraps rowGap={1} justify="space-between">

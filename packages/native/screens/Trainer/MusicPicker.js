@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { BAND_TEMPO } from '@unocho/core/band';
 import { timeOfEight } from '@unocho/core/beats';
 import { DANCES } from '@unocho/core/dances';
@@ -11,10 +10,10 @@ import { ListCard } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';
 import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
+import { SongSheet } from '../../components/round/SongSheet';
 import { TempoSlider } from '../../components/TempoSlider';
 import { useTranslator } from '../../hooks/useTranslator';
 import { changeSetup, chooseBand } from '../../stores/trainer';
-import { SongSheet } from './SongSheet';
 
 const A_SONG = 'song';
 
@@ -64,7 +63,6 @@ const SongOptions = ({ setup, song, onChooseAnother }) => {
 /** One of the band's grooves at a tempo, or a song from a place at a speed. */
 export const MusicPicker = ({ setup, song }) => {
   const t = useTranslator();
-  const navigation = useNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
   const dances = DANCES.filter((dance) => suitsMode(dance, setup.mode));
   const choose = (music) =>
@@ -103,7 +101,6 @@ export const MusicPicker = ({ setup, song }) => {
         <SongSheet
           mode={setup.mode}
           onChoose={({ id }) => changeSetup({ songId: id, fromEight: 0 })}
-          onOpenLibrary={() => navigation.navigate('LibraryTab')}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -5,20 +5,16 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { PillButton } from '../../components/PillButton';
+import { AgainOrDone } from '../../components/round/AgainOrDone';
 import { CheckOneNotice } from '../../components/round/CheckOneNotice';
 import { Round } from '../../components/round/Round';
 import { RoundResult } from '../../components/round/RoundResult';
 import { Screen } from '../../components/Screen';
 import { isFileMissing, MissingFile } from '../../components/song/MissingFile';
-import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
-import { saveSession } from '../../stores/sessions';
+import { saveRound } from '../../stores/sessions';
 import { useSetup } from './useSetup';
-
-const ROOMY_HEIGHT = 780;
 
 export const RoundScreen = ({ navigation }) => {
   const t = useTranslator();
@@ -28,8 +24,6 @@ export const RoundScreen = ({ navigation }) => {
     navigation.getState().routes.some(({ name }) => name === 'Trainer'),
   );
   const [result, setResult] = useState(null);
-  const isShort = useIsShort(ROOMY_HEIGHT);
-  const Buttons = isShort ? Row : Column;
   const round = roundOf({ setup, song });
   const title = joinFacts(
     t(`trainer.modes.${setup.mode}.name`),
@@ -37,7 +31,7 @@ export const RoundScreen = ({ navigation }) => {
   );
 
   const finish = (finished) => {
-    if (finished.status === 'complete') saveSession(round, finished);
+    if (finished.status === 'complete') saveRound(round, finished);
     setResult(finished);
   };
 
@@ -64,21 +58,7 @@ export const RoundScreen = ({ navigation }) => {
       tip={
         <Notice icon={Lightbulb} text={t(`trainer.tips.${tipFor(round)}`)} />
       }
-      footer={
-        <Buttons style={isShort && { flexDirection: 'row-reverse' }}>
-          <PillButton
-            fills={isShort}
-            label={t('trainer.round.again')}
-            onPress={() => setResult(null)}
-          />
-          <PillButton
-            fills={isShort}
-            kind="outline"
-            label={t('common.done')}
-            onPress={navigation.goBack}
-          />
-        </Buttons>
-      }>
+      footer={<AgainOrDone onAgain={() => setResult(null)} />}>
       {song && isFileMissing(result.problem) && <MissingFile song={song} />}
       {song && result.suspectsMap && (
         <CheckOneNotice

@@ -3,6 +3,7 @@ export { default as catalogue } from './catalogue.json' with { type: 'json' };
 export { default as common } from './common.json' with { type: 'json' };
 export { default as count } from './count.json' with { type: 'json' };
 export { default as editor } from './editor.json' with { type: 'json' };
+export { default as findOne } from './findOne.json' with { type: 'json' };
 export { default as home } from './home.json' with { type: 'json' };
 export { default as lab } from './lab.json' with { type: 'json' };
 export { default as learn } from './learn.json' with { type: 'json' };
