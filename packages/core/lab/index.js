@@ -115,11 +115,12 @@ export const pieceOfMix = (mix, voice) => {
 
 /**
  * Where the next loop takes over from a time in the one that is playing: at
- * the same place in the eight, or at bar 1 when the clave has changed.
+ * the same place in the eight, or at bar 1 when the clave has changed. The
+ * place is in the second eight, so that the first is there for a run-up.
  */
 export const placeInNextLoop = (playing, next, ms) => {
   const isSameClave = ['dance', 'claveDirection', 'claveType'].every(
     (name) => playing.piece[name] === next.piece[name],
   );
-  return isSameClave ? ((ms / playing.cycleMs) % 1) * next.cycleMs : 0;
+  return isSameClave ? (1 + ((ms / playing.cycleMs) % 1)) * next.cycleMs : 0;
 };

@@ -59,7 +59,9 @@ test('another dance keeps the tempo, clave, count and voice that were chosen', (
 test('a new tempo keeps the place in the eight, and a new clave restarts it', () => {
   const piece = pieceOfMix(noBass);
   const playing = { piece, cycleMs: 4000 };
-  assert.equal(placeInNextLoop(playing, { piece, cycleMs: 2400 }, 9000), 600);
+  const next = { piece, cycleMs: 2400 };
+  assert.equal(placeInNextLoop(playing, next, 9000), 2400 + 600);
+  assert.equal(placeInNextLoop(playing, next, 16_000), 2400);
   const turned = { piece: { ...piece, claveDirection: '3-2' }, cycleMs: 4000 };
   assert.equal(placeInNextLoop(playing, turned, 9000), 0);
 });

@@ -1,9 +1,15 @@
-// Nothing is painted in the background, and the work must still be done.
-const LONGEST_WAIT_MS = 250;
+import { isAppActive, onAppActiveChange } from './appActive';
 
-/** Resolves once the screen has shown a press, so that heavy work can follow. */
-export const afterPaint = () =>
-  new Promise((resume) => {
+/**
+ * Resolves once the screen has shown a press, so that heavy work can follow.
+ * Nothing is painted in the background, so there the work goes ahead at once.
+ */
+export const afterPaint = async () => {
+  if (!isAppActive()) return;
+  let stopWatchingApp;
+  await new Promise((resume) => {
     requestAnimationFrame(() => setTimeout(resume));
-    setTimeout(resume, LONGEST_WAIT_MS);
+    stopWatchingApp = onAppActiveChange(resume);
   });
+  stopWatchingApp();
+};

@@ -1,22 +1,37 @@
+import { isAppActive, onAppActiveChange } from './appActive';
+
 const listeners = new Set();
 let frame;
+let stopWatchingApp;
 
 const onFrame = () => {
-  frame = requestAnimationFrame(onFrame);
+  askForFrame();
   // A copy, since one that is added now is for the next frame.
   [...listeners].forEach((listener) => listeners.has(listener) && listener());
 };
 
+// In the background, iOS answers each request at once, and then kills the app
+// for using a whole core.
+const askForFrame = () => {
+  cancelAnimationFrame(frame);
+  if (isAppActive()) frame = requestAnimationFrame(onFrame);
+};
+
 /**
- * Calls `listener` on every frame, until the result is called. All listeners
- * share one callback, so React renders once for all that they change.
+ * Calls `listener` on every frame while the app is in front, until the result
+ * is called. All listeners share one callback, so React renders once for all
+ * that they change.
  */
 export const onEveryFrame = (listener) => {
-  if (!listeners.size) frame = requestAnimationFrame(onFrame);
+  if (!listeners.size) {
+    askForFrame();
+    stopWatchingApp = onAppActiveChange(askForFrame);
+  }
   listeners.add(listener);
   return () => {
-    listeners.delete(listener);
-    if (!listeners.size) cancelAnimationFrame(frame);
+    if (!listeners.delete(listener) || listeners.size) return;
+    cancelAnimationFrame(frame);
+    stopWatchingApp();
   };
 };
 

@@ -10,14 +10,18 @@ import { createLinkPlayer } from '../playback/linkPlayer';
 import { createPlayer } from '../playback/player';
 import { readLatencyMs } from '../stores/profile';
 
-const createFilePlayer = () => createPlayer({ readLatencyMs });
+const createFilePlayer = (options) =>
+  createPlayer({ readLatencyMs, ...options });
 
 // Screens call what this gives a `playback`: the player, its state and `isPlaying`.
 const useScreenPlayer = (create) => {
-  const player = useMemo(() => create(), [create]);
-  const state = useSyncExternalStore(player.subscribe, player.getState);
   // Not useNavigation, which throws in a sheet that is drawn outside its screen.
   const navigation = useContext(NavigationContext);
+  const player = useMemo(
+    () => create({ mayResume: () => navigation?.isFocused() ?? true }),
+    [create, navigation],
+  );
+  const state = useSyncExternalStore(player.subscribe, player.getState);
   useEffect(
     () => navigation?.addListener('blur', player.pause),
     [navigation, player],

@@ -10,18 +10,19 @@ const CLOSE_WITH_TIME_MS = 8;
 
 /**
  * Brings the deck `to` into step with the playing deck `from`, unheard, and
- * resolves at the moment to cross over: when `from` reaches `atMs`, or as soon
- * as may be. `placeOf` turns a time in `from` into a time in `to`.
+ * resolves at the moment to cross over: when `from` reaches `atMs`, or else as
+ * soon as they are in step. With `byMs`, there is time until then to get closer.
+ * `placeOf` turns a time in `from` into a time in `to`.
  */
 export const prepareCrossOver = async (from, to, options) => {
-  const { placeOf, atMs, rate, volume, isWanted } = options;
-  const untilDueMs = () =>
-    atMs === undefined
-      ? 0
-      : (atMs - from.clock.timeAt(performance.now())) / rate;
+  const { placeOf, atMs, byMs = atMs, rate, volume, isWanted } = options;
+  const timeUntil = (ms) =>
+    ms === undefined ? 0 : (ms - from.clock.timeAt(performance.now())) / rate;
+  const untilDueMs = () => timeUntil(atMs);
 
   while (isWanted() && !from.clock.isRunning()) await sleep(10);
-  for (let tries = 1; isWanted(); tries++) {
+  let hurriedTries = 0;
+  while (isWanted()) {
     // At two tempos the decks agree at one instant only, so that is the aim.
     const aimMs = performance.now() + Math.max(untilDueMs(), noticeNeededMs());
     const placeMs = placeOf(from.clock.timeAt(aimMs));
@@ -30,10 +31,10 @@ export const prepareCrossOver = async (from, to, options) => {
     const hasRunUp = placeMs > noticeNeededMs();
     to.setVolume(hasRunUp ? INAUDIBLE : volume);
     const aheadMs = await startInStep(to, targetAt, { rate, isWanted });
-    const hasTime = untilDueMs() > SPARE_TIME_MS;
+    const hasTime = timeUntil(byMs) > SPARE_TIME_MS;
     const closeMs = hasTime ? CLOSE_WITH_TIME_MS : CLOSE_ENOUGH_MS;
     if (!hasRunUp || Math.abs(aheadMs) <= closeMs) break;
-    if (!hasTime && tries >= MOST_TRIES) break;
+    if (!hasTime && ++hurriedTries >= MOST_TRIES) break;
   }
   // A change of volume takes about as long to be heard as a start does.
   while (isWanted() && untilDueMs() > noticeNeededMs()) {

@@ -1,6 +1,9 @@
 import { createPlayerClock } from '@unocho/core/clock';
 import { clamp } from '@unocho/core/numbers';
-import { createNativePlayer } from '../device/nativePlayer';
+import {
+  createNativePlayer,
+  createPlayerWithoutHeadset,
+} from '../device/nativePlayer';
 import { stretchLeadMs } from '../device/playerTraits';
 import { runDueTimers, setTimer } from './timers';
 import { openSource } from './sources';
@@ -17,13 +20,15 @@ const END_SLACK_MS = 20;
 const FAR_MS = 1000;
 
 /**
- * One player, with a clock that follows it. `deck.onEvent` hears what nobody
- * asked for: 'paused', 'playing', 'moved', 'ended' and 'failed'.
+ * A deck is one file on one of the system's players, with a clock that follows
+ * it. A player has two while it changes file. `deck.onEvent` hears what the app
+ * did not ask for: 'paused', 'playing', 'moved', 'ended' and 'failed'.
  */
-const createDeck = (file, onLoaded) => {
+const createDeck = (file, createNative, onLoaded) => {
   const clock = createPlayerClock();
   let isPlaying = false;
   let isReleased = false;
+  let speed = 1;
   let seeksPending = 0;
   let hasMoved = false;
   let stillSinceMs = 0;
@@ -33,7 +38,7 @@ const createDeck = (file, onLoaded) => {
   const stopFollowing = () => {
     isPlaying = false;
     cancelPoll?.();
-    if (!seeksPending) clock.stop(player.positionMs(), performance.now());
+    if (!seeksPending) clock.stop(native.positionMs(), performance.now());
   };
 
   const stopBecause = (event) => {
@@ -43,10 +48,10 @@ const createDeck = (file, onLoaded) => {
 
   const hasGivenUp = (stillMs) =>
     stillMs > LONGEST_STALL_MS ||
-    (stillMs > LONGEST_START_MS && !player.isPlaying());
+    (stillMs > LONGEST_START_MS && !native.isPlaying());
 
   const poll = () => {
-    const positionMs = player.positionMs();
+    const positionMs = native.positionMs();
     const nowMs = performance.now();
     if (!seeksPending) clock.observe(positionMs, nowMs);
     if (clock.isRunning()) {
@@ -54,10 +59,10 @@ const createDeck = (file, onLoaded) => {
       stillSinceMs = nowMs;
     } else if (hasMoved && positionMs >= deck.durationMs - END_SLACK_MS) {
       return finish();
-    } else if (hasMoved && !player.isPlaying()) {
+    } else if (hasMoved && !native.isPlaying()) {
       return stopBecause('paused');
     } else if (hasGivenUp(nowMs - stillSinceMs)) {
-      player.pause();
+      native.pause();
       return stopBecause('paused');
     } else {
       briskUntilMs = nowMs + SETTLING_MS;
@@ -77,7 +82,7 @@ const createDeck = (file, onLoaded) => {
 
   const finish = () => {
     // Unpaused, Android's player would set off again at the next seek.
-    player.pause();
+    native.pause();
     stopFollowing();
     clock.jumpTo(deck.durationMs);
     deck.onEvent('ended');
@@ -92,30 +97,33 @@ const createDeck = (file, onLoaded) => {
       if (isLoaded) onLoaded();
     } else if (!seeksPending) {
       if (isPlaying && didJustFinish && isAtEnd()) finish();
-      else if (playing !== isPlaying && playing === player.isPlaying()) {
+      else if (playing !== isPlaying && playing === native.isPlaying()) {
         noticeOutsideChange(playing);
       } else if (!isPlaying) noticeOutsideSeek();
     }
     runDueTimers();
   };
 
-  const isAtEnd = () => player.positionMs() > deck.durationMs - FAR_MS;
+  const isAtEnd = () => native.positionMs() > deck.durationMs - FAR_MS;
 
   const noticeOutsideChange = (playing) => {
     if (playing) {
+      native.retakeFocus();
+      // After a call, iOS resumes at full speed.
+      if (speed !== 1) native.setRate(speed);
       follow();
       deck.onEvent('playing');
     } else if (hasMoved) stopBecause('paused');
   };
 
   const noticeOutsideSeek = () => {
-    const positionMs = player.positionMs();
+    const positionMs = native.positionMs();
     if (Math.abs(positionMs - clock.timeAt(performance.now())) < FAR_MS) return;
     clock.jumpTo(positionMs);
     deck.onEvent('moved');
   };
 
-  const player = createNativePlayer(file.uri, onStatus);
+  const native = createNative(file.uri, onStatus);
 
   const deck = {
     clock,
@@ -124,14 +132,14 @@ const createDeck = (file, onLoaded) => {
     seeksRoughly: Boolean(file.seeksRoughly),
     onEvent: () => {},
     isReleased: () => isReleased,
-    setVolume: player.setVolume,
-    showOnLockScreen: player.showOnLockScreen,
+    setVolume: native.setVolume,
+    showOnLockScreen: native.showOnLockScreen,
     play: () => {
-      player.play();
+      native.play();
       follow();
     },
     pause: () => {
-      player.pause();
+      native.pause();
       if (isPlaying) stopFollowing();
     },
     seek: async (ms) => {
@@ -139,19 +147,20 @@ const createDeck = (file, onLoaded) => {
       clock.jumpTo(targetMs);
       if (isPlaying) follow();
       seeksPending++;
-      await player.seek(targetMs).catch(() => {
+      await native.seek(targetMs).catch(() => {
         if (!isReleased) stopBecause('failed');
       });
       seeksPending--;
-      if (isPlaying && !isReleased) player.retakeFocus();
+      if (isPlaying && !isReleased) native.retakeFocus();
     },
     setRate: (rate) => {
-      player.setRate(rate);
+      speed = rate;
+      native.setRate(rate);
       clock.setRate(rate, performance.now(), stretchLeadMs(rate));
       if (isPlaying) follow();
     },
     bendRate: (rate) => {
-      player.bendRate(rate);
+      native.bendRate(rate);
       clock.setRate(rate, performance.now());
       if (isPlaying) follow();
     },
@@ -159,26 +168,27 @@ const createDeck = (file, onLoaded) => {
       if (isReleased) return;
       isReleased = true;
       cancelPoll?.();
-      player.release();
+      native.release();
       file.close?.();
     },
   };
-  return { deck, player };
+  return { deck, native };
 };
 
 /** A deck with the source loaded, paused at its start. */
-export const openDeck = async (source) => {
-  const file = await openSource(source);
+export const openDeck = async (source, { takesHeadset, isWanted } = {}) => {
+  const file = await openSource(source, isWanted);
+  const create = takesHeadset ? createNativePlayer : createPlayerWithoutHeadset;
   let onLoaded;
   const loading = new Promise((resolve) => (onLoaded = resolve));
-  const { deck, player } = createDeck(file, onLoaded);
-  if (player.isLoaded()) onLoaded();
+  const { deck, native } = createDeck(file, create, onLoaded);
+  if (native.isLoaded()) onLoaded();
   const giveUp = () => onLoaded(new Error('The player never loaded'));
   const error = await loading.finally(setTimer(giveUp, LONGEST_LOAD_MS));
   if (error) {
     deck.release();
     throw error;
   }
-  deck.durationMs = file.durationMs || player.durationMs() || Infinity;
+  deck.durationMs = file.durationMs || native.durationMs() || Infinity;
   return deck;
 };

@@ -28,7 +28,9 @@ export const startInStep = async (deck, targetAt, { rate, isWanted }) => {
   deck.pause();
   await deck.seek(cueMs);
   seeksMs = [...seeksMs.slice(-1), performance.now() - cuedAtMs];
-  await sleep((cueMs - targetAt(performance.now())) / rate - lagMs);
+  const waitMs = (cueMs - targetAt(performance.now())) / rate - lagMs;
+  // On a phone, even the shortest sleep lasts until the next frame or event.
+  if (waitMs > GLANCE_MS) await sleep(waitMs);
   if (isOff()) return null;
 
   const askedAtMs = performance.now();

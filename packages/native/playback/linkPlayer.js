@@ -1,5 +1,6 @@
 import { createTapClock } from '@unocho/core/clock';
 import { AppState } from 'react-native';
+import { followOnLockScreen } from './lockScreen';
 import {
   registerPlayer,
   unregisterPlayer,
@@ -13,7 +14,7 @@ const SHORTEST_SLEEP_MS = 20;
 const wallLeadMs = () => Date.now() - performance.now();
 
 /** A silent player for a song in another app: a clock that a tap starts. */
-export const createLinkPlayer = () => {
+export const createLinkPlayer = ({ onLockScreen = false } = {}) => {
   const { getState, setState, subscribe, is, jump } = createPlayerState();
   const clock = createTapClock();
   const heardAt = (atMs = performance.now()) => clock.timeAt(atMs);
@@ -81,5 +82,10 @@ export const createLinkPlayer = () => {
       setState(EMPTY_PLAYER);
     },
   };
+  if (onLockScreen)
+    followOnLockScreen(player, {
+      isLink: true,
+      isPlaying: () => is('playing'),
+    });
   return player;
 };

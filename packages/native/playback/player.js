@@ -2,6 +2,7 @@ import { soundDelayOf, withLatency } from '@unocho/core/clock';
 import { enterAudioMode } from './audioMode';
 import { prepareCrossOver } from './crossOver';
 import { openDeck } from './deck';
+import { followOnLockScreen } from './lockScreen';
 import {
   registerPlayer,
   unregisterPlayer,
@@ -20,9 +21,14 @@ const withoutWav = ({ wav, ...rest }) => rest;
  * Plays a song or a rendered wav. A player holds its controls (`load`, `play`,
  * `pause`, `seek`, `switchTo`…), its place (`heardAt`, `clock`) and a state of
  * `{ status, problem, source, durationMs, rate, seeksRoughly, jumpCount }`.
- * With `onLockScreen`, its song shows there and can be resumed from there.
+ * With `onLockScreen`, its song shows there. `mayResume` says whether the headset
+ * or the end of a call may start it again.
  */
-export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
+export const createPlayer = ({
+  readLatencyMs,
+  onLockScreen = false,
+  mayResume = () => true,
+}) => {
   const { getState, setState, subscribe, is, jump } = createPlayerState();
   let deck = null;
   let volume = 1;
@@ -51,31 +57,27 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
     setState({ status: 'failed', problem: asPlaybackProblem(cause) });
   };
 
-  const showOnLockScreen = () => {
-    const { song } = getState().source;
-    if (!onLockScreen || !song) return;
-    deck.showOnLockScreen({ title: song.title, artist: song.artist ?? '' });
-  };
-
   const onDeckEvent = (event) => {
     if (event === 'failed') fail();
     else if (event === 'moved') jump({ status: 'paused' });
     else if (event !== 'playing') setState({ status: event });
-    // After a call the system resumes every player, even a round that is over.
-    else if (!onLockScreen) deck.pause();
+    else if (!mayResume()) deck.pause();
     else {
       pauseOtherPlayers(player);
       setState({ status: 'playing' });
     }
   };
 
+  /** Resolves with a deck, or with null if a later turn has begun. */
   const openOnTurn = async (source, myTurn) => {
+    const isWanted = () => myTurn === turn;
     try {
-      const opened = await openDeck(source);
-      if (myTurn === turn) return opened;
+      const takesHeadset = !onLockScreen;
+      const opened = await openDeck(source, { takesHeadset, isWanted });
+      if (isWanted()) return opened;
       opened.release();
     } catch (error) {
-      if (myTurn === turn) fail(error);
+      if (isWanted()) throw error;
     }
     return null;
   };
@@ -97,7 +99,6 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
       await enterAudioMode({ mixes: false });
       if (!is('playing')) return;
       deck.play();
-      showOnLockScreen();
     } catch {
       // iOS refuses the audio session during a call. Play works again after it.
       pause();
@@ -123,8 +124,8 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
     cue = { ms: Math.max(0, fromMs), plays };
     (plays ? pauseOtherPlayers : registerPlayer)(player);
     jump({ ...EMPTY_PLAYER, status: 'loading', source: withoutWav(source) });
-    const opened = await openOnTurn(source, myTurn);
-    if (!opened) return;
+    const opened = await openOnTurn(source, myTurn).catch(fail);
+    if (myTurn !== turn) return opened?.release();
     insert(opened);
     deck.setRate(getState().rate);
     if (cue.ms) deck.seek(cue.ms);
@@ -134,9 +135,25 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
     else setState({ status: 'paused' });
   };
 
-  const switchTo = async (source, { placeOf = (ms) => ms, atMs } = {}) => {
-    const placeNow = () => placeOf(clock.timeAt(performance.now()));
-    if (!deck) return load(source, { fromMs: placeNow(), plays: cue.plays });
+  // A pause, a seek or a change of speed spoils the aim, so it is taken again.
+  const lineUp = async (next, { isStillOn, ...timing }) => {
+    let aimedFor;
+    while (isStillOn() && aimedFor !== getState()) {
+      const state = (aimedFor = getState());
+      const { rate } = state;
+      const isWanted = () => isStillOn() && getState() === state;
+      next.pause();
+      next.setRate(rate);
+      const aim = { ...timing, rate, volume, isWanted };
+      // iOS refuses to start a player once a call has come in.
+      if (is('playing')) await prepareCrossOver(deck, next, aim).catch(pause);
+      else await next.seek(timing.placeOf(clock.timeAt(performance.now())));
+    }
+  };
+
+  const crossTo = async (source, { placeOf = (ms) => ms, atMs, byMs } = {}) => {
+    const fromMs = placeOf(clock.timeAt(performance.now()));
+    if (!deck) return load(source, { fromMs, plays: cue.plays });
     const myTurn = ++turn;
     const asked = getState();
     const isLoop = source.song && source === asked.source;
@@ -146,21 +163,12 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
     );
     if (!next) return;
 
-    // A pause, a seek or a change of speed spoils the aim. A crossing that was
-    // set for a time is then called off, and any other is aimed again.
+    // Android sends the headset's Pause to the deck that started last.
+    next.onEvent = (event) => event === 'paused' && pause();
+    // A crossing that was set for a time is called off by any change.
     const isStillOn = () =>
       myTurn === turn && (atMs === undefined || getState() === asked);
-    let aimedFor;
-    while (isStillOn() && aimedFor !== getState()) {
-      const state = (aimedFor = getState());
-      const { rate } = state;
-      const isWanted = () => isStillOn() && getState() === state;
-      next.pause();
-      next.setRate(rate);
-      const aim = { placeOf, atMs, rate, volume, isWanted };
-      if (is('playing')) await prepareCrossOver(deck, next, aim);
-      else await next.seek(placeNow());
-    }
+    await lineUp(next, { placeOf, atMs, byMs, isStillOn });
     if (!isStillOn()) return next.release();
 
     const previous = deck;
@@ -168,7 +176,6 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
     next.clock.inherit(earlierTimeAt, performance.now());
     insert(next);
     previous.setVolume(0);
-    if (is('playing')) showOnLockScreen();
     previous.release();
     const { durationMs, seeksRoughly } = next;
     jump({ durationMs, seeksRoughly, source: withoutWav(source) });
@@ -181,7 +188,9 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
     heardAt: (atMs = performance.now()) => heard.timeAt(atMs),
     tappedAt: (atMs = performance.now()) => tapped.timeAt(atMs),
     load,
-    switchTo,
+    /** Resolves with a problem if the new source fails. The old one plays on. */
+    switchTo: (source, timing) =>
+      crossTo(source, timing).catch(asPlaybackProblem),
     play,
     pause,
     toggle: () => (is('playing') ? pause() : play()),
@@ -205,5 +214,11 @@ export const createPlayer = ({ readLatencyMs, onLockScreen = false }) => {
       setState(EMPTY_PLAYER);
     },
   };
+  if (onLockScreen) {
+    followOnLockScreen(player, {
+      readDeck: () => deck,
+      isPlaying: () => is('playing') || (is('loading') && cue.plays),
+    });
+  }
   return player;
 };

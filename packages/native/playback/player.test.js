@@ -2,8 +2,10 @@ import { mixWav } from '@unocho/core/audio';
 import { cache } from '../device/files';
 import { readLatencyMs, updateProfile } from '../stores/profile';
 import { fakeAudio } from '../testing/fakeAudio';
+import { lockPhone } from '../testing/phone';
 import { silenceAll } from './songAudio';
 import { createPlayer } from './player';
+import { whenHeard } from './whenHeard';
 
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 const silence = (durationMs = 20_000) => ({ wav: mixWav([], durationMs) });
@@ -71,10 +73,10 @@ test('it ends, and plays again from the top', async () => {
 });
 
 test.each([
-  ['stays paused', false, 'paused', 0],
-  ['resumes if it is on the lock screen', true, 'playing', 1],
-])('after a call it %s', async (_, onLockScreen, status, audible) => {
-  const player = await playing({ onLockScreen });
+  ['stays paused if its screen was left', false, 'paused', 0],
+  ['resumes otherwise', true, 'playing', 1],
+])('after a call it %s', async (_, isInFront, status, audible) => {
+  const player = await playing({ mayResume: () => isInFront });
   const hangUp = fakeAudio.interrupt();
   await wait(50);
   expect(statusOf(player)).toBe('paused');
@@ -144,4 +146,59 @@ test('a switch learns to keep the place on a phone that seeks slowly', async () 
   expect(player.getState().source).toEqual({ name: 'next' });
   const [{ positionMs }] = fakeAudio.audible();
   expect(Math.abs(positionMs - fromMs - 2000)).toBeLessThan(25);
+});
+
+test('after a call it is as slow as before, and the next call pauses it too', async () => {
+  const player = await playing();
+  player.setRate(0.5);
+  for (let call = 0; call < 2; call++) {
+    await wait(500);
+    const hangUp = fakeAudio.interrupt();
+    await wait(500);
+    expect(statusOf(player)).toBe('paused');
+    hangUp();
+    await wait(500);
+    expect(fakeAudio.audible()).toMatchObject([{ playbackRate: 0.5 }]);
+  }
+});
+
+test('a switch that fails gives its problem, and the old file plays on', async () => {
+  const player = await playing();
+  const problem = await player.switchTo({ wav: Promise.reject(new Error()) });
+  expect(problem.code).toBe('playback.problems.cannotPlay');
+  expect([statusOf(player), fakeAudio.audible().length]).toEqual([
+    'playing',
+    1,
+  ]);
+});
+
+test('a switch with time to spare waits out a busy spell, unheard', async () => {
+  const player = await playing();
+  const fromMs = player.heardAt();
+  const busy = jest.replaceProperty(fakeAudio, 'seekMs', 10);
+  player.switchTo({ ...silence(), name: 'next' }, { byMs: 9000 });
+  for (let ms = 10; ms <= 5000; ms += 10) {
+    // Each seek takes longer than the last, so none can be allowed for.
+    busy.replaceValue(ms < 2000 ? 150 + ms / 4 : 10);
+    await wait(10);
+    const [{ positionMs }, ...others] = fakeAudio.audible();
+    expect(others).toEqual([]);
+    expect(Math.abs(positionMs - fromMs - ms)).toBeLessThanOrEqual(8);
+  }
+  expect(player.getState().source).toEqual({ name: 'next' });
+});
+
+test('whenHeard follows pauses and speed, on a locked phone too', async () => {
+  const player = await playing();
+  whenHeard(player, 3000, player.pause);
+  player.pause();
+  await wait(5000);
+  player.setRate(0.5);
+  player.play();
+  await wait(0);
+  lockPhone();
+  await wait(10_000);
+  expect(statusOf(player)).toBe('paused');
+  expect(player.heardAt()).toBeGreaterThanOrEqual(3000);
+  expect(player.heardAt()).toBeLessThan(3060);
 });

@@ -8,6 +8,8 @@ import { openCountAlong } from '../stores/countAlong/session';
 import { countOf, useCountAlong } from '../stores/countAlong/state';
 import { updateProfile } from '../stores/profile';
 import { saveSong } from '../stores/songs';
+import { fakeAudio } from './fakeAudio';
+import { ONE_LEVEL } from './fakeVoice';
 import { passTime } from './time';
 
 /** A beat is 500 ms and an eight 4 s, from a first 1 at 1 s. */
@@ -50,4 +52,16 @@ export const countAlong = async (song, section) => {
   saveSong(song);
   openCountAlong(song, { via: song.fileUri ? 'app' : 'link', section });
   await wait(300);
+};
+
+export const voices = () =>
+  fakeAudio.audible().filter(({ uri }) => uri.includes('rendered'));
+
+/** The time that the song will have reached when the voice next says "one". */
+export const nextOneMs = () => {
+  expect(voices()).toHaveLength(1);
+  const [{ wav, positionMs }] = voices();
+  const frame = wav.samples.indexOf(ONE_LEVEL, Math.round(positionMs * 32));
+  const { player, playback } = session();
+  return player.heardAt() + (frame / 32 - positionMs) * playback.rate;
 };

@@ -1,154 +1,212 @@
-import { readWav } from '@unocho/core/audio';
-import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { later, SystemPlayer } from './fakePlayer';
 
 /*
- * Stands in for expo-audio, with the habits of its phone players: loading,
- * starting and seeking take time, a seek is exact only with no tolerance, an
- * outside pause sends an event, and a released player throws.
+ * Stands in for expo-audio, with the habits of its iOS and Android code. The
+ * comments name the native file that each habit comes from.
  */
 
-const LOAD_MS = 10;
-const START_MS = 40;
 const LOOSE_SEEK_MS = 700;
-const OTHER_FILES_MS = 180_000;
+const SESSION_BUILD_MS = 30;
+
+const isAndroid = Platform.OS === 'android';
+
+// Every player that has not been released, the last one to start coming last.
+let living = [];
+let lastSoundMs = -Infinity;
+let isInCall = false;
+let isBuildingSession = false;
+
+const playingNow = () => living.filter(({ playing }) => playing);
+
+const isMixing = () =>
+  fakeAudio.modes.at(-1)?.interruptionMode === 'mixWithOthers';
+
+const toggle = (player) => (player.playing ? player.pause() : player.start());
 
 export const fakeAudio = {
   seekMs: 10,
-  /** Every player that has not been released. */
-  players: [],
   /** Every audio mode that has been set, oldest first. */
   modes: [],
-  audible: () =>
-    fakeAudio.players.filter(({ playing, volume }) => playing && volume > 0.01),
-  /** A call comes in, or headphones are pulled. Returns the end of the call. */
+  /** How often a player has been put on the lock screen since launch. */
+  activations: 0,
+  /** Android tells of a call only the app that holds the audio focus. */
+  hasFocus: false,
+  isMusicAppPlaying: false,
+  /** Every player that holds a file. */
+  get players() {
+    return living.filter(({ uri }) => uri);
+  },
+  audible: () => playingNow().filter(({ volume }) => volume > 0.01),
+  lockScreen: () => living.find(({ metadata }) => metadata),
+  silentForMs: () =>
+    playingNow().length ? 0 : performance.now() - lastSoundMs,
+
+  /** A call comes in. Returns the end of the call. */
   interrupt: () => {
-    const stopped = fakeAudio.players.filter(({ playing }) => playing);
+    const stopped = isAndroid && !fakeAudio.hasFocus ? [] : playingNow();
     stopped.forEach((player) => player.pause());
-    return () =>
-      stopped.forEach((player) => player.isReleased || player.play());
+    isInCall = true;
+    return () => {
+      isInCall = false;
+      for (const player of stopped.filter(({ isReleased }) => !isReleased)) {
+        // AudioPlayer.swift resumes with AVPlayer's play(), at full speed.
+        if (isAndroid) fakeAudio.hasFocus = true;
+        else player.setSpeed(1);
+        player.start();
+      }
+    };
+  },
+
+  /** The headset's one button, for play and pause. */
+  pressHeadset: () => {
+    // Android sends it to the media session that started last, and iOS never to
+    // an app that mixes with others.
+    const player = isAndroid
+      ? living.findLast((each) => each instanceof FakePlayer)
+      : !isMixing() && fakeAudio.lockScreen();
+    // MediaController.swift adds a handler at each activation, and removes none.
+    const handlers = isAndroid ? 1 : fakeAudio.activations;
+    if (!player) fakeAudio.isMusicAppPlaying = !fakeAudio.isMusicAppPlaying;
+    else if (player.uri && handlers % 2) toggle(player);
   },
 };
 
-/** The audio in a file of the fake file system, if it is a wav. */
-export const readFakeWav = async (uri) => {
-  const bytes = await new File(uri).bytes();
-  const isWav = String.fromCharCode(...bytes.subarray(0, 4)) === 'RIFF';
-  return isWav ? readWav(bytes) : null;
+/** Ends what the last test left going on outside the app. */
+export const quietPhone = () => {
+  isInCall = false;
+  isBuildingSession = false;
+  fakeAudio.isMusicAppPlaying = false;
 };
 
-class FakePlayer {
-  isLoaded = false;
-  isReleased = false;
-  playing = false;
-  duration = 0;
-  volume = 1;
-  playbackRate = 1;
-  lockScreen = null;
-  /** Positions in ms that the next readings give in place of the truth. */
-  misreports = [];
-  listeners = new Set();
-  fromMs = 0;
-  sinceMs = 0;
+class FakePlayable extends SystemPlayer {
+  metadata = null;
+  rate = 1;
 
-  constructor({ uri }, options) {
-    Object.assign(this, { uri, options });
-    fakeAudio.players.push(this);
-    readFakeWav(uri).then((wav) => setTimeout(() => this.load(wav), LOAD_MS));
+  constructor(source, options) {
+    super(options);
+    living.unshift(this);
+    this.open(source?.uri);
   }
 
-  load(wav) {
-    this.wav = wav;
-    this.duration = wav
-      ? wav.samples.length / wav.channelCount / wav.sampleRate
-      : OTHER_FILES_MS / 1000;
-    this.isLoaded = true;
-    this.emit();
+  addListener(name, listener) {
+    if (name === this.statusEvent) this.listeners.add(listener);
+    return { remove: () => this.listeners.delete(listener) };
   }
 
-  get positionMs() {
-    const playedMs = this.playing ? performance.now() - this.sinceMs : 0;
-    const ms = this.fromMs + Math.max(0, playedMs) * this.playbackRate;
-    return Math.min(ms, this.duration * 1000);
+  // AudioModule.kt gives up the focus whenever the last player stops or seeks.
+  dropFocusIfAlone() {
+    if (playingNow().every((player) => player === this))
+      fakeAudio.hasFocus = false;
   }
+
+  start() {
+    if (this.playing) return;
+    living = [...living.filter((player) => player !== this), this];
+    this.modeAtStart = fakeAudio.modes.at(-1);
+    super.start();
+  }
+
+  play() {
+    if (isInCall && !isAndroid) throw new Error('Session activation failed');
+    if (!isMixing()) {
+      fakeAudio.hasFocus = true;
+      fakeAudio.isMusicAppPlaying = false;
+    }
+    this.setSpeed(this.rate);
+    this.start();
+  }
+
+  pause() {
+    if (this.playing) {
+      lastSoundMs = performance.now();
+      this.dropFocusIfAlone();
+    }
+    super.pause();
+  }
+
+  async seekTo(seconds, msBefore, msAfter) {
+    this.checkAlive();
+    if (this.playing) this.dropFocusIfAlone();
+    await new Promise((resume) => later(resume, fakeAudio.seekMs));
+    const isExact = isAndroid || (msBefore === 0 && msAfter === 0);
+    if (!this.isReleased)
+      this.jumpTo(seconds * 1000 + (isExact ? 0 : LOOSE_SEEK_MS));
+  }
+
+  release() {
+    this.isReleased = true;
+    living = living.filter((player) => player !== this);
+  }
+}
+
+class FakePlayer extends FakePlayable {
+  statusEvent = 'playbackStatusUpdate';
 
   get paused() {
     return !this.playing;
   }
 
-  get currentTime() {
-    this.checkAlive();
-    return (this.misreports.shift() ?? this.positionMs) / 1000;
-  }
-
-  checkAlive() {
-    if (this.isReleased) throw new Error('The player was already released');
-  }
-
-  moveTo(ms, afterMs = 0) {
-    this.checkAlive();
-    this.fromMs = ms;
-    this.sinceMs = performance.now() + afterMs;
-  }
-
-  emit(extras) {
-    const { isLoaded, playing } = this;
-    const status = { isLoaded, playing, didJustFinish: false, error: null };
-    this.listeners.forEach((listener) => listener({ ...status, ...extras }));
-  }
-
-  addListener(_, listener) {
-    this.listeners.add(listener);
-    return { remove: () => this.listeners.delete(listener) };
-  }
-
-  play() {
-    if (this.playing) return;
-    this.moveTo(this.positionMs, START_MS);
-    this.playing = true;
-    this.modeAtStart = fakeAudio.modes.at(-1);
-    this.ticker = setInterval(() => {
-      const didJustFinish = this.positionMs === this.duration * 1000;
-      if (didJustFinish) this.pause();
-      this.emit({ didJustFinish });
-    }, this.options.updateInterval);
-    setTimeout(() => this.emit());
-  }
-
-  pause() {
-    this.moveTo(this.positionMs);
-    if (this.playing) setTimeout(() => this.emit());
-    this.playing = false;
-    clearInterval(this.ticker);
-  }
-
-  async seekTo(seconds, msBefore, msAfter) {
-    this.checkAlive();
-    await new Promise((resume) => setTimeout(resume, fakeAudio.seekMs));
-    const slipMs = msBefore === 0 && msAfter === 0 ? 0 : LOOSE_SEEK_MS;
-    if (!this.isReleased) this.moveTo(seconds * 1000 + slipMs, START_MS);
+  get playbackRate() {
+    return this.speed;
   }
 
   setPlaybackRate(rate, quality) {
-    this.moveTo(this.positionMs, Math.max(0, this.sinceMs - performance.now()));
-    this.playbackRate = rate;
+    this.setSpeed((this.rate = rate));
     this.keepsPitch = quality === 'high';
   }
 
+  replace({ uri }) {
+    if (uri || !isAndroid) this.open(uri);
+  }
+
   setActiveForLockScreen(isActive, metadata) {
-    fakeAudio.players.forEach((player) => (player.lockScreen = null));
-    this.lockScreen = isActive ? metadata : null;
+    living.forEach((player) => (player.metadata = null));
+    if (!isActive) return;
+    // AudioControlsService.kt builds each session a moment later, with no id.
+    if (isAndroid && isBuildingSession)
+      throw new Error('Session ID must be unique');
+    isBuildingSession = true;
+    later(() => (isBuildingSession = false), SESSION_BUILD_MS);
+    fakeAudio.activations++;
+    this.metadata = metadata;
   }
 
-  remove() {}
-
-  release() {
-    this.isReleased = true;
-    fakeAudio.players = fakeAudio.players.filter((player) => player !== this);
+  updateLockScreenMetadata(metadata) {
+    this.metadata &&= metadata;
   }
+
+  remove() {
+    if (this.metadata) isBuildingSession = false;
+  }
+}
+
+// AudioPlaylist.kt wraps the same player, without a media session.
+class FakePlaylist extends FakePlayable {
+  statusEvent = 'playlistStatusUpdate';
+  keepsPitch = true;
+
+  get playbackRate() {
+    return this.speed;
+  }
+
+  set playbackRate(rate) {
+    this.setSpeed((this.rate = rate));
+  }
+
+  seekTo(seconds, ...others) {
+    if (others.length) throw new Error('Received 3 arguments, but 1 expected');
+    return super.seekTo(seconds);
+  }
+
+  destroy() {}
 }
 
 export const createAudioPlayer = (source, options) =>
   new FakePlayer(source, options);
+
+export const createAudioPlaylist = ({ sources, ...options }) =>
+  new FakePlaylist(sources[0], options);
 
 export const setAudioModeAsync = async (mode) => {
   fakeAudio.modes.push(mode);

@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
+import { quietPhone } from './fakeAudio';
 import { emptyDisk } from './fakeFileSystem';
 
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
@@ -51,3 +52,4 @@ jest.useFakeTimers();
 configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(emptyDisk);
+beforeEach(quietPhone);

@@ -28,7 +28,7 @@ const startSession = (song, via, cue) => {
   const player =
     via === 'app'
       ? createPlayer({ readLatencyMs, onLockScreen: true })
-      : createLinkPlayer();
+      : createLinkPlayer({ onLockScreen: true });
   player.load({ song }, cue);
   setState({ song, savedSong: song, via, player, playback: player.getState() });
 

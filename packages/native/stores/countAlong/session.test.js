@@ -1,6 +1,5 @@
 import { withOneThroughout } from '@unocho/core/marking';
 import { sum } from '@unocho/core/numbers';
-import { AppState } from 'react-native';
 import { fileSong, linkSong } from '../../../../test/support/songs.js';
 import { buzzForOne } from '../../device/haptics';
 import { onHeadphonesPulled } from '../../device/playerHeadphones';
@@ -13,6 +12,7 @@ import {
   watchCounts,
 } from '../../testing/counting';
 import { fakeAudio } from '../../testing/fakeAudio';
+import { unlockPhone } from '../../testing/phone';
 import { usePractice } from '../practice';
 import { updateProfile } from '../profile';
 import { ownSongById, saveSong } from '../songs';
@@ -92,9 +92,8 @@ describe('a song in the app', () => {
     await countAlong(song, mambo);
     log.clear();
     await wait(2000);
-    expect(fakeAudio.players).toMatchObject([
-      { lockScreen: { title: song.title } },
-    ]);
+    expect(fakeAudio.audible()).toHaveLength(1);
+    expect(fakeAudio.lockScreen().metadata.title).toBe(song.title);
     expect(log.announced).toEqual([2, 3, 4, 5]);
   });
 
@@ -172,7 +171,7 @@ describe('a song in a music app', () => {
     await join();
     await wait(10_000);
     jest.setSystemTime(Date.now() + 20_000);
-    AppState.addEventListener.mock.lastCall[1]('active');
+    unlockPhone();
     expect(session().player.heardAt()).toBe(31_050);
     expect(place()).toEqual([7, 5]);
   });
