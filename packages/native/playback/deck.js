@@ -41,9 +41,9 @@ const createDeck = (file, createNative, onLoaded) => {
     if (!seeksPending) clock.stop(native.positionMs(), performance.now());
   };
 
-  const stopBecause = (event) => {
+  const stopBecause = (event, cause) => {
     stopFollowing();
-    deck.onEvent(event);
+    deck.onEvent(event, cause);
   };
 
   const hasGivenUp = (stillMs) =>
@@ -92,7 +92,7 @@ const createDeck = (file, createNative, onLoaded) => {
   const onStatus = ({ error, isLoaded, didJustFinish, playing }) => {
     if (error) {
       onLoaded(new Error(error));
-      stopBecause('failed');
+      stopBecause('failed', new Error(error));
     } else if (!deck.durationMs) {
       if (isLoaded) onLoaded();
     } else if (!seeksPending) {
@@ -147,8 +147,8 @@ const createDeck = (file, createNative, onLoaded) => {
       clock.jumpTo(targetMs);
       if (isPlaying) follow();
       seeksPending++;
-      await native.seek(targetMs).catch(() => {
-        if (!isReleased) stopBecause('failed');
+      await native.seek(targetMs).catch((cause) => {
+        if (!isReleased) stopBecause('failed', cause);
       });
       seeksPending--;
       if (isPlaying && !isReleased) native.retakeFocus();

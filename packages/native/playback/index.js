@@ -3,6 +3,7 @@ export {
   forgetSongAudio,
   loadSongOutline,
   loadSongWav,
+  prepareSong,
   silenceAll,
 } from './songAudio';
 export { loadBank } from './soundBank';

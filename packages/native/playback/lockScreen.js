@@ -1,3 +1,4 @@
+import { logError } from '../device/errorLog';
 import { clearLockScreen, showOnLockScreen } from '../device/lockScreen';
 import { enterAudioMode } from './audioMode';
 import { runDueTimers } from './timers';
@@ -39,7 +40,7 @@ const showOwner = async () => {
 const update = () => {
   if (isUpdateDue) return;
   isUpdateDue = true;
-  updates = updates.then(showOwner).catch(() => {});
+  updates = updates.then(showOwner).catch(logError);
 };
 
 /**

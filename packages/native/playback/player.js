@@ -1,4 +1,5 @@
 import { soundDelayOf, withLatency } from '@unocho/core/clock';
+import { logError } from '../device/errorLog';
 import { enterAudioMode } from './audioMode';
 import { prepareCrossOver } from './crossOver';
 import { openDeck } from './deck';
@@ -57,8 +58,8 @@ export const createPlayer = ({
     setState({ status: 'failed', problem: asPlaybackProblem(cause) });
   };
 
-  const onDeckEvent = (event) => {
-    if (event === 'failed') fail();
+  const onDeckEvent = (event, cause) => {
+    if (event === 'failed') fail(cause);
     else if (event === 'moved') jump({ status: 'paused' });
     else if (event !== 'playing') setState({ status: event });
     else if (!mayResume()) deck.pause();
@@ -88,6 +89,12 @@ export const createPlayer = ({
     deck.setVolume(volume);
   };
 
+  // iOS refuses to start a player during a call. Play works again after it.
+  const onRefused = (error) => {
+    logError(error);
+    pause();
+  };
+
   const play = async () => {
     if (is('empty') || is('failed') || is('playing')) return;
     pauseOtherPlayers(player);
@@ -99,9 +106,8 @@ export const createPlayer = ({
       await enterAudioMode({ mixes: false });
       if (!is('playing')) return;
       deck.play();
-    } catch {
-      // iOS refuses the audio session during a call. Play works again after it.
-      pause();
+    } catch (error) {
+      onRefused(error);
     }
   };
 
@@ -145,8 +151,8 @@ export const createPlayer = ({
       next.pause();
       next.setRate(rate);
       const aim = { ...timing, rate, volume, isWanted };
-      // iOS refuses to start a player once a call has come in.
-      if (is('playing')) await prepareCrossOver(deck, next, aim).catch(pause);
+      if (is('playing'))
+        await prepareCrossOver(deck, next, aim).catch(onRefused);
       else await next.seek(timing.placeOf(clock.timeAt(performance.now())));
     }
   };

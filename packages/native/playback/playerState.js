@@ -1,5 +1,6 @@
 import { Problem } from '@unocho/core/problems';
 import { createStore } from 'zustand';
+import { logError } from '../device/errorLog';
 import { notifyPositionChange } from './positionChanges';
 
 export const EMPTY_PLAYER = {
@@ -25,7 +26,10 @@ export const createPlayerState = () => {
   };
 };
 
-export const asPlaybackProblem = (cause) =>
-  cause instanceof Problem
+/** Logs a failure, and gives the problem to show for it. */
+export const asPlaybackProblem = (cause) => {
+  logError(cause);
+  return cause instanceof Problem
     ? cause
     : new Problem('playback.problems.cannotPlay', {}, { cause });
+};

@@ -100,6 +100,9 @@ export const openSongFile = async (song) => {
   }
 };
 
+/** Gets a song ready ahead of time. What fails here is told when it is played. */
+export const prepareSong = (song) => Promise.allSettled([openSongFile(song)]);
+
 /** Stops a song wherever it plays, and removes what was made from its file. */
 export const forgetSongAudio = async (song) => {
   releasePlayers(song.id);

@@ -41,10 +41,10 @@ export const createVoice = (clock, { mixes, onInterrupted, onError }) => {
 
   const cue = async (deck, targetAt, isWanted) => {
     cueing = deck;
-    deck.onEvent = (event) => {
+    deck.onEvent = (event, cause) => {
       if (event === 'playing') deck.pause();
       if (event === 'paused') onInterrupted();
-      if (event === 'failed') onError();
+      if (event === 'failed') onError(cause);
     };
     deck.bendRate(1);
     if (!clock.isRunning()) {
