@@ -4,6 +4,7 @@ import {
   addRepair,
   applyRepairs,
   continuesRun,
+  draftOf,
   hasBeats,
   hasOne,
   hasUnsavedWork,
@@ -14,8 +15,8 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useHistory } from '../../hooks/useHistory';
 import { useFollower } from './useFollower';
 
-const useDraft = (savedMap) => {
-  const { past, present: draft, set, history } = useHistory(newDraft(savedMap));
+const useDraft = (song) => {
+  const { past, present: draft, set, history } = useHistory(draftOf(song));
   // Two touches can arrive before the first has been drawn.
   const latest = useRef();
   useLayoutEffect(() => {
@@ -27,7 +28,7 @@ const useDraft = (savedMap) => {
     set(latest.current, !continuesRun(before, latest.current));
   };
   // One stray tap starts a new draft, with the real work an undo away.
-  const hasWork = [...past, draft].some(hasUnsavedWork);
+  const hasWork = [...past, draft].some((each) => hasUnsavedWork(each, song));
   return { draft, edit, history, hasWork };
 };
 
@@ -36,7 +37,7 @@ const useDraft = (savedMap) => {
  * none until the user gives a 1, so that a tap costs next to nothing.
  */
 export const useMarking = (song, { isTapping }) => {
-  const { draft, edit, history, hasWork } = useDraft(song.beatMap);
+  const { draft, edit, history, hasWork } = useDraft(song);
   const { savedMap, taps, oneMs, scale, repairs } = draft;
 
   const isMarked =
@@ -64,7 +65,7 @@ export const useMarking = (song, { isTapping }) => {
     bpm,
     isSteady: reading?.isSteady,
     isOutOfRange: bpm !== null && !isTempoInRange(bpm),
-    isSettled: !(follower.isBusy && hasUnsavedWork(draft)),
+    isSettled: !(follower.isBusy && hasUnsavedWork(draft, song)),
     edit,
     repair: (kind, values) => edit(addRepair, { kind, ...values }),
     clear: () => edit(() => newDraft()),
