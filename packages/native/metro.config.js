@@ -7,10 +7,13 @@ const config = getDefaultConfig(process.cwd());
 config.resolver.assetExts.push('md');
 
 // A module runs when it is first used, so launch pays only for Home. That puts
-// a `require` at every use of an import, which the follower's loops cannot afford.
-const FOLLOWER = join(__dirname, '../core/following');
+// a `require` at every use of an import, which loops over a song cannot afford.
 const blockList = Object.fromEntries(
-  readdirSync(FOLLOWER).map((name) => [join(FOLLOWER, name), true]),
+  ['following', 'listening']
+    .map((name) => join(__dirname, '../core', name))
+    .flatMap((folder) =>
+      readdirSync(folder).map((name) => [join(folder, name), true]),
+    ),
 );
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: { blockList } },

@@ -1,5 +1,7 @@
+import { timeOfBeat } from '../beats/index.js';
+import { BANDS } from './octaves.js';
 import { smooth } from './smooth.js';
-import { strokeNear } from './sound.js';
+import { meanSound, QUARTERS, strokeNear } from './sound.js';
 import { varianceOfMatch } from './track.js';
 
 /*
@@ -33,6 +35,25 @@ export function* gridOf(heard, beatMs) {
   );
   return { anchors };
 }
+
+/**
+ * The grid, moved by a quarter of a beat if the sixteenths between its half
+ * beats are struck harder than they are.
+ */
+export const onStrongQuarters = (onsets, grid) => {
+  const whole = { from: 0, to: grid.anchors.length - 1 };
+  const accents = [0, 0];
+  meanSound(onsets, grid, whole, 1).forEach((strength, slot) => {
+    accents[Math.floor(slot / BANDS) % 2] += strength;
+  });
+  if (accents[0] >= accents[1]) return grid;
+  return {
+    anchors: grid.anchors.map(([beat]) => [
+      beat,
+      timeOfBeat(grid, beat + 1 / QUARTERS),
+    ]),
+  };
+};
 
 /**
  * A learnt pattern can sit a little beside the strokes that it was learnt from.

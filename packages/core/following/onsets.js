@@ -107,5 +107,6 @@ export function* measureOnsets(samples, sampleRate) {
   }
 
   const frameMs = (1000 * frameSamplesAt(sampleRate)) / sampleRate;
-  return { strengths, frameMs, durationMs: frames * frameMs };
+  const { energies } = octaves;
+  return { strengths, energies, frameMs, durationMs: frames * frameMs };
 }

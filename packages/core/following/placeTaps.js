@@ -17,8 +17,7 @@ const LEAST_ACCENT = 0.01;
 
 /** Whether `[beat, ms]` taps keep time with a grid. */
 export const doTapsFit = (grid, points) => {
-  const { anchors } = grid;
-  const beatMs = (anchors.at(-1)[1] - anchors[0][1]) / (anchors.length - 1);
+  const { beatMs } = lineThrough(points);
   const misses = lineThrough(
     points.map(([beat, ms]) => [beat, (beatAtTime(grid, ms) - beat) * beatMs]),
   );
