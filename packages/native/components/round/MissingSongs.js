@@ -2,6 +2,7 @@ import { isOwnSong, searchSongs } from '@unocho/core/songs';
 import { LONGEST_DECODE_MINUTES } from '@unocho/core/waveform';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useTranslator } from '../../hooks/useTranslator';
+import { AppText } from '../AppText';
 import { DanceBadge, IconBadge } from '../Badge';
 import { ListCard } from '../Card';
 import { Group } from '../Group';
@@ -32,16 +33,18 @@ export const MissingSongs = ({ obstacles, query = '', limit, onGo }) => {
           return (
             <ListRow
               key={song.id}
-              lines={3}
+              lines={1}
               leading={<DanceBadge dance={song.dance} />}
               title={song.title}
-              note={t(`trainer.songs.obstacles.${obstacle}`, {
-                minutes: LONGEST_DECODE_MINUTES,
-              })}
               onPress={
                 route && (() => onGo(route, { songId: song.id, ...params }))
-              }
-            />
+              }>
+              <AppText variant="note" tone="note">
+                {t(`trainer.songs.obstacles.${obstacle}`, {
+                  minutes: LONGEST_DECODE_MINUTES,
+                })}
+              </AppText>
+            </ListRow>
           );
         })}
         <ListRow

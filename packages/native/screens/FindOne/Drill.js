@@ -1,9 +1,11 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useState } from 'react';
+import { EmptyState } from '../../components/EmptyState';
 import { ProblemNotice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
 import { isFileMissing, MissingFile } from '../../components/song/MissingFile';
 import { useTranslator } from '../../hooks/useTranslator';
 import { DrillResult } from './DrillResult';
-import { DropPage } from './DropPage';
 import { Finding } from './Finding';
 import { Listening } from './Listening';
 import { useDrill } from './useDrill';
@@ -43,17 +45,18 @@ export const Drill = ({ songs, onAgain }) => {
     next(problem && song.id);
   };
   return (
-    <DropPage
-      answers={answers}
-      number={answers.length + 1}
-      title={t(`findOne.${status}.title`)}
-      text={t(`findOne.${status}.text`, { title: song.title })}
-      action={{ label: t('findOne.retry'), onPress: retry }}>
+    <Screen title={t('findOne.title')} hasDock={false}>
+      <EmptyState
+        icon={CircleDashed}
+        title={t(`findOne.${status}.title`)}
+        text={t(`findOne.${status}.text`, { title: song.title })}
+        action={{ label: t('findOne.retry'), onPress: retry }}
+      />
       {isFileMissing(problem) ? (
         <MissingFile song={song} />
       ) : (
         <ProblemNotice error={problem} />
       )}
-    </DropPage>
+    </Screen>
   );
 };

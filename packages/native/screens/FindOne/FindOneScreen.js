@@ -52,14 +52,12 @@ const SongPicker = ({ ready, chosen, onChoose }) => {
   const [isChoosing, setIsChoosing] = useState(false);
   const only = ready.length > 1 ? chosen : ready[0];
   return (
-    <Group title={t('trainer.setup.music')}>
+    <Group title={t('findOne.music.title', { count: ready.length })}>
       {ready.length > 1 && (
         <ChipChoice
           label={t('trainer.setup.music')}
           options={['all', 'one']}
-          labelOf={(option) =>
-            t(`findOne.music.${option}`, { songs: ready.length })
-          }
+          labelOf={(option) => t(`findOne.music.${option}`)}
           value={chosen ? 'one' : 'all'}
           onChange={(option) =>
             option === 'one' ? setIsChoosing(true) : onChoose(null)

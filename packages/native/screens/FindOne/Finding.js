@@ -80,9 +80,6 @@ export const Finding = ({ answers, action }) => {
       number={answers.length}
       action={action}
       {...describeFinding(t, finding)}>
-      {finding.suspectsLatency && (
-        <CalibrationNotice kind="warning" text={t('findOne.delay.suspected')} />
-      )}
       <Card accessible gap={0}>
         <AppText variant="strong" numberOfLines={1}>
           {song.title}
@@ -95,6 +92,9 @@ export const Finding = ({ answers, action }) => {
         )}
       </Card>
       <CountedPassage drop={drop} finding={finding} />
+      {finding.suspectsLatency && (
+        <CalibrationNotice kind="warning" text={t('findOne.delay.suspected')} />
+      )}
     </DropPage>
   );
 };
