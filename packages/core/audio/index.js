@@ -1,6 +1,16 @@
 export * from './chunks.js';
 export * from './click.js';
 export * from './mixer.js';
-export { framesIn, readInstrument, SAMPLE_RATE } from './sound.js';
+export * from './mp3.js';
+export * from './mp3Frames.js';
+export { cutChannels, framesIn, readInstrument, SAMPLE_RATE } from './sound.js';
 export * from './voice.js';
-export { createWav, encodeWav, encodeWavInSteps, readWav } from './wav.js';
+export {
+  createWav,
+  createWavHeader,
+  encodeWav,
+  encodeWavInSteps,
+  readWav,
+  WAV_HEADER_BYTES,
+  wavByteOf,
+} from './wav.js';

@@ -24,12 +24,19 @@ const addSamples = (source, from, to, gain, target, firstAt, step) => {
   }
 };
 
-const placeStrokes = (strokes, sampleRate) => {
-  const sounds = new Map();
-  return strokes
+// A song is mixed in pieces, each of which wants the same sounds at its rate.
+const resampled = new WeakMap();
+
+const soundAt = (sound, sampleRate) => {
+  if (resampled.get(sound)?.sampleRate !== sampleRate)
+    resampled.set(sound, resample(sound, sampleRate));
+  return resampled.get(sound);
+};
+
+const placeStrokes = (strokes, sampleRate) =>
+  strokes
     .map(({ sound, ms, gain = 1, holdMs = Infinity }) => {
-      if (!sounds.has(sound)) sounds.set(sound, resample(sound, sampleRate));
-      const { samples, attackFrames } = sounds.get(sound);
+      const { samples, attackFrames } = soundAt(sound, sampleRate);
       return {
         source: samples,
         start: framesIn(ms, sampleRate) - attackFrames,
@@ -41,7 +48,6 @@ const placeStrokes = (strokes, sampleRate) => {
       };
     })
     .sort((a, b) => a.start - b.start);
-};
 
 function* mixInto({ samples, channelCount, sampleRate }, strokes, isSilent) {
   const frames = Math.floor(samples.length / channelCount);
@@ -99,6 +105,10 @@ export function* mixWavInSteps(strokes, durationMs, { isLimited } = {}) {
  */
 export const mixWav = (strokes, durationMs, options) =>
   finish(mixWavInSteps(strokes, durationMs, options));
+
+/** Adds strokes to every channel of a 16-bit wav, and yields as it goes. */
+export const mixIntoWav = (wav, strokes) =>
+  mixInto(readWav(wav), strokes, false);
 
 /** `mixOverWav` for a whole song, which yields as it goes. */
 export function* mixOverWavInSteps(wav, strokes) {

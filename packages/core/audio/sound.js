@@ -13,6 +13,16 @@ export const SAMPLE_RATE = 32_000;
 export const framesIn = (ms, sampleRate) =>
   Math.round((ms * sampleRate) / 1000);
 
+/** Frames of decoded channels, with silence where they run past either end. */
+export const cutChannels = (channels, from, to) =>
+  channels.map((channel) => {
+    const inside = channel.subarray(Math.max(0, from), Math.max(0, to));
+    if (inside.length === to - from) return inside;
+    const padded = new Float32Array(to - from);
+    if (inside.length) padded.set(inside, Math.max(0, -from));
+    return padded;
+  });
+
 export const msBeforeAttack = ({ attackFrames, sampleRate }) =>
   (attackFrames * 1000) / sampleRate;
 

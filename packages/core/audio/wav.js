@@ -5,20 +5,26 @@ import { findWavChunk, viewOf, wavChunkEnd } from './chunks.js';
 
 export const FULL_SCALE = 32767;
 
-const HEADER_BYTES = 44;
+export const WAV_HEADER_BYTES = 44;
+
 const SAMPLE_BYTES = 2;
 const PCM = 1;
 const STEP_FRAMES = 8192;
 
 const bytesOfWord = (word) => [...word].map((letter) => letter.charCodeAt(0));
 
-/** A silent wav, and a view of its interleaved samples to write into. */
-export const createWav = ({ frames, channelCount, sampleRate }) => {
+/** Where a frame starts in one of our own wavs. */
+export const wavByteOf = (frame, channelCount) =>
+  WAV_HEADER_BYTES + frame * channelCount * SAMPLE_BYTES;
+
+/** A 16-bit wav's header, and the `size` in bytes of the whole file. */
+export const createWavHeader = ({ frames, channelCount, sampleRate }) => {
   const frameBytes = channelCount * SAMPLE_BYTES;
-  const wav = new Uint8Array(HEADER_BYTES + frames * frameBytes);
+  const size = wavByteOf(frames, channelCount);
+  const wav = new Uint8Array(WAV_HEADER_BYTES);
   const header = viewOf(wav);
   wav.set(bytesOfWord('RIFF'), 0);
-  header.setUint32(4, wav.length - 8, true);
+  header.setUint32(4, size - 8, true);
   wav.set(bytesOfWord('WAVEfmt '), 8);
   header.setUint32(16, 16, true);
   header.setUint16(20, PCM, true);
@@ -29,7 +35,19 @@ export const createWav = ({ frames, channelCount, sampleRate }) => {
   header.setUint16(34, SAMPLE_BYTES * 8, true);
   wav.set(bytesOfWord('data'), 36);
   header.setUint32(40, frames * frameBytes, true);
-  const samples = new Int16Array(wav.buffer, HEADER_BYTES);
+  return { header: wav, size };
+};
+
+/** A silent wav, and a view of its interleaved samples to write into. */
+export const createWav = ({ frames, channelCount, sampleRate }) => {
+  const { header, size } = createWavHeader({
+    frames,
+    channelCount,
+    sampleRate,
+  });
+  const wav = new Uint8Array(size);
+  wav.set(header);
+  const samples = new Int16Array(wav.buffer, WAV_HEADER_BYTES);
   return { wav, samples, channelCount, sampleRate };
 };
 
@@ -68,7 +86,7 @@ const interleave = (channels, samples, fromFrame, toFrame) => {
   });
 };
 
-/** `encodeWav` for a whole song. Yields its progress, from 0 to 1. */
+/** `encodeWav` for long sound. Yields its progress, from 0 to 1. */
 export function* encodeWavInSteps({ channels, sampleRate }) {
   const frames = channels[0].length;
   const { wav, samples } = createWav({

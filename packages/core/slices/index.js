@@ -29,10 +29,10 @@ const nextTask = () => new Promise((resume) => setTimeout(resume));
  */
 export const runInSlices = async (
   generator,
-  { onProgress, signal, betweenSlices = nextTask } = {},
+  { onProgress, signal, sliceMs = SLICE_MS, betweenSlices = nextTask } = {},
 ) => {
   while (!signal?.aborted) {
-    const endMs = performance.now() + SLICE_MS;
+    const endMs = performance.now() + sliceMs;
     let step;
     do step = generator.next();
     while (!step.done && performance.now() < endMs);

@@ -1,2 +1,3 @@
+export * from './decoding.js';
 export * from './outline.js';
 export * from './peaks.js';

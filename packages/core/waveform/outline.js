@@ -1,13 +1,5 @@
+import { DECODE_RATE_HZ, MONO_RATE_HZ } from './decoding.js';
 import { PEAKS_PER_SECOND } from './peaks.js';
-
-export const DECODE_RATE_HZ = 44_100;
-export const MONO_RATE_HZ = DECODE_RATE_HZ / 4;
-
-// Decoding holds the whole song in memory: 21 MB a minute.
-export const LONGEST_DECODE_MINUTES = 12;
-
-export const isTooLongToDecode = ({ durationMs }) =>
-  durationMs > LONGEST_DECODE_MINUTES * 60_000;
 
 const FRAMES_PER_PEAK = MONO_RATE_HZ / PEAKS_PER_SECOND;
 const PEAKS_PER_SLICE = 100;
@@ -28,11 +20,13 @@ const polarityOf = (left, right) => {
   return products < INVERTED_CORRELATION * squares ? -1 : 1;
 };
 
-const mixDown = (left, right, polarity, mono, from, to) => {
+const mixDown = ({ left, right, polarity, step }, mono, from, to) => {
+  // At half the rate, each of two samples counts twice.
+  const [b, c, d] = [step >> 2, step >> 1, step - 1];
   let peak = 0;
-  for (let frame = from, at = from * 4; frame < to; frame++, at += 4) {
-    const leftSum = left[at] + left[at + 1] + left[at + 2] + left[at + 3];
-    const rightSum = right[at] + right[at + 1] + right[at + 2] + right[at + 3];
+  for (let frame = from, at = from * step; frame < to; frame++, at += step) {
+    const leftSum = left[at] + left[at + b] + left[at + c] + left[at + d];
+    const rightSum = right[at] + right[at + b] + right[at + c] + right[at + d];
     const value = (leftSum + polarity * rightSum) / 8;
     mono[frame] = value;
     if (value > peak) peak = value;
@@ -42,20 +36,41 @@ const mixDown = (left, right, polarity, mono, from, to) => {
 };
 
 /**
- * What is kept of a song decoded at DECODE_RATE_HZ: `mono` at MONO_RATE_HZ, and
- * `peaks` from 0 to 1 to draw. Yields its progress, from 0 to 1.
+ * Builds what is kept of a decoded song: `mono` at MONO_RATE_HZ, and `peaks`
+ * from 0 to 1 to draw. `add` takes a piece at DECODE_RATE_HZ or half of it,
+ * which starts on a whole second, and yields its progress from 0 to 1.
  */
-export function* outlineOf([left, right = left]) {
-  const mono = new Float32Array(Math.floor(left.length / 4));
-  const peaks = new Float32Array(Math.ceil(mono.length / FRAMES_PER_PEAK));
-  const polarity = polarityOf(left, right);
+export const createOutline = (monoFrames) => {
+  const mono = new Float32Array(monoFrames);
+  const peaks = new Float32Array(Math.ceil(monoFrames / FRAMES_PER_PEAK));
   let loudest = 0;
-  for (let index = 0; index < peaks.length; index++) {
-    const from = index * FRAMES_PER_PEAK;
-    const to = Math.min(mono.length, from + FRAMES_PER_PEAK);
-    peaks[index] = mixDown(left, right, polarity, mono, from, to);
-    loudest = Math.max(loudest, peaks[index]);
-    if (index % PEAKS_PER_SLICE === 0) yield index / peaks.length;
+
+  function* add({ channels: [left, right = left], sampleRate }, fromMs) {
+    const step = sampleRate / MONO_RATE_HZ;
+    const piece = { left, right, step, polarity: polarityOf(left, right) };
+    const firstPeak = (fromMs / 1000) * PEAKS_PER_SECOND;
+    const part = mono
+      .subarray(firstPeak * FRAMES_PER_PEAK)
+      .subarray(0, Math.floor(left.length / step));
+    for (let index = 0; index * FRAMES_PER_PEAK < part.length; index++) {
+      const from = index * FRAMES_PER_PEAK;
+      const to = Math.min(part.length, from + FRAMES_PER_PEAK);
+      peaks[firstPeak + index] = mixDown(piece, part, from, to);
+      loudest = Math.max(loudest, peaks[firstPeak + index]);
+      if (index % PEAKS_PER_SLICE === 0) yield from / part.length;
+    }
   }
-  return { mono, peaks: loudest ? peaks.map((peak) => peak / loudest) : peaks };
+
+  const result = () => ({
+    mono,
+    peaks: loudest ? peaks.map((peak) => peak / loudest) : peaks,
+  });
+  return { add, result };
+};
+
+/** The outline of whole channels at DECODE_RATE_HZ. */
+export function* outlineOf(channels) {
+  const outline = createOutline(Math.floor(channels[0].length / 4));
+  yield* outline.add({ channels, sampleRate: DECODE_RATE_HZ }, 0);
+  return outline.result();
 }

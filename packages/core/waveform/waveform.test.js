@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { finish } from '../slices/index.js';
-import { barsBetween, DECODE_RATE_HZ, outlineOf } from './index.js';
+import {
+  barsBetween,
+  createOutline,
+  DECODE_RATE_HZ,
+  outlineOf,
+} from './index.js';
 
 const secondWith = (level, fromMs, toMs) =>
   new Float32Array(DECODE_RATE_HZ).fill(level, fromMs * 44.1, toMs * 44.1);
@@ -20,6 +25,19 @@ test('an inverted channel does not cancel the other', () => {
     finish(outlineOf([left, inverted])),
     finish(outlineOf([left, left])),
   );
+});
+
+test('pieces, even at half the rate, give the outline of the whole', () => {
+  const seconds = [secondWith(0.5, 400, 600), secondWith(-0.25, 0, 200)];
+  const outline = createOutline(DECODE_RATE_HZ / 2);
+  seconds.forEach((second, at) => {
+    const channels = [second.filter((_, frame) => frame % 2)];
+    finish(
+      outline.add({ channels, sampleRate: DECODE_RATE_HZ / 2 }, at * 1000),
+    );
+  });
+  const whole = Float32Array.from(seconds.flatMap((second) => [...second]));
+  assert.deepEqual(outline.result(), finish(outlineOf([whole])));
 });
 
 test('a quiet stroke is drawn at full height, in its own bar', () => {

@@ -1,11 +1,20 @@
 import { range } from '@unocho/core/numbers';
+import { loadAudioApi } from './audioApi';
 
-/** A whole audio file's channels, each a Float32Array at `sampleRate`. */
-export const decodeFile = async (uri, sampleRate) => {
-  // Required here: the library starts its native engine on import.
-  const { AudioManager, decodeAudioData } = require('react-native-audio-api');
-  // Otherwise it competes with expo-audio for the iOS audio session.
-  AudioManager.disableSessionManagement();
-  const audio = await decodeAudioData(uri, sampleRate);
+/**
+ * Whether the decoder turns each frame of an mp3 into sound, and knows nothing
+ * of its header. It can then be given a piece of the file.
+ */
+export const DECODES_BARE_MP3_FRAMES = true;
+
+// The decoder reads bytes on its own thread, and does not keep them alive.
+const beingDecoded = new Set();
+
+/** The channels, each a Float32Array, of a file's address or an ArrayBuffer. */
+export const decodeAudio = async (source, sampleRate) => {
+  beingDecoded.add(source);
+  const audio = await loadAudioApi()
+    .decodeAudioData(source, sampleRate)
+    .finally(() => beingDecoded.delete(source));
   return range(audio.numberOfChannels).map((at) => audio.getChannelData(at));
 };

@@ -1,8 +1,18 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 // iOS refuses text that was cut off inside a letter such as “ó”.
 const textOf = (file) =>
   file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
+
+const partOf = (file, from, to) => {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = from;
+    return handle.readBytes(to - from);
+  } finally {
+    handle.close();
+  }
+};
 
 // Paths are relative and resolved on each use: iOS moves the app's folders.
 const filesUnder = (systemFolder) => {
@@ -12,16 +22,22 @@ const filesUnder = (systemFolder) => {
   const ifPresent = async (entry, action) =>
     entry.exists ? action(entry) : null;
 
+  const write = async (path, content, { append }) => {
+    const file = fileAt(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    const size = (append ? file.size : 0) + content.length;
+    file.write(content, { append });
+    // Android writes as many bytes as there is room for, and says nothing.
+    if (file.size < size) throw new Error('The disk is full');
+  };
+
   return {
-    write: async (path, content) => {
-      const file = fileAt(path);
-      file.parentDirectory.create({ intermediates: true, idempotent: true });
-      file.write(content);
-      // Android writes as many bytes as there is room for, and says nothing.
-      if (file.size < content.length) throw new Error('The disk is full');
-    },
+    write: (path, content) => write(path, content, { append: false }),
+    append: (path, bytes) => write(path, bytes, { append: true }),
     readText: (path) => ifPresent(fileAt(path), textOf),
     readBytes: (path) => ifPresent(fileAt(path), (file) => file.bytes()),
+    readPart: (path, from, to) =>
+      ifPresent(fileAt(path), (file) => partOf(file, from, to)),
     uriOf: (path) => ifPresent(fileAt(path), (file) => file.uri),
     list: async (path) => {
       const files = await ifPresent(folderAt(path), (folder) => folder.list());

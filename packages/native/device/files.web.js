@@ -14,6 +14,8 @@ function* blobOf(content) {
   return new Blob(parts);
 }
 
+const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+
 const filesIn = (shelf) => {
   const uris = new Map();
   const dropUri = (path) => {
@@ -25,15 +27,20 @@ const filesIn = (shelf) => {
     return entry ? action(entry.blob) : null;
   };
 
+  const save = async (path, blob) => {
+    await shelf.set(path, { blob, writtenAt: Date.now() });
+    dropUri(path);
+  };
+
   return {
-    write: async (path, content) => {
-      const blob = await runInSlices(blobOf(content));
-      await shelf.set(path, { blob, writtenAt: Date.now() });
-      dropUri(path);
-    },
+    write: async (path, content) =>
+      save(path, await runInSlices(blobOf(content))),
+    append: (path, bytes) =>
+      ifPresent(path, (blob) => save(path, new Blob([blob, bytes]))),
     readText: (path) => ifPresent(path, (blob) => blob.text()),
-    readBytes: (path) =>
-      ifPresent(path, async (blob) => new Uint8Array(await blob.arrayBuffer())),
+    readBytes: (path) => ifPresent(path, bytesOf),
+    readPart: (path, from, to) =>
+      ifPresent(path, (blob) => bytesOf(blob.slice(from, to))),
     uriOf: (path) =>
       ifPresent(path, (blob) => {
         if (!uris.has(path)) uris.set(path, URL.createObjectURL(blob));

@@ -1,6 +1,8 @@
 export { canPlay } from './canPlay';
 export {
+  decodeOutline,
   forgetSongAudio,
+  loadSongExcerpt,
   loadSongOutline,
   loadSongWav,
   prepareSong,

@@ -28,3 +28,6 @@ export const releasePlayers = (songId) =>
   [...players]
     .filter((player) => !songId || songIdOf(player) === songId)
     .forEach((player) => player.release());
+
+export const isAnyPlaying = () =>
+  [...players].some((player) => player.getState().status === 'playing');

@@ -15,8 +15,8 @@ import {
   EMPTY_PLAYER,
 } from './playerState';
 
-// The bytes are in a file by now, and too many to keep.
-const withoutWav = ({ wav, ...rest }) => rest;
+// The sound goes into a file, and is too large to keep as well.
+const withoutSound = ({ wav, strokes, ...rest }) => rest;
 
 /**
  * Plays a song or a rendered wav. A player holds its controls (`load`, `play`,
@@ -129,7 +129,7 @@ export const createPlayer = ({
     const myTurn = eject();
     cue = { ms: Math.max(0, fromMs), plays };
     (plays ? pauseOtherPlayers : registerPlayer)(player);
-    jump({ ...EMPTY_PLAYER, status: 'loading', source: withoutWav(source) });
+    jump({ ...EMPTY_PLAYER, status: 'loading', source: withoutSound(source) });
     const opened = await openOnTurn(source, myTurn).catch(fail);
     if (myTurn !== turn) return opened?.release();
     insert(opened);
@@ -184,7 +184,7 @@ export const createPlayer = ({
     previous.setVolume(0);
     previous.release();
     const { durationMs, seeksRoughly } = next;
-    jump({ durationMs, seeksRoughly, source: withoutWav(source) });
+    jump({ durationMs, seeksRoughly, source: withoutSound(source) });
   };
 
   const player = {

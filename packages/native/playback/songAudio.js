@@ -1,88 +1,74 @@
-import { encodeWavInSteps } from '@unocho/core/audio';
+import { encodeWavInSteps, framesIn } from '@unocho/core/audio';
 import { Problem } from '@unocho/core/problems';
-import { runInSlices } from '@unocho/core/slices';
 import {
+  createOutline,
   DECODE_RATE_HZ,
   isTooLongToDecode,
   LONGEST_DECODE_MINUTES,
-  outlineOf,
+  MONO_RATE_HZ,
 } from '@unocho/core/waveform';
-import { decodeFile } from '../device/decoder';
-import { cache, documents } from '../device/files';
-import { findCopy, removeCopies, saveCopy } from './songCopies';
+import { logError } from '../device/errorLog';
+import { cache } from '../device/files';
+import { forEachPiece, runAudioWork } from './audioWork';
 import { releasePlayers } from './openPlayers';
+import { findCopy, removeCopies, saveCopy } from './songCopies';
+import {
+  decodesInPieces,
+  isMp3,
+  openDecoder,
+  originalUriOf,
+} from './songDecoder';
+import { openWavFile } from './wavFiles';
 
-// Decodes that are waiting or running, and the last one that finished.
-let jobs = [];
 let queue = Promise.resolve();
+// Each is `{ song, result }`: the copies being made, and the last outline.
+let copying = [];
+let outlining = null;
 
-const originalUriOf = async ({ fileUri }) => {
-  const uri = fileUri && (await documents.uriOf(fileUri));
-  if (!uri) throw new Problem('playback.problems.fileMissing');
-  return uri;
-};
-
-const decode = async (song, isWanted) => {
-  const uri = await originalUriOf(song);
-  const decoded = await decodeFile(uri, DECODE_RATE_HZ).catch((cause) => {
-    throw new Problem('playback.problems.undecodable', {}, { cause });
-  });
-  const channels = decoded.slice(0, 2);
-  const outline = await runInSlices(outlineOf(channels));
-  // A copy from before may be playing at this moment.
-  if (await findCopy(song)) return outline;
-  const wav = await runInSlices(
-    encodeWavInSteps({ channels, sampleRate: DECODE_RATE_HZ }),
-  );
-  // With no room for the copy, the song still has its outline and still plays.
-  if (isWanted()) await saveCopy(song, wav).catch(() => removeCopies(song));
-  if (!isWanted()) await removeCopies(song);
-  return outline;
-};
-
-const startJob = (song) => {
+// One at a time, so that two songs are never in memory together.
+const inTurn = async (song, work) => {
   if (isTooLongToDecode(song)) {
     const minutes = LONGEST_DECODE_MINUTES;
     throw new Problem('playback.problems.tooLong', { minutes });
   }
-  const job = { song, isDone: false };
-  // One at a time, so that two songs are never in memory together.
-  job.outline = queue
-    .then(() => decode(song, () => jobs.includes(job)))
-    .then(
-      (outline) => {
-        jobs = jobs.filter(({ isDone }) => !isDone);
-        job.isDone = true;
-        return outline;
-      },
-      (error) => {
-        jobs = jobs.filter((other) => other !== job);
-        throw error;
-      },
-    );
-  queue = Promise.allSettled([job.outline]).then(() => {});
-  jobs.push(job);
+  const result = queue.then(work);
+  queue = result.then(() => {}, logError);
+  return result;
+};
+
+const openAsWav = async (song) => {
+  const { read, ...format } = await openDecoder(song);
+  const encode = (channels) =>
+    runAudioWork(encodeWavInSteps({ ...format, channels }));
+  return { ...format, read: (fromMs, toMs) => read(fromMs, toMs).then(encode) };
+};
+
+const startCopy = (song) => {
+  const job = { song };
+  const isWanted = () => copying.includes(job);
+  const make = async () => saveCopy(song, await openAsWav(song), isWanted);
+  job.result = findCopy(song)
+    .then((found) => found ?? inTurn(song, make))
+    .finally(() => (copying = copying.filter((other) => other !== job)));
+  copying.push(job);
   return job;
 };
 
-const jobFor = ({ fileUri }) =>
-  jobs.findLast(({ song }) => song.fileUri === fileUri);
+const copyPathOf = (song) =>
+  (copying.find((job) => job.song.fileUri === song.fileUri) ?? startCopy(song))
+    .result;
 
-const copyPathOf = async (song) => {
-  const found = await findCopy(song);
-  if (found) return found;
-  const job = jobFor(song);
-  await (job && !job.isDone ? job : startJob(song)).outline;
-  const made = await findCopy(song);
-  if (!made) throw new Problem('playback.problems.noRoom');
-  return made;
+/** A reader of the song's wav copy, which is made if there is none. */
+export const openSongCopy = async (song) => openWavFile(await copyPathOf(song));
+
+/** A 16-bit wav of a span of the song, which is silent past either end. */
+export const loadSongExcerpt = async (song, fromMs, lengthMs) => {
+  const readSpan = (reader) => reader.read(fromMs, fromMs + lengthMs);
+  return decodesInPieces(song) && !(await findCopy(song))
+    ? inTurn(song, () => openAsWav(song).then(readSpan))
+    : openSongCopy(song).then(readSpan);
 };
 
-/** `{ mono, peaks }`, for the beat follower and for waveforms. */
-export const loadSongOutline = async (song) =>
-  (jobFor(song) ?? startJob(song)).outline;
-
-/** The song as a 16-bit wav, to mix something into. */
 export const loadSongWav = async (song) =>
   cache.readBytes(await copyPathOf(song));
 
@@ -91,27 +77,58 @@ export const loadSongWav = async (song) =>
  * place in it, so it plays from its decoded copy wherever there can be one.
  */
 export const openSongFile = async (song) => {
-  const uri = await originalUriOf(song);
-  if (!song.fileUri.endsWith('.mp3')) return { uri };
-  try {
-    return { uri: await cache.uriOf(await copyPathOf(song)) };
-  } catch {
-    return { uri, seeksRoughly: true, durationMs: song.durationMs };
-  }
+  const [uri, copyPath] = await Promise.all([
+    originalUriOf(song),
+    isMp3(song) && copyPathOf(song).catch(() => null),
+  ]);
+  if (copyPath) return { uri: await cache.uriOf(copyPath) };
+  return isMp3(song)
+    ? { uri, seeksRoughly: true, durationMs: song.durationMs }
+    : { uri };
 };
 
 /** Gets a song ready ahead of time. What fails here is told when it is played. */
 export const prepareSong = (song) => Promise.allSettled([openSongFile(song)]);
 
+/** `{ mono, peaks }` of `{ fileUri, durationMs }`. Nothing of it is kept. */
+export const decodeOutline = (file) =>
+  inTurn(file, async () => {
+    const { durationMs, sampleRate, read } = await openDecoder(
+      file,
+      DECODE_RATE_HZ,
+    );
+    const outline = createOutline(framesIn(durationMs, MONO_RATE_HZ));
+    await forEachPiece(durationMs, async (fromMs, toMs) => {
+      const channels = await read(fromMs, toMs);
+      await runAudioWork(outline.add({ channels, sampleRate }, fromMs));
+    });
+    return outline.result();
+  });
+
+/** The outline of a song that is about to be played, for waveforms and analysis. */
+export const loadSongOutline = (song) => {
+  if (outlining?.song.fileUri !== song.fileUri) {
+    // The song is made playable first, since that is what the user waits for.
+    const result = prepareSong(song).then(() => decodeOutline(song));
+    outlining = { song, result };
+    result.catch(() => {
+      if (outlining?.result === result) outlining = null;
+    });
+  }
+  return outlining.result;
+};
+
 /** Stops a song wherever it plays, and removes what was made from its file. */
 export const forgetSongAudio = async (song) => {
   releasePlayers(song.id);
-  jobs = jobs.filter((job) => job.song.id !== song.id);
+  copying = copying.filter((job) => job.song.id !== song.id);
+  if (outlining?.song.id === song.id) outlining = null;
   await removeCopies(song);
 };
 
 /** Stops everything, and lets go of every file, so that all can be deleted. */
 export const silenceAll = () => {
   releasePlayers();
-  jobs = [];
+  copying = [];
+  outlining = null;
 };

@@ -1,5 +1,6 @@
 import { cache } from '../device/files';
 import { loadedSongIds } from './openPlayers';
+import { headerOf, writeWavFile } from './wavFiles';
 
 // About five songs of four minutes.
 const MOST_BYTES = 220 * 1024 * 1024;
@@ -7,11 +8,14 @@ const FOLDER = 'decoded';
 
 const slug = (text) => text.replace(/[^\w-]/g, '_');
 
-// A name is song.file.length.size.wav. The size shows up a write that was cut off.
+// Version 1 copies of an mp3 began with the encoder's delay.
+const VERSION = 2;
+
+// The size in the name shows up a write that was cut off.
 const songPrefix = (songId) => `${FOLDER}/${slug(songId)}.`;
 
 const pathOf = ({ id, fileUri, durationMs }, size) =>
-  `${songPrefix(id)}${slug(fileUri)}.${Math.round(durationMs)}.${size}.wav`;
+  `${songPrefix(id)}${slug(fileUri)}.${Math.round(durationMs)}.${size}.v${VERSION}.wav`;
 
 const removeAll = (copies) =>
   Promise.all(copies.map(({ path }) => cache.remove(path)));
@@ -39,8 +43,11 @@ export const removeCopies = async ({ id }) => {
   await removeAll(copies.filter(({ path }) => path.startsWith(songPrefix(id))));
 };
 
-export const saveCopy = async (song, wav) => {
+/** Writes a song's copy from a wav reader, and resolves with its path. */
+export const saveCopy = async (song, reader, isWanted) => {
+  const { size } = headerOf(reader);
   await removeCopies(song);
-  await makeRoomFor(wav.length);
-  await cache.write(pathOf(song, wav.length), wav);
+  await makeRoomFor(size);
+  await writeWavFile(pathOf(song, size), reader, isWanted);
+  return pathOf(song, size);
 };

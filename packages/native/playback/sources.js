@@ -1,8 +1,12 @@
-import { Problem } from '@unocho/core/problems';
+import { mixIntoWav } from '@unocho/core/audio';
 import { cache } from '../device/files';
-import { openSongFile } from './songAudio';
+import { runAudioWork } from './audioWork';
+import { openSongCopy, openSongFile } from './songAudio';
+import { writeCacheFile, writeWavFile } from './wavFiles';
 
 const FOLDER = 'rendered';
+// Longer than a click or a word, which may lie across two pieces.
+const STROKE_MS = 2000;
 
 let filesWritten = 0;
 let sweeping;
@@ -13,20 +17,38 @@ const sweep = async () => {
   await Promise.allSettled(leftovers.map(({ path }) => cache.remove(path)));
 };
 
-/** Puts bytes in a file that lasts until its `close`. */
-export const openBytes = async (bytes, extension) => {
+/** A file that lasts until its `close`. */
+const openTemporary = async (extension, writeTo) => {
   await (sweeping ??= sweep());
   const path = `${FOLDER}/${++filesWritten}.${extension}`;
-  const close = () => cache.remove(path);
-  await cache.write(path, bytes).catch(async (cause) => {
-    await close();
-    throw new Problem('playback.problems.noRoom', {}, { cause });
-  });
-  return { uri: await cache.uriOf(path), close };
+  await writeTo(path);
+  return { uri: await cache.uriOf(path), close: () => cache.remove(path) };
 };
 
-/** The file, `{ uri, close? }`, of a source: `{ wav }`, `{ song }` or `{ file }`. */
-export const openSource = async ({ wav, song, file }) => {
+export const openBytes = (bytes, extension) =>
+  openTemporary(extension, (path) => writeCacheFile(path, bytes));
+
+const openMixedSong = async (song, strokes, isWanted) => {
+  const plain = await openSongCopy(song);
+  const read = async (fromMs, toMs) => {
+    const wav = await plain.read(fromMs, toMs);
+    const placed = strokes
+      .filter(({ ms }) => fromMs - STROKE_MS < ms && ms < toMs + STROKE_MS)
+      .map((stroke) => ({ ...stroke, ms: stroke.ms - fromMs }));
+    await runAudioWork(mixIntoWav(wav, placed));
+    return wav;
+  };
+  return openTemporary('wav', (path) =>
+    writeWavFile(path, { ...plain, read }, isWanted),
+  );
+};
+
+/**
+ * The file, `{ uri, close? }`, of a source: `{ wav }`, `{ song }`, `{ song,
+ * strokes }` or `{ file }`. Mixing stops, and rejects, once it is not wanted.
+ */
+export const openSource = async ({ wav, song, strokes, file }, isWanted) => {
   if (wav) return openBytes(await wav, 'wav');
+  if (strokes) return openMixedSong(song, strokes, isWanted);
   return song ? openSongFile(song) : file;
 };

@@ -6,7 +6,7 @@ import {
 import { beatsBetween } from '@unocho/core/beats';
 import { isCounted } from '@unocho/core/counting';
 import { clamp } from '@unocho/core/numbers';
-import { runInSlices } from '@unocho/core/slices';
+import { runAudioWork } from './audioWork';
 import { sleep } from './timers';
 import { openDeck } from './deck';
 import { loadBank } from './soundBank';
@@ -16,19 +16,15 @@ import { openSource } from './sources';
 const LONGEST_CLIP_MS = 5 * 60_000;
 const MARGIN_MS = 5000;
 
-// Our own timer, since a new clip may be needed where timers stop: in the background.
-const betweenSlices = () => sleep(0);
-
 const render = async ({ beatMap, rate, endMs, ...words }, fromMs, toMs) => {
-  await betweenSlices();
+  // The press that asked for the voice shows first.
+  await sleep(0);
   const bank = await loadBank([voiceInstrument(words.language)]);
   const beats = beatsBetween(beatMap, fromMs, Math.min(toMs, endMs))
     .filter(isCounted)
     .map(({ ms, count }) => ({ ms: (ms - fromMs) / rate, count }));
   const strokes = voiceStrokes(beats, words, bank);
-  return runInSlices(mixWavInSteps(strokes, (toMs - fromMs) / rate), {
-    betweenSlices,
-  });
+  return runAudioWork(mixWavInSteps(strokes, (toMs - fromMs) / rate));
 };
 
 /**

@@ -91,9 +91,12 @@ export class File extends Entry {
     return disk.files.get(this.uri)?.writtenAt ?? null;
   }
   // A write that fails leaves behind as much as there was room for.
-  write(textOrBytes) {
+  write(textOrBytes, { append } = {}) {
     this.parentDirectory.mustExist();
-    const whole = Buffer.from(textOrBytes);
+    const before = append ? disk.files.get(this.uri)?.content : null;
+    const whole = Buffer.concat(
+      [before ?? '', textOrBytes].map((part) => Buffer.from(part)),
+    );
     const content = whole.subarray(0, disk.roomBytes);
     disk.files.set(this.uri, { content, writtenAt: Date.now() });
     // Android ignores the count that its one FileChannel.write returns.
@@ -108,6 +111,19 @@ export class File extends Entry {
     this.mustExist();
     return new Uint8Array(disk.files.get(this.uri).content);
   }
+  open() {
+    this.mustExist();
+    const { content } = disk.files.get(this.uri);
+    return {
+      offset: 0,
+      readBytes(length) {
+        return new Uint8Array(
+          content.subarray(this.offset, this.offset + length),
+        );
+      },
+      close() {},
+    };
+  }
   async text() {
     const content = Buffer.from(await this.bytes());
     if (Platform.OS === 'ios' && !isUtf8(content))
@@ -115,6 +131,8 @@ export class File extends Entry {
     return content.toString();
   }
 }
+
+export const FileMode = { ReadOnly: 'r' };
 
 export const Paths = {
   get document() {

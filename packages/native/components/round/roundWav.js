@@ -2,7 +2,7 @@ import { voiceInstrument } from '@unocho/core/audio';
 import { instrumentsOf, renderPiece } from '@unocho/core/band';
 import { excerptOf, mixRound } from '@unocho/core/training';
 import { afterPaint } from '../../device/afterPaint';
-import { loadBank, loadSongWav } from '../../playback';
+import { loadBank, loadSongExcerpt } from '../../playback';
 import { downloadSong } from '../../stores/downloads';
 
 // The song inside the app gets its file when it is first wanted.
@@ -19,7 +19,7 @@ export const loadRoundWav = async (plan, language) => {
   ]);
   await afterPaint();
   const music = song
-    ? excerptOf(await loadSongWav(await withFile(song)), fromMs, lengthMs)
+    ? await loadSongExcerpt(await withFile(song), fromMs, lengthMs)
     : excerptOf(renderPiece(piece, bank).wav, fromMs, lengthMs);
   return mixRound(plan, music, { language, bank });
 };
