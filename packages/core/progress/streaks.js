@@ -19,12 +19,20 @@ const daysOf = (timestamps) =>
     })
     .map(localDayOf);
 
+// Home and Progress both ask, and a list that has changed is a new array.
+const knownDays = new WeakMap();
+
+const daysIn = (list, field) => {
+  if (!knownDays.has(list))
+    knownDays.set(list, daysOf(list.map((each) => each[field])));
+  return knownDays.get(list);
+};
+
 /** The local days with a round or a lesson. */
-export const trainedDays = ({ sessions, results }) =>
-  daysOf([
-    ...sessions.map(({ startedAt }) => startedAt),
-    ...results.map(({ completedAt }) => completedAt),
-  ]);
+export const trainedDays = ({ sessions, results }) => [
+  ...daysIn(sessions, 'startedAt'),
+  ...daysIn(results, 'completedAt'),
+];
 
 /** The days with a minute of any other practice. */
 export const playedDays = (msByDay) =>

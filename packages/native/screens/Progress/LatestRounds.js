@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { useMusicName } from '../../components/round/useMusicName';
 import { describeOffset } from '../../components/round/words';
 import { useTranslator } from '../../hooks/useTranslator';
+import { nameDay } from './dates';
 
 const ROUNDS_LISTED = 5;
 
@@ -23,7 +24,7 @@ const factsOf = (t, session) =>
         score: t('findOne.tally', session.tallies.beatOne),
       };
 
-const RoundRow = ({ session, dates }) => {
+const RoundRow = ({ session }) => {
   const t = useTranslator();
   const music = useMusicName(session);
   const { name, tempo, offset, score } = factsOf(t, session);
@@ -31,7 +32,7 @@ const RoundRow = ({ session, dates }) => {
     <ListRow
       accessible
       title={joinFacts(name, tempo)}
-      note={joinFacts(dates.format(new Date(session.startedAt)), offset)}
+      note={joinFacts(nameDay(t, session.startedAt), offset)}
       trailing={<AppText variant="title">{score}</AppText>}>
       {music && (
         <AppText variant="note" tone="note" numberOfLines={1}>
@@ -42,14 +43,14 @@ const RoundRow = ({ session, dates }) => {
   );
 };
 
-export const LatestRounds = ({ sessions, dates }) => {
+export const LatestRounds = ({ sessions }) => {
   const t = useTranslator();
   const latest = sessions.slice(-ROUNDS_LISTED).reverse();
   return (
     <Group title={t('progress.recent')}>
       <ListCard>
         {latest.map((session) => (
-          <RoundRow key={session.id} session={session} dates={dates} />
+          <RoundRow key={session.id} session={session} />
         ))}
       </ListCard>
     </Group>

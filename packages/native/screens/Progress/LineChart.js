@@ -1,8 +1,8 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Layout';
+import { COLUMN_WIDTH, MARGIN } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 
 export const AXIS_WIDTH = 30;
@@ -11,6 +11,8 @@ const HEIGHT = 84;
 const LABEL_HEIGHT = 16;
 const LEVELS = [100, 50, 0];
 const DOT_RADIUS = 4.5;
+// The margins of the screen and of the card, and the axis.
+const BESIDE_LINES = 4 * MARGIN + AXIS_WIDTH;
 
 const styles = StyleSheet.create({
   axis: { width: AXIS_WIDTH, height: HEIGHT, justifyContent: 'space-between' },
@@ -25,8 +27,11 @@ const styles = StyleSheet.create({
 const yOf = (value) =>
   LABEL_HEIGHT / 2 + (1 - value / 100) * (HEIGHT - LABEL_HEIGHT);
 
-const Lines = ({ runs, tone, width }) => {
+const Lines = ({ runs, tone }) => {
   const { colors } = useTheme();
+  // Measuring would cost a second render. The viewBox absorbs a small error.
+  const width =
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - BESIDE_LINES;
   const points = runs.flat();
   const xOf = (point) =>
     DOT_RADIUS +
@@ -54,7 +59,11 @@ const Lines = ({ runs, tone, width }) => {
   };
   const gaps = runs.slice(1).map(([next], index) => [runs[index].at(-1), next]);
   return (
-    <Svg width={width} height={HEIGHT}>
+    <Svg
+      width="100%"
+      height={HEIGHT}
+      viewBox={`0 0 ${width} ${HEIGHT}`}
+      preserveAspectRatio="none">
       <Path
         d={LEVELS.map((level) => `M0,${yOf(level)}H${width}`).join('')}
         stroke={colors.line}
@@ -71,26 +80,21 @@ const Lines = ({ runs, tone, width }) => {
  * Runs of `{ value }` from 0 to 100, evenly spaced. Only a trail of
  * faint dots crosses the gap between two runs.
  */
-export const LineChart = (props) => {
-  const [width, setWidth] = useState(0);
-  return (
-    <Row gap={0}>
-      <View style={styles.axis}>
-        {LEVELS.map((level) => (
-          <AppText
-            key={level}
-            tone="note"
-            allowFontScaling={false}
-            style={styles.level}>
-            {level}
-          </AppText>
-        ))}
-      </View>
-      <Column
-        fills
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {width > 0 && <Lines width={width} {...props} />}
-      </Column>
-    </Row>
-  );
-};
+export const LineChart = (props) => (
+  <Row gap={0}>
+    <View style={styles.axis}>
+      {LEVELS.map((level) => (
+        <AppText
+          key={level}
+          tone="note"
+          allowFontScaling={false}
+          style={styles.level}>
+          {level}
+        </AppText>
+      ))}
+    </View>
+    <Column fills>
+      <Lines {...props} />
+    </Column>
+  </Row>
+);

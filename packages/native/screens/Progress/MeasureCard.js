@@ -1,10 +1,10 @@
 import { runsOf } from '@unocho/core/progress';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { useTranslator } from '../../hooks/useTranslator';
+import { nameDay } from './dates';
 import { AXIS_WIDTH, LineChart } from './LineChart';
 
 const TONES = {
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   tick: { fontSize: 12, lineHeight: 16 },
 });
 
-export const MeasureCard = memo(({ measure, sessions, results, dates }) => {
+export const MeasureCard = ({ measure, sessions, results }) => {
   const t = useTranslator();
   const title = t(`progress.measures.${measure}.title`);
   const runs = runsOf({ sessions, results }, measure);
@@ -30,7 +30,7 @@ export const MeasureCard = memo(({ measure, sessions, results, dates }) => {
   const values = entries.map(({ value }) =>
     measure === 'timing' ? value : t('common.percent', { percent: value }),
   );
-  const dayOf = ({ atMs }) => dates.format(new Date(atMs));
+  const dayOf = ({ atMs }) => nameDay(t, atMs);
   const ticks =
     entries.length > 1
       ? [
@@ -76,4 +76,4 @@ export const MeasureCard = memo(({ measure, sessions, results, dates }) => {
       </View>
     </Card>
   );
-});
+};

@@ -9,14 +9,10 @@ import { useSessions } from '../../stores/sessions';
 import { LatestRounds } from './LatestRounds';
 import { MeasureCard, MEASURES } from './MeasureCard';
 import { StreakCard } from './StreakCard';
-import { useDateFormat } from './useDateFormat';
-
-const DAY_AND_MONTH = { day: 'numeric', month: 'short' };
 
 const History = () => {
   const t = useTranslator();
   const navigation = useNavigation();
-  const dates = useDateFormat(DAY_AND_MONTH);
   const streak = useStreak();
   const { sessions } = useSessions();
   const { results } = useLessonResults();
@@ -37,7 +33,6 @@ const History = () => {
             measure={measure}
             sessions={sessions}
             results={results}
-            dates={dates}
           />
         ))
       ) : (
@@ -48,9 +43,7 @@ const History = () => {
           action={{ label: t('progress.empty.action'), onPress: openTrainer }}
         />
       )}
-      {sessions.length > 0 && (
-        <LatestRounds sessions={sessions} dates={dates} />
-      )}
+      {sessions.length > 0 && <LatestRounds sessions={sessions} />}
     </>
   );
 };

@@ -10,10 +10,7 @@ import { PILL } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useDateFormat } from './useDateFormat';
-
-// A day's name parses as midnight in UTC.
-const WEEKDAY = { weekday: 'narrow', timeZone: 'UTC' };
+import { nameWeekday } from './dates';
 
 const useStyles = themedStyles(({ colors }) => ({
   day: {
@@ -32,7 +29,6 @@ const useStyles = themedStyles(({ colors }) => ({
 const Week = ({ days }) => {
   const t = useTranslator();
   const styles = useStyles();
-  const weekdays = useDateFormat(WEEKDAY);
   const today = useToday();
   const week = weekEnding(today);
   return (
@@ -55,7 +51,7 @@ const Week = ({ days }) => {
             {days.has(day) && <Icon as={Check} tone="onColor" size={16} />}
           </View>
           <AppText variant="capitals" tone="note" isCentred>
-            {weekdays.format(new Date(day))}
+            {nameWeekday(t, day)}
           </AppText>
         </Column>
       ))}
