@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { BeatMapSchema, LONGEST_SONG_MS } from '../beats/index.js';
 import { SectionSchema } from './fields.js';
 
-const MAX_DOUBTS = 1000;
+const MAX_SPANS = 1000;
 const MAX_SIGNATURE_LENGTH = 65_536;
 
 const TimeSchema = v.pipe(
@@ -11,10 +11,11 @@ const TimeSchema = v.pipe(
   v.maxValue(LONGEST_SONG_MS),
 );
 
+const SpanSchema = v.object({ startMs: TimeSchema, endMs: TimeSchema });
+
 export const DoubtSchema = v.object({
   kind: v.string(),
-  startMs: TimeSchema,
-  endMs: TimeSchema,
+  ...SpanSchema.entries,
 });
 
 /**
@@ -31,7 +32,12 @@ export const MapSchema = v.object({
   ),
   // The stretches that are still worth a listen.
   doubts: v.optional(
-    v.pipe(v.array(DoubtSchema), v.maxLength(MAX_DOUBTS)),
+    v.pipe(v.array(DoubtSchema), v.maxLength(MAX_SPANS)),
+    () => [],
+  ),
+  // Where a person tapped along with a link. Its other beats are guesses.
+  tappedSpans: v.optional(
+    v.pipe(v.array(SpanSchema), v.maxLength(MAX_SPANS)),
     () => [],
   ),
   // An outline of the sound, by which the map finds its place in another copy.

@@ -13,11 +13,7 @@ import { FONTS, GRADIENTS, tightLine } from '../../config/theme';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import {
-  cueEight,
-  joinAt,
-  joinEightOf,
-} from '../../stores/countAlong/controls';
+import { cueEight, joinAt, joinEightOf } from '../../stores/countAlong/join';
 import { useCountAlong } from '../../stores/countAlong/state';
 import { Timeline } from './Timeline';
 

@@ -8,7 +8,7 @@ import { MoveEightChip } from '../../components/song/MoveEightChip';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
-import { moveByEights, moveToEight } from '../../stores/countAlong/controls';
+import { moveByEights, moveToEight } from '../../stores/countAlong/join';
 import { useCountAlong } from '../../stores/countAlong/state';
 import { Timeline } from './Timeline';
 import { VoiceChip } from './VoiceChip';

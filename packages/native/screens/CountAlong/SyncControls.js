@@ -19,9 +19,9 @@ import {
   keepRecount,
   nudge,
   recountFrom,
-  rejoinAt,
   undoRecount,
 } from '../../stores/countAlong/controls';
+import { rejoinAt } from '../../stores/countAlong/join';
 import { isCounting, useCountAlong } from '../../stores/countAlong/state';
 import { showMessage } from '../../stores/dialogs';
 

@@ -1,10 +1,8 @@
-import { eightAtTime, nearestEight, timeOfEight } from '@unocho/core/beats';
+import { timeOfEight } from '@unocho/core/beats';
 import {
-  comingEight,
   loopSpan,
   MOST_NUDGE_MS,
   NUDGE_STEP_MS,
-  sameCountIn,
   sectionAfter,
   sectionBefore,
 } from '@unocho/core/counting';
@@ -86,36 +84,3 @@ export const undoRecount = () =>
 /** Saves the re-sync, by `withOneThroughout` or by `withOneFrom`. */
 export const keepRecount = (withOne) =>
   saveSong(recounted(withOne, getState().resyncedAtMs));
-
-// With a music app.
-
-/** The eight whose 1 the starting tap will stand for. */
-export const joinEightOf = ({ song }) =>
-  comingEight(song.beatMap, mapTimeNow());
-
-export const cueEight = (eight) =>
-  seekTo(timeOfEight(getState().song.beatMap, Math.max(0, eight)));
-
-// The tap says anew where the 1 is, so an earlier nudge no longer applies.
-const startOnEight = (eight, atMs) => {
-  const { song, player } = getState();
-  setState({ nudgeMs: 0 });
-  player.startAt(timeOfEight(song.beatMap, eight), atMs);
-};
-
-export const joinAt = (atMs) => startOnEight(joinEightOf(getState()), atMs);
-
-export const rejoinAt = (atMs) =>
-  startOnEight(
-    nearestEight(getState().song.beatMap, countClock.timeAt(atMs)),
-    atMs,
-  );
-
-/** Moves the count to another eight without losing the beat. */
-export const moveToEight = (eight) =>
-  seekTo(
-    sameCountIn(getState().song.beatMap, mapTimeNow(), Math.max(-1, eight)),
-  );
-
-export const moveByEights = (eights) =>
-  moveToEight(eightAtTime(getState().song.beatMap, mapTimeNow()) + eights);

@@ -17,6 +17,7 @@ import { usePractice } from '../practice';
 import { updateProfile } from '../profile';
 import { ownSongById, saveSong } from '../songs';
 import * as controls from './controls';
+import { joinAt, moveByEights, rejoinAt } from './join';
 
 jest.mock('../../device/haptics');
 jest.mock('../../device/playerHeadphones');
@@ -154,7 +155,7 @@ describe('a song in the app', () => {
 describe('a song in a music app', () => {
   const join = async () => {
     await countAlong(linkSong(MAP));
-    controls.joinAt(performance.now() - 50);
+    joinAt(performance.now() - 50);
   };
 
   test('the tap is the first 1, whatever the latency', async () => {
@@ -183,18 +184,18 @@ describe('a song in a music app', () => {
   ])('a re-sync %i ms in becomes the 1 of eight %i', async (ms, eight) => {
     await join();
     await wait(ms - 50);
-    controls.rejoinAt(performance.now());
+    rejoinAt(performance.now());
     expect(session().player.heardAt()).toBe(1000 + eight * 4000);
   });
 
   test('it moves by an eight in phase, and starts again on the coming 1', async () => {
     await join();
     await wait(1200);
-    controls.moveByEights(1);
+    moveByEights(1);
     expect(session().player.heardAt()).toBe(6250);
     session().player.pause();
     await wait(9000);
-    controls.joinAt(performance.now());
+    joinAt(performance.now());
     expect(place()).toEqual([2, 1]);
   });
 });

@@ -13,7 +13,8 @@ import {
 import { fakeAudio } from '../../testing/fakeAudio';
 import { useDialogs } from '../dialogs';
 import { updateProfile, useProfile } from '../profile';
-import { joinAt, nudge, seekTo, toggleLoop } from './controls';
+import { nudge, seekTo, toggleLoop } from './controls';
+import { joinAt } from './join';
 import { closeCountAlong } from './session';
 
 jest.mock('../../playback/soundBank', () => require('../../testing/fakeVoice'));
