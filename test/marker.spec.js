@@ -12,6 +12,7 @@ import {
 } from './support/app.js';
 import { makeSong } from './support/madeSong.js';
 import {
+  holdDecoding,
   markShortWay,
   offCount,
   onesOf,
@@ -36,127 +37,162 @@ const openMarker = async (page, { audio, profile } = {}) => {
   await button(page, 'Add map').click();
 };
 
-test('check 2: sixteen taps 500 ms apart and a 1 show 120.0, and the beats are marked', async ({
-  page,
-}) => {
-  await openMarker(page);
-  const beats = range(119).map((beat) => 500 + beat * 500);
-  await tapOnMusic(button(page, 'Tap every beat'), beats, { taps: 16 });
-  await expect(text(page, '16 taps · steady')).toBeVisible();
-  await expect(button(page, 'Save')).toBeDisabled();
-  await tapOnMusic(button(page, 'This is 1'), onesOf(beats));
-  await expect(text(page, '120.0 BPM')).toBeVisible();
+test(
+  'check 2: sixteen taps 500 ms apart and a 1 show 120.0, and the beats are marked',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    await openMarker(page);
+    const beats = range(119).map((beat) => 500 + beat * 500);
+    await tapOnMusic(button(page, 'Tap every beat'), beats, { taps: 16 });
+    await expect(text(page, '16 taps · steady')).toBeVisible();
+    await expect(button(page, 'Save')).toBeDisabled();
+    await tapOnMusic(button(page, 'This is 1'), onesOf(beats));
+    // A finger that goes on keeping time leaves the 1 where it is.
+    await tapOnMusic(button(page, 'Tap every beat'), beats, { taps: 2 });
+    await expect(text(page, '120.0')).toBeVisible();
 
-  const song = await saveBeats(page);
-  expect([song.bpm, mapStateOf(song)]).toEqual([120, 'beatsMarked']);
-  expect(offCount(song, beats)).toEqual([]);
-  await button(page, 'Back').click();
-  await expect(text(page, '120 BPM · beats marked')).toBeVisible();
-});
+    const song = await saveBeats(page);
+    expect([song.bpm, mapStateOf(song)]).toEqual([120, 'beatsMarked']);
+    expect(offCount(song, beats)).toEqual([]);
+    await button(page, 'Back').click();
+    await expect(text(page, '120 BPM · beats marked')).toBeVisible();
+  },
+);
 
-test('check 3: taps 1200 ms apart disable Save with "Tempo must be 60–220"', async ({
-  page,
-}) => {
-  await openMarker(page);
-  await playbackEpochMs(page);
-  await tapEvenly(button(page, 'Tap every beat'), { taps: 8, gapMs: 1200 });
-  await button(page, 'This is 1').click();
-  await expect(text(page, '50.0')).toBeVisible();
-  await expect(page.getByRole('alert')).toHaveText('Tempo must be 60–220');
-  await expect(button(page, 'Save')).toBeDisabled();
+test(
+  'check 3: taps 1200 ms apart disable Save with "Tempo must be 60–220"',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    await openMarker(page);
+    await playbackEpochMs(page);
+    await tapEvenly(button(page, 'Tap every beat'), { taps: 8, gapMs: 1200 });
+    await button(page, 'This is 1').click();
+    await expect(text(page, '50.0')).toBeVisible();
+    await expect(page.getByRole('alert')).toHaveText('Tempo must be 60–220');
+    await expect(button(page, 'Save')).toBeDisabled();
 
-  await button(page, '2×').click();
-  await expect(text(page, '100.0')).toBeVisible();
-  await expect(button(page, 'Save')).toBeEnabled();
-});
+    await button(page, '2×').click();
+    await expect(text(page, '100.0')).toBeVisible();
+    await expect(button(page, 'Save')).toBeEnabled();
+  },
+);
 
-test('a hasty double Save waits for the follower, and saves a drifting song once', async ({
-  page,
-}) => {
-  const audio = makeSong({ durationMs: 120_000, drift: 0.04, looseMs: 5 });
-  // The browser takes as long to decode as the test likes.
-  await page.addInitScript(() => {
-    const { prototype } = BaseAudioContext;
-    const { decodeAudioData } = prototype;
-    const held = new Promise((resolve) => (window.catchUp = resolve));
-    prototype.decodeAudioData = function decodeLater(bytes) {
-      return held.then(() => decodeAudioData.call(this, bytes));
-    };
-  });
-  await openMarker(page, { audio });
-  await markShortWay(page, audio.beats);
-  await button(page, 'Save').dblclick();
-  await expect(
-    page.getByRole('progressbar', { name: /Listening/ }),
-  ).toBeVisible();
-  expect((await storedSongs(page))[0].beatMap).toBeNull();
+test(
+  'a hasty double Save waits for the follower, and saves a drifting song once',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    const audio = makeSong({ durationMs: 120_000, drift: 0.04, looseMs: 5 });
+    const catchUp = await holdDecoding(page);
+    await openMarker(page, { audio });
+    await markShortWay(page, audio.beats);
+    await button(page, 'Save').dblclick();
+    await expect(
+      page.getByRole('progressbar', { name: /Following/ }),
+    ).toBeVisible();
+    expect((await storedSongs(page))[0].beatMap).toBeNull();
 
-  await page.evaluate(() => window.catchUp());
-  await expect(button(page, 'Count along')).toBeVisible();
-  expect(offCount((await storedSongs(page))[0], audio.beats)).toEqual([]);
-  expect(JSON.parse(await storedText(page, 'songs.a.json')).sequence).toBe(1);
-});
+    await catchUp();
+    await expect(button(page, 'Count along')).toBeVisible();
+    expect(offCount((await storedSongs(page))[0], audio.beats)).toEqual([]);
+    expect(JSON.parse(await storedText(page, 'songs.a.json')).sequence).toBe(1);
+  },
+);
 
-test('with no pulse to follow, the tapped line is kept, less the latency', async ({
-  page,
-}) => {
-  const audio = makeSong({ bpm: 150, breaks: [{ beat: 0, beats: Infinity }] });
-  await openMarker(page, { audio, profile: { latencyMs: 200 } });
-  await markShortWay(
-    page,
-    audio.beats.map((ms) => ms + 230),
-  );
-  await expect(text(page, /heard no pulse.*tempo you tapped/)).toBeVisible();
-  expect(offCount(await saveBeats(page), audio.beats.slice(0, 32))).toEqual([]);
-});
-
-test('salsa-live.mp3 is on count in its last ten seconds', async ({ page }) => {
-  test.skip(...withoutShared('bench/cases/file'));
-  const read = (name) => readFileSync(sharedPath('bench/cases/file', name));
-  const { beats, counts } = JSON.parse(read('salsa-live.json'));
-  await openApp(page, { path: '/add' });
-  await pickWith(page.getByRole('button', { name: 'Choose a file' }), {
-    name: 'salsa-live.mp3',
-    bytes: read('salsa-live.mp3'),
-  });
-  await expect(page.getByLabel('Title')).not.toBeEmpty();
-  await button(page, 'Save and mark the beats').click();
-  await markShortWay(page, beats, 16);
-
-  const song = await saveBeats(page);
-  const last = beats.findIndex((ms) => ms > beats.at(-1) - 10_000);
-  expect(offCount(song, beats.slice(last), counts.slice(last))).toEqual([]);
-});
-
-test('a link song follows every tapped 1, through a four-beat phrase', async ({
-  page,
-}) => {
-  // A band that speeds up from 200 BPM, and cuts its sixth eight short.
-  const beats = range(77).map((beat) => 1500 + beat * (300 - beat * 0.08));
-  const counts = range(77).map(
-    (beat) => ((beat < 44 ? beat : beat + 4) % 8) + 1,
-  );
-  const songs = [linkSong({ beatMap: null })];
-  await openApp(page, { path: '/songs/son/beats', songs });
-
-  const zeroMs = Date.now() + 4000;
-  const tapOn = (name, times) =>
-    tapAt(
-      button(page, name),
-      times.map((ms) => zeroMs + ms),
+test(
+  'with no pulse to follow, the tapped line is kept, less the latency',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    const audio = makeSong({
+      bpm: 150,
+      breaks: [{ beat: 0, beats: Infinity }],
+    });
+    await openMarker(page, { audio, profile: { latencyMs: 200 } });
+    await markShortWay(
+      page,
+      audio.beats.map((ms) => ms + 230),
     );
-  await tapOn('Start', [-3000]);
-  await tapOn('Tap every beat', beats.slice(0, 12));
-  const ones = beats.filter((_, beat) => counts[beat] === 1);
-  await tapOn('This is 1', [ones[2]]);
-  await expect(text(page, /can’t hear your music app/)).toBeVisible();
-  await tapOn('Tap every 1', ones.slice(3));
-  await expect(text(page, '9 marked')).toBeVisible();
+    await expect(text(page, 'heard no pulse')).toBeVisible();
+    expect(offCount(await saveBeats(page), audio.beats.slice(0, 32))).toEqual(
+      [],
+    );
+  },
+);
 
-  const song = await saveBeats(page);
-  expect(song.beatMap.restarts).toEqual([44]);
-  expect(offCount(song, beats, counts)).toEqual([]);
-});
+test(
+  'salsa-live.mp3 is on count in its last ten seconds',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    test.skip(...withoutShared('bench/cases/file'));
+    const read = (name) => readFileSync(sharedPath('bench/cases/file', name));
+    const { beats, counts } = JSON.parse(read('salsa-live.json'));
+    await openApp(page, { path: '/add' });
+    await pickWith(page.getByRole('button', { name: 'Choose a file' }), {
+      name: 'salsa-live.mp3',
+      bytes: read('salsa-live.mp3'),
+    });
+    await expect(page.getByLabel('Title')).not.toBeEmpty();
+    await button(page, 'Save and mark the beats').click();
+    await markShortWay(page, beats, 16);
+
+    const song = await saveBeats(page);
+    const last = beats.findIndex((ms) => ms > beats.at(-1) - 10_000);
+    expect(offCount(song, beats.slice(last), counts.slice(last))).toEqual([]);
+  },
+);
+
+test(
+  'a link song follows every tapped 1, through a four-beat phrase',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    // A band that speeds up from 200 BPM, and cuts its sixth eight short.
+    const beats = range(77).map((beat) => 1500 + beat * (300 - beat * 0.08));
+    const counts = range(77).map(
+      (beat) => ((beat < 44 ? beat : beat + 4) % 8) + 1,
+    );
+    const songs = [linkSong({ beatMap: null })];
+    await openApp(page, { path: '/songs/son/beats', songs });
+
+    const zeroMs = Date.now() + 4000;
+    const tapOn = (name, times) =>
+      tapAt(
+        button(page, name),
+        times.map((ms) => zeroMs + ms),
+      );
+    await tapOn('Start', [-3000]);
+    await tapOn('Tap every beat', beats.slice(0, 12));
+    const ones = beats.filter((_, beat) => counts[beat] === 1);
+    await tapOn('This is 1', [ones[2]]);
+    await expect(text(page, /can’t hear your music app/)).toBeVisible();
+    await tapOn('Tap every 1', ones.slice(3));
+    await expect(text(page, '9 marked')).toBeVisible();
+
+    const song = await saveBeats(page);
+    expect(song.beatMap.restarts).toEqual([44]);
+    expect(offCount(song, beats, counts)).toEqual([]);
+  },
+);
+
+test(
+  'the pad stays put and in view, whatever the screen has to say',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    const catchUp = await holdDecoding(page);
+    await openMarker(page, { audio: makeSong() });
+    await playbackEpochMs(page);
+    const pad = button(page, 'Tap every beat');
+    const box = await pad.boundingBox();
+    const expectInPlaceWith = async (words) => {
+      await expect(text(page, words)).toBeInViewport({ ratio: 1 });
+      expect(await pad.boundingBox()).toEqual(box);
+    };
+    await catchUp();
+    await expectInPlaceWith('Hear it');
+    await tapEvenly(pad, { taps: 8, gapMs: 200 });
+    await expectInPlaceWith('Tempo must be 60–220');
+    await expectInPlaceWith('That is fast for salsa');
+  },
+);
 
 test('the space bar taps, and leaving with taps asks first', async ({
   page,

@@ -1,46 +1,76 @@
-import { onesOf, tapOnMusic } from '../support/marking.js';
+import { holdDecoding, onesOf, tapOnMusic } from '../support/marking.js';
 import { slideTo, tapEvenly } from '../support/taps.js';
 import { BEATS, FILES, LIBRARY, LINKED, ownSong } from './content.js';
 
 export const mapping = {
-  'marking a file': async ({
-    page,
-    t,
-    open,
-    show,
-    control,
-    press,
-    pick,
-    see,
-  }) => {
-    const songs = [ownSong({ beatMap: null })];
-    const fromTheTop = () => slideTo(page.getByRole('slider'), 0.1);
-    await open({ songs, files: FILES });
+  'hearing a file': async ({ page, open, show, press, pick, see }) => {
+    const catchUp = await holdDecoding(page);
+    await open({ songs: [ownSong({ beatMap: null })], files: FILES });
     await press('songs.addMap');
-    await see('marker.follow.ready');
-    await show('marker-empty');
-    await fromTheTop();
-    await tapOnMusic(control('marker.tap.pad'), BEATS, { taps: 10 });
-    await show('marker-tap');
-    await fromTheTop();
-    await tapOnMusic(control('marker.one.pad'), onesOf(BEATS));
-    await see('marker.follow.followed');
-    await show('marker-one');
-    await press('marker.steps.check');
-    await slideTo(
-      page.getByRole('slider', { name: t('marker.check.tempo') }),
-      0.42,
-    );
+    await show('marker-listening');
+    await catchUp();
+    await see('marker.hearing.hear');
+    await show('marker-proposal');
+    await press('marker.hearing.hear');
+    await press('common.pause');
     await show('marker-check');
-    await page.getByText(t('marker.startOver')).scrollIntoViewIfNeeded();
+    await press('marker.faults.button');
     await show('marker-repairs');
-    await press('marker.repairs.ones');
+    await pick('button', 'marker.faults.wrongBeat.title');
+    await show('marker-wrong-beat');
+    await press('common.done');
+    await press('marker.faults.button');
+    await pick('button', 'marker.faults.ones.title');
     await show('marker-every-one');
     await press('common.done');
     await pick('button', 'marker.slip.end');
     await show('marker-slip');
     await press('common.back');
     await show('unsaved');
+  },
+
+  'tapping a file': async ({ page, open, show, control, press, pick, see }) => {
+    const late = (times) => times.map((ms) => ms + 140);
+    const fromTheTop = () => slideTo(page.getByRole('slider'), 0.1);
+    await open({ songs: [ownSong({ beatMap: null })], files: FILES });
+    await press('songs.addMap');
+    await see('marker.hearing.hear');
+    await fromTheTop();
+    await tapOnMusic(control('marker.tap.pad'), late(BEATS), { taps: 10 });
+    await show('marker-tap');
+    await fromTheTop();
+    await tapOnMusic(control('marker.one.pad'), late(onesOf(BEATS.slice(6))));
+    await see('marker.hearing.differs.title');
+    await show('marker-marked');
+    await pick('tab', 'marker.steps.one');
+    await show('marker-one');
+    await press('marker.steps.check');
+    await show('marker-differs');
+  },
+
+  'checking a saved file': async ({ open, show, press, pick }) => {
+    const song = ownSong({
+      oneStatus: 'sure',
+      beatMap: { ...ownSong().beatMap, restarts: [204] },
+      doubts: [
+        { kind: 'stop', startMs: 41_000, endMs: 44_000 },
+        { kind: 'shortPhrase', startMs: BEATS[200], endMs: BEATS[204] },
+      ],
+    });
+    await open({ songs: [song], files: FILES, path: '/songs/own' });
+    await show('song-doubts');
+    await pick('button', 'marker.doubts.kinds.stop', { time: '0:41' });
+    await press('common.pause');
+    await show('marker-doubt');
+    await press('marker.doubts.wrong');
+    await press('common.pause');
+    await show('marker-partway');
+    await press('common.done');
+    await press('marker.faults.button');
+    await pick('button', 'marker.faults.start.title');
+    await press('marker.repairs.start');
+    await press('common.save');
+    await show('marker-displaced');
   },
 
   'marking a link': async ({ open, show, control, press, see }) => {

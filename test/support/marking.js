@@ -28,6 +28,25 @@ export const markShortWay = async (page, beats, taps = 8) => {
   await tapOnMusic(button(page, 'This is 1'), onesOf(beats));
 };
 
+/** Opens the repair for what the dancer notices. */
+export const openRepair = async (page, noticed) => {
+  await button(page, 'Something is off').click();
+  await page.getByRole('button', { name: noticed }).click();
+};
+
+/** Keeps the browser from decoding any song, until the result is called. */
+export const holdDecoding = async (page) => {
+  await page.addInitScript(() => {
+    const { prototype } = BaseAudioContext;
+    const { decodeAudioData } = prototype;
+    const held = new Promise((resolve) => (window.catchUp = resolve));
+    prototype.decodeAudioData = function decodeLater(bytes) {
+      return held.then(() => decodeAudioData.call(this, bytes));
+    };
+  });
+  return () => page.evaluate(() => window.catchUp());
+};
+
 /** Presses Save, and gives the song as it was stored. */
 export const saveBeats = async (page) => {
   await button(page, 'Save').click();

@@ -112,11 +112,19 @@ export const markOne = (draft, ms) =>
     ? addRepair(draft, { kind: 'oneThroughout', ms })
     : { ...draft, oneMs: ms };
 
-/** `markOne` from a pad, where a finger that goes on keeping time moves nothing. */
-export const pressOne = (draft, ms) => {
+/**
+ * `markOne` for a press to music. A finger that goes on keeping time moves
+ * nothing. The first press is placed by the sound, and later ones by `lateMs`,
+ * the delay that the sound found in the taps.
+ */
+export const pressOne = (draft, ms, lateMs = 0) => {
   const gapMs = ms - (draft.lastPressMs ?? -Infinity);
   const isKeepingTime = gapMs >= 0 && gapMs < KEEPING_TIME_MS;
-  return { ...(isKeepingTime ? draft : markOne(draft, ms)), lastPressMs: ms };
+  const meantMs = hasOne(draft) ? ms - lateMs : ms;
+  return {
+    ...(isKeepingTime ? draft : markOne(draft, meantMs)),
+    lastPressMs: ms,
+  };
 };
 
 /** The taps of "tap every 1", if that is the last thing the user did. */

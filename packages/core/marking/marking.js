@@ -82,6 +82,7 @@ const suggestionsFor = (song, { proposal }, beatMap) =>
  * - `oneStatus` and `doubts`, as Save would store them;
  * - `verdict` and `question`, which Check says and asks about the 1;
  * - `suggestions`, the sections that a proposal offers a song that has none;
+ * - `sections`, the song's own on the new beats, or the suggestions if kept;
  * - `blocker`, why it cannot be saved: 'noBeats', 'range', 'noOne' or null.
  */
 export const markingOf = (song, draft, analysis = {}) => {
@@ -97,12 +98,15 @@ export const markingOf = (song, draft, analysis = {}) => {
 
   const hearing = hearingFor(draft, analysis);
   const ownMap = mapOf(chooseOwn(draft));
+  const suggestions = suggestionsFor(song, draft, beatMap);
+  const areKept = draft.keepsSuggestions && suggestions.length > 0;
   return {
     ...beats,
     ...judgeOne(song, draft, hearing, { beatMap, ownMap }),
     ...(draft.isConfirmed && { oneStatus: 'confirmed' }),
     doubts: openDoubts(doubtsOf(song, draft, hearing), draft, beatMap),
-    suggestions: suggestionsFor(song, draft, beatMap),
+    suggestions,
+    sections: areKept ? suggestions : carrySections(song, beatMap),
     blocker: range ?? (hasOne(draft) || hearing ? null : 'noOne'),
   };
 };

@@ -6,7 +6,16 @@ import { disk } from '../testing/fakeFileSystem';
 import { launch, press } from '../testing/launch';
 
 test.each([
-  ['Beat Marker', [/The 1 has not been checked/, 'Swap 1 and 5', 'Save']],
+  [
+    'Beat Marker',
+    [
+      /The 1 has not been checked/,
+      'Something is off',
+      /wrong beat/,
+      'Swap 1 and 5',
+      'Save',
+    ],
+  ],
   ['Map Editor', ['Edit map', 'Delete section', 'Save map']],
 ])(
   'a map that %s failed to save is not written after Discard',

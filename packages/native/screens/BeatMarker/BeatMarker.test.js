@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { clicksFor, fileSong } from '../../../../test/support/songs';
+import { clicksFor, fileSong, linkSong } from '../../../../test/support/songs';
 import { ownSongById } from '../../stores/songs';
 import { launch, press, tap, wait } from '../../testing/launch';
+
+jest.mock('../../playback/soundBank', () => require('../../testing/fakeVoice'));
 
 const markShortWay = async (song, files) => {
   await launch({ songs: [song], files });
@@ -37,11 +39,106 @@ test.each([
       durationMs,
     });
     await markShortWay(song, { [song.fileUri]: new Uint8Array(64) });
-    expect(await screen.findByText(cause)).toHaveTextContent(
-      /tempo you tapped/,
-    );
+    expect(await screen.findByText(cause)).toBeVisible();
+    expect(screen.getByText('The tempo you tapped')).toBeVisible();
     await press('Save');
     await screen.findByRole('button', { name: 'Count along' });
     expect(ownSongById(song.id).bpm).toBe(120);
   },
 );
+
+const pressEach = async (...names) => {
+  for (const name of names) await press(name);
+};
+
+const repair = (noticed, ...presses) =>
+  pressEach('Something is off', noticed, ...presses, 'Done');
+
+const openSaved = async (song, row = /The 1 has not been checked/) => {
+  await launch({ songs: [song], files: clicksFor(song) });
+  await press('Library', 'tab');
+  await pressEach(/Son del Puerto/, row);
+};
+
+const save = async (...answers) => {
+  await pressEach('Save', ...answers);
+  await screen.findByRole('button', { name: 'Count along' });
+  return ownSongById('son');
+};
+
+test('a saved map opens on Check, and its repairs undo and redo', async () => {
+  await openSaved(fileSong({ durationMs: 20_000 }));
+  await repair(/on the “and”/, 'Half a beat: more');
+  await repair(/wrong beat/, 'Swap 1 and 5');
+  await repair(/a bit early or late/, 'Nudge: less');
+  await repair(/too fast or too slow/, '½×');
+  expect(screen.getByText(/^60.0.BPM$/)).toBeVisible();
+  await pressEach('Undo', 'Undo', 'Redo');
+  await repair(
+    /starts too early/,
+    ...Array(3).fill('Next eight'),
+    'Starts here',
+  );
+
+  const { bpm, firstBeatMs } = await save();
+  expect([bpm, firstBeatMs]).toEqual([120, 500 + 250 + 2000 - 10 + 8000]);
+});
+
+test('Save asks before a later start costs a section', async () => {
+  const sections = [
+    ['intro', 0, 2],
+    ['coro', 2, 4],
+  ];
+  await openSaved(fileSong({ durationMs: 20_000, sections }));
+  await repair(
+    /starts too early/,
+    ...Array(3).fill('Next eight'),
+    'Starts here',
+  );
+  await press('Save');
+  expect(await screen.findByText(/would be removed: intro\.$/)).toBeVisible();
+  await press('Keep working');
+  expect(ownSongById('son').sections).toHaveLength(2);
+  expect((await save('Save anyway')).sections).toMatchObject([
+    { name: 'coro', startCount: 0, endCount: 2 },
+  ]);
+});
+
+test('a song’s page leads to a doubt, and what sounded right is stored', async () => {
+  const doubts = [
+    { kind: 'stop', startMs: 9000, endMs: 10_000 },
+    { kind: 'tempo', startMs: 15_000, endMs: 16_000 },
+  ];
+  await openSaved(
+    fileSong({ durationMs: 20_000, oneStatus: 'unsure', doubts }),
+    'Listen: The band stops at 0:09',
+  );
+  await screen.findByRole('button', { name: 'Pause' });
+  expect(screen.getByText(/^0:0[45]$/)).toBeVisible();
+  await press('Sounds right');
+  await press('The 1 sounds right', 'switch');
+  expect(await save()).toMatchObject({
+    oneStatus: 'confirmed',
+    doubts: [doubts[1]],
+  });
+  expect(screen.getByText('The 1 is confirmed by ear')).toBeVisible();
+});
+
+test('Check says why Save is off, and "This is 1" on a 1 turns it on', async () => {
+  await launch({ songs: [linkSong({ beatMap: null })] });
+  await press('Library', 'tab');
+  await press('Add map');
+  tap('Start');
+  await wait(3000);
+  for (const name of Array(16).fill('Tap every beat')) {
+    await wait(500);
+    tap(name);
+  }
+  const oneMs = performance.now() + 500;
+  await press('Check', 'tab');
+  expect(screen.getByText('There is no 1 yet')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await wait(oneMs - performance.now());
+  tap('This is 1');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+});

@@ -1,4 +1,4 @@
-import { hasBeats } from '@unocho/core/marking';
+import { runUpTo } from '@unocho/core/marking';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ProblemNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -17,47 +17,55 @@ import { MarkerFooter } from './MarkerFooter';
 import { OneStep } from './OneStep';
 import { StepTabs } from './StepTabs';
 import { TapStep } from './TapStep';
-import { useClick } from './useClick';
+import { useCountSound } from './useCountSound';
 import { useMarking } from './useMarking';
 
 const STEPS = { tap: TapStep, one: OneStep, check: CheckStep };
 const STEP_NAMES = Object.keys(STEPS);
 
-const BeatMarker = ({ song }) => {
+// A count would pull taps towards the beats that they are to replace, and a
+// voice would hide the 1 that the dancer is listening for.
+const FIXED_SOUNDS = { tap: 'off', ones: 'off', one: 'click', slip: 'click' };
+
+const BeatMarker = ({ song, route }) => {
   const t = useTranslator();
   useAwake();
   const playback = useSongPlayer(song);
   const { player } = playback;
 
-  // Check has two tasks of its own: 'ones' and 'slip'.
+  // In Check, a `task` is one of the repairs, or the search for a slip.
   const [place, setPlace] = useState({ step: song.beatMap ? 'check' : 'tap' });
   const marking = useMarking(song, { isTapping: place.step === 'tap' });
-  if (place.step !== 'tap' && !hasBeats(marking.draft)) {
-    setPlace({ step: 'tap' });
-  }
-  const { step, task } = marking.beatMap ? place : { step: 'tap' };
+  const { beatMap, analysis } = marking;
+  if (place.step !== 'tap' && !beatMap) setPlace({ step: 'tap' });
+  const { step, task } = beatMap ? place : { step: 'tap' };
   const scroller = useRef();
   const goTo = (toStep, toTask) => {
     setPlace({ step: toStep, task: toTask });
     scroller.current?.scrollTo({ y: 0, animated: false });
   };
 
-  const [hasClick, setClick] = useState(true);
-  // A click would pull the taps towards the beats that they are to replace.
-  const clicks =
-    marking.follower.peaks &&
-    step !== 'tap' &&
-    task !== 'ones' &&
-    (hasClick || step === 'one' || task === 'slip');
-  const clickProblem = useClick(song, player, clicks ? marking.beatMap : null);
+  const [chosenSound, chooseSound] = useState('voice');
+  const fixedSound = analysis.canMix ? FIXED_SOUNDS[task ?? step] : 'off';
+  const sound = fixedSound ?? chosenSound;
+  const { problem, playFrom } = useCountSound(song, player, beatMap, sound);
+  const listenAt = (ms, map = beatMap) => playFrom(runUpTo(map, ms));
 
-  const playIfUnmarked = useEffectEvent(() => song.beatMap ?? player.play());
+  const atMs = Number(route.params.atMs);
+  const begin = useEffectEvent(() => {
+    if (!song.beatMap) player.play();
+    else if (atMs < song.durationMs) listenAt(atMs, song.beatMap);
+  });
   useEffect(() => {
-    if (song.fileUri) playIfUnmarked();
+    if (song.fileUri) begin();
   }, [song.fileUri]);
 
-  const canGoOn = hasBeats(marking.draft);
-  const parts = { song, playback, marking, goTo };
+  const isSlowedForTaps = step !== 'check' && playback.rate < 1;
+  useEffect(() => {
+    if (isSlowedForTaps) player.setRate(1);
+  }, [isSlowedForTaps, player]);
+
+  const parts = { song, playback, marking, goTo, listenAt };
   const Step = STEPS[step];
   return (
     <Screen
@@ -72,7 +80,7 @@ const BeatMarker = ({ song }) => {
           <StepTabs
             steps={STEP_NAMES}
             step={step}
-            canGoOn={canGoOn}
+            canGoOn={Boolean(beatMap)}
             onChoose={goTo}
           />
           <PlayerProblem
@@ -80,11 +88,13 @@ const BeatMarker = ({ song }) => {
             player={player}
             problem={playback.problem}
           />
-          <ProblemNotice error={clickProblem} />
+          <ProblemNotice error={problem} />
           <Step
             {...parts}
             task={task}
-            click={{ isOn: hasClick, onChange: setClick }}
+            atMs={atMs}
+            sound={sound}
+            onChooseSound={!fixedSound && chooseSound}
           />
         </>
       )}
@@ -92,4 +102,12 @@ const BeatMarker = ({ song }) => {
   );
 };
 
-export const BeatMarkerScreen = songScreen(BeatMarker, { needsOwnSong: true });
+/**
+ * A song that has a map opens on Check. Another screen asks for that with
+ * `step: 'check'`, and may add `atMs`, a time in the song to play.
+ */
+export const BeatMarkerScreen = songScreen(
+  // Other audio moves the song's beats, so a draft does not outlive it.
+  (props) => <BeatMarker key={props.song.fileUri} {...props} />,
+  { needsOwnSong: true },
+);

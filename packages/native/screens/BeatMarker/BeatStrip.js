@@ -13,7 +13,7 @@ import { Waveform } from '../../components/song/Waveform';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { Stretch } from './Stretch';
+import { SeekableSpan } from './SeekableSpan';
 import { tallBars } from './tallBars';
 
 // A page opens on 7, to show the way into the 1.
@@ -84,7 +84,7 @@ const Page = memo(({ beatMap, peaks, fromMs, toMs, height }) => {
 export const BeatStrip = ({ height, ...parts }) => {
   const t = useTranslator();
   const styles = useStyles();
-  const { beatMap, follower } = parts.marking;
+  const { beatMap, analysis } = parts.marking;
   const { player, isPlaying } = parts.playback;
   const page = useFrameValue(
     () =>
@@ -100,7 +100,7 @@ export const BeatStrip = ({ height, ...parts }) => {
   };
   return (
     <Card style={styles.card}>
-      <Stretch
+      <SeekableSpan
         {...parts}
         label={t('marker.check.strip')}
         span={span}
@@ -108,10 +108,10 @@ export const BeatStrip = ({ height, ...parts }) => {
         <Page
           {...span}
           beatMap={beatMap}
-          peaks={follower.peaks}
+          peaks={analysis.peaks}
           height={height}
         />
-      </Stretch>
+      </SeekableSpan>
     </Card>
   );
 };

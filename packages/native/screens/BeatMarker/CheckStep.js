@@ -1,86 +1,69 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useIsShort } from '../../hooks/useIsShort';
 import { BeatStrip } from './BeatStrip';
+import { DelayOffer } from './DelayOffer';
 import { Doubts } from './Doubts';
 import { EveryOnePad } from './EveryOnePad';
-import { FineRepairs } from './FineRepairs';
-import { FollowStatus } from './FollowStatus';
 import { LiveDots } from './LiveDots';
 import { MusicPad } from './MusicPad';
-import { Repairs } from './Repairs';
+import { RepairCard } from './Repairs';
 import { SlipSearch } from './SlipSearch';
 import { SongPlayer } from './SongPlayer';
-import { TempoCard } from './TempoCard';
 import { Transport } from './Transport';
+import { VerdictCard } from './VerdictCard';
 
-const STRIP_HEIGHTS = { full: 108, short: 40 };
+const STRIP_HEIGHTS = { full: 72, short: 40 };
 
-const WholeSong = memo(({ isEndHeard, goTo, ...parts }) => (
-  <TempoCard {...parts}>
-    <Doubts
-      {...parts}
-      isEndHeard={isEndHeard}
-      onCheckEnd={() => goTo('check', 'slip')}
-    />
-  </TempoCard>
-));
-
-export const CheckStep = ({ song, playback, marking, task, click, goTo }) => {
+export const CheckStep = ({ task, sound, onChooseSound, ...parts }) => {
+  const { song, playback, marking, goTo } = parts;
   const isShort = useIsShort();
   // The beats whose last 1s the user has heard and found right.
   const [heardMap, setHeardMap] = useState(null);
-  const parts = { song, playback, marking };
   const isLink = song.source === 'link';
-  const finishTask = () => goTo('check');
-  // A song in another app has no place until it has been joined.
-  const hasPlace = !isLink || playback.isPlaying;
-  const repairing = { player: playback.player, hasPlace };
+  const hasPad = task === 'ones' || task === 'slip';
+  const basics = { song, playback, marking };
 
   return (
     <>
-      {isLink && <SongPlayer {...parts} showsTempo />}
+      {isLink && <SongPlayer {...basics} showsTempo />}
       {isLink && !playback.isPlaying ? (
-        !task && <MusicPad {...parts} />
+        !hasPad && <MusicPad {...basics} />
       ) : (
         <>
-          {!(task && isShort) && (
+          {!(hasPad && isShort) && (
             <BeatStrip
-              {...parts}
+              {...basics}
               height={STRIP_HEIGHTS[isLink || isShort ? 'short' : 'full']}
             />
           )}
-          <LiveDots {...parts} />
+          <LiveDots {...basics} />
         </>
       )}
-      {!isLink && <Transport {...parts} click={task ? null : click} />}
-      {task === 'ones' && <EveryOnePad {...parts} />}
-      {task === 'slip' && (
-        <SlipSearch
-          {...parts}
-          onHolds={() => {
-            setHeardMap(marking.beatMap);
-            finishTask();
-          }}
-          onMended={finishTask}
+      {!isLink && (
+        <Transport
+          {...basics}
+          sound={sound}
+          onChooseSound={onChooseSound}
+          canSkip={Boolean(task)}
         />
       )}
+      {task === 'ones' && <EveryOnePad {...basics} />}
+      {task === 'slip' && (
+        <SlipSearch
+          {...basics}
+          onHolds={() => {
+            setHeardMap(marking.beatMap);
+            goTo('check');
+          }}
+          onMended={() => goTo('check')}
+        />
+      )}
+      {task && !hasPad && <RepairCard {...parts} task={task} />}
       {!task && (
         <>
-          {marking.follower.stage !== 'followed' && (
-            <FollowStatus marking={marking} />
-          )}
-          <WholeSong
-            {...parts}
-            isEndHeard={heardMap === marking.beatMap}
-            goTo={goTo}
-          />
-          <Repairs
-            {...repairing}
-            isLink={isLink}
-            marking={marking}
-            goTo={goTo}
-          />
-          <FineRepairs {...repairing} marking={marking} />
+          <VerdictCard {...parts} />
+          <DelayOffer marking={marking} />
+          <Doubts {...parts} isEndHeard={heardMap === marking.beatMap} />
         </>
       )}
     </>

@@ -1,87 +1,56 @@
-import { eightAtTime, timeOfEight } from '@unocho/core/beats';
-import { shortPhrases } from '@unocho/core/marking';
-import { formatTime } from '@unocho/core/songs';
+import { clearDoubt } from '@unocho/core/marking';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
-import Flag from 'lucide-react-native/icons/flag';
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ListCard } from '../../components/Card';
+import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { DoubtRow, ListenRow } from '../../components/song/DoubtRow';
 import { useTranslator } from '../../hooks/useTranslator';
+import { RepairButton } from './RepairButton';
 
-const Place = ({ icon, tone, text, onListen, onDelete }) => {
+/** The places where the count is likeliest to be wrong. Each asks after it has played. */
+export const Doubts = ({ marking, goTo, listenAt, atMs, isEndHeard }) => {
   const t = useTranslator();
+  const [askedMs, setAskedMs] = useState(atMs);
+  const { doubts, analysis, edit } = marking;
+  if (!analysis.peaks) return null;
   return (
-    <Row gap={0}>
-      <Row fills gap={10}>
-        <Icon as={icon} tone={tone} size={18} />
-        <AppText variant="note">{text}</AppText>
-      </Row>
-      {onDelete && (
-        <IconButton
-          icon={Trash}
-          tone="note"
-          label={`${t('common.delete')}: ${text}`}
-          onPress={onDelete}
-        />
-      )}
-      {onListen && (
-        <Chip
-          label={t('marker.check.listen')}
-          spokenLabel={`${t('marker.check.listen')}: ${text}`}
-          onPress={onListen}
-        />
-      )}
-    </Row>
-  );
-};
-
-/** The places where the count is likeliest to be wrong. */
-export const Doubts = ({ song, playback, marking, isEndHeard, onCheckEnd }) => {
-  const t = useTranslator();
-  const { beatMap, follower, repair } = marking;
-  const listenTo = (ms) =>
-    song.source !== 'link' &&
-    (() => {
-      playback.player.seek(timeOfEight(beatMap, eightAtTime(beatMap, ms) - 1));
-      playback.player.play();
-    });
-  return (
-    <>
-      {follower.followed?.unsure.map(({ fromMs, reason }) => (
-        <Place
-          key={fromMs}
-          icon={TriangleAlert}
-          tone="warning"
-          text={t(`marker.unsure.${reason}`, { time: formatTime(fromMs) })}
-          onListen={listenTo(fromMs)}
-        />
-      ))}
-      {shortPhrases(beatMap).map(({ counts, fromMs, restartMs }) => (
-        <Place
-          key={fromMs}
-          icon={CornerDownLeft}
-          tone="info"
-          text={t('marker.check.shortPhrase', {
-            count: counts,
-            time: formatTime(fromMs),
-          })}
-          onListen={listenTo(fromMs)}
-          onDelete={() => repair('countThrough', { restartMs })}
-        />
-      ))}
-      {follower.peaks && (
-        <Place
-          icon={isEndHeard ? CircleCheck : Flag}
-          tone={isEndHeard ? 'good' : 'accent'}
+    <Group title={t('marker.doubts.title')}>
+      <ListCard>
+        {doubts.map((doubt) => (
+          <View key={doubt.kind + doubt.startMs}>
+            <DoubtRow
+              doubt={doubt}
+              onListen={() => {
+                setAskedMs(doubt.startMs);
+                listenAt(doubt.startMs);
+              }}
+            />
+            {askedMs === doubt.startMs && (
+              <Row gap={8} style={{ paddingBottom: 12 }}>
+                <RepairButton
+                  label={t('marker.doubts.wrong')}
+                  onPress={() => {
+                    goTo('check', 'partway');
+                    listenAt(doubt.startMs);
+                  }}
+                />
+                <RepairButton
+                  label={t('marker.doubts.right')}
+                  onPress={() => edit(clearDoubt, doubt)}
+                />
+              </Row>
+            )}
+          </View>
+        ))}
+        <ListenRow
           text={t(isEndHeard ? 'marker.slip.holds' : 'marker.slip.end')}
-          onListen={onCheckEnd}
-        />
-      )}
-    </>
+          onListen={() => goTo('check', 'slip')}>
+          {isEndHeard && <Icon as={CircleCheck} tone="good" size={20} />}
+        </ListenRow>
+      </ListCard>
+    </Group>
   );
 };

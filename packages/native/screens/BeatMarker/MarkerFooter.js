@@ -1,61 +1,64 @@
-import { MAX_BPM, MIN_BPM } from '@unocho/core/beats';
-import { hasBeats, markOne, startOnes } from '@unocho/core/marking';
+import { pressOne, startOnes } from '@unocho/core/marking';
 import { Row } from '../../components/Layout';
-import { Notice, ProblemNotice } from '../../components/Notice';
+import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { buzzForTap } from '../../device/haptics';
 import { useTranslator } from '../../hooks/useTranslator';
+import { SomethingIsOff } from './Repairs';
+import { RangeAlert } from './TapStep';
 import { useSaveBeats } from './useSaveBeats';
 
-const StepButton = ({ song, playback, marking, step, task, goTo }) => {
+const ThisIsOne = ({ song, playback, marking, goTo }) => {
   const t = useTranslator();
-  if (step === 'tap') {
-    const onTap = (atMs) => {
-      buzzForTap();
-      const mark = song.source === 'link' ? startOnes : markOne;
-      marking.edit(mark, playback.player.tappedAt(atMs));
-      if (!marking.isOutOfRange) goTo('one');
-    };
-    return (
-      <PillButton
-        fills
-        label={t('marker.one.pad')}
-        isDisabled={!hasBeats(marking.draft) || !playback.isPlaying}
-        onTap={onTap}
-      />
-    );
-  }
-  if (step === 'check' && !task) return null;
+  const isLink = song.source === 'link';
+  const onTap = (atMs) => {
+    buzzForTap();
+    marking.edit(isLink ? startOnes : pressOne, playback.player.tappedAt(atMs));
+    if (isLink && marking.blocker !== 'range') goTo('one');
+  };
+  return (
+    <PillButton
+      fills
+      label={t('marker.one.pad')}
+      isDisabled={!marking.beatMap || !playback.isPlaying}
+      onTap={onTap}
+    />
+  );
+};
+
+const StepButton = ({ step, task, ...parts }) => {
+  const t = useTranslator();
+  const { blocker, analysis } = parts.marking;
+  const isOverview = step === 'check' && !task;
+  const lacksOne = isOverview && blocker === 'noOne' && !analysis.isBusy;
+  if (lacksOne || (step === 'tap' && blocker)) return <ThisIsOne {...parts} />;
+  if (isOverview) return <SomethingIsOff {...parts} />;
   return (
     <PillButton
       fills
       kind="outline"
       label={t(task ? 'common.done' : 'marker.steps.check')}
-      onPress={() => goTo('check')}
+      onPress={() => parts.goTo('check')}
     />
   );
 };
 
 export const MarkerFooter = (parts) => {
   const t = useTranslator();
+  const { blocker } = parts.marking;
   const save = useSaveBeats(parts.song, parts.marking);
   return (
     <>
-      {parts.marking.isOutOfRange && (
-        <Notice
-          kind="danger"
-          text={t('marker.tempo.range', { least: MIN_BPM, most: MAX_BPM })}
-        />
-      )}
+      {blocker === 'range' && parts.step !== 'tap' && <RangeAlert />}
       <ProblemNotice error={save.error} />
       <Row gap={8}>
         <StepButton {...parts} />
         <PillButton
           fills
-          kind={save.isAllowed ? 'solid' : 'outline'}
+          kind={blocker ? 'outline' : 'solid'}
           label={t('common.save')}
           isBusy={save.isBusy}
-          isDisabled={!save.isAllowed}
+          isDisabled={Boolean(blocker)}
           onPress={save.run}
         />
       </Row>

@@ -1,39 +1,24 @@
-import { hasOne, latestOnes, markOne, startOnes } from '@unocho/core/marking';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { hasOne, latestOnes, pressOne, startOnes } from '@unocho/core/marking';
 import Ear from 'lucide-react-native/icons/ear';
-import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { PillButton } from '../../components/PillButton';
 import { GRADIENTS } from '../../config/theme';
 import { useIsShort } from '../../hooks/useIsShort';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
 import { EveryOnePad } from './EveryOnePad';
-import { FollowStatus } from './FollowStatus';
 import { LiveDots } from './LiveDots';
 import { MusicPad } from './MusicPad';
+import { MoveOne } from './OneRepairs';
 import { SongPlayer } from './SongPlayer';
-import { TempoHint } from './TempoChips';
+import { tempoHintFor } from './TempoChips';
 
 export const OneStep = ({ song, playback, marking }) => {
   const t = useTranslator();
   const isShort = useIsShort();
-  const isNarrow = useIsNarrow();
   const parts = { song, playback, marking };
   const isLink = song.source === 'link';
   const { draft } = marking;
-  const move = (by, icon, name) => (
-    <PillButton
-      fills
-      kind="outline"
-      isSmall={isShort}
-      icon={!isNarrow && icon}
-      style={by > 0 && { flexDirection: 'row-reverse' }}
-      label={t(`marker.one.${name}`)}
-      onPress={() => marking.repair('moveOnes', { by })}
-    />
-  );
+  const tempoHint = tempoHintFor(t, song, marking);
+  const hintName = marking.verdict === 'differs' ? 'differs' : 'again';
   return (
     <>
       <SongPlayer {...parts} showsTempo />
@@ -50,18 +35,16 @@ export const OneStep = ({ song, playback, marking }) => {
             gradient={GRADIENTS.bright}
             title={t('marker.one.pad')}
             titleVariant="display"
-            hint={t(hasOne(draft) ? 'marker.one.again' : 'marker.one.hint')}
-            onTap={(ms) => marking.edit(isLink ? startOnes : markOne, ms)}
+            hint={t(`marker.one.${hasOne(draft) ? hintName : 'hint'}`)}
+            onTap={(ms) =>
+              marking.edit(isLink ? startOnes : pressOne, ms, marking.lateMs)
+            }
           />
         </>
       )}
       <LiveDots {...parts} />
-      <Row gap={8}>
-        {move(-1, ChevronLeft, 'earlier')}
-        {move(1, ChevronRight, 'later')}
-      </Row>
-      <TempoHint {...parts} hasButton />
-      <FollowStatus marking={marking} />
+      <MoveOne marking={marking} kind="outline" isSmall={isShort} />
+      {tempoHint && <Notice kind="warning" {...tempoHint} />}
     </>
   );
 };

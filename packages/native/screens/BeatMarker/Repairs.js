@@ -1,95 +1,92 @@
-import { offGridMs, withOneFrom } from '@unocho/core/marking';
+import { timeOfBeat } from '@unocho/core/beats';
 import { formatTime } from '@unocho/core/songs';
-import { memo, useRef, useState } from 'react';
-import { Group } from '../../components/Group';
-import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Ampersand from 'lucide-react-native/icons/ampersand';
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
+import Flag from 'lucide-react-native/icons/flag';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Pin from 'lucide-react-native/icons/pin';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Spline from 'lucide-react-native/icons/spline';
+import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import { Card } from '../../components/Card';
 import { PillButton } from '../../components/PillButton';
-import { eventTimeMs } from '../../device/eventTime';
+import { MenuSheet } from '../../components/Sheet';
 import { useTranslator } from '../../hooks/useTranslator';
-import { showMessage } from '../../stores/dialogs';
+import { HalfBeat, Nudge, StartsHere, Tempo } from './BeatRepairs';
+import { OneFromHere, Partway, WrongBeat } from './OneRepairs';
+import { Advice } from './VerdictCard';
+import { WholeSong } from './WholeSong';
 
-// A finger misses a beat by this much. A line placed by eye does not.
-const FINGER_SLACK_MS = 80;
-const EYE_SLACK_MS = 10;
+// What a dancer may notice, the commonest first. "Tap every 1" has a pad instead.
+const FAULTS = {
+  wrongBeat: { icon: ArrowLeftRight, Controls: WrongBeat },
+  partway: { icon: CornerDownLeft, Controls: Partway },
+  tempo: { icon: Gauge, Controls: Tempo },
+  halfBeat: { icon: Ampersand, Controls: HalfBeat },
+  ones: { icon: Spline },
+  shift: { icon: Timer, Controls: Nudge },
+  pin: { icon: Pin, Controls: OneFromHere },
+  start: { icon: Flag, Controls: StartsHere },
+};
 
-// Timed at touch-down but done on release, as a scroll may begin on it.
-const OneButton = ({ onOne, ...props }) => {
-  const touchMs = useRef();
+/** The button that lists the repairs, by what the dancer notices. */
+export const SomethingIsOff = ({ song, playback, marking, goTo }) => {
+  const t = useTranslator();
+  const [isOpen, setOpen] = useState(false);
+  const itemFor = (name, icon, onPress) => ({
+    icon,
+    title: t(`marker.faults.${name}.title`),
+    note: t(`marker.faults.${name}.cure`),
+    onPress,
+  });
+  const open = (name) => {
+    if (name === 'ones' && song.source === 'file') playback.player.play();
+    goTo('check', name);
+  };
   return (
-    <PillButton
-      {...props}
-      delayPressIn={0}
-      onPressIn={({ nativeEvent, timeStamp }) => {
-        touchMs.current = eventTimeMs(nativeEvent.timestamp ?? timeStamp);
-      }}
-      onPress={() => {
-        onOne(touchMs.current);
-        touchMs.current = undefined;
-      }}
-    />
+    <>
+      <PillButton
+        kind="outline"
+        label={t('marker.faults.button')}
+        style={{ minWidth: '49%', flexShrink: 1 }}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <MenuSheet
+          title={t('marker.faults.title')}
+          items={[
+            ...Object.entries(FAULTS).map(([name, { icon }]) =>
+              itemFor(name, icon, () => open(name)),
+            ),
+            itemFor('everything', RotateCcw, marking.clear),
+          ]}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
   );
 };
 
-/** The repairs that most songs need, if they need any. */
-export const Repairs = memo(({ player, isLink, hasPlace, marking, goTo }) => {
+/** The one repair that the dancer chose, with how to use it. */
+export const RepairCard = ({ task, ...parts }) => {
   const t = useTranslator();
-  const { beatMap, repair } = marking;
-  const [pressed, setPressed] = useState(null);
-
-  const onOne = (touchMs) => {
-    const ms = player.tappedAt(touchMs);
-    const isOneAlready = withOneFrom(beatMap, ms) === beatMap;
-    if (!isOneAlready) repair('oneFrom', { ms });
-    const outcome = isOneAlready ? 'oneAlready' : 'restarted';
-    showMessage(t(`marker.repairs.${outcome}`, { time: formatTime(ms) }));
-    const isPlaying = player.getState().status === 'playing';
-    const slackMs = isPlaying ? FINGER_SLACK_MS : EYE_SLACK_MS;
-    setPressed({ ms, slackMs });
-  };
-  const offMs = pressed && offGridMs(beatMap, pressed.ms);
-
+  const { Controls } = FAULTS[task];
+  const { song, playback, marking } = parts;
+  const time = formatTime(timeOfBeat(marking.beatMap, 0));
   return (
-    <Group title={t('marker.repairs.title')}>
-      <Row gap={8}>
-        <OneButton
-          fills
-          kind="outline"
-          label={t('marker.one.pad')}
-          accessibilityHint={t('marker.repairs.oneHint')}
-          isDisabled={!hasPlace}
-          onOne={onOne}
-        />
-        <PillButton
-          fills
-          kind="outline"
-          label={t('marker.repairs.swap')}
-          onPress={() => repair('swap')}
-        />
-      </Row>
-      {pressed && Math.abs(offMs) > pressed.slackMs && (
-        <Notice
-          text={t(`marker.repairs.pin.${offMs < 0 ? 'early' : 'late'}`, {
-            ms: Math.abs(offMs),
-            time: formatTime(pressed.ms),
-          })}
-          action={{
-            label: t('marker.repairs.pin.action'),
-            onPress: () => {
-              repair('pin', { ms: pressed.ms });
-              setPressed(null);
-            },
-          }}
-        />
-      )}
-      <PillButton
-        kind="outline"
-        label={t('marker.repairs.ones')}
-        onPress={() => {
-          if (!isLink) player.play();
-          goTo('check', 'ones');
-        }}
+    <Card gap={8}>
+      <Advice
+        title={t(`marker.faults.${task}.title`)}
+        text={t(`marker.faults.${task}.how`, { time })}
       />
-    </Group>
+      <Controls
+        {...parts}
+        // A song in another app has no place until it has been joined.
+        hasPlace={song.source !== 'link' || playback.isPlaying}
+      />
+      <WholeSong {...parts} />
+    </Card>
   );
-});
+};

@@ -55,8 +55,8 @@ const wordsFor = (t, search, span) => {
 export const SlipSearch = ({ onHolds, onMended, ...parts }) => {
   const t = useTranslator();
   const { playback, marking } = parts;
-  const { beatMap, draft, follower } = marking;
-  const [endMs] = useState(() => musicEndMs(follower.peaks));
+  const { beatMap, draft, analysis, lateMs } = marking;
+  const [endMs] = useState(() => musicEndMs(analysis.peaks));
   const [search, setSearch] = useState(null);
   const isFound = Boolean(search) && !listensLeft(search);
   const span = search ? searchSpan(beatMap, search) : endSpan(beatMap, endMs);
@@ -120,7 +120,7 @@ export const SlipSearch = ({ onHolds, onMended, ...parts }) => {
           gradient={GRADIENTS.bright}
           title={t('marker.one.pad')}
           titleVariant="display"
-          onTap={mend}
+          onTap={(ms) => mend(ms - lateMs)}
         />
       )}
     </>

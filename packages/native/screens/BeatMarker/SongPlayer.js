@@ -117,7 +117,7 @@ export const SongPlayer = ({ song, playback, marking, showsTempo }) => {
     <Player
       song={song}
       playback={playback}
-      peaks={marking.follower.peaks}
+      peaks={marking.analysis.peaks}
       tempo={tempo}
     />
   );

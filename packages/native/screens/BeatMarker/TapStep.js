@@ -1,4 +1,6 @@
-import { addTap, FEWEST_TAPS, hasBeats, hasOne } from '@unocho/core/marking';
+import { MAX_BPM, MIN_BPM } from '@unocho/core/beats';
+import { addTap, FEWEST_TAPS, isTapped } from '@unocho/core/marking';
+import { describeError } from '@unocho/core/problems';
 import { joinFacts } from '@unocho/core/songs';
 import Pointer from 'lucide-react-native/icons/pointer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -8,11 +10,13 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
 import { tightLine } from '../../config/theme';
 import { useIsShort } from '../../hooks/useIsShort';
+import { useSpoken } from '../../hooks/useSpoken';
 import { useTranslator } from '../../hooks/useTranslator';
-import { FollowStatus } from './FollowStatus';
+import { readLatencyMs } from '../../stores/profile';
+import { HearingCard } from './HearingCard';
 import { MusicPad } from './MusicPad';
 import { SongPlayer } from './SongPlayer';
-import { TempoChips, TempoHint } from './TempoChips';
+import { TempoChips, tempoHintFor } from './TempoChips';
 
 const styles = StyleSheet.create({
   figure: { alignItems: 'baseline' },
@@ -22,27 +26,55 @@ const styles = StyleSheet.create({
 });
 
 const describeTaps = (t, { draft, isSteady }) => {
-  const count = draft.taps.length;
-  if (draft.savedMap) return t('marker.tap.saved');
-  if (!hasBeats(draft)) {
-    return t('marker.tap.needed', { taps: count, fewest: FEWEST_TAPS });
-  }
+  const { savedMap, proposal, taps, nextTaps } = draft;
+  const tally = (run) => ({ taps: run.length, fewest: FEWEST_TAPS });
+  if (nextTaps.length > 1) return t('marker.tap.again', tally(nextTaps));
+  if (savedMap) return t('marker.tap.saved');
+  if (proposal) return t('marker.tap.proposed');
+  if (!isTapped(draft)) return t('marker.tap.needed', tally(taps));
   return joinFacts(
-    t('marker.tap.tally', { taps: count }),
+    t('marker.tap.tally', tally(taps)),
     t(isSteady ? 'marker.tap.steady' : 'marker.tap.uneven'),
   );
 };
 
-export const TapStep = ({ song, playback, marking }) => {
+const padHintFor = (t, { song, marking }) => {
+  const { draft, blocker, analysis } = marking;
+  const tempo = tempoHintFor(t, song, marking)?.text;
+  const cause = analysis.problem && describeError(t, analysis.problem);
+  if (tempo) return tempo;
+  if (blocker === 'noOne') return t('marker.tap.next');
+  if (blocker || !isTapped(draft)) return cause ?? t('marker.tap.hint');
+  return cause ?? t('marker.tap.marked');
+};
+
+/** Why Save is off while the tempo is out of range. It is as tall as any note. */
+export const RangeAlert = () => {
+  const t = useTranslator();
+  const text = t('marker.tempo.range', { least: MIN_BPM, most: MAX_BPM });
+  useSpoken(text);
+  return (
+    <AppText role="alert" variant="note" tone="danger" isCentred>
+      {text}
+    </AppText>
+  );
+};
+
+/** Whatever this step has to say goes in a line that is there already, so the pad stays put. */
+export const TapStep = ({ song, playback, marking, goTo, listenAt }) => {
   const t = useTranslator();
   const isShort = useIsShort();
-  const { draft, bpm } = marking;
+  const { draft, beatMap, bpm, blocker } = marking;
   const parts = { song, playback, marking };
-  const awaitsOne = hasBeats(draft) && !hasOne(draft) && !marking.isOutOfRange;
+  const onTap = (ms, touchMs) =>
+    marking.edit(addTap, { ms, touchMs, latencyMs: readLatencyMs() });
   return (
     <>
       <SongPlayer {...parts} />
-      <Column gap={0}>
+      {song.source === 'file' && (
+        <HearingCard {...parts} goTo={goTo} listenAt={listenAt} />
+      )}
+      <Column gap={0} style={isShort && { marginVertical: -5 }}>
         <Row gap={6} justify="center" style={styles.figure}>
           <AppText
             variant="display"
@@ -52,9 +84,13 @@ export const TapStep = ({ song, playback, marking }) => {
           </AppText>
           <AppText tone="note">{t('marker.tempo.unit')}</AppText>
         </Row>
-        <AppText variant="note" tone="note" isCentred>
-          {describeTaps(t, marking)}
-        </AppText>
+        {blocker === 'range' ? (
+          <RangeAlert />
+        ) : (
+          <AppText variant="note" tone="note" isCentred>
+            {describeTaps(t, marking)}
+          </AppText>
+        )}
         <ChipRow
           label={t('marker.tempo.label')}
           justify="center"
@@ -63,7 +99,7 @@ export const TapStep = ({ song, playback, marking }) => {
           <Chip
             icon={RotateCcw}
             label={t('marker.startOver')}
-            isDisabled={!draft.savedMap && !draft.taps.length}
+            isDisabled={!beatMap && !draft.taps.length}
             onPress={marking.clear}
           />
         </ChipRow>
@@ -72,11 +108,9 @@ export const TapStep = ({ song, playback, marking }) => {
         {...parts}
         icon={Pointer}
         title={t('marker.tap.pad')}
-        hint={t(awaitsOne ? 'marker.tap.next' : 'marker.tap.hint')}
-        onTap={(ms, touchMs) => marking.edit(addTap, { ms, touchMs })}
+        hint={padHintFor(t, parts)}
+        onTap={onTap}
       />
-      <TempoHint {...parts} />
-      <FollowStatus marking={marking} />
     </>
   );
 };

@@ -1,39 +1,34 @@
 import {
   canScale,
-  hasBeats,
+  isTapped,
   scaleTempo,
   TEMPO_FACTORS,
   tempoHint,
 } from '@unocho/core/marking';
 import { Chip } from '../../components/Chip';
-import { Notice } from '../../components/Notice';
 import { useTranslator } from '../../hooks/useTranslator';
 
-const chipFor = (t, name, { draft, bpm, edit }) => ({
+const buttonFor = (t, name, { beatMap, bpm, edit }) => ({
   label: t(`marker.tempo.${name}.label`),
-  isDisabled: !hasBeats(draft) || !canScale(bpm, TEMPO_FACTORS[name]),
+  isDisabled: !beatMap || !canScale(bpm, TEMPO_FACTORS[name]),
   onPress: () => edit(scaleTempo, TEMPO_FACTORS[name]),
 });
 
-export const TempoChips = ({ marking }) => {
+/** ½× and 2×, as chips or as another kind of button. */
+export const TempoChips = ({ marking, as: Button = Chip }) => {
   const t = useTranslator();
   return Object.keys(TEMPO_FACTORS).map((name) => (
-    <Chip key={name} {...chipFor(t, name, marking)} />
+    <Button key={name} {...buttonFor(t, name, marking)} />
   ));
 };
 
-/** Says when the taps look like half or twice the dance's tempo. */
-export const TempoHint = ({ song, marking, hasButton }) => {
-  const t = useTranslator();
-  const { draft, bpm } = marking;
-  const name = !draft.savedMap && hasBeats(draft) && tempoHint(song.dance, bpm);
+/** The `text` and `action` for taps at half or twice the dance's tempo, or null. */
+export const tempoHintFor = (t, song, marking) => {
+  const name = isTapped(marking.draft) && tempoHint(song.dance, marking.bpm);
   if (!name) return null;
   const dance = t(`common.dances.${song.dance}`).toLowerCase();
-  return (
-    <Notice
-      kind="warning"
-      text={t(`marker.tempo.${name}.hint`, { dance })}
-      action={hasButton && chipFor(t, name, marking)}
-    />
-  );
+  return {
+    text: t(`marker.tempo.${name}.hint`, { dance }),
+    action: buttonFor(t, name, marking),
+  };
 };

@@ -1,22 +1,19 @@
-import { isTempoInRange } from '@unocho/core/beats';
-import { fitLine, readTaps } from '@unocho/core/following';
 import {
   addRepair,
-  applyRepairs,
   continuesRun,
   draftOf,
-  hasBeats,
   hasOne,
-  hasUnsavedWork,
+  isTapped,
+  markingOf,
   newDraft,
-  scaledBpm,
 } from '@unocho/core/marking';
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useHistory } from '../../hooks/useHistory';
-import { useFollower } from './useFollower';
+import { useProfile } from '../../stores/profile';
+import { useAnalysis } from './useAnalysis';
 
 const useDraft = (song) => {
-  const { past, present: draft, set, history } = useHistory(draftOf(song));
+  const { present: draft, set, history } = useHistory(draftOf(song));
   // Two touches can arrive before the first has been drawn.
   const latest = useRef();
   useLayoutEffect(() => {
@@ -27,47 +24,40 @@ const useDraft = (song) => {
     latest.current = change(before, ...values);
     set(latest.current, !continuesRun(before, latest.current));
   };
-  // One stray tap starts a new draft, with the real work an undo away.
-  const hasWork = [...past, draft].some((each) => hasUnsavedWork(each, song));
-  return { draft, edit, history, hasWork };
+  return { draft, edit, history };
 };
 
 /**
- * A song's draft, and the beats that it comes to. While `isTapping`, there are
- * none until the user gives a 1, so that a tap costs next to nothing.
+ * The `marking` that every part of Beat Marker is given. It is what `markingOf`
+ * returns, and also
+ * - the `analysis` of the song's sound;
+ * - `lateMs`, a steady delay in the taps that has not been kept as calibration;
+ * - `edit(change, ...values)`, `repair(kind, values)`, `clear` and `history`,
+ *   which change the draft.
+ *
+ * While `isTapping`, the band is not followed until the user gives a 1, so that
+ * a tap costs next to nothing.
  */
 export const useMarking = (song, { isTapping }) => {
-  const { draft, edit, history, hasWork } = useDraft(song);
-  const { savedMap, taps, oneMs, scale, repairs } = draft;
-
-  const isMarked =
-    !savedMap && hasBeats(draft) && (hasOne(draft) || !isTapping);
-  const marks = useMemo(
-    () => (isMarked ? { taps, oneMs, scale } : null),
-    [isMarked, taps, oneMs, scale],
+  const { draft, edit, history } = useDraft(song);
+  const { taps, oneMs, scale } = draft;
+  const isMarked = isTapped(draft) && (hasOne(draft) || !isTapping);
+  const analysis = useAnalysis(
+    song,
+    useMemo(
+      () => (isMarked ? { taps, oneMs, scale } : null),
+      [isMarked, taps, oneMs, scale],
+    ),
   );
-  const follower = useFollower(song, marks);
-  const line = useMemo(() => marks && fitLine(marks), [marks]);
-  const firstMap = savedMap ?? follower.followed?.beatMap ?? line;
-  const beatMap = useMemo(
-    () => firstMap && applyRepairs(firstMap, repairs, follower.onsets),
-    [firstMap, repairs, follower.onsets],
-  );
-
-  const reading = useMemo(() => readTaps(taps), [taps]);
-  const bpm = beatMap?.bpm ?? (reading && scaledBpm(reading.bpm, scale));
+  const latencyMs = useProfile((profile) => profile.latencyMs);
+  const tapDelayMs = analysis.followed?.tapDelayMs ?? 0;
   return {
-    draft,
-    history,
-    hasWork,
-    follower,
-    beatMap,
-    bpm,
-    isSteady: reading?.isSteady,
-    isOutOfRange: bpm !== null && !isTempoInRange(bpm),
-    isSettled: !(follower.isBusy && hasUnsavedWork(draft, song)),
+    ...markingOf(song, draft, analysis),
+    analysis,
+    lateMs: latencyMs === draft.latencyMs ? tapDelayMs : 0,
     edit,
     repair: (kind, values) => edit(addRepair, { kind, ...values }),
     clear: () => edit(() => newDraft()),
+    history,
   };
 };

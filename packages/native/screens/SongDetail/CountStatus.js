@@ -34,7 +34,7 @@ export const CountStatus = ({ song, onCheck }) => {
           note={t(`marker.status.${oneStatus}.note`, {
             time: formatTime(firstBeatMs),
           })}
-          onPress={() => onCheck()}
+          onPress={() => onCheck(firstBeatMs)}
         />
         {doubts.slice(0, MOST_DOUBTS).map((doubt) => (
           <DoubtRow

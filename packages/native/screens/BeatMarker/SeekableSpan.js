@@ -15,7 +15,7 @@ export const skipEights = (player, beatMap, eights) => {
 };
 
 /** A picture of part of the song under a playhead. A file song seeks in it. */
-export const Stretch = ({
+export const SeekableSpan = ({
   song,
   playback: { player, isPlaying },
   marking,

@@ -1,13 +1,17 @@
-import { followBeats, measureOnsets } from '@unocho/core/following';
+import { danceOf } from '@unocho/core/dances';
+import {
+  followTaps,
+  measureFeatures,
+  proposeMap,
+} from '@unocho/core/listening';
 import { Problem } from '@unocho/core/problems';
 import { runInSlices } from '@unocho/core/slices';
-import { MONO_RATE_HZ } from '@unocho/core/waveform';
 import { useEffect, useMemo, useState } from 'react';
 import { afterPaint } from '../../device/afterPaint';
 import { useSongOutline } from '../../hooks/useSongOutline';
 
 // Each step of progress draws the screen again.
-const PROGRESS_STEPS = 8;
+const PROGRESS_STEPS = 4;
 
 const NO_PULSE = new Problem('marker.follow.noPulse');
 
@@ -36,43 +40,53 @@ const useSlices = (start) => {
 };
 
 /**
- * Listens to a file song at once, and follows its beat from the `marks` when
- * there are some. `stage` is listening, ready, following, followed or failed.
+ * Listens to a file song at once, and follows the user's `marks` when there are
+ * some. It gives the analysis that `markingOf` takes, the `peaks` to draw, and
+ * `isBusy`, `progress` and any `problem`.
  */
-export const useFollower = (song, marks) => {
+export const useAnalysis = (song, marks) => {
+  const dance = danceOf(song.dance);
   const { mono, peaks, problem: unread } = useSongOutline(song);
-  const listening = useSlices(
-    useMemo(() => mono && (() => measureOnsets(mono, MONO_RATE_HZ)), [mono]),
+  const measuring = useSlices(
+    useMemo(() => mono && (() => measureFeatures(mono)), [mono]),
   );
-  const onsets = listening.result;
+  const features = measuring.result;
+  const proposing = useSlices(
+    useMemo(
+      () => features && (() => proposeMap(features, dance)),
+      [features, dance],
+    ),
+  );
+  const { result: proposal = null, isDone: hasListened } = proposing;
   const following = useSlices(
     useMemo(
-      () => onsets && marks && (() => followBeats(onsets, marks)),
-      [onsets, marks],
+      () =>
+        hasListened &&
+        marks &&
+        (() => followTaps(features, marks, { dance, proposal })),
+      [hasListened, features, marks, dance, proposal],
     ),
   );
   const followed = following.result;
   const problem =
     unread ??
-    listening.error ??
-    following.error ??
+    measuring.error ??
+    (marks ? following : proposing).error ??
     (following.isDone && !followed ? NO_PULSE : null);
 
-  const stageOf = () => {
-    if (!song.fileUri) return null;
-    if (problem) return 'failed';
-    if (!onsets) return 'listening';
-    if (!marks) return 'ready';
-    return followed ? 'followed' : 'following';
-  };
-  const stage = stageOf();
   return {
-    stage,
-    isBusy: stage === 'listening' || stage === 'following',
-    progress: (onsets ? following : listening).progress,
-    problem,
-    peaks,
-    onsets,
+    onsets: features?.onsets,
+    proposal,
     followed,
+    peaks,
+    canMix: Boolean(song.fileUri) && !unread,
+    isBusy:
+      Boolean(song.fileUri) &&
+      !problem &&
+      !(marks ? following : proposing).isDone,
+    progress: hasListened
+      ? following.progress
+      : ((features ? 1 : measuring.progress) + proposing.progress) / 2,
+    problem,
   };
 };

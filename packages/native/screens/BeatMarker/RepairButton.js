@@ -1,0 +1,6 @@
+import { PillButton } from '../../components/PillButton';
+
+/** One of a row of equal buttons inside a card. */
+export const RepairButton = (props) => (
+  <PillButton fills isSmall kind="tinted" {...props} />
+);

@@ -1,0 +1,67 @@
+import {
+  clickStrokes,
+  voiceInstrument,
+  voiceStrokes,
+} from '@unocho/core/audio';
+import { beatsBetween } from '@unocho/core/beats';
+import { isCounted } from '@unocho/core/counting';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { loadBank } from '../../playback';
+import { useProfile } from '../../stores/profile';
+
+// A run of presses on ±10 ms mixes the song once.
+const SETTLE_MS = 200;
+
+const strokesOf = async ({ beatMap, sound, language }, endMs) => {
+  const beats = beatsBetween(beatMap, 0, endMs).filter(isCounted);
+  if (sound === 'click') return clickStrokes(beats);
+  const bank = await loadBank([voiceInstrument(language)]);
+  return voiceStrokes(beats, { language, pattern: 'all' }, bank);
+};
+
+/**
+ * Keeps the count of `beatMap` mixed into the song as a `sound`: 'voice',
+ * 'click' or 'off'. Gives any `problem` with the mix, and `playFrom(ms)`, which
+ * waits for the mix, so that the dancer never judges the count before it.
+ */
+export const useCountSound = (song, player, beatMap, sound) => {
+  const language = useProfile((profile) => profile.locale);
+  const wanted = useMemo(
+    () => (sound === 'off' ? null : { beatMap, sound, language }),
+    [beatMap, sound, language],
+  );
+  const [count] = useDebounce(wanted, SETTLE_MS);
+  const [mixed, setMixed] = useState({ count: null });
+
+  const mix = useEffectEvent(async (signal) => {
+    if ((player.getState().source?.count ?? null) === count) return null;
+    const strokes = count && (await strokesOf(count, song.durationMs));
+    if (signal.aborted) return null;
+    signal.addEventListener('abort', player.cancelSwitch);
+    return player.switchTo({ song, ...(count && { strokes, count }) });
+  });
+  useEffect(() => {
+    const mixing = new AbortController();
+    const finish = (problem) =>
+      mixing.signal.aborted || setMixed({ count, problem });
+    mix(mixing.signal).then(finish, finish);
+    return () => mixing.abort();
+  }, [count]);
+
+  const [request, setRequest] = useState(null);
+  const served = useRef(null);
+  const isMixed = mixed.count === wanted;
+  useEffect(() => {
+    if (!isMixed || served.current === request) return;
+    served.current = request;
+    player.play();
+  }, [isMixed, request, player]);
+
+  const playFrom = (ms) => {
+    player.pause();
+    player.seek(ms);
+    setRequest({ ms });
+  };
+  return { problem: mixed.problem, playFrom };
+};
