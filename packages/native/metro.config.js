@@ -9,7 +9,7 @@ config.resolver.assetExts.push('md');
 // A module runs when it is first used, so launch pays only for Home. That puts
 // a `require` at every use of an import, which loops over a song cannot afford.
 const blockList = Object.fromEntries(
-  ['following', 'listening']
+  ['alignment', 'following', 'listening']
     .map((name) => join(__dirname, '../core', name))
     .flatMap((folder) =>
       readdirSync(folder).map((name) => [join(folder, name), true]),

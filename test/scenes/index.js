@@ -4,6 +4,7 @@ import { button, openApp, text } from '../support/app.js';
 import { counting } from './counting.js';
 import { learning } from './learning.js';
 import { mapping } from './mapping.js';
+import { sharing } from './sharing.js';
 import { shell } from './shell.js';
 import { songs } from './songs.js';
 import { training } from './training.js';
@@ -12,6 +13,7 @@ import { training } from './training.js';
 export const SCENES = {
   ...shell,
   ...songs,
+  ...sharing,
   ...mapping,
   ...counting,
   ...training,

@@ -1,6 +1,4 @@
-import { writeSharedMaps } from '@unocho/core/sharing';
 import { pickWith, text } from '../support/app.js';
-import { linkSong } from '../support/songs.js';
 import { AUDIO, LIBRARY, LINKED, ownSong, UNMAPPED, WORDY } from './content.js';
 
 const FREE = 'Cuatro de Más';
@@ -9,25 +7,13 @@ const PREMIUM = 'Campana de Medianoche';
 const openSong = (page, title) => text(page, title).first().click();
 
 export const songs = {
-  library: async ({ page, open, show, control, press, type, see }) => {
-    const importMaps = (bytes) =>
-      pickWith(control('sharing.import.action'), { name: 'maps.json', bytes });
+  library: async ({ page, open, show, type, see }) => {
     await open({ ...LIBRARY, path: '/library' });
     await text(page, PREMIUM).waitFor();
     await show('library');
     await type('songs.library.search', 'polka');
     await see('songs.library.noMatch.title');
     await show('library-no-match');
-    await press('songs.library.noMatch.action');
-    await importMaps('[]');
-    await see('sharing.import.failed');
-    await show('import-failed');
-    await press('common.close');
-    await importMaps(
-      writeSharedMaps([linkSong({ sections: [['coro', 2, 9]] })]),
-    );
-    await see('sharing.clash.title');
-    await show('import-clash');
   },
 
   'add a song': async ({ page, t, open, show, press, pick, type, see }) => {

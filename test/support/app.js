@@ -56,11 +56,16 @@ export const text = (page, words) =>
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
-/** Presses a control that opens the file picker, and picks a file. */
-export const pickWith = async (control, { name, bytes, mimeType = '' }) => {
-  const chooser = control.page().waitForEvent('filechooser');
+/** Presses a control that opens the file picker, and picks files. */
+export const pickWith = async (control, ...files) => {
+  const opening = control.page().waitForEvent('filechooser');
   await control.click();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType, buffer: Buffer.from(bytes) });
+  const chooser = await opening;
+  await chooser.setFiles(
+    files.map(({ name, bytes, mimeType = '' }) => ({
+      name,
+      mimeType,
+      buffer: Buffer.from(bytes),
+    })),
+  );
 };

@@ -16,6 +16,17 @@ const ID = /^[a-z0-9][a-z0-9-]{0,63}$/;
 const PATH_UNDER_MANIFEST = /^\w[\w.-]*(\/\w[\w.-]*)*$/;
 const AUDIO_EXTENSION = /\.(mp3|m4a|wav)$/;
 
+const PUBLISHED_FIELDS = [
+  'id',
+  'title',
+  'artist',
+  'dance',
+  'link',
+  'durationMs',
+  'beatMap',
+  'sections',
+];
+
 const DownloadSchema = v.object({
   url: v.pipe(
     v.string(),
@@ -38,7 +49,8 @@ const DownloadSchema = v.object({
 /** One song of a manifest. With no `download`, it plays in a music app only. */
 export const EntrySchema = v.pipe(
   v.object({
-    ...SharedSongSchema.entries,
+    // A published map is checked, and comes with its own audio.
+    ...v.pick(v.object(SharedSongSchema.entries), PUBLISHED_FIELDS).entries,
     id: v.pipe(
       v.string(),
       v.regex(ID, 'An id is up to 64 small letters, digits and hyphens'),

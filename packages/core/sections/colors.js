@@ -18,6 +18,10 @@ const SPARE_COLORS = [
   '#9a3412',
 ];
 
+export const isSectionColor = (color) =>
+  SPARE_COLORS.includes(color) ||
+  FIXED_COLORS.some(([, fixed]) => fixed === color);
+
 /**
  * Gives each section its `color`: one for each name, whatever its case and
  * accents. A name keeps the colour it has in `earlier`, so that an edit does

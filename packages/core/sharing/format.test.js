@@ -8,14 +8,20 @@ import * as v from 'valibot';
 import { positionAt } from '../beats/index.js';
 import { range } from '../numbers/index.js';
 import { Problem } from '../problems/index.js';
-import { mapStateOf, SongSchema } from '../songs/index.js';
+import {
+  checkForm,
+  mapOf,
+  mapStateOf,
+  SongFormSchema,
+  SongSchema,
+} from '../songs/index.js';
 import {
   MAX_SHARED_BYTES,
   readSharedMaps,
   sharedFileName,
+  songFromShared,
   writeSharedMaps,
 } from './index.js';
-import { songFromShared } from './sharedSong.js';
 
 const V1 = readFileSync(
   new URL('../../../test/fixtures/shared-map-v1.json', import.meta.url),
@@ -67,11 +73,68 @@ test('a version 1 file opens, in this version and every later one', () => {
   );
 });
 
-test('what is written reads back the same, with nothing of the device in it', () => {
-  const text = writeSharedMaps(
-    songsIn(V1).map((song) => ({ ...song, fileUri: 'songs/a.mp3' })),
+const [PLAIN] = songsIn(V1);
+const FULL = {
+  ...PLAIN,
+  fileUri: 'songs/a.mp3',
+  importedAs: 'Canción',
+  oneStatus: 'confirmed',
+  doubts: [{ kind: 'stop', startMs: 9000, endMs: 12_000 }],
+  tappedSpans: [{ startMs: 1200, endMs: 60_000 }],
+  signature: { startMs: -40, endMs: 332, rises: 'Az9_' },
+  sections: [{ ...PLAIN.sections[0], name: 'giro', color: '#0e7490' }],
+};
+
+test('the whole map travels, colours too, and nothing of the device', () => {
+  const text = writeSharedMaps([FULL]);
+  const [song] = songsIn(text);
+  song.sections[0].id = FULL.sections[0].id;
+  assert.deepEqual(mapOf(song), mapOf(FULL));
+  assert.equal(song.importedAs, FULL.importedAs);
+  assert.doesNotMatch(text, /mp3|createdAt|songId/);
+});
+
+// It ignores fields that it does not know, and refuses any later version.
+test('release 1.0 finds in a new file exactly what it wrote itself', () => {
+  const itsFields = [...V1.matchAll(/"(\w+)":/g)].map(([, field]) => field);
+  const { oneStatus, doubts, signature } = FULL;
+  const written = writeSharedMaps(
+    songsIn(V1).map((song) => ({ ...song, oneStatus, doubts, signature })),
   );
-  assert.deepEqual(JSON.parse(text), JSON.parse(V1));
+  const seen = JSON.stringify(JSON.parse(written), itsFields);
+  assert.deepEqual(JSON.parse(seen), JSON.parse(V1));
+});
+
+test('a backup opens whatever link or name release 1.0 let in', () => {
+  const link = new URL(`https://youtu.be/${'歌'.repeat(3900)}`).href;
+  const sections = [{ ...PLAIN.sections[0], name: '\x07' }];
+  const odd = { ...PLAIN, link, sections, title: '\x01', artist: '\x02' };
+  const [song] = songsIn(writeSharedMaps([v.parse(SongSchema, odd)]));
+  assert.deepEqual(
+    [song.link, song.title, song.artist, song.sections[0].name],
+    [link, '?', null, '?'],
+  );
+});
+
+test('a title of only invisible characters is refused when it is typed', () => {
+  const errorOf = (title) =>
+    checkForm(SongFormSchema, { title, dance: 'salsa' }).errors.title;
+  for (const title of ['\x01', '\u200b\u200e', '\u3164', '\ufe0f ']) {
+    assert.equal(errorOf(title), 'required');
+  }
+  assert.equal(errorOf('💃'), undefined);
+});
+
+test('a colour that is not one of ours is replaced', () => {
+  const [song] = songsIn(
+    withValue('songs.0.sections.0', {
+      name: 'giro',
+      startCount: 0,
+      endCount: 1,
+      color: '#ffffff',
+    }),
+  );
+  assert.equal(song.sections[0].color, '#6d28d9');
 });
 
 for (const [how, content] of Object.entries({
@@ -104,7 +167,12 @@ for (const [what, content, cause] of [
   ['a newer version', '{"format":"unocho-map","version":2}', 'newer'],
   ['a version in words', withValue('version', 'one'), 'noVersion'],
   ['5,001 songs', withValue('songs', range(5001)), 'tooMany'],
-  ['an id that is a path', withValue('songs.0.id', '../x'), 'song.id'],
+  ['an id that is a path', withValue('songs.0.id', '../x'), 'song.other'],
+  [
+    'a signature of the wrong length',
+    withValue('songs.0.signature', { ...FULL.signature, endMs: 0 }),
+    'song.other',
+  ],
   [
     'a script for a link',
     withValue('songs.0.link', 'javascript:alert(1)'),
@@ -148,8 +216,9 @@ test('a backup of 1,000 songs fits, with an anchor on every beat of six minutes'
     ...song.beatMap,
     anchors: range(1320).map((beat) => [beat, beat * 273]),
   };
+  const signature = { startMs: 0, endMs: 360_000, rises: 'A'.repeat(3876) };
   const backup = writeSharedMaps(
-    range(1000).map(() => ({ ...song, id: newId(), beatMap })),
+    range(1000).map(() => ({ ...song, id: newId(), beatMap, signature })),
   );
   assert.equal(read(backup).length, 1000);
 });

@@ -1,4 +1,6 @@
-export * from './merge.js';
+export { planImport } from './plan.js';
 export * from './read.js';
 export { MAX_SHARED_BYTES, SharedSongSchema } from './schema.js';
+export * from './settle.js';
+export { songFromShared } from './sharedSong.js';
 export * from './write.js';

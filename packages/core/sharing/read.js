@@ -11,7 +11,17 @@ import {
 
 const VersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
-/** The songs in a shared file, all sound, or else a Problem naming the cause. */
+const EXPLAINED_FIELDS = [
+  'title',
+  'artist',
+  'dance',
+  'link',
+  'durationMs',
+  'beatMap',
+  'sections',
+];
+
+/** The songs in a shared file, all valid, or else a Problem naming the cause. */
 export const readSharedMaps = ({ name, bytes }) => {
   const refusal = (reason, details) =>
     new Problem(`sharing.problems.${reason}`, { name, ...details });
@@ -46,6 +56,12 @@ export const readSharedMaps = ({ name, bytes }) => {
     if (success) return output;
     // What is not a song at all has no title either.
     const field = issues[0].path?.[0].key ?? 'title';
-    throw refusal(`song.${field}`, { number: index + 1 });
+    const cause = EXPLAINED_FIELDS.includes(field) ? field : 'other';
+    throw refusal(`song.${cause}`, { number: index + 1, field });
   });
 };
+
+/** Whether a file of unknown kind is meant as shared maps, valid or not. */
+export const looksLikeSharedMaps = ({ name, bytes }) =>
+  /\.json$/i.test(name) ||
+  new TextDecoder().decode(bytes.subarray(0, 100)).trim().startsWith('{');

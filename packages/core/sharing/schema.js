@@ -1,8 +1,14 @@
 import * as v from 'valibot';
 import { BeatMapSchema } from '../beats/index.js';
-import { inSongOrder, MAX_SECTIONS, overlapsIn } from '../sections/index.js';
+import {
+  inSongOrder,
+  isSectionColor,
+  MAX_SECTIONS,
+  overlapsIn,
+} from '../sections/index.js';
 import {
   DurationSchema,
+  MapSchema,
   MAX_LINK_TEXT_LENGTH,
   MEGABYTE,
   SectionSchema,
@@ -14,17 +20,29 @@ export const VERSION = 1;
 export const MAX_SHARED_BYTES = 32 * MEGABYTE;
 export const MAX_SHARED_SONGS = 5000;
 const MAX_RESTARTS = 2000;
+// Release 1.0 measured a link as pasted, and encoding makes a letter up to nine.
+const MAX_LINK_LENGTH = 9 * MAX_LINK_TEXT_LENGTH;
 
 /** Pasted text brings line breaks, tabs and no-break spaces along. */
 export const onOneLine = (text) =>
   text && text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
+/** A name that is only control characters must not cost a backup its songs. */
+export const asName = (text) => onOneLine(text) || '?';
+
 const lineOf = (schema) => v.pipe(v.string(), v.transform(onOneLine), schema);
+// Release 1.0 wrote such a name as an empty one.
+const nameOf = (schema) =>
+  v.pipe(
+    v.string(),
+    v.transform((text) => text || asName(text)),
+    lineOf(schema),
+  );
 
 const LinkSchema = v.pipe(
   v.string(),
   v.trim(),
-  v.maxLength(MAX_LINK_TEXT_LENGTH),
+  v.maxLength(MAX_LINK_LENGTH),
   v.url(),
   v.transform((link) => new URL(link).href),
   v.startsWith('https://'),
@@ -32,8 +50,10 @@ const LinkSchema = v.pipe(
 
 const SharedSectionSchema = v.pipe(
   v.object({
-    name: lineOf(SectionSchema.entries.name),
+    name: nameOf(SectionSchema.entries.name),
     ...v.pick(SectionSchema, ['startCount', 'endCount']).entries,
+    // Any other colour might not be readable.
+    color: v.fallback(v.optional(v.custom(isSectionColor)), undefined),
   }),
   v.check(({ startCount, endCount }) => startCount < endCount),
 );
@@ -44,11 +64,13 @@ const { title, artist, dance } = SongDetailsSchema.entries;
 export const SharedSongSchema = v.pipe(
   v.object({
     id: v.nullish(v.pipe(v.string(), v.uuid(), v.toLowerCase()), null),
-    title: lineOf(title),
+    importedAs: v.nullish(lineOf(title), null),
+    title: nameOf(title),
     artist: v.nullish(lineOf(artist), null),
     dance,
     link: v.nullish(LinkSchema, null),
     durationMs: v.nullish(DurationSchema, null),
+    ...MapSchema.entries,
     beatMap: v.nullish(
       v.pipe(
         BeatMapSchema,

@@ -1,40 +1,39 @@
 import * as v from 'valibot';
 import { colorSections } from '../sections/index.js';
-import { createSong, withBeatMap, withSections } from '../songs/index.js';
-import { onOneLine } from './schema.js';
+import { createSong, mapOf, withMap } from '../songs/index.js';
+import { asName, onOneLine } from './schema.js';
 
 const UuidSchema = v.pipe(v.string(), v.uuid());
 
-/** What leaves the device, field by field, so that nothing else ever does. */
-export const sharedPartOf = ({ beatMap, ...song }) => ({
+/** What leaves the device: these details and the map, and nothing else. */
+export const sharedPartOf = (song) => ({
   id: v.is(UuidSchema, song.id) ? song.id : null,
-  title: onOneLine(song.title),
-  artist: onOneLine(song.artist),
+  importedAs: song.importedAs,
+  title: asName(song.title),
+  artist: onOneLine(song.artist) || null,
   dance: song.dance,
   link: song.link,
   durationMs: song.durationMs,
-  beatMap: beatMap && {
-    bpm: beatMap.bpm,
-    anchors: beatMap.anchors,
-    restarts: beatMap.restarts,
-  },
-  sections: song.sections.map(({ name, startCount, endCount }) => ({
-    name: onOneLine(name),
+  ...mapOf(song),
+  sections: song.sections.map(({ name, startCount, endCount, color }) => ({
+    name: asName(name),
     startCount,
     endCount,
+    color,
   })),
 });
 
 /** A shared song as an own song. Without a link, it waits for its audio. */
-export const songFromShared = ({ id, beatMap, sections, ...fields }, newId) => {
+export const songFromShared = (shared, newId) => {
   const song = createSong({
-    id: id ?? newId(),
-    source: fields.link ? 'link' : 'file',
-    ...fields,
+    ...shared,
+    id: shared.id ?? newId(),
+    source: shared.link ? 'link' : 'file',
   });
-  if (!beatMap) return song;
-  return withSections(
-    withBeatMap(song, beatMap),
-    colorSections(sections.map((section) => ({ id: newId(), ...section }))),
-  );
+  const sections = shared.sections.map((each) => ({ id: newId(), ...each }));
+  const colored = sections.filter(({ color }) => color);
+  return withMap(song, {
+    ...mapOf(shared),
+    sections: colorSections(sections, colored),
+  });
 };

@@ -1,15 +1,20 @@
 import * as v from 'valibot';
 import { Problem } from '../problems/index.js';
 import {
-  isMp4,
-  isMp4CutOff,
   isRf64,
   mp3DurationMs,
   withoutLeadingJunk,
   withTrueWavLength,
 } from './containers.js';
+import { DurationSchema } from './fields.js';
 import { MEGABYTE } from './fileSize.js';
-import { DurationSchema, MAX_TITLE_LENGTH } from './fields.js';
+import {
+  fragmentedDurationMs,
+  hasMovingPicture,
+  isMp4,
+  isMp4CutOff,
+} from './mp4.js';
+import { detailsOf } from './tags.js';
 
 export const MAX_AUDIO_BYTES = 50 * MEGABYTE;
 
@@ -21,28 +26,27 @@ const extensionOf = (bytes, { container, codec = '' }) => {
   return isMp4(bytes) ? 'm4a' : null;
 };
 
-const tidy = (text = '') =>
-  [...text.normalize('NFC').replace(/\s+/g, ' ').trim()]
-    .slice(0, MAX_TITLE_LENGTH)
-    .join('');
-
-// "03 - Orquesta - Son_del_Puerto.mp3", but "20 años.mp3" keeps its number.
-const detailsInName = (fileName) => {
-  const [first, ...rest] = fileName
-    .replace(/\.\w{2,4}$/, '')
-    .replaceAll('_', ' ')
-    .replace(/^(0\d[\s.-]+|\d{1,2}\s*[.-]\s+)(?=\S)/, '')
-    .split(/ [-–] /);
-  return rest.length
-    ? { artist: first, title: rest.join(' - ') }
-    : { title: first };
+// The tag reader's names for what people know by others.
+const EVERYDAY_NAMES = {
+  'EBML/webm': 'WebM',
+  'EBML/matroska': 'Matroska',
+  'ASF/audio': 'Windows Media',
+  MPEG: 'mp2',
+  'MPEG-4/AAC': 'AAC',
+  ALAC: 'Apple Lossless (ALAC)',
 };
 
-// ID3 splits "A / B" into two artists; a wav's own tag keeps them together.
-const artistIn = ({ common: { artist }, native }) =>
-  native.exif?.find(
-    ({ id, value }) => id === 'IART' && value.startsWith(artist),
-  )?.value ?? artist;
+const everydayName = (name) =>
+  EVERYDAY_NAMES[name] ?? name.replace(/[<>]/g, '');
+
+const refusalOf = (name, reason, details, cause) =>
+  new Problem(`songs.problems.file.${reason}`, { name, ...details }, { cause });
+
+const durationOf = (bytes, extension, format) => {
+  if (extension === 'mp3') return Math.round(mp3DurationMs(bytes));
+  const fragmentedMs = extension === 'm4a' ? fragmentedDurationMs(bytes) : null;
+  return Math.ceil(fragmentedMs ?? format.duration * 1000);
+};
 
 const readTags = async (bytes, parseBuffer) => {
   // Voice recorders give their m4a a brand that would be taken for a video's.
@@ -62,12 +66,7 @@ const readTags = async (bytes, parseBuffer) => {
  * `bytes` that it gives are the ones to store: mended, where they had to be.
  */
 export const inspectAudio = async ({ name, bytes: picked }) => {
-  const refusal = (reason, details, cause) =>
-    new Problem(
-      `songs.problems.file.${reason}`,
-      { name, ...details },
-      { cause },
-    );
+  const refusal = (...cause) => refusalOf(name, ...cause);
   if (!picked.length) throw refusal('empty');
   if (isMp4(picked) && isMp4CutOff(picked)) throw refusal('cutOff');
   if (isRf64(picked)) throw refusal('unsupported', { format: 'RF64' });
@@ -80,23 +79,23 @@ export const inspectAudio = async ({ name, bytes: picked }) => {
     },
   );
   const { bytes, format } = tags;
-  if (format.hasVideo) throw refusal('video');
+  if (isMp4(bytes) ? hasMovingPicture(bytes) : format.hasVideo)
+    throw refusal('video');
   if (!format.container) throw refusal('notAudio');
+  if (format.container.startsWith('ADTS')) throw refusal('bareAac');
   const extension = extensionOf(bytes, format);
-  if (!extension) throw refusal('unsupported', { format: format.container });
-  const durationMs =
-    extension === 'mp3'
-      ? Math.round(mp3DurationMs(bytes))
-      : Math.ceil(format.duration * 1000);
+  if (!extension) {
+    throw refusal('unsupported', { format: everydayName(format.container) });
+  }
+  const durationMs = durationOf(bytes, extension, format);
   if (!v.is(DurationSchema, durationMs)) throw refusal('notAudio');
 
-  const named = detailsInName(name);
-  return {
-    bytes,
-    extension,
-    codec: format.codec,
-    durationMs,
-    title: tidy(tags.common.title) || tidy(named.title),
-    artist: tidy(artistIn(tags)) || tidy(named.artist),
-  };
+  const { codec } = format;
+  return { bytes, extension, codec, durationMs, ...detailsOf(name, tags) };
 };
+
+/** The Problem to give for inspected audio that this device's player refuses. */
+export const unplayable = ({ name, extension, codec = extension }) =>
+  extension === 'wav'
+    ? refusalOf(name, 'compressedWav')
+    : refusalOf(name, 'unplayable', { codec: everydayName(codec) });

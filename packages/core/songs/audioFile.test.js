@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { encodeWav } from '../audio/index.js';
 import { Problem } from '../problems/index.js';
-import { inspectAudio } from './audioFile.js';
+import { inspectAudio, unplayable } from './audioFile.js';
 
 const join = (...parts) =>
   new Uint8Array(
@@ -83,4 +83,50 @@ test('any damage to the start of a file leaves it usable, or is explained', () =
     seed: 8,
     numRuns: 1000,
   });
+});
+
+const littleEndian = (number) => Buffer.from(new Uint32Array([number]).buffer);
+const chunk = (word, ...parts) => {
+  const content = join(...parts);
+  return join(
+    word,
+    littleEndian(content.length),
+    content,
+    '\0'.repeat(content.length % 2),
+  );
+};
+
+test('a wav’s own tags keep their accents, and unreadable ones give way to its name', async () => {
+  const tagged = (encoding) =>
+    inspect(
+      WAV.subarray(0, 4),
+      littleEndian(WAV.length + 200),
+      WAV.subarray(8, 36),
+      chunk('LIST', 'adtl'),
+      chunk(
+        'LIST',
+        'INFO',
+        chunk('IART', Buffer.from('Peña\0', encoding)),
+        chunk('INAM', Buffer.from('Canción\0', encoding)),
+      ),
+      WAV.subarray(36),
+    );
+  const { title, artist } = await tagged('utf8');
+  assert.deepEqual([title, artist], ['Canción', 'Peña']);
+  assert.equal((await tagged('latin1')).title, 'song');
+});
+
+test('formats are refused in everyday words', async () => {
+  const adtsFrame = '\xff\xf1\x50\x40\x10\x1f\xfc'.padEnd(128, '\0');
+  await assert.rejects(inspect(adtsFrame.repeat(50)), {
+    code: 'songs.problems.file.bareAac',
+  });
+  const webm = '\x1a\x45\xdf\xa3\x87\x42\x82\x84webm\x18\x53\x80\x67\x80';
+  await assert.rejects(inspect(webm), {
+    details: { name: 'song.mp3', format: 'WebM' },
+  });
+  assert.equal(
+    unplayable({ extension: 'wav', codec: 'non-PCM (17)' }).code,
+    'songs.problems.file.compressedWav',
+  );
 });

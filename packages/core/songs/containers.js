@@ -24,20 +24,6 @@ export const withoutLeadingJunk = (bytes) => {
 /** A wav's form for very long recordings, which the tag reader does not know. */
 export const isRf64 = (bytes) => /^(RF|BW)64$/.test(wordAt(bytes, 0));
 
-export const isMp4 = (bytes) => wordAt(bytes, 4) === 'ftyp';
-
-/** Whether an MPEG-4 file ends inside its sound or its index. */
-export const isMp4CutOff = (bytes) => {
-  const view = viewOf(bytes);
-  for (let at = 0, size = 8; size >= 8 && at + 16 <= bytes.length; at += size) {
-    size = view.getUint32(at);
-    if (size === 1) size = view.getUint32(at + 12);
-    if (at + size > bytes.length)
-      return /mdat|moov/.test(wordAt(bytes, at + 4));
-  }
-  return false;
-};
-
 const isChunkOrTag = (bytes, at) =>
   /^(ID3|TAG|APET)/.test(wordAt(bytes, at)) ||
   (/^[\w ]{4}$/.test(wordAt(bytes, at)) &&
@@ -59,4 +45,23 @@ export const withTrueWavLength = (bytes) => {
   viewOf(mended).setUint32(4, bytes.length - 8, true);
   viewOf(mended).setUint32(at + 4, bytes.length - at - 8, true);
   return mended;
+};
+
+// A wav and a list inside it both hold their chunks after 12 bytes.
+const chunksNamed = (bytes, word) => {
+  const chunks = [];
+  for (let rest = bytes, at; (at = findWavChunk(rest, word)) !== null;) {
+    const end = wavChunkEnd(rest, at);
+    chunks.push(rest.subarray(at, end));
+    rest = rest.subarray(end + (end % 2) - 12);
+  }
+  return chunks;
+};
+
+/** One of a wav's own tags, such as INAM, read as UTF-8. */
+export const wavTagOf = (bytes, id) => {
+  const [tag] = chunksNamed(bytes, 'LIST').flatMap((list) =>
+    chunksNamed(list, id),
+  );
+  return tag && new TextDecoder().decode(tag.subarray(8)).split('\0')[0];
 };

@@ -24,27 +24,44 @@ const textUpTo = (length) =>
     ),
   );
 
-export const SectionNameSchema = v.pipe(
-  textUpTo(MAX_SECTION_NAME_LENGTH),
-  v.nonEmpty('required'),
+const requiredTextUpTo = (length) =>
+  v.pipe(textUpTo(length), v.nonEmpty('required'));
+
+// Only what is typed must show. Stored names from before this rule still open.
+const visible = (schema) =>
+  v.pipe(
+    schema,
+    v.regex(
+      /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u,
+      'required',
+    ),
+  );
+
+export const SectionNameSchema = visible(
+  requiredTextUpTo(MAX_SECTION_NAME_LENGTH),
 );
 
 export const SectionSchema = v.object({
   id: v.string(),
   songId: v.string(),
-  name: SectionNameSchema,
+  name: requiredTextUpTo(MAX_SECTION_NAME_LENGTH),
   startCount: EightSchema,
   endCount: EightSchema,
   color: v.pipe(v.string(), v.hexColor(), v.length(7)),
 });
 
 export const SongDetailsSchema = v.object({
-  title: v.pipe(textUpTo(MAX_TITLE_LENGTH), v.nonEmpty('required')),
+  title: requiredTextUpTo(MAX_TITLE_LENGTH),
   artist: v.pipe(
     v.nullish(textUpTo(MAX_TITLE_LENGTH), null),
     v.transform((artist) => artist || null),
   ),
   dance: v.picklist(DANCES),
+});
+
+export const SongFormSchema = v.object({
+  ...SongDetailsSchema.entries,
+  title: visible(SongDetailsSchema.entries.title),
 });
 
 export const DurationSchema = v.pipe(

@@ -14,6 +14,8 @@ export const SongSchema = v.object({
   firstBeatMs: v.nullable(v.pipe(v.number(), v.integer())),
   beatsPerCount: v.literal(1),
   ...v.required(MapSchema, ['beatMap', 'sections']).entries,
+  // The id, or else the title, of the shared song that this one was made from.
+  importedAs: v.nullish(v.string(), null),
   downloaded: v.boolean(),
   premium: v.boolean(),
   createdAt: v.pipe(v.string(), v.isoTimestamp()),

@@ -15,15 +15,18 @@ export const createSong = (fields) => ({
   firstBeatMs: null,
   beatsPerCount: 1,
   ...emptyMap(),
+  importedAs: null,
   downloaded: Boolean(fields.fileUri),
   premium: false,
   createdAt: new Date().toISOString(),
   ...fields,
 });
 
+/** The song with new beats. Its signature was of the audio under the old ones. */
 export const withBeatMap = (song, beatMap) => ({
   ...song,
   beatMap,
+  signature: null,
   bpm: beatMap.bpm,
   firstBeatMs: Math.round(timeOfBeat(beatMap, 0)),
 });
@@ -38,7 +41,11 @@ export const withSections = (song, sections) => ({
 /** The song with another whole map, such as `mapOf` gives, in place of its own. */
 export const withMap = (song, map) =>
   withSections(
-    withBeatMap({ ...song, ...emptyMap(), ...map }, map.beatMap),
+    {
+      ...(map.beatMap ? withBeatMap(song, map.beatMap) : song),
+      ...emptyMap(),
+      ...map,
+    },
     map.sections ?? [],
   );
 
@@ -54,6 +61,10 @@ export const mapStateOf = ({ beatMap, sections }) => {
 };
 
 export const isOwnSong = ({ source }) => source !== 'catalogue';
+
+/** Whether a song came from a shared map, and has neither audio nor a link yet. */
+export const needsAudio = ({ source, fileUri }) =>
+  source === 'file' && !fileUri;
 
 export const sectionSpan = ({ beatMap }, { startCount, endCount }) => ({
   startMs: timeOfEight(beatMap, startCount),

@@ -32,7 +32,12 @@ test('a new map replaces every field of the old one', () => {
 
 test('maps differ by their doubts, but not by a signature', () => {
   assert.ok(!haveSameMap(mapped(), mapped({ doubts: [stop(0, 1000)] })));
-  assert.ok(haveSameMap(mapped(), mapped({ signature: 'AAAA' })));
+  assert.ok(
+    haveSameMap(
+      mapped(),
+      mapped({ signature: { startMs: 0, endMs: 93, rises: 'A' } }),
+    ),
+  );
 });
 
 test('a count is trusted between its doubts, once its 1 is vouched for', () => {

@@ -2,25 +2,44 @@ import { checkFileSize } from '@unocho/core/songs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { openPicked } from './picked';
 
-/** Resolves to the chosen file's `{ name, bytes }`, or null if none was. */
-export const pickFile = async ({ types, maxBytes }) => {
+/** Opens the system's picker, and resolves to its assets: none if it was closed. */
+export const pickAssets = async ({ types, multiple = false }) => {
   const { assets } = await getDocumentAsync({
     type: types,
+    multiple,
     base64: false,
     // Android would copy a whole film on its UI thread, and iOS leave a copy behind.
     copyToCacheDirectory: false,
   });
-  if (!assets?.length) return null;
-  const { name } = assets[0];
+  return assets ?? [];
+};
 
-  const file = openPicked(assets[0]);
+/**
+ * Runs `work(files)`, and then lets go of the assets. A file's `read(maxBytes)`
+ * resolves to `{ name, bytes }`, so that only one need be in memory at a time.
+ */
+export const withFiles = async (assets, work) => {
+  const opened = assets.map(openPicked);
+  const files = assets.map(({ name }, index) => ({
+    name,
+    read: async (maxBytes) => {
+      checkFileSize(name, opened[index].size, maxBytes);
+      const bytes = await opened[index].bytes();
+      // A cloud drive need not know the size of a file before it is read.
+      checkFileSize(name, bytes.length, maxBytes);
+      return { name, bytes };
+    },
+  }));
   try {
-    checkFileSize(name, file.size, maxBytes);
-    const bytes = await file.bytes();
-    // A cloud drive need not know the size of a file before it is read.
-    checkFileSize(name, bytes.length, maxBytes);
-    return { name, bytes };
+    return await work(files);
   } finally {
-    file.close();
+    opened.forEach((file) => file.close());
   }
 };
+
+/** Resolves to the chosen file's `{ name, bytes }`, or null if none was. */
+export const pickFile = async ({ types, maxBytes }) =>
+  withFiles(
+    await pickAssets({ types }),
+    ([file]) => file?.read(maxBytes) ?? null,
+  );

@@ -3,6 +3,7 @@ import { haveSameMap } from '@unocho/core/songs';
 import { useState } from 'react';
 import { afterPaint } from '../device/afterPaint';
 import { confirm } from '../stores/dialogs';
+import { signSong } from '../stores/sharing/sound';
 import { ownSongById, saveSong } from '../stores/songs';
 import { useTranslator } from './useTranslator';
 
@@ -13,7 +14,9 @@ import { useTranslator } from './useTranslator';
  */
 export const useSaveMap = (song) => {
   const t = useTranslator();
-  const [opened] = useState(song);
+  const [opened, setOpened] = useState(song);
+  // New audio moves the map, which is nobody else's work.
+  if (song.fileUri !== opened.fileUri) setOpened(song);
   const mayReplace = (stored) =>
     haveSameMap(stored, opened) ||
     confirm({
@@ -27,7 +30,10 @@ export const useSaveMap = (song) => {
     await afterPaint();
     const stored = ownSongById(song.id);
     if (!stored) return false;
-    if (await saveSong(withEdits(stored))) return true;
+    if (await saveSong(withEdits(stored))) {
+      signSong(song.id);
+      return true;
+    }
     // Left in the store, the edits would be written later, even after Discard.
     await saveSong(stored);
     throw new Problem('marker.notSaved');

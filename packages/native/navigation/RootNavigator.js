@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { SharingSheet } from '../components/MapSharing/SharingSheet';
 import { setPageLanguage } from '../device/page';
 import { useTheme } from '../hooks/useTheme';
 import { useLocale } from '../hooks/useTranslator';
@@ -54,6 +55,7 @@ export const RootNavigator = ({ startsAtHome, onReady }) => {
           </Stack.Group>
         )}
       </Stack.Navigator>
+      <SharingSheet />
     </NavigationContainer>
   );
 };

@@ -1,9 +1,11 @@
 import { AddSongScreen } from '../screens/AddSong/AddSongScreen';
 import { BeatMarkerScreen } from '../screens/BeatMarker/BeatMarkerScreen';
 import { CalibrationDialog } from '../screens/Calibration/CalibrationDialog';
+import { ChangeLinkDialog } from '../screens/ChangeLinkDialog';
 import { CountAlongScreen } from '../screens/CountAlong/CountAlongScreen';
 import { EditSongDialog } from '../screens/EditSongDialog';
 import { LessonScreen } from '../screens/Lesson/LessonScreen';
+import { ShareSongsDialog } from '../screens/Library/ShareSongsDialog';
 import { MapEditorScreen } from '../screens/MapEditor/MapEditorScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { SongDetailScreen } from '../screens/SongDetail/SongDetailScreen';
@@ -31,6 +33,8 @@ export const PAGES = {
 
 export const DIALOGS = {
   EditSong: { path: 'songs/:songId/details', screen: () => EditSongDialog },
+  ChangeLink: { path: 'songs/:songId/link', screen: () => ChangeLinkDialog },
+  ShareSongs: { path: 'class-set', screen: () => ShareSongsDialog },
   Calibration: { path: 'calibration', screen: () => CalibrationDialog },
   Store: { path: 'store', screen: () => StoreDialog },
 };

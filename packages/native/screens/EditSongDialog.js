@@ -1,4 +1,4 @@
-import { checkForm, SongDetailsSchema } from '@unocho/core/songs';
+import { checkForm, SongFormSchema } from '@unocho/core/songs';
 import { useState } from 'react';
 import { PillButton } from '../components/PillButton';
 import { Screen } from '../components/Screen';
@@ -14,7 +14,7 @@ const EditSong = ({ song, navigation }) => {
   const t = useTranslator();
   const [changes, setChanges] = useState(null);
   const details = { ...song, ...changes };
-  const { values, errors } = checkForm(SongDetailsSchema, details);
+  const { values, errors } = checkForm(SongFormSchema, details);
   const allowLeaving = useLeaveGuard(changes !== null);
   const save = useAction(async () => {
     await afterPaint();

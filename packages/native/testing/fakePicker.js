@@ -3,7 +3,7 @@ import { disk } from './fakeFileSystem';
 
 // Stands in for expo-document-picker.
 
-let offered = null;
+let offered = [];
 
 /**
  * Makes the picker answer with a file the next time it opens, and gives the
@@ -17,14 +17,11 @@ export const offerFile = ({ bytes, ...described }) => {
   });
   const content = Buffer.from(bytes);
   disk.files.set(uri, { content, isSizeUnknown: !described.size });
-  offered = { ...described, uri };
+  offered.push({ ...described, uri });
   return uri;
 };
 
-export const getDocumentAsync = async ({ copyToCacheDirectory = true }) => {
-  if (!offered) return { canceled: true, assets: null };
-  const asset = offered;
-  offered = null;
+const handOver = (asset, copyToCacheDirectory) => {
   const copyTo = (path) => {
     const { content } = disk.files.get(asset.uri);
     asset.uri = `${disk.container}/${path}`;
@@ -33,5 +30,18 @@ export const getDocumentAsync = async ({ copyToCacheDirectory = true }) => {
   if (Platform.OS === 'ios')
     copyTo(`tmp/Inbox/${encodeURIComponent(asset.name)}`);
   if (copyToCacheDirectory) copyTo('Caches/DocumentPicker/copy');
-  return { canceled: false, assets: [asset] };
+  return asset;
+};
+
+export const getDocumentAsync = async ({
+  multiple,
+  copyToCacheDirectory = true,
+}) => {
+  const assets = offered
+    .slice(multiple ? 0 : -1)
+    .map((asset) => handOver(asset, copyToCacheDirectory));
+  offered = [];
+  return assets.length
+    ? { canceled: false, assets }
+    : { canceled: true, assets: null };
 };

@@ -3,11 +3,11 @@ import { joinFacts } from '@unocho/core/songs';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
 import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { Column } from '../Layout';
 import { SectionBands } from '../song/SectionBands';
 
 /** A map at a glance, of an own song or of one still in a shared file. */
-export const MapSummary = ({ title, song }) => {
+export const MapSummary = ({ title, song, isBrief }) => {
   const t = useTranslator();
   const { dance, exactTempo } = useSongFacts({
     ...song,
@@ -20,11 +20,11 @@ export const MapSummary = ({ title, song }) => {
     ...song.sections[index],
   }));
   return (
-    <Card gap={0}>
-      <AppText variant="strong" numberOfLines={2}>
+    <Column gap={0}>
+      <AppText variant="strong" numberOfLines={isBrief ? 1 : 2}>
         {title}
       </AppText>
-      <AppText variant="note" tone="note" numberOfLines={2}>
+      <AppText variant="note" tone="note" numberOfLines={isBrief ? 1 : 2}>
         {joinFacts(
           dance,
           exactTempo,
@@ -39,6 +39,6 @@ export const MapSummary = ({ title, song }) => {
           style={{ marginTop: 8 }}
         />
       )}
-    </Card>
+    </Column>
   );
 };

@@ -3,8 +3,9 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useTranslator } from '../../hooks/useTranslator';
-import { shareMaps } from '../../stores/sharedMaps';
+import { shareMaps } from '../../stores/sharing/shareMaps';
 import { AppText } from '../AppText';
+import { Card } from '../Card';
 import { HeaderAction } from '../IconButton';
 import { ProblemNotice } from '../Notice';
 import { PillButton } from '../PillButton';
@@ -14,12 +15,13 @@ import { MapSummary } from './MapSummary';
 const ShareSheet = ({ song, onClose }) => {
   const t = useTranslator();
   const share = useAction(async () => {
-    await shareMaps([song], song.title);
-    onClose();
+    if (await shareMaps([song], song.title)) onClose();
   });
   return (
     <Sheet title={t('sharing.share.title')} onClose={onClose}>
-      <MapSummary title={song.title} song={song} />
+      <Card>
+        <MapSummary title={song.title} song={song} />
+      </Card>
       <AppText variant="note" tone="note">
         {t(song.link ? 'sharing.share.link' : 'sharing.share.file')}
       </AppText>

@@ -1,3 +1,2 @@
-export { ExportMapsRow } from './ExportMapsRow';
-export { ImportMapsAction } from './ImportMapsAction';
+export { ExportMapsRow, ImportMapsRow } from './SettingsRows';
 export { ShareMapAction } from './ShareMapAction';

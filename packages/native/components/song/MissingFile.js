@@ -1,44 +1,29 @@
-import { formatTime, isOwnSong, mayBeAnotherEdit } from '@unocho/core/songs';
+import { useNavigation } from '@react-navigation/native';
+import { isOwnSong } from '@unocho/core/songs';
 import { useAction } from '../../hooks/useAction';
+import { useSong } from '../../hooks/useSong';
 import { useTranslator } from '../../hooks/useTranslator';
-import { confirm, showMessage } from '../../stores/dialogs';
-import { chooseAudio, replaceAudio } from '../../stores/ownSongs';
+import { changeAudio } from '../../stores/sharing/changeSource';
 import { Notice, ProblemNotice } from '../Notice';
 import { MissingDownload } from './DownloadNotice';
 
 /** Offers to give an own song its audio, keeping the map. */
 const Reimport = ({ song }) => {
   const t = useTranslator();
-  const reimport = useAction(async () => {
-    const audio = await chooseAudio();
-    if (!audio) return;
-    const isWanted =
-      !mayBeAnotherEdit(song, audio) ||
-      (await confirm({
-        title: t('songs.missing.otherEdit.title'),
-        text: t('songs.missing.otherEdit.text', {
-          mapped: formatTime(song.durationMs),
-          chosen: formatTime(audio.durationMs),
-        }),
-        confirmLabel: t('songs.missing.otherEdit.use'),
-      }));
-    if (!isWanted) return;
-    await replaceAudio(song.id, audio);
-    showMessage(t('songs.missing.restored'));
-  });
+  const navigation = useNavigation();
+  const reimport = useAction(() => changeAudio(song, navigation));
+  // A round may still hold the song as it was before.
+  if (useSong(song.id)?.fileUri !== song.fileUri) return null;
   const cause = song.fileUri ? 'lost' : 'shared';
   return (
-    <>
-      <Notice
-        kind="warning"
-        text={t(`songs.missing.${cause}.text`)}
-        action={{
-          label: t(`songs.missing.${cause}.action`),
-          onPress: reimport.run,
-        }}
-      />
-      <ProblemNotice error={reimport.error} />
-    </>
+    <Notice
+      kind="warning"
+      text={t(`songs.missing.${cause}.text`)}
+      action={{
+        label: t(`songs.missing.${cause}.action`),
+        onPress: reimport.run,
+      }}
+    />
   );
 };
 

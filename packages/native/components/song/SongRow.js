@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { joinFacts, mapStateOf } from '@unocho/core/songs';
+import { joinFacts, mapStateOf, needsAudio } from '@unocho/core/songs';
 import { StyleSheet, View } from 'react-native';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
+import { AppText } from '../AppText';
 import { DanceBadge } from '../Badge';
 import { ListRow } from '../ListRow';
 import { PillButton } from '../PillButton';
 import { SectionStrip } from './SectionStrip';
 
 const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap' },
   strip: { height: 4, marginTop: 6, borderRadius: 2 },
   greyed: { opacity: 0.4, filter: 'grayscale(1)' },
 });
@@ -20,7 +22,9 @@ export const SongRow = ({ song, isGreyed, children, ...props }) => {
   const state = mapStateOf(song);
   const open = (screen) => () =>
     navigation.navigate(screen, { songId: song.id });
-  const note = joinFacts(
+  const origin = song.artist ?? (state === 'unmapped' ? null : service);
+  const isWaiting = needsAudio(song);
+  const facts = joinFacts(
     dance,
     tempo,
     state === 'beatsMarked' && t('songs.state.beatsMarked'),
@@ -35,10 +39,10 @@ export const SongRow = ({ song, isGreyed, children, ...props }) => {
       }
       tone={isGreyed ? 'note' : 'text'}
       title={song.title}
-      note={joinFacts(song.artist ?? (state !== 'unmapped' && service), note)}
       onPress={open('SongDetail')}
       control={
-        state === 'unmapped' && (
+        state === 'unmapped' &&
+        !isWaiting && (
           <PillButton
             isSmall
             kind="tinted"
@@ -48,6 +52,22 @@ export const SongRow = ({ song, isGreyed, children, ...props }) => {
         )
       }
       {...props}>
+      <View style={styles.facts}>
+        {origin && (
+          // A text of its own, so that a long artist cannot push the facts out.
+          <AppText variant="note" tone="note" numberOfLines={1}>
+            {`${origin} ·\u00a0`}
+          </AppText>
+        )}
+        <AppText variant="note" tone="note">
+          {facts}
+        </AppText>
+      </View>
+      {isWaiting && (
+        <AppText variant="label" tone="warning">
+          {t('songs.state.needsAudio')}
+        </AppText>
+      )}
       {children}
       {state === 'mapped' && (
         <SectionStrip

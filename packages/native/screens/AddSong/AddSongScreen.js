@@ -1,5 +1,3 @@
-import { describeError } from '@unocho/core/problems';
-import { serviceOf } from '@unocho/core/songs';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useRef, useState } from 'react';
 import { AppText } from '../../components/AppText';
@@ -8,8 +6,8 @@ import { Row } from '../../components/Layout';
 import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
+import { LinkField } from '../../components/song/LinkField';
 import { SongDetailsFields } from '../../components/song/SongDetailsFields';
-import { TextField } from '../../components/TextField';
 import { afterPaint } from '../../device/afterPaint';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -19,10 +17,10 @@ import { AudioField } from './AudioField';
 import { SourcePicker } from './SourcePicker';
 import { useSongForm } from './useSongForm';
 
-export const AddSongScreen = ({ navigation }) => {
+export const AddSongScreen = ({ navigation, route }) => {
   const t = useTranslator();
   const scrollRef = useRef();
-  const { input, change, choice, ...form } = useSongForm();
+  const { input, change, choice, ...form } = useSongForm(route.params?.link);
   const [hasTriedToSave, setTriedToSave] = useState(false);
   const errors = hasTriedToSave ? form.errors : {};
   const allowLeaving = useLeaveGuard(form.isStarted);
@@ -64,22 +62,11 @@ export const AddSongScreen = ({ navigation }) => {
           <ProblemNotice error={choice.error ?? errors.origin} />
         </>
       ) : (
-        <TextField
-          // A one-line field would glue a pasted sentence to its link.
-          multiline
-          label={t('songs.add.linkLabel')}
-          placeholder="https://"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
+        <LinkField
+          link={form.link}
+          error={errors.origin}
           value={input.pasted}
           onChangeText={(pasted) => change({ pasted })}
-          error={errors.origin && describeError(t, errors.origin)}
-          hint={
-            form.link
-              ? t('songs.add.playsIn', { service: serviceOf(form.link) })
-              : t('songs.add.linkHint')
-          }
         />
       )}
       <SongDetailsFields

@@ -7,10 +7,11 @@ import { IconBadge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { useTranslator } from '../../hooks/useTranslator';
+import { ImportMapsChip } from './OwnSongTools';
 
 const styles = StyleSheet.create({
   fromTop: { alignItems: 'flex-start' },
-  button: { alignSelf: 'flex-start', marginTop: 10 },
+  buttons: { marginTop: 10 },
 });
 
 /** The empty state of own songs, low enough to leave the catalogue in view. */
@@ -27,13 +28,15 @@ export const FirstSongPrompt = ({ style }) => {
         <AppText variant="note" tone="note">
           {t('songs.library.empty.text')}
         </AppText>
-        <PillButton
-          isSmall
-          icon={Plus}
-          label={t('songs.add.title')}
-          onPress={() => navigation.navigate('AddSong')}
-          style={styles.button}
-        />
+        <Row wraps gap={8} style={styles.buttons}>
+          <PillButton
+            isSmall
+            icon={Plus}
+            label={t('songs.add.title')}
+            onPress={() => navigation.navigate('AddSong')}
+          />
+          <ImportMapsChip />
+        </Row>
       </Column>
     </Row>
   );

@@ -12,6 +12,7 @@ import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { CatalogueRow } from './CatalogueRow';
 import { FirstSongPrompt } from './FirstSongPrompt';
+import { OwnSongTools } from './OwnSongTools';
 import { SwipeToRemove } from './SwipeToRemove';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -48,6 +49,8 @@ export const LibraryItem = memo(({ item }) => {
       return <GroupTitle style={styles.strip}>{item.text}</GroupTitle>;
     case 'firstSong':
       return <FirstSongPrompt style={[styles.row, styles.padded]} />;
+    case 'tools':
+      return <OwnSongTools waiting={item.waiting} style={styles.row} />;
     case 'offline':
       return (
         <View style={[styles.row, styles.padded]}>

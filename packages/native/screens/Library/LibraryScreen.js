@@ -5,10 +5,10 @@ import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderAction } from '../../components/IconButton';
-import { ImportMapsAction } from '../../components/MapSharing';
 import { Screen } from '../../components/Screen';
 import { useTranslator } from '../../hooks/useTranslator';
 import { retryCatalogue } from '../../stores/catalogue';
+import { useSongs } from '../../stores/songs';
 import { LibraryFilters } from './LibraryFilters';
 import { SongList } from './SongList';
 import { useLibraryItems } from './useLibraryItems';
@@ -29,6 +29,12 @@ const Songs = () => {
     setTyped('');
     setDance(null);
   };
+  // A song that has just been added must not be hidden by an earlier search.
+  const count = useSongs(({ songs }) => songs.length);
+  const [lastCount, setLastCount] = useState(count);
+  if (count !== lastCount) setLastCount(count);
+  if (count > lastCount) showAll();
+
   return (
     <>
       <LibraryFilters
@@ -68,14 +74,11 @@ export const LibraryScreen = () => {
       scrolls={false}
       title={t('common.tabs.LibraryTab')}
       actions={
-        <>
-          <ImportMapsAction />
-          <HeaderAction
-            icon={Plus}
-            label={t('songs.add.title')}
-            onPress={() => navigation.navigate('AddSong')}
-          />
-        </>
+        <HeaderAction
+          icon={Plus}
+          label={t('songs.add.title')}
+          onPress={() => navigation.navigate('AddSong')}
+        />
       }>
       <Songs />
     </Screen>

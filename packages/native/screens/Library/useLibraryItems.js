@@ -1,5 +1,5 @@
 import { runInSlices } from '@unocho/core/slices';
-import { joinFacts, searchSongs } from '@unocho/core/songs';
+import { joinFacts, needsAudio, searchSongs } from '@unocho/core/songs';
 import { useEffect, useMemo } from 'react';
 import { useIsOffline } from '../../hooks/useAvailability';
 import { useCatalogueSongs } from '../../hooks/useSong';
@@ -41,9 +41,11 @@ export const useLibraryItems = (query, dance) => {
         ? [heading(key, found.length)].concat(notices, found)
         : [];
     };
+    const waiting = ownSongs.filter(needsAudio).length;
+    const tools = query ? [] : [{ id: 'own', kind: 'tools', waiting }];
     const own =
       ownSongs.length || query || dance
-        ? group('songs.library.own', ownSongs)
+        ? group('songs.library.own', ownSongs, tools)
         : [heading('songs.library.own'), FIRST_SONG];
     return own.concat(
       group('catalogue.title', catalogue, isOffline ? [OFFLINE] : []),

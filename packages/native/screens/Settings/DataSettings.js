@@ -6,7 +6,7 @@ import { IconBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
-import { ExportMapsRow } from '../../components/MapSharing';
+import { ExportMapsRow, ImportMapsRow } from '../../components/MapSharing';
 import { ProblemNotice } from '../../components/Notice';
 import { readErrorLog } from '../../device/errorLog';
 import { useAction } from '../../hooks/useAction';
@@ -45,6 +45,7 @@ export const DataSettings = () => {
     <Group title={t('settings.data')}>
       <ListCard>
         <ExportMapsRow />
+        <ImportMapsRow />
         {hasSetAside && (
           <ListRow
             leading={

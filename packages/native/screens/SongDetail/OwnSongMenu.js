@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileMusic from 'lucide-react-native/icons/file-music';
+import Link from 'lucide-react-native/icons/link';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,6 +10,7 @@ import { HeaderAction } from '../../components/IconButton';
 import { MenuSheet } from '../../components/Sheet';
 import { useDeleteSong } from '../../hooks/useDeleteSong';
 import { useTranslator } from '../../hooks/useTranslator';
+import { changeAudio } from '../../stores/sharing/changeSource';
 
 export const OwnSongMenu = ({ song }) => {
   const t = useTranslator();
@@ -26,6 +29,16 @@ export const OwnSongMenu = ({ song }) => {
       icon: Pointer,
       title: t(song.beatMap ? 'songs.detail.fixBeats' : 'songs.markBeats'),
       onPress: open('BeatMarker'),
+    },
+    {
+      icon: FileMusic,
+      title: t(`songs.source.${song.source}.toFile`),
+      onPress: () => changeAudio(song, navigation),
+    },
+    {
+      icon: Link,
+      title: t(`songs.source.${song.source}.toLink`),
+      onPress: open('ChangeLink'),
     },
     {
       icon: Trash,

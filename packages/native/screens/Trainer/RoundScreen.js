@@ -32,8 +32,13 @@ export const RoundScreen = ({ navigation }) => {
 
   const finish = (finished) => {
     if (finished.status === 'complete') saveRound(round, finished);
-    setResult(finished);
+    setResult({ ...finished, fileUri: song?.fileUri });
   };
+  // The song has its audio back, so the round that failed can begin.
+  if (result?.problem && result.fileUri !== song?.fileUri) {
+    setResult(null);
+    setHasStarted(false);
+  }
 
   if (!hasStarted) {
     return (

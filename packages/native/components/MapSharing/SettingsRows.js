@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { ActivityIndicator } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { useTranslator } from '../../hooks/useTranslator';
-import { shareMaps } from '../../stores/sharedMaps';
+import { chooseMaps } from '../../stores/sharing/importMaps';
+import { shareMaps } from '../../stores/sharing/shareMaps';
 import { useSongs } from '../../stores/songs';
 import { IconBadge } from '../Badge';
 import { ListRow } from '../ListRow';
@@ -35,5 +38,19 @@ export const ExportMapsRow = () => {
       onPress={songs.length ? exportAll.run : undefined}>
       <ProblemNotice error={exportAll.error} />
     </ListRow>
+  );
+};
+
+export const ImportMapsRow = () => {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const choose = useAction(() => chooseMaps(navigation));
+  return (
+    <ListRow
+      leading={<IconBadge icon={FileDown} />}
+      title={t('sharing.import.action')}
+      note={t('sharing.import.note')}
+      onPress={choose.run}
+    />
   );
 };

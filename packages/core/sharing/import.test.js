@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID as newId } from 'node:crypto';
 import { test } from 'node:test';
 import { fileSong, linkSong } from '../../../test/support/songs.js';
+import { moveMap, withMap } from '../songs/index.js';
 import {
   planImport,
   readSharedMaps,
@@ -23,7 +24,11 @@ const planFor = (songs, library) =>
 const importInto = (library, songs, choice) => {
   const plan = planFor(songs, library);
   assert.equal(plan.clashes.length, choice ? 1 : 0);
-  const saved = songsToImport(plan, [choice], newId);
+  const saved = songsToImport(
+    { ...plan, clashes: plan.clashes.map((clash) => ({ ...clash, choice })) },
+    library,
+    { newId, copyLabel: 'imported' },
+  );
   const after = [
     ...new Map([...library, ...saved].map((song) => [song.id, song])).values(),
   ];
@@ -101,4 +106,54 @@ test('two songs under one id are both kept', () => {
     'mambo',
     'giro',
   ]);
+});
+
+for (const [whose, mine] of Object.entries({
+  'added separately': linkSong({ id: 'mine', sections: [['giro', 0, 4]] }),
+  'edited after an import': linkSong({ id, sections: [['giro', 0, 4]] }),
+})) {
+  test(`the next version replaces the kept copy, not a song ${whose}`, () => {
+    const next = linkSong({ id, sections: [['coro', 0, 8]] });
+    const both = importInto([mine], [teachers], 'keepBoth');
+    // Also on a new phone, from a backup.
+    for (const library of [both, importInto([], both)]) {
+      const after = importInto(library, [next], 'replace');
+      assert.deepEqual(
+        after.map(({ title, sections }) => [title, sections[0].name]),
+        [
+          ['Son del Puerto', 'giro'],
+          ['Son del Puerto (imported)', 'coro'],
+        ],
+      );
+    }
+  });
+}
+
+test('every kept copy has a title of its own', () => {
+  const both = importInto([linkSong({ id })], [teachers], 'keepBoth');
+  const third = linkSong({ id, sections: [['coro', 0, 8]] });
+  const { title } = importInto(both, [third], 'keepBoth').at(-1);
+  assert.equal(title, 'Son del Puerto (imported 2)');
+});
+
+test('an unmapped song with a known title but another link is added', () => {
+  const link = 'https://youtu.be/live';
+  const after = importInto(
+    [teachers],
+    [linkSong({ id: newId(), link, beatMap: null })],
+  );
+  assert.deepEqual(
+    after.map((song) => song.link),
+    [teachers.link, link],
+  );
+});
+
+test('a map that has moved onto my audio is still known, until its beats change', () => {
+  const signature = { startMs: 0, endMs: 372, rises: 'Az9_' };
+  const signed = { ...fileSong({ id }), signature };
+  const later = moveMap(signed, signature, { startMs: 300, endMs: 672 });
+  const mine = withMap(signed, later);
+  assert.deepEqual(planFor([signed], [mine]).known, [mine]);
+  const corrected = withMap(signed, { ...later, signature });
+  assert.equal(planFor([corrected], [mine]).clashes.length, 1);
 });

@@ -1,0 +1,72 @@
+import { danceOf } from '../dances/index.js';
+import { measureFeatures, proposeMap } from '../listening/index.js';
+import { mapOf, mayBeAnotherEdit, moveMap } from '../songs/index.js';
+import { fitToProposal } from './fit.js';
+import { locateSignature } from './locate.js';
+import { indexCopy } from './search.js';
+import { makeSignature } from './signature.js';
+
+/*
+ * `audio` is { mono, durationMs }, with no `mono` if it could not be decoded.
+ * A fitting is { fit, map }: the song's map on that audio, and how it fits.
+ * - 'same': the signature was found, so the count is as right as it was.
+ * - 'guessed': nothing speaks against this place, but someone should listen.
+ * - 'edit': the same recording with parts added or taken out.
+ * - 'other': another song or recording. The map has not moved.
+ */
+
+// By chance, about two beats in five would fall on the proposal's.
+const LEAST_SHARE_ON_BEAT = 0.7;
+
+/** Whether the audio may be used without asking. */
+export const isUsable = ({ fit }) => fit === 'same' || fit === 'guessed';
+
+const unsure = (fit, map) => ({ fit, map: { ...map, oneStatus: 'unsure' } });
+
+export function* fitBySignature(song, copy) {
+  const found = yield* locateSignature(song.signature, copy);
+  if (!found) return unsure('other', mapOf(song));
+  // What was strange in the last copy need not be in this one.
+  const own = song.doubts.filter(({ kind }) => kind !== 'otherEdit');
+  const map = moveMap({ ...song, doubts: own }, song.signature, found.span);
+  if (found.strangeSpans.length) {
+    const doubts = found.strangeSpans
+      .map((span) => ({ kind: 'otherEdit', ...span }))
+      .concat(map.doubts)
+      .sort((a, b) => a.startMs - b.startMs);
+    return unsure('edit', { ...map, doubts });
+  }
+  return found.isAmbiguous ? unsure('guessed', map) : { fit: 'same', map };
+}
+
+const fitByLength = (song, audio) =>
+  unsure(mayBeAnotherEdit(song, audio) ? 'edit' : 'guessed', mapOf(song));
+
+function* fitByBeat(song, audio) {
+  const features = yield* measureFeatures(audio.mono);
+  // The map knows the tempo, so the sound need not choose between half and double.
+  const { bpm } = song.beatMap;
+  const dance = { ...danceOf(song.dance), usualBpm: [0.85 * bpm, 1.15 * bpm] };
+  const proposal = yield* proposeMap(features, dance);
+  if (!proposal) return fitByLength(song, audio);
+
+  const found = yield* fitToProposal(song, proposal, audio.durationMs);
+  if (found.shareOnBeat < LEAST_SHARE_ON_BEAT) {
+    return proposal.sureOf.beat
+      ? unsure('other', mapOf(song))
+      : fitByLength(song, audio);
+  }
+  const at = (startMs) => ({ startMs, endMs: startMs + 1 });
+  return unsure('guessed', {
+    ...moveMap(song, at(0), at(found.shiftMs)),
+    signature: yield* makeSignature(audio.mono),
+  });
+}
+
+/** The fitting of a song on other audio. Any audio fits an unmapped song. */
+export function* lineUp(song, audio) {
+  if (!song.beatMap) return { fit: 'same', map: mapOf(song) };
+  if (!audio.mono) return fitByLength(song, audio);
+  if (!song.signature) return yield* fitByBeat(song, audio);
+  return yield* fitBySignature(song, yield* indexCopy(audio.mono));
+}

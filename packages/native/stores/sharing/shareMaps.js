@@ -1,0 +1,16 @@
+import { sharedFileName, writeSharedMaps } from '@unocho/core/sharing';
+import { afterPaint } from '../../device/afterPaint';
+import { shareFile } from '../../device/share';
+import { signSongs } from './sound';
+
+/** Shares songs as one file, and resolves to whether it did. */
+export const shareMaps = async (songs, title) => {
+  await afterPaint();
+  const signed = await signSongs(songs);
+  if (!signed) return false;
+  await shareFile({
+    name: sharedFileName(title),
+    text: writeSharedMaps(signed),
+  });
+  return true;
+};

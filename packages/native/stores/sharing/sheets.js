@@ -1,0 +1,64 @@
+import { translatorFor } from '@unocho/translations';
+import { create } from 'zustand';
+import { logError } from '../../device/errorLog';
+import { newId } from '../../device/ids';
+import { useProfile } from '../profile';
+
+/*
+ * A file can arrive on any screen, so sharing has a sheet of its own above them
+ * all: `{ kind, title, answer, …props }`, which SharingSheet draws.
+ */
+export const useSharingSheet = create(() => ({ sheet: null }));
+
+export const t = (...words) =>
+  translatorFor(useProfile.getState().locale)(...words);
+
+const closeSheet = () => useSharingSheet.getState().sheet?.answer(null);
+
+/** Shows a sheet, and resolves to its answer, or to null if it is closed. */
+export const ask = (sheet) =>
+  new Promise((resolve) => {
+    closeSheet();
+    const answer = (value) => {
+      useSharingSheet.setState({ sheet: null });
+      resolve(value);
+    };
+    useSharingSheet.setState({ sheet: { ...sheet, id: newId(), answer } });
+  });
+
+/**
+ * Runs `listen(item, signal)` on each `{ name }` in turn, behind a sheet that
+ * shows how far it is. Resolves to the results, or to null once it is closed.
+ */
+export const listenToEach = async (items, listen) => {
+  if (!items.length) return [];
+  const stop = new AbortController();
+  const names = items.map(({ name }) => name);
+  const title = t('sharing.listening.title');
+  ask({ kind: 'listening', title, names, done: 0 }).then(() => stop.abort());
+  const results = [];
+  try {
+    for (const item of items) {
+      results.push(await listen(item, stop.signal));
+      if (stop.signal.aborted) return null;
+      useSharingSheet.setState(({ sheet }) => ({
+        sheet: { ...sheet, done: results.length },
+      }));
+    }
+    return results;
+  } finally {
+    if (!stop.signal.aborted) closeSheet();
+  }
+};
+
+/** Runs `work`. If it fails, says why under `title`, and offers `chooseAgain`. */
+export const explainingFailure = async (title, work, chooseAgain) => {
+  try {
+    await work();
+  } catch (error) {
+    logError(error);
+    const canRetry = Boolean(chooseAgain);
+    if (await ask({ kind: 'failed', title, error, canRetry }))
+      await chooseAgain();
+  }
+};
