@@ -10,6 +10,7 @@ import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
 import { moveByEights, moveToEight } from '../../stores/countAlong/join';
 import { useCountAlong } from '../../stores/countAlong/state';
+import { AwayNote } from './AwayNote';
 import { Timeline } from './Timeline';
 import { VoiceChip } from './VoiceChip';
 
@@ -43,6 +44,7 @@ export const LinkControls = () => {
         <VoiceChip />
         {openLink && <Chip {...openLink} />}
       </ChipRow>
+      <AwayNote />
     </>
   );
 };
