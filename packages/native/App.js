@@ -18,6 +18,7 @@ import { CrashScreen } from './screens/CrashScreen';
 import { loadAllData } from './stores/allData';
 import { followCatalogue } from './stores/catalogueSync';
 import { verifyEntitlements } from './stores/entitlements';
+import { moveLateMaps } from './stores/lateMaps';
 import { useProfile } from './stores/profile';
 import { sweepStrayAudio } from './stores/strayAudio';
 import { feedWatch } from './stores/watch';
@@ -36,7 +37,11 @@ const Unocho = ({ startsAtHome }) => {
   const isInUse = useProfile(({ id }) => id !== null) && hasData;
   useEffect(() => {
     if (isInUse)
-      Promise.all([verifyEntitlements(), sweepStrayAudio()]).catch(logError);
+      Promise.all([
+        verifyEntitlements(),
+        sweepStrayAudio(),
+        moveLateMaps(),
+      ]).catch(logError);
   }, [isInUse]);
   useEffect(() => (hasData ? followCatalogue() : undefined), [hasData]);
   useEffect(feedWatch, []);

@@ -14,7 +14,6 @@ const GAIN_BITS = 12;
 const UNIT_GAIN = 1 << GAIN_BITS;
 const RELEASE_MS = 40;
 const RELEASE_STEPS = 64;
-const STEP_BYTES = 1 << 18;
 
 const addSamples = (source, from, to, gain, target, firstAt, step) => {
   const [top, bottom, bits] = [FULL_SCALE, -FULL_SCALE, GAIN_BITS];
@@ -110,20 +109,12 @@ export const mixWav = (strokes, durationMs, options) =>
 export const mixIntoWav = (wav, strokes) =>
   mixInto(readWav(wav), strokes, false);
 
-/** `mixOverWav` for a whole song, which yields as it goes. */
-export function* mixOverWavInSteps(wav, strokes) {
-  const copy = new Uint8Array(wav.length);
-  for (let at = 0; at < wav.length; at += STEP_BYTES) {
-    copy.set(wav.subarray(at, at + STEP_BYTES), at);
-    yield;
-  }
-  yield* mixInto(readWav(copy), strokes, false);
-  return copy;
-}
-
 /** A copy of a 16-bit wav, at any rate, with the strokes on every channel. */
-export const mixOverWav = (wav, strokes) =>
-  finish(mixOverWavInSteps(wav, strokes));
+export const mixOverWav = (wav, strokes) => {
+  const copy = new Uint8Array(wav);
+  finish(mixIntoWav(copy, strokes));
+  return copy;
+};
 
 /**
  * A mono wav that repeats one cycle of strokes. The cycle is mixed once, with

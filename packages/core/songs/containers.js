@@ -1,20 +1,22 @@
 // What the tag reader and the players take on trust, checked against the bytes.
 
-import { findWavChunk, viewOf, wavChunkEnd, wordAt } from '../audio/index.js';
-import { measureMp3 } from './mp3Frames.js';
-
-const id3LengthOf = (bytes) =>
-  wordAt(bytes, 0).startsWith('ID3')
-    ? 10 + bytes.subarray(6, 10).reduce((size, byte) => size * 128 + byte, 0)
-    : 0;
+import {
+  findWavChunk,
+  id3LengthOf,
+  mp3FramesOf,
+  viewOf,
+  wavChunkEnd,
+  wordAt,
+} from '../audio/index.js';
+import { sum } from '../numbers/index.js';
 
 export const mp3DurationMs = (bytes) =>
-  measureMp3(bytes, id3LengthOf(bytes)).durationMs;
+  sum(mp3FramesOf(bytes).map(({ ms }) => ms));
 
 /** An mp3's tag and sound, without what lies between. Null if it is no mp3. */
 export const withoutLeadingJunk = (bytes) => {
   const tagLength = id3LengthOf(bytes);
-  const { start } = measureMp3(bytes, tagLength);
+  const start = mp3FramesOf(bytes)[0]?.start ?? 0;
   if (start <= tagLength) return null;
   const clean = new Uint8Array(bytes.subarray(start - tagLength));
   clean.set(bytes.subarray(0, tagLength));

@@ -4,7 +4,6 @@ export {
   forgetSongAudio,
   loadSongExcerpt,
   loadSongOutline,
-  loadSongWav,
   prepareSong,
   silenceAll,
 } from './songAudio';

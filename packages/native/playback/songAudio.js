@@ -69,9 +69,6 @@ export const loadSongExcerpt = async (song, fromMs, lengthMs) => {
     : openSongCopy(song).then(readSpan);
 };
 
-export const loadSongWav = async (song) =>
-  cache.readBytes(await copyPathOf(song));
-
 /**
  * The file to play a song from. Players only guess at an mp3's length and at a
  * place in it, so it plays from its decoded copy wherever there can be one.

@@ -1,15 +1,32 @@
 import { emptyMap, SongSchema } from '@unocho/core/songs';
+import { isTooLongToDecode } from '@unocho/core/waveform';
 import * as v from 'valibot';
+import { DECODES_BARE_MP3_FRAMES } from '../device/decoder';
+import { isMp3 } from '../playback/songDecoder';
 import { createSavedStore } from './savedStore';
+
+const mp3MapsOf = (songs) =>
+  Object.fromEntries(
+    songs
+      .filter(
+        (song) => song?.beatMap && isMp3(song) && !isTooLongToDecode(song),
+      )
+      .map(({ id, firstBeatMs }) => [id, firstBeatMs]),
+  );
 
 /** The user's own songs, newest first. */
 export const useSongs = createSavedStore({
   name: 'songs',
-  schema: v.object({ songs: v.array(SongSchema) }),
+  schema: v.object({
+    songs: v.array(SongSchema),
+    // The `firstBeatMs`, by song id, of maps that lateMaps.js has yet to move.
+    lateMaps: v.optional(v.record(v.string(), v.number())),
+  }),
   migrations: [
     // Version 2 keeps more with a map, which version 1 would drop unseen.
     ({ songs }) => ({
       songs: songs.map((song) => ({ ...emptyMap(), ...song })),
+      ...(DECODES_BARE_MP3_FRAMES && { lateMaps: mp3MapsOf(songs) }),
     }),
   ],
   initial: () => ({ songs: [] }),

@@ -65,8 +65,11 @@ test('a call costs one drop, and not the round', async () => {
   await tapOnes(0);
   await press('Next drop');
   await wait(1000);
-  act(() => fakeAudio.interrupt());
+  const hangUp = fakeAudio.interrupt();
   await wait(500);
+  hangUp();
+  await wait(500);
+  expect(fakeAudio.audible()).toEqual([]);
   await press('Try another drop');
   await tapOnes(0);
   expect(screen.getByText('Drop 2 of 5')).toBeOnTheScreen();

@@ -47,8 +47,11 @@ test('a call spoils a round, and the next one reaches Progress', async () => {
   await press(/Son del Puerto/);
   await press('Start');
   await tapThroughRound(0);
-  act(() => fakeAudio.interrupt());
+  const hangUp = fakeAudio.interrupt();
   await wait(500);
+  hangUp();
+  await wait(500);
+  expect(fakeAudio.audible()).toEqual([]);
   expect(screen.getByText(/The music was interrupted/)).toBeOnTheScreen();
   expect(useSessions.getState().sessions).toEqual([]);
 

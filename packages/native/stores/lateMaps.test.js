@@ -1,0 +1,41 @@
+import { steadyBeatMap } from '@unocho/core/beats';
+import { withBeatMap } from '@unocho/core/songs';
+import { clickMp3 } from '../../../test/support/mp3';
+import { fileSong } from '../../../test/support/songs';
+import { documents } from '../device/files';
+import { moveLateMaps } from './lateMaps';
+import { loadStore } from './savedStore';
+import { ownSongById, saveSong, useSongs } from './songs';
+
+const LAME = { header: 'Info', encoder: 'LAME3.100' };
+const IDS = ['lame', 'bare', 'missing', 'remade', 'long'];
+
+const songOf = (id) =>
+  fileSong({
+    id,
+    fileUri: `songs/${id}.mp3`,
+    beatMap: steadyBeatMap(120, 1051),
+    durationMs: id === 'long' ? 13 * 60_000 : 60_000,
+  });
+
+const storeMp3 = (id, format) =>
+  documents.write(`songs/${id}.mp3`, clickMp3({ durationMs: 500, ...format }));
+
+const firstBeatsAtLaunch = async () => {
+  await loadStore(useSongs);
+  await moveLateMaps();
+  return IDS.map((id) => ownSongById(id).firstBeatMs);
+};
+
+test('a version 1 map of an mp3 moves once, by the lead of its file', async () => {
+  const state = { songs: IDS.map(songOf) };
+  const saved = JSON.stringify({ sequence: 1, version: 1, state });
+  await documents.write('songs.a.json', saved);
+  await storeMp3('bare');
+  for (const id of ['lame', 'long']) await storeMp3(id, LAME);
+  expect(await firstBeatsAtLaunch()).toEqual([1000, 1051, 1051, 1051, 1051]);
+
+  for (const id of ['missing', 'remade']) await storeMp3(id, LAME);
+  await saveSong(withBeatMap(ownSongById('remade'), steadyBeatMap(120, 990)));
+  expect(await firstBeatsAtLaunch()).toEqual([1000, 1051, 1000, 990, 1051]);
+});
