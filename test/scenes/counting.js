@@ -1,10 +1,10 @@
 import { tapOnMusic } from '../support/marking.js';
 import { playbackEpochMs } from '../support/sound.js';
 import { slideTo } from '../support/taps.js';
-import { BEATS, LIBRARY, STARTER_ID } from './content.js';
+import { BEATS, FILES, LIBRARY, ownSong, STARTER_ID } from './content.js';
 
 export const counting = {
-  'count along': async ({ page, open, show, press, see }) => {
+  'count along': async ({ page, open, show, press, pick, see }) => {
     await open({ path: `/songs/${STARTER_ID}` });
     await press('songs.countAlong');
     await playbackEpochMs(page);
@@ -12,12 +12,14 @@ export const counting = {
     await press('count.nextSection');
     await press('count.nextSection');
     await page.getByRole('slider').press('ArrowRight');
-    await page.getByRole('heading').click();
+    await page.getByRole('heading', { level: 1 }).click();
     await show('count');
+    await pick('radio', 'count.loop.lastEights', { eights: 4 });
+    await show('count-loop');
     await press('count.speed.label', { percent: 100 });
     await show('count-speed');
     await press('common.close');
-    await press('count.voice.title');
+    await press('count.options');
     await show('count-voice');
     await press('common.close');
     await press('common.play');
@@ -25,6 +27,26 @@ export const counting = {
     await press('common.back');
     await see('songs.detail.sections');
     await show('count-docked');
+  },
+
+  'count, start to end': async ({ page, open, show, press, see }) => {
+    const { beatMap } = ownSong();
+    const anchors = beatMap.anchors.map(([beat, ms]) => [beat, ms + 6000]);
+    const song = ownSong({
+      title: 'Son del Puerto',
+      beatMap: { ...beatMap, anchors, restarts: [12] },
+    });
+    await open({ songs: [song], files: FILES, path: '/songs/own' });
+    await press('songs.countAlong');
+    await press('common.pause');
+    await slideTo(page.getByRole('slider'), 0.003);
+    await show('count-before');
+    await slideTo(page.getByRole('slider'), 0.055);
+    await show('count-short-phrase');
+    await slideTo(page.getByRole('slider'), 0.99);
+    await press('common.play');
+    await see('count.end.playNext');
+    await show('count-end');
   },
 
   'count, long names': async ({

@@ -1,4 +1,5 @@
-import { COUNTS, positionAt, timeOfBeat } from '../beats/index.js';
+import { COUNTS, timeOfBeat } from '../beats/index.js';
+import { positionInLoop, timeInLoop } from './loops.js';
 
 // Later than this, a buzz would teach the wrong moment.
 const STALE_MS = 130;
@@ -23,8 +24,10 @@ export const createBeatCounter = () => {
       struck = { ...struck, beat: null };
     },
 
-    read: (song, { ms, atMs, rate }) => {
-      const position = positionAt(song, ms);
+    /** `span` is that of the loop, if there is one. */
+    read: (song, { ms: clockMs, atMs, rate, span }) => {
+      const ms = timeInLoop(span, clockMs);
+      const position = positionInLoop(song, span, ms);
       // A nudge can cross back over a beat, which must not show as 1-8-1.
       const stays = shown && [0, 1].includes(shown.beat - position.beat);
       if (!stays) shown = position;
@@ -35,8 +38,8 @@ export const createBeatCounter = () => {
         beat === struck.beat ||
         (count === struck.count && atMs - struck.atMs < 2 * STALE_MS);
       const isStruck =
-        ms > lastMs && lateMs < STALE_MS && !isEcho && isCounted(shown);
-      lastMs = ms;
+        clockMs > lastMs && lateMs < STALE_MS && !isEcho && isCounted(shown);
+      lastMs = clockMs;
       if (isStruck) struck = { beat, count, atMs };
 
       const nextInMs = (timeOfBeat(song.beatMap, beat + 1) - ms) / rate;

@@ -6,10 +6,14 @@ import {
   comingEight,
   countEndMs,
   createBeatCounter,
+  leadInMs,
+  loopOfLastEights,
   loopSpan,
+  positionInLoop,
   sameCountIn,
   sectionAfter,
   sectionBefore,
+  songAfter,
 } from './index.js';
 
 // A beat is 500 ms and an eight 4 s, from a first 1 at 1 s.
@@ -17,9 +21,9 @@ const songWith = (restarts = []) => ({
   durationMs: 60_000,
   beatMap: { ...steadyBeatMap(120, 1000), restarts },
   sections: [
-    { name: 'intro', startCount: 0, endCount: 2 },
-    { name: 'coro', startCount: 4, endCount: 6 },
-    { name: 'outro', startCount: 6, endCount: 15 },
+    { id: 'intro', startCount: 0, endCount: 2 },
+    { id: 'coro', startCount: 4, endCount: 6 },
+    { id: 'outro', startCount: 6, endCount: 15 },
   ],
 });
 const song = songWith();
@@ -57,13 +61,50 @@ test('a nudge back across the 1 does not show 1-8-1', () => {
   assert.deepEqual(struckIn(readings), [1]);
 });
 
-test('a loop has an eight of lead-in, where there is room for one', () => {
-  assert.deepEqual(loopSpan(song, coro), { startMs: 13_000, endMs: 25_000 });
-  assert.deepEqual(loopSpan(song, intro), { startMs: 1000, endMs: 9000 });
+const msOf = ({ startMs, endMs }) => [startMs, endMs];
+const spanOf = ({ id }, looped = song) =>
+  loopSpan(looped, { kind: 'section', id });
+
+test('a section has an eight of lead-in, where there is room for one', () => {
+  assert.deepEqual(msOf(spanOf(coro)), [13_000, 25_000]);
+  assert.deepEqual(msOf(spanOf(intro)), [1000, 9000]);
+  assert.deepEqual([leadInMs(song, coro), leadInMs(song, intro)], [13_000, 0]);
 });
 
 test('a loop turns on the last 1 that the file has', () => {
-  assert.equal(loopSpan(song, outro).endMs, 57_000);
+  assert.equal(spanOf(outro).endMs, 57_000);
+});
+
+test('a loop of four eights has four, also at either end of a song with no sections', () => {
+  const bare = { ...song, sections: [] };
+  const during = (eight) =>
+    msOf(loopSpan(bare, loopOfLastEights(bare, 4, eight)));
+  assert.deepEqual([6, -1, 14].map(during), [
+    [13_000, 29_000],
+    [1000, 17_000],
+    [41_000, 57_000],
+  ]);
+});
+
+test('a loop announces the short phrase that it comes round to, and none that it leaves out', () => {
+  const inLastEight = (restart) => {
+    const looped = songWith([restart]);
+    const span = spanOf(coro, looped);
+    return positionInLoop(looped, span, span.endMs - 900).shortPhrase;
+  };
+  assert.equal(inLastEight(52), null);
+  assert.deepEqual(inLastEight(28), { counts: 4, inCounts: 2 });
+});
+
+test('the next song is of the same dance, and after the last comes the first', () => {
+  const songs = ['salsa', 'bachata', 'salsa', 'salsa'].map((dance, id) => ({
+    id,
+    dance,
+  }));
+  assert.deepEqual(
+    songs.map((each) => songAfter(each, songs)?.id),
+    [2, undefined, 3, 0],
+  );
 });
 
 test('Previous restarts a section, or from its first eight goes back one', () => {

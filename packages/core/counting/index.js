@@ -1,2 +1,3 @@
 export * from './beatCounter.js';
+export * from './loops.js';
 export * from './places.js';

@@ -19,6 +19,16 @@ const LONGEST_LINK_MS = 15 * 60_000;
 export const countEndMs = (song) =>
   song.durationMs ?? Math.max(LONGEST_LINK_MS, songLengthMs(song));
 
+/**
+ * When the count of a song in another app stops being practice: at the end of
+ * its map, or with the count on screen, not before a usual song would be over.
+ */
+export const practiceEndMs = (song, { isOnScreen }) =>
+  Math.max(
+    songLengthMs(song),
+    isOnScreen ? songLengthMs({ ...song, sections: [] }) : 0,
+  );
+
 /** The eight of the first 1 at or after a time. */
 export const comingEight = (map, ms) =>
   Math.max(0, eightAtTime(map, ms - 1) + 1);
@@ -44,15 +54,16 @@ export const sectionAfter = ({ sections }, eight) =>
 export const sectionBefore = ({ sections }, eight) =>
   sections.findLast(({ startCount }) => startCount < eight);
 
-/**
- * The stretch that loops a section: from one 1 to another, so the count runs on
- * unbroken, with the eight before as a lead-in where the song has one.
- */
-export const loopSpan = ({ beatMap, durationMs }, { startCount, endCount }) => {
-  const hasLeadIn = timeOfEight(beatMap, startCount - 1) >= 0;
-  const lastOne = Math.max(startCount + 1, eightAtTime(beatMap, durationMs));
-  return {
-    startMs: timeOfEight(beatMap, hasLeadIn ? startCount - 1 : startCount),
-    endMs: timeOfEight(beatMap, Math.min(endCount, lastOne)),
-  };
+/** Where to start so that a section has an eight of lead-in. */
+export const leadInMs = ({ beatMap }, { startCount }) =>
+  Math.max(0, timeOfEight(beatMap, startCount - 1));
+
+/** The next of `songs` in the same dance, going round. Null if there is no other. */
+export const songAfter = (song, songs) => {
+  const place = songs.findIndex(({ id }) => id === song.id);
+  return (
+    [...songs.slice(place + 1), ...songs].find(
+      ({ id, dance }) => dance === song.dance && id !== song.id,
+    ) ?? null
+  );
 };

@@ -10,8 +10,10 @@ export const ProfileSchema = v.object({
   danceFocus: v.pipe(v.array(v.picklist(DANCES)), v.nonEmpty()),
   latencyMs: v.pipe(v.number(), v.integer()),
   voiceOn: v.boolean(),
-  voicePattern: v.string(),
+  // The counts that the voice says, by dance.
+  voicePatterns: v.record(v.string(), v.string()),
   hapticOnOne: v.boolean(),
+  keepPlaying: v.boolean(),
   locale: v.picklist(['en', 'es']),
 });
 
@@ -21,7 +23,20 @@ export const newProfile = (locale) => ({
   danceFocus: ['salsa'],
   latencyMs: 0,
   voiceOn: false,
-  voicePattern: 'all',
+  voicePatterns: {},
   hapticOnOne: false,
+  keepPlaying: false,
   locale,
 });
+
+export const voicePatternOf = ({ voicePatterns }, dance) =>
+  voicePatterns[dance] ?? 'all';
+
+export const PROFILE_MIGRATIONS = [
+  // Version 1 had one pattern for all dances.
+  ({ voicePattern = 'all', ...profile }) => ({
+    voicePatterns: Object.fromEntries(DANCES.map((id) => [id, voicePattern])),
+    keepPlaying: false,
+    ...profile,
+  }),
+];

@@ -1,19 +1,28 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { joinFacts } from '@unocho/core/songs';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
+import { useNextSong } from '../hooks/useNextSong';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
 import { nameOfPlace, nextPlaceOf, placeOf } from '../stores/countAlong/place';
 import { closeCountAlong } from '../stores/countAlong/session';
-import { countOf, isCounting, useCountAlong } from '../stores/countAlong/state';
+import { playNext } from '../stores/countAlong/songEnd';
+import {
+  countOf,
+  hasFinished,
+  isCounting,
+  useCountAlong,
+} from '../stores/countAlong/state';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { PlayButton } from './PlayButton';
+import { RestDot } from './RestDot';
 import { Touchable } from './Touchable';
 import { WatchNotice } from './WatchNotice';
 
@@ -38,18 +47,37 @@ const useStyles = themedStyles(({ colors }) => ({
   },
 }));
 
-const Count = () => (
-  <AppText variant="title" tone="onColor" allowFontScaling={false}>
-    {useCountAlong(countOf) ?? '·'}
-  </AppText>
-);
+const Count = () => {
+  const count = useCountAlong(countOf);
+  return count ? (
+    <AppText variant="title" tone="onColor" allowFontScaling={false}>
+      {count}
+    </AppText>
+  ) : (
+    <RestDot size={8} tone="onColor" />
+  );
+};
+
+const PlayNext = ({ song }) => {
+  const t = useTranslator();
+  return (
+    useNextSong(song) && (
+      <IconButton
+        icon={SkipForward}
+        tone="onColor"
+        label={t('count.end.playNext')}
+        onPress={playNext}
+      />
+    )
+  );
+};
 
 const Place = () => {
   const t = useTranslator();
   const text = useCountAlong((session) => {
     const next = nextPlaceOf(session);
     const name = nameOfPlace(t, placeOf(session));
-    return joinFacts(name, next && t('count.next', next));
+    return joinFacts(name, next && t(next.key, next));
   });
   return (
     <AppText variant="note" tone="onColorNote" numberOfLines={1}>
@@ -67,6 +95,7 @@ const Dock = () => {
   const via = useCountAlong((session) => session.via);
   const player = useCountAlong((session) => session.player);
   const isPlaying = useCountAlong(isCounting);
+  const isOver = useCountAlong(hasFinished);
   const open = () =>
     navigation.navigate('CountAlong', {
       songId: song.id,
@@ -100,6 +129,7 @@ const Dock = () => {
             onPress={player.toggle}
           />
         )}
+        {isOver && <PlayNext song={song} />}
         <IconButton
           icon={X}
           tone="onColor"

@@ -14,13 +14,13 @@ export const createBeatTicker = (clock, { onPosition, onStrike }) => {
   const counter = createBeatCounter();
 
   /** Starts afresh. While playing, returns what stops it. */
-  const follow = ({ song, rate, isPlaying }) => {
+  const follow = ({ song, span, rate, isPlaying }) => {
     let shown;
     let cancelTimer;
     const tick = () => {
       const atMs = performance.now();
       const ms = clock.timeAt(atMs + FRAME_LEAD_MS);
-      const reading = counter.read(song, { ms, atMs, rate });
+      const reading = counter.read(song, { ms, atMs, rate, span });
       if (isPlaying && reading.isStruck) onStrike(reading.position);
       if (reading.position !== shown) onPosition((shown = reading.position));
       return reading.nextInMs;

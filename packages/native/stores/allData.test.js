@@ -1,3 +1,4 @@
+import { DANCES } from '@unocho/core/dances';
 import { join } from 'node:path';
 import { storedFilesIn } from '../../../test/support/fixtures';
 import { STORES } from '../../../test/support/storage';
@@ -13,6 +14,13 @@ const newestStateOf = async (name) => {
 };
 
 // A store that gains a migration says here what its old fields become.
+const MIGRATED = {
+  profile: ({ voicePattern, ...profile }) => ({
+    ...profile,
+    voicePatterns: Object.fromEntries(DANCES.map((id) => [id, voicePattern])),
+  }),
+};
+
 test.each(STORES)(
   'every field that version 1 stored in %s opens',
   async (name) => {
@@ -27,6 +35,6 @@ test.each(STORES)(
     const store = SAVED_STORES.find(
       ({ persist }) => persist.getOptions().name === name,
     );
-    expect(store.getState()).toMatchObject(stored);
+    expect(store.getState()).toMatchObject(MIGRATED[name]?.(stored) ?? stored);
   },
 );

@@ -1,4 +1,5 @@
 import { PracticeSchema, withPractice } from '@unocho/core/practice';
+import { setTimer } from '../playback/timers';
 import { createSavedStore } from './savedStore';
 
 const RECORD_EVERY_MS = 15_000;
@@ -15,7 +16,7 @@ export const notePlayed = (lastSongId) => usePractice.setState({ lastSongId });
 
 const holders = new Set();
 let recordedUntil;
-let timer;
+let cancelTimer;
 
 const record = () => {
   const now = new Date();
@@ -25,15 +26,22 @@ const record = () => {
   usePractice.setState({ msByDay: withPractice(msByDay, from, now) });
 };
 
+const recordLater = () => {
+  cancelTimer = setTimer(() => {
+    record();
+    recordLater();
+  }, RECORD_EVERY_MS);
+};
+
 /** Counts as practice until the result is called. Overlaps count once. */
 export const timePractice = () => {
   if (!holders.size) {
     recordedUntil = new Date();
-    timer = setInterval(record, RECORD_EVERY_MS);
+    recordLater();
   }
   const stop = () => {
     if (!holders.delete(stop) || holders.size) return;
-    clearInterval(timer);
+    cancelTimer();
     record();
   };
   holders.add(stop);
@@ -43,5 +51,5 @@ export const timePractice = () => {
 /** Ends the timing, and records nothing more of it. */
 export const dropPractice = () => {
   holders.clear();
-  clearInterval(timer);
+  cancelTimer?.();
 };

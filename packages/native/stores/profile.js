@@ -1,4 +1,8 @@
-import { newProfile, ProfileSchema } from '@unocho/core/profile';
+import {
+  newProfile,
+  PROFILE_MIGRATIONS,
+  ProfileSchema,
+} from '@unocho/core/profile';
 import { newId } from '../device/ids';
 import { deviceLanguage } from '../device/language';
 import { createSavedStore } from './savedStore';
@@ -6,6 +10,7 @@ import { createSavedStore } from './savedStore';
 export const useProfile = createSavedStore({
   name: 'profile',
   schema: ProfileSchema,
+  migrations: PROFILE_MIGRATIONS,
   initial: () => newProfile(deviceLanguage()),
 });
 
@@ -13,5 +18,10 @@ export const readLatencyMs = () => useProfile.getState().latencyMs;
 
 export const updateProfile = (changes) => useProfile.setState(changes);
 
+/** A beginner cannot hear the count yet, so starts with the voice on. */
 export const finishOnboarding = (choices) =>
-  updateProfile({ ...choices, id: newId() });
+  updateProfile({
+    ...choices,
+    id: newId(),
+    voiceOn: choices.level === 'beginner',
+  });

@@ -4,6 +4,7 @@ import { clicksFor } from '../../../test/support/songs';
 import { documents } from '../device/files';
 import { silenceAll } from '../playback';
 import { onCountedBeat } from '../stores/countAlong/beats';
+import { goToSection } from '../stores/countAlong/controls';
 import { openCountAlong } from '../stores/countAlong/session';
 import { countOf, useCountAlong } from '../stores/countAlong/state';
 import { updateProfile } from '../stores/profile';
@@ -32,7 +33,10 @@ export const watchCounts = () => {
   const clear = () => Object.assign(log, { shown: [], announced: [] });
   onCountedBeat((beat) => log.announced.push(beat && beat.count));
   useCountAlong.subscribe((state, before) => {
-    if (countOf(state) !== countOf(before)) log.shown.push(countOf(state));
+    if (countOf(state) === countOf(before)) return;
+    // No number is drawn until the song has loaded.
+    if (state.playback.status === 'loading') log.shown = [];
+    log.shown.push(countOf(state));
   });
   beforeEach(() => {
     updateProfile(newProfile('en'));
@@ -45,12 +49,18 @@ export const watchCounts = () => {
   return Object.assign(log, { clear });
 };
 
-export const countAlong = async (song, section) => {
+export const addSong = async (song) => {
   if (song.fileUri) {
     await documents.write(song.fileUri, clicksFor(song)[song.fileUri]);
   }
   saveSong(song);
-  openCountAlong(song, { via: song.fileUri ? 'app' : 'link', section });
+};
+
+/** Starts counting a song, from the 1 of a section if one is given. */
+export const countAlong = async (song, section) => {
+  await addSong(song);
+  openCountAlong(song, { via: song.fileUri ? 'app' : 'link' });
+  if (section) goToSection(section);
   await wait(300);
 };
 

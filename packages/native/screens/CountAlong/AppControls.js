@@ -1,25 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Repeat from 'lucide-react-native/icons/repeat';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useCallback, useState } from 'react';
 import { AppText } from '../../components/AppText';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { PlayButton } from '../../components/PlayButton';
 import { onSpaceBar } from '../../device/spaceBar';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
 import {
   goToSection,
   neighboursOf,
   seekTo,
-  toggleLoop,
 } from '../../stores/countAlong/controls';
 import { useCountAlong } from '../../stores/countAlong/state';
-import { showMessage } from '../../stores/dialogs';
+import { LoopChoice } from './LoopChoice';
 import { SpeedSheet } from './SpeedSheet';
 import { Timeline } from './Timeline';
 import { VoiceChip } from './VoiceChip';
@@ -32,7 +28,7 @@ const Transport = () => {
   const next = useCountAlong((session) => neighboursOf(session).next);
   useFocusEffect(useCallback(() => onSpaceBar(player.toggle), [player]));
   return (
-    <Row gap={22} justify="center">
+    <Row gap={0} justify="space-evenly" style={{ flexGrow: 1, maxWidth: 240 }}>
       <IconButton
         icon={SkipBack}
         label={t('count.previousSection')}
@@ -54,15 +50,12 @@ const Transport = () => {
 };
 
 /** The controls of a song that plays in the app. */
-export const AppControls = () => {
+export const AppControls = ({ isTall }) => {
   const t = useTranslator();
-  const isNarrow = useIsNarrow();
   const [isChoosingSpeed, setChoosingSpeed] = useState(false);
   const song = useCountAlong((session) => session.song);
   const { rate, seeksRoughly } = useCountAlong(({ playback }) => playback);
-  const isLooping = useCountAlong(({ loopedId }) => loopedId !== null);
   const percent = Math.round(rate * 100);
-  const explainLoop = () => showMessage(t('count.loop.needsSections'));
 
   return (
     <>
@@ -75,18 +68,11 @@ export const AppControls = () => {
           {t('count.seeksRoughly')}
         </AppText>
       )}
-      <Transport />
-      <ChipRow justify="center" label={t('count.options')}>
+      <LoopChoice hasTitle={isTall} />
+      <Row wraps gap={0} justify="space-between">
         <VoiceChip />
+        <Transport />
         <Chip
-          icon={Repeat}
-          label={t(isNarrow ? 'count.loop.short' : 'count.loop.label')}
-          spokenLabel={t('count.loop.label')}
-          isSelected={isLooping}
-          onPress={song.sections.length ? toggleLoop : explainLoop}
-        />
-        <Chip
-          icon={Gauge}
           role="button"
           aria-checked={undefined}
           label={t('common.percent', { percent })}
@@ -94,7 +80,7 @@ export const AppControls = () => {
           isSelected={rate !== 1}
           onPress={() => setChoosingSpeed(true)}
         />
-      </ChipRow>
+      </Row>
       {isChoosingSpeed && (
         <SpeedSheet percent={percent} onClose={() => setChoosingSpeed(false)} />
       )}

@@ -1,10 +1,11 @@
 import { memo, useState } from 'react';
-import { ActivityIndicator, Text, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Pulse } from '../../components/Pulse';
-import { FONTS, PILL, ROSE, tightLine } from '../../config/theme';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { RestDot } from '../../components/RestDot';
+import { FONTS, ROSE, tightLine } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { countOf, useCountAlong } from '../../stores/countAlong/state';
 
@@ -15,7 +16,7 @@ const EMPHASES = {
   5: { tone: 'accent', size: 0.95, glow: 0.55, pulse: 1.12 },
 };
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   stage: { flexGrow: 1, minHeight: 96 },
   centre: {
     position: 'absolute',
@@ -26,14 +27,7 @@ const useStyles = themedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   number: { fontFamily: FONTS.extraBold, includeFontPadding: false },
-  warning: {
-    alignSelf: 'center',
-    paddingHorizontal: 14,
-    paddingVertical: 4,
-    borderRadius: PILL,
-    backgroundColor: colors.warningTint,
-  },
-}));
+});
 
 const Glow = memo(({ size }) => (
   <Svg aria-hidden width={size} height={size} viewBox="0 0 2 2">
@@ -47,29 +41,8 @@ const Glow = memo(({ size }) => (
   </Svg>
 ));
 
-const ShortPhraseWarning = memo(() => {
-  const t = useTranslator();
-  const styles = useStyles();
-  const text = useCountAlong(({ position }) => {
-    if (!position?.shortPhrase) return null;
-    const { counts, inCounts } = position.shortPhrase;
-    const key = inCounts ? 'coming' : 'now';
-    return t(`count.shortPhrase.${key}`, { count: counts });
-  });
-  return (
-    text && (
-      <View role="status" style={styles.warning}>
-        <AppText variant="strong" tone="warning" isCentred>
-          {text}
-        </AppText>
-      </View>
-    )
-  );
-});
-
 const Numeral = ({ size }) => {
   const t = useTranslator();
-  const styles = useStyles();
   const { colors } = useTheme();
   const count = useCountAlong(countOf);
   const emphasis = EMPHASES[count] ?? PLAIN;
@@ -82,9 +55,13 @@ const Numeral = ({ size }) => {
       </View>
       <View role="timer" aria-label={t('count.label')} style={styles.centre}>
         <Pulse trigger={count} scale={emphasis.pulse} durationMs={PULSE_MS}>
-          <Text allowFontScaling={false} style={[styles.number, face]}>
-            {count ?? '·'}
-          </Text>
+          {count ? (
+            <Text allowFontScaling={false} style={[styles.number, face]}>
+              {count}
+            </Text>
+          ) : (
+            <RestDot size={size / 8} tone="note" />
+          )}
         </Pulse>
       </View>
     </>
@@ -92,9 +69,8 @@ const Numeral = ({ size }) => {
 };
 
 /** The count, as large as the room that the controls leave it. */
-export const BigCount = () => {
+export const BigCount = ({ children }) => {
   const t = useTranslator();
-  const styles = useStyles();
   const [size, setSize] = useState(96);
   const isLoading = useCountAlong(
     ({ playback }) => playback.status === 'loading',
@@ -112,7 +88,7 @@ export const BigCount = () => {
       ) : (
         <Numeral size={size} />
       )}
-      <ShortPhraseWarning />
+      {children}
     </View>
   );
 };

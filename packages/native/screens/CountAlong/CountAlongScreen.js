@@ -13,11 +13,17 @@ import {
   leaveCountAlong,
   openCountAlong,
 } from '../../stores/countAlong/session';
-import { isCounting, useCountAlong } from '../../stores/countAlong/state';
+import {
+  hasFinished,
+  hasLostSong,
+  useCountAlong,
+} from '../../stores/countAlong/state';
 import { CountFace } from './CountFace';
 import { downloadingFirst } from './downloadingFirst';
 import { JoinSong } from './JoinSong';
+import { KeepPlayingRow } from './KeepPlayingRow';
 import { NoSound } from './NoSound';
+import { SongEnd, SongEndButtons } from './SongEnd';
 import { SyncControls } from './SyncControls';
 import { WatchIndicator } from './WatchStatus';
 
@@ -28,16 +34,23 @@ const viaOf = ({ source, fileUri }, asked) =>
 
 const bodyFor = (session) => {
   if (session.playback.status === 'failed') return NoSound;
-  return session.via === 'link' && !isCounting(session) ? JoinSong : CountFace;
+  if (hasFinished(session)) return SongEnd;
+  return hasLostSong(session) ? JoinSong : CountFace;
 };
+
+const FOOTERS = new Map([
+  [CountFace, SyncControls],
+  [SongEnd, SongEndButtons],
+]);
 
 const CountAlong = ({ song, route, navigation }) => {
   const t = useTranslator();
-  const [isChoosingVoice, setChoosingVoice] = useState(false);
+  const [showsOptions, setShowsOptions] = useState(false);
   const via = viaOf(song, route.params.via);
   const Body = useCountAlong(
     (session) => session.song?.id === song.id && bodyFor(session),
   );
+  const Footer = FOOTERS.get(Body);
   useAwake();
 
   const opening = useRef();
@@ -48,7 +61,14 @@ const CountAlong = ({ song, route, navigation }) => {
       openCountAlong(opening.current.song, { via, section });
       // Coming back to this screen must not jump there a second time.
       if (section) navigation.setParams({ section: undefined });
-      return () => leaveCountAlong(song.id);
+      const stopFollowing = useCountAlong.subscribe((session, before) => {
+        if (session.song && session.song.id !== before.song?.id)
+          navigation.setParams({ songId: session.song.id });
+      });
+      return () => {
+        stopFollowing();
+        leaveCountAlong(song.id);
+      };
     }, [navigation, song.id, via]),
   );
 
@@ -57,24 +77,26 @@ const CountAlong = ({ song, route, navigation }) => {
       <Screen
         isWide
         title={song.title}
-        footer={Body === CountFace && <SyncControls />}
+        footer={Footer && <Footer song={song} />}
         actions={
           <>
             <WatchIndicator />
             <HeaderAction
               icon={SlidersHorizontal}
-              label={t('count.voice.title')}
-              onPress={() => setChoosingVoice(true)}
+              label={t('count.options')}
+              onPress={() => setShowsOptions(true)}
             />
           </>
         }>
-        {Body && <Body />}
+        {Body && <Body song={song} />}
       </Screen>
-      {isChoosingVoice && (
+      {showsOptions && (
         <Sheet
-          title={t('count.voice.title')}
-          onClose={() => setChoosingVoice(false)}>
-          <VoiceOptions />
+          title={t('count.options')}
+          onClose={() => setShowsOptions(false)}>
+          <VoiceOptions dance={song.dance}>
+            {via === 'app' && <KeepPlayingRow />}
+          </VoiceOptions>
         </Sheet>
       )}
     </ThemeProvider>

@@ -8,23 +8,27 @@ import { AppControls } from './AppControls';
 import { BigCount } from './BigCount';
 import { LinkControls } from './LinkControls';
 import { SectionCard } from './SectionCard';
+import { ShortPhraseWarning } from './ShortPhraseWarning';
 
 // On a shorter window, the dots and the gaps give their room to the number.
 const ROOMY_HEIGHT = 660;
+// Only a window this tall has room for a warning above the number.
+const TALL_HEIGHT = 780;
 
 const Dots = () => <CountDots count={useCountAlong(countOf)} />;
 
 export const CountFace = () => {
   const isRoomy = !useIsShort(ROOMY_HEIGHT);
+  const isTall = !useIsShort(TALL_HEIGHT);
   const via = useCountAlong((session) => session.via);
   return (
     <Column gap={isRoomy ? GAP : 4} style={{ flexGrow: 1 }}>
-      <SectionCard />
+      <SectionCard warns={!isTall} />
       <WatchNotice />
-      <BigCount />
+      <BigCount>{isTall && <ShortPhraseWarning />}</BigCount>
       {isRoomy && <Dots />}
       <Column gap={isRoomy ? 10 : 4}>
-        {via === 'app' ? <AppControls /> : <LinkControls />}
+        {via === 'app' ? <AppControls isTall={isTall} /> : <LinkControls />}
       </Column>
     </Column>
   );

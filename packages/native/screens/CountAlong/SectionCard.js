@@ -13,6 +13,7 @@ import {
   placeOf,
 } from '../../stores/countAlong/place';
 import { useCountAlong } from '../../stores/countAlong/state';
+import { ShortPhraseWarning } from './ShortPhraseWarning';
 
 // A name with less of the window than this for each letter takes smaller type.
 const WIDTH_PER_LETTER = 28;
@@ -42,7 +43,8 @@ const useStyles = themedStyles(({ colors, type }) => ({
     lineHeight: type.title.lineHeight * 1.25,
   },
   progress: { flexShrink: 0 },
-  next: { fontFamily: FONTS.regular, minHeight: type.heading.lineHeight },
+  bottom: { minHeight: type.heading.lineHeight, justifyContent: 'center' },
+  next: { fontFamily: FONTS.regular },
 }));
 
 const useMostLetters = () => {
@@ -56,10 +58,10 @@ const NextLine = ({ mostLetters }) => {
   const styles = useStyles();
   const next = useCountAlong(useShallow(nextPlaceOf));
   const [before, after] = next
-    ? t('count.next', { ...next, name: NAME }).split(NAME)
+    ? t(next.key, { ...next, name: NAME }).split(NAME)
     : [];
   const usualVariant = useIsNarrow() ? 'strong' : 'heading';
-  const variant = next?.name.length > mostLetters ? 'label' : usualVariant;
+  const variant = next?.name?.length > mostLetters ? 'label' : usualVariant;
   return (
     <AppText variant={variant} tone="onColor" style={styles.next}>
       {before}
@@ -71,11 +73,14 @@ const NextLine = ({ mostLetters }) => {
   );
 };
 
-export const SectionCard = () => {
+/** With `warns`, a short phrase is announced in place of what comes next. */
+export const SectionCard = ({ warns }) => {
   const t = useTranslator();
   const styles = useStyles();
   const place = useCountAlong(useShallow(placeOf));
-  const hasSections = useCountAlong(({ song }) => song.sections.length > 0);
+  const isWarning = useCountAlong(
+    ({ position }) => warns && Boolean(position?.shortPhrase),
+  );
   const { section } = place;
   const label = nameOfPlace(t, place);
   const progress =
@@ -104,7 +109,13 @@ export const SectionCard = () => {
           {namesEight ? t('count.whichEight', { progress }) : progress}
         </AppText>
       </Row>
-      {hasSections && <NextLine mostLetters={mostLetters} />}
+      <View style={styles.bottom}>
+        {isWarning ? (
+          <ShortPhraseWarning isInCard />
+        ) : (
+          <NextLine mostLetters={mostLetters} />
+        )}
+      </View>
     </View>
   );
 };

@@ -33,17 +33,19 @@ const styles = StyleSheet.create({
   moved: { flexGrow: 1 },
 });
 
-const KeepOffer = ({ resyncedAtMs }) => {
+/** After a re-sync, the ways to undo it or save it. */
+export const KeepOffer = () => {
   const t = useTranslator();
   const [isAsking, setAsking] = useState(false);
   const song = useCountAlong((session) => session.song);
+  const resyncedAtMs = useCountAlong((session) => session.resyncedAtMs);
+  if (resyncedAtMs === null) return null;
   const choice = (key, icon, withOne) => ({
     icon,
     title: t(`count.resync.${key}.title`, { time: formatTime(resyncedAtMs) }),
     note: t(`count.resync.${key}.note`),
-    onPress: () => {
-      keepRecount(withOne);
-      showMessage(t('count.resync.kept'));
+    onPress: async () => {
+      if (await keepRecount(withOne)) showMessage(t('count.resync.kept'));
     },
   });
   return (
@@ -74,7 +76,6 @@ export const SyncControls = () => {
   const isNarrow = useIsNarrow();
   const via = useCountAlong((session) => session.via);
   const nudgeMs = useCountAlong((session) => session.nudgeMs);
-  const resyncedAtMs = useCountAlong((session) => session.resyncedAtMs);
   const canResync = useCountAlong(isCounting);
 
   const resync = (atMs) => {
@@ -84,7 +85,7 @@ export const SyncControls = () => {
 
   return (
     <Column gap={6} style={styles.controls}>
-      {resyncedAtMs !== null && <KeepOffer resyncedAtMs={resyncedAtMs} />}
+      <KeepOffer />
       <Row wraps gap={8} style={styles.row}>
         <Stepper
           label={t('count.nudge.label')}

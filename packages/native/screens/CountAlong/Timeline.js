@@ -2,18 +2,31 @@ import { eightAtTime, timeOfEight } from '@unocho/core/beats';
 import { formatTime, songLengthMs } from '@unocho/core/songs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
 import { Playhead } from '../../components/song/Playhead';
 import { SectionBands } from '../../components/song/SectionBands';
 import { SeekArea } from '../../components/song/SeekArea';
 import { useSecond } from '../../hooks/useSecond';
+import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { mapTimeNow, useCountAlong } from '../../stores/countAlong/state';
+import {
+  loopSpanOf,
+  mapTimeNow,
+  useCountAlong,
+} from '../../stores/countAlong/state';
 
 const styles = StyleSheet.create({
   playhead: { height: 28 },
   bands: { height: 34, justifyContent: 'center' },
+  loop: {
+    position: 'absolute',
+    height: 28,
+    marginHorizontal: -2,
+    borderWidth: 2,
+    borderRadius: 7,
+  },
   time: { flex: 1 },
   length: { flex: 1, textAlign: 'right' },
 });
@@ -31,6 +44,15 @@ const Times = ({ ms, caption, durationMs }) => (
     </AppText>
   </Row>
 );
+
+const LoopFrame = ({ lengthMs }) => {
+  const borderColor = useTheme().colors.text;
+  const span = useCountAlong(useShallow(loopSpanOf));
+  if (!span) return null;
+  const left = `${(100 * span.startMs) / lengthMs}%`;
+  const right = `${Math.max(0, 100 - (100 * span.endMs) / lengthMs)}%`;
+  return <View style={[styles.loop, { left, right, borderColor }]} />;
+};
 
 /**
  * The song's sections with a playhead. A press or a drag calls `onSeek(ms)`,
@@ -53,6 +75,7 @@ export const Timeline = ({ caption, onSeek }) => {
     <>
       <View style={styles.bands}>
         <SectionBands song={song} height={18} />
+        <LoopFrame lengthMs={lengthMs} />
         <Playhead share={share} style={styles.playhead} />
       </View>
       {caption && (

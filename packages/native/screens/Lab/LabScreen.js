@@ -1,6 +1,7 @@
 import { BAND_TEMPO, rowsOf } from '@unocho/core/band';
 import { COUNTS } from '@unocho/core/beats';
 import { pieceOfMix, usualMix } from '@unocho/core/lab';
+import { voicePatternOf } from '@unocho/core/profile';
 import { withChoices } from '@unocho/core/training';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pause from 'lucide-react-native/icons/pause';
@@ -33,10 +34,12 @@ const Count = ({ loop, length }) => {
 
 export const LabScreen = () => {
   const t = useTranslator();
-  const { locale, voiceOn, voicePattern } = useProfile();
+  const profile = useProfile();
+  const { locale, voiceOn } = profile;
   const [mix, setMix] = useState(() => usualMix('salsa', voiceOn));
   const [showsPresets, setShowsPresets] = useState(false);
 
+  const voicePattern = voicePatternOf(profile, mix.dance);
   const piece = useMemo(
     () => pieceOfMix(mix, { language: locale, pattern: voicePattern }),
     [mix, locale, voicePattern],

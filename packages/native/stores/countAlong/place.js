@@ -1,30 +1,42 @@
-import { beatOfEight } from '@unocho/core/beats';
-import { loopedSectionOf } from './state';
+import { beatOfEight, timeOfEight } from '@unocho/core/beats';
+import { songLengthMs } from '@unocho/core/songs';
+import { hasLostSong, loopSpanOf } from './state';
+
+const stopOf = (session) => {
+  if (hasLostSong(session)) return 'count.stopped';
+  return { ended: 'count.ended', failed: 'count.noSound' }[
+    session.playback.status
+  ];
+};
+
+const gapOf = ({ song, via }, eight) => {
+  if (eight < 0) return 'count.getReady';
+  const isPastMap =
+    via === 'link' && timeOfEight(song.beatMap, eight) >= songLengthMs(song);
+  return isPastMap ? 'count.pastMap' : 'count.eight';
+};
 
 /** The eight being counted, with its `section` or else a `gap` that says why not. */
 export const placeOf = (session) => {
-  if (session.playback.status === 'ended') return { gap: 'count.ended' };
+  if (stopOf(session)) return { gap: stopOf(session) };
   const { section, eight } = session.position;
-  const looped = loopedSectionOf(session);
-  if (!looped)
-    return {
-      section,
-      eight,
-      gap: eight < 0 ? 'count.getReady' : 'count.eight',
-    };
-  if (eight < looped.startCount) return { gap: 'count.leadIn' };
-  return { section: looped, eight: Math.min(eight, looped.endCount - 1) };
+  const looped = loopSpanOf(session)?.section;
+  if (eight < looped?.startCount || eight === session.leadInEight)
+    return { gap: 'count.leadIn' };
+  return { section, eight, gap: gapOf(session, eight) };
 };
 
+/** Dancers count eights from 1. */
 export const nameOfPlace = (t, { section, gap, eight }) =>
-  section?.name ?? t(gap, { eight });
+  section?.name ?? t(gap, { eight: eight + 1 });
 
-/** The blanks of `count.next`, or null when nothing comes next. */
+/** What comes next, as a sentence's `key` and its blanks, or null for nothing. */
 export const nextPlaceOf = (session) => {
-  const { playback, position, song } = session;
-  if (playback.status === 'ended') return null;
-  const section = loopedSectionOf(session) ?? position.next?.section;
-  const count =
-    section && beatOfEight(song.beatMap, section.startCount) - position.beat;
-  return count > 0 ? { name: section.name, count } : null;
+  if (stopOf(session)) return null;
+  const { beat, next } = session.position;
+  const span = loopSpanOf(session);
+  if (next && (!span || next.section.startCount < span.endCount))
+    return { key: 'count.next', name: next.section.name, count: next.inCounts };
+  const count = span && beatOfEight(session.song.beatMap, span.endCount) - beat;
+  return count > 0 ? { key: 'count.loop.again', count } : null;
 };

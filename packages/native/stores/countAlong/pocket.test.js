@@ -1,12 +1,8 @@
 import { Platform } from 'react-native';
-import {
-  clicksFor,
-  fileSong,
-  linkSong,
-} from '../../../../test/support/songs.js';
-import { documents } from '../../device/files';
+import { fileSong, linkSong } from '../../../../test/support/songs.js';
 import { keepLooping } from '../../playback/looper';
 import {
+  addSong,
   countAlong,
   MAP,
   nextOneMs,
@@ -18,13 +14,17 @@ import { fakeAudio } from '../../testing/fakeAudio';
 import { slowDownNextDecode } from '../../testing/fakeDecoder';
 import { lockPhone, unlockPhone } from '../../testing/phone';
 import { updateProfile } from '../profile';
-import { joinAt, toggleLoop } from './controls';
+import { useSongs } from '../songs';
+import { loopSection } from './controls';
+import { joinAt } from './join';
 import { closeCountAlong } from './session';
 
 jest.mock('../../playback/soundBank', () => require('../../testing/fakeVoice'));
 
 const log = watchCounts();
-beforeEach(() => updateProfile({ voiceOn: true, voicePattern: 'one' }));
+beforeEach(() =>
+  updateProfile({ voiceOn: true, voicePatterns: { salsa: 'one' } }),
+);
 
 const isAndroid = Platform.OS === 'android';
 const song = fileSong(MAP);
@@ -63,7 +63,7 @@ const expectEveryCount = (beats) => {
 // The mambo and the eight before it, from 13 s to 25 s.
 const loopLocked = async () => {
   await countAlong(song, song.sections[1]);
-  toggleLoop();
+  loopSection(song.sections[1]);
   await wait(1000);
   lockPhone();
 };
@@ -156,13 +156,12 @@ test('the lock screen shows the song and its place, and moves it', async () => {
 
 test('locked, another song follows the end, even if it is slow to decode', async () => {
   const next = fileSong({ id: 'next', title: 'Next', fileUri: 'songs/2.mp3' });
-  await documents.write(next.fileUri, clicksFor(next)[next.fileUri]);
+  useSongs.setState({ songs: [] });
+  await addSong(next);
+  updateProfile({ keepPlaying: true });
   await countAlong(song);
   const { player } = session();
   const { activations } = fakeAudio;
-  player.subscribe((state) => {
-    if (state.status === 'ended') player.load({ song: next }, { plays: true });
-  });
   player.seek(song.durationMs - 2000);
   slowDownNextDecode(5000);
   lockPhone();

@@ -1,7 +1,7 @@
 import { soundDelayOf, withLatency } from '@unocho/core/clock';
-import { countEndMs, loopSpan } from '@unocho/core/counting';
+import { countEndMs, isNearSpan, practiceEndMs } from '@unocho/core/counting';
+import { voicePatternOf } from '@unocho/core/profile';
 import { translatorFor } from '@unocho/translations';
-import { shallow } from 'zustand/shallow';
 import { buzzForOne } from '../../device/haptics';
 import { keepAwake } from '../../device/keepAwake';
 import { setTimer } from '../../playback/timers';
@@ -13,34 +13,17 @@ import { showMessage } from '../dialogs';
 import { notePlayed, timePractice } from '../practice';
 import { readLatencyMs, updateProfile, useProfile } from '../profile';
 import { announceBeat } from './beats';
+import { goOnAtEnd, prepareNextInTime } from './songEnd';
 import {
   countClock,
   isCounting,
-  loopedSectionOf,
+  loopSpanOf,
+  mapTimeNow,
   useCountAlong,
 } from './state';
-
-// A loop turns a moment before its 1, which is not a seek out of it.
-const LOOP_SLACK_MS = 1000;
+import { whenChanged } from './whenChanged';
 
 const { getState, setState } = useCountAlong;
-
-/** Like useEffect, for the session and the profile. Returns its own stop. */
-const whenChanged = (dependenciesOf, effect) => {
-  let dependencies;
-  let cleanUp;
-  const check = () => {
-    const next = dependenciesOf(getState(), useProfile.getState());
-    if (shallow(dependencies, next)) return;
-    dependencies = next;
-    cleanUp?.();
-    cleanUp = undefined;
-    cleanUp = effect(getState(), useProfile.getState());
-  };
-  const stops = [useCountAlong.subscribe(check), useProfile.subscribe(check)];
-  check();
-  return () => [...stops, cleanUp].forEach((stop) => stop?.());
-};
 
 const tickBeats = () => {
   const ticker = createBeatTicker(countClock, {
@@ -51,11 +34,12 @@ const tickBeats = () => {
     },
   });
   return whenChanged(
-    ({ song, playback }) => [song, playback],
+    ({ song, playback, loop }) => [song, playback, loop],
     (session) => {
       const { song, playback } = session;
       const isPlaying = isCounting(session);
-      return ticker.follow({ song, rate: playback.rate, isPlaying });
+      const span = loopSpanOf(session);
+      return ticker.follow({ song, span, rate: playback.rate, isPlaying });
     },
   );
 };
@@ -64,11 +48,26 @@ const markCounting = () =>
   whenChanged(isCounting, (session) => {
     if (!isCounting(session)) return;
     notePlayed(session.song.id);
-    const stops = [timePractice(), keepAwake('countAlong')];
+    const allowSleep = keepAwake('countAlong');
     return () => {
-      stops.forEach((stop) => stop());
+      allowSleep();
       announceBeat(null);
     };
+  });
+
+// A count can run on by itself long after the song in a music app is over.
+const isPractising = (session) => {
+  const { song, via, isDocked } = session;
+  if (!isCounting(session)) return false;
+  return (
+    via === 'app' ||
+    mapTimeNow() < practiceEndMs(song, { isOnScreen: !isDocked })
+  );
+};
+
+const bookPractice = () =>
+  whenChanged(isPractising, (session) => {
+    if (isPractising(session)) return timePractice();
   });
 
 const giveUpVoice = (error) => {
@@ -88,20 +87,21 @@ const speakCounts = () => {
     onError: giveUpVoice,
   });
   const stop = whenChanged(
-    ({ song, playback }, { voiceOn, voicePattern, locale }) => [
+    ({ song, playback }, profile) => [
       song.beatMap,
       playback,
-      voiceOn && `${voicePattern} ${locale}`,
+      profile.voiceOn &&
+        `${voicePatternOf(profile, song.dance)} ${profile.locale}`,
     ],
-    (session, { voiceOn, voicePattern, locale }) => {
+    (session, profile) => {
       const script = {
         beatMap: session.song.beatMap,
         endMs: countEndMs(session.song),
         rate: session.playback.rate,
-        language: locale,
-        pattern: voicePattern,
+        language: profile.locale,
+        pattern: voicePatternOf(profile, session.song.dance),
       };
-      voice.follow(voiceOn ? script : null, isCounting(session));
+      voice.follow(profile.voiceOn ? script : null, isCounting(session));
     },
   );
   return () => {
@@ -110,19 +110,31 @@ const speakCounts = () => {
   };
 };
 
-const loopSection = () =>
+// The lock screen can seek too.
+const endLoopOnJump = () =>
   whenChanged(
-    (session) => [loopedSectionOf(session), session.playback.jumpCount],
+    ({ playback }) => playback.jumpCount,
     (session) => {
-      const { song, player } = session;
-      const section = loopedSectionOf(session);
-      if (!section) return;
-      const span = loopSpan(song, section);
-      const ms = player.clock.timeAt(performance.now());
-      const isInside =
-        ms > span.startMs - LOOP_SLACK_MS && ms < span.endMs + LOOP_SLACK_MS;
-      if (isInside) return keepLooping(player, span);
-      setState({ loopedId: null });
+      const span = loopSpanOf(session);
+      const ms =
+        session.player.clock.timeAt(performance.now()) - session.nudgeMs;
+      if (span && !isNearSpan(span, ms)) setState({ loop: null });
+    },
+  );
+
+const turnLoop = () =>
+  whenChanged(
+    ({ song, loop, nudgeMs }) => [song, loop, nudgeMs],
+    (session) => {
+      const { player, nudgeMs, loop } = session;
+      const span = loopSpanOf(session);
+      // Its section has been deleted.
+      if (!span && loop?.kind === 'section') setState({ loop: null });
+      if (!span) return;
+      return keepLooping(player, {
+        startMs: span.startMs + nudgeMs,
+        endMs: span.endMs + nudgeMs,
+      });
     },
   );
 
@@ -145,8 +157,12 @@ export const runCount = () => {
   const stops = [
     tickBeats(),
     markCounting(),
+    bookPractice(),
     speakCounts(),
-    loopSection(),
+    endLoopOnJump(),
+    turnLoop(),
+    prepareNextInTime(),
+    goOnAtEnd(),
     endTappedCount(),
   ];
   return () => stops.forEach((stop) => stop());

@@ -6,7 +6,9 @@ import { createLinkPlayer } from '../../playback/linkPlayer';
 import { createPlayer } from '../../playback/player';
 import { readLatencyMs } from '../profile';
 import { ownSongById, useSongs } from '../songs';
+import { cueLeadIn, seekTo } from './controls';
 import { runCount } from './run';
+import { playAgain } from './songEnd';
 import { NO_SESSION, useCountAlong } from './state';
 
 const { getState, setState } = useCountAlong;
@@ -15,21 +17,25 @@ export const closeCountAlong = () => getState().player?.release();
 
 // The song was edited, or given its audio again, while it was being counted.
 const adopt = (song) => {
-  const { savedSong, player, via } = getState();
+  const { savedSong, player, via, playback } = getState();
   if (shallow(song, savedSong)) return;
   if (!song?.beatMap) return closeCountAlong();
-  setState({ song, savedSong: song, resyncedAtMs: null, loopedId: null });
+  setState({ song, savedSong: song, resyncedAtMs: null });
   if (via === 'app' && song.fileUri !== savedSong.fileUri)
-    player.load({ song });
+    player.load(
+      { song },
+      { plays: playback.status === 'failed' && mayAutoplay() },
+    );
 };
 
-const startSession = (song, via, cue) => {
+const startSession = (song, via) => {
   closeCountAlong();
   const player =
     via === 'app'
       ? createPlayer({ readLatencyMs, onLockScreen: true })
       : createLinkPlayer({ onLockScreen: true });
-  player.load({ song }, cue);
+  const fromMs = via === 'link' ? timeOfEight(song.beatMap, 0) : 0;
+  player.load({ song }, { fromMs, plays: mayAutoplay() });
   setState({ song, savedSong: song, via, player, playback: player.getState() });
 
   const stops = [
@@ -50,20 +56,18 @@ const startSession = (song, via, cue) => {
 export const openCountAlong = (song, { via, section }) => {
   const { savedSong, player, playback } = getState();
   const isOpen = savedSong?.id === song.id && via === getState().via;
-  const fromMs =
-    section || via === 'link'
-      ? timeOfEight(song.beatMap, section?.startCount ?? 0)
-      : 0;
-  if (!isOpen || ['failed', 'ended'].includes(playback.status)) {
-    return startSession(song, via, { fromMs, plays: mayAutoplay() });
+  if (!isOpen || playback.status === 'failed') startSession(song, via);
+  else {
+    adopt(song);
+    setState({ isDocked: false });
+    if (playback.status === 'ended') playAgain();
+    else if (section && via === 'app') player.play();
   }
-  adopt(song);
-  setState({ isDocked: false });
   if (!section) return;
+  if (via === 'app') return cueLeadIn(section);
   // In a music app, only a tap can say when that section comes.
-  if (via === 'link') player.pause();
-  player.seek(fromMs + getState().nudgeMs);
-  if (via === 'app') player.play();
+  getState().player.pause();
+  seekTo(timeOfEight(song.beatMap, section.startCount));
 };
 
 /** Docks the count when its screen is left, unless there is nothing to go on with. */

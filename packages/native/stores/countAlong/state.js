@@ -1,5 +1,5 @@
 import { withNudge } from '@unocho/core/clock';
-import { isCounted } from '@unocho/core/counting';
+import { isCounted, loopSpan } from '@unocho/core/counting';
 import { create } from 'zustand';
 import { EMPTY_PLAYER } from '../../playback/playerState';
 
@@ -13,7 +13,12 @@ export const NO_SESSION = {
   playback: EMPTY_PLAYER,
   position: null,
   nudgeMs: 0,
-  loopedId: null,
+  // See core/counting/loops.js.
+  loop: null,
+  // The eight before the section that the song was started from.
+  leadInEight: null,
+  // Until the next song starts by itself.
+  secondsLeft: null,
   isDocked: false,
 };
 
@@ -24,14 +29,22 @@ const { getState } = useCountAlong;
 
 export const isCounting = ({ playback }) => playback.status === 'playing';
 
-/** The count to show. There is none before the count-in or after the end. */
-export const countOf = ({ position, playback }) =>
-  position && isCounted(position) && playback.status !== 'ended'
-    ? position.count
-    : null;
+/** The song is over, and no loop will bring it back. */
+export const hasFinished = ({ playback, loop }) =>
+  playback.status === 'ended' && !loop;
 
-export const loopedSectionOf = ({ song, loopedId }) =>
-  song?.sections.find(({ id }) => id === loopedId);
+/** A song in a music app plays on, so its stopped count is out of date at once. */
+export const hasLostSong = (session) =>
+  session.via === 'link' && !isCounting(session);
+
+/** The count to show. There is none before the count-in or after the end. */
+export const countOf = (session) => {
+  const { position, playback } = session;
+  const isOver = playback.status === 'ended' || hasLostSong(session);
+  return position && isCounted(position) && !isOver ? position.count : null;
+};
+
+export const loopSpanOf = ({ song, loop }) => loopSpan(song, loop);
 
 /** The time in the map that the dancer hears. */
 export const countClock = withNudge(

@@ -13,14 +13,16 @@ import {
 import { fakeAudio } from '../../testing/fakeAudio';
 import { useDialogs } from '../dialogs';
 import { updateProfile, useProfile } from '../profile';
-import { nudge, seekTo, toggleLoop } from './controls';
+import { loopSection, nudge, seekTo } from './controls';
 import { joinAt } from './join';
 import { closeCountAlong } from './session';
 
 jest.mock('../../playback/soundBank', () => require('../../testing/fakeVoice'));
 
 watchCounts();
-beforeEach(() => updateProfile({ voiceOn: true, voicePattern: 'one' }));
+beforeEach(() =>
+  updateProfile({ voiceOn: true, voicePatterns: { salsa: 'one' } }),
+);
 
 const song = fileSong(MAP);
 
@@ -43,7 +45,7 @@ test('the voice follows seeks, the speed and the nudge', async () => {
 
 test('the voice goes round a loop without a break', async () => {
   await countAlong(song, song.sections[1]);
-  toggleLoop();
+  loopSection(song.sections[1]);
   await wait(1000);
   for (let ms = 0; ms < 9500; ms += 20) {
     await wait(20);
