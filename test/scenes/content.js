@@ -70,6 +70,7 @@ const sessions = range(20).map((day) => {
   return storedSession({
     startedAt: Date.now() - (19 - day + (day < 15)) * DAY_MS,
     mode: ['on2', 'on1', 'silent'][day % 3],
+    songId: day % 2 ? STARTER_ID : null,
     score: 44 + 2 * day + ((day * 7) % 9),
     tallies: [
       {},
@@ -78,6 +79,15 @@ const sessions = range(20).map((day) => {
     ][day % 3],
   });
 });
+
+const findOne = {
+  id: 'find-one',
+  mode: 'findOne',
+  songIds: [STARTER_ID],
+  tallies: { beatOne: { right: 4, total: 5 } },
+  durationMs: 150_000,
+  startedAt: new Date().toISOString(),
+};
 
 const results = lessonsOf('salsa')
   .slice(0, 3)
@@ -95,6 +105,6 @@ const today = new Date().toLocaleDateString('sv');
 
 export const HISTORY = {
   practice: { msByDay: { [today]: 12 * 60_000 }, lastSongId: STARTER_ID },
-  sessions: { sessions },
+  sessions: { sessions: [...sessions, findOne] },
   lessonResults: { results },
 };

@@ -69,7 +69,7 @@ export const shell = {
   },
 
   crash: async ({ page, open, show, see }) => {
-    await page.addInitScript(() => delete Intl.DateTimeFormat);
+    await page.addInitScript(() => delete Date.prototype.getUTCDay);
     await open({ path: '/progress', stores: HISTORY });
     await see('common.crash.title');
     await show('crash');

@@ -71,6 +71,24 @@ export const training = {
     await show('round-result');
   },
 
+  'round result, a beat off': async ({ page, open, show, press, see }) => {
+    const trainer = trainerWith({ songId: CLICKS.id, rate: 1.25 });
+    await open({
+      songs: [CLICKS],
+      files: clicksFor(CLICKS),
+      stores: { trainer },
+      path: '/train/tap',
+    });
+    await press('trainer.setup.start');
+    const { targets } = planFor(trainer, CLICKS);
+    await tapPadAt(
+      page,
+      targets.map(({ ms, beatMs }) => ms - beatMs),
+    );
+    await see('trainer.checkOne.action');
+    await show('round-check-song');
+  },
+
   'find the 1': async ({ page, open, show, press, pick }) => {
     const songs = [CLICKS, ...LIBRARY.songs];
     await open({ songs, files: clicksFor(CLICKS), path: '/train/find' });
