@@ -186,3 +186,20 @@ test("the browser's Back asks before typed text is lost", async ({ page }) => {
   await button(page, 'Discard').click();
   await expect(page).toHaveURL('/library');
 });
+
+test('a file dropped on Library opens in Add Song', async ({ page }) => {
+  await openApp(page, { path: '/library' });
+  const dataTransfer = await page.evaluateHandle(
+    (bytes) => {
+      const dragged = new DataTransfer();
+      dragged.items.add(new File([Uint8Array.from(bytes)], 'Dropped.wav'));
+      return dragged;
+    },
+    [...silentWav(1)],
+  );
+  await page.getByRole('main').dispatchEvent('drop', { dataTransfer });
+  await expect(field(page, 'Title')).toHaveValue('Dropped');
+  await save(page).click();
+  await expect(marker(page)).toBeVisible();
+  expect(await storedAudio(page)).toHaveLength(1);
+});

@@ -12,6 +12,7 @@ import { logError } from './device/errorLog';
 import { keepForOffline } from './device/offline';
 import { FONT_FILES } from './fonts';
 import { ThemeProvider, useTheme } from './hooks/useTheme';
+import { receiveShares } from './navigation/incoming';
 import { RootNavigator } from './navigation/RootNavigator';
 import { silenceAll } from './playback';
 import { CrashScreen } from './screens/CrashScreen';
@@ -70,6 +71,7 @@ const onCrash = (error) => {
 
 export const App = () => {
   const [hasCrashed, setCrashed] = useState(false);
+  useEffect(receiveShares, []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

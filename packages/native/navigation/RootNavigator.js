@@ -6,6 +6,7 @@ import { useTheme } from '../hooks/useTheme';
 import { useLocale } from '../hooks/useTranslator';
 import { dropQuestion } from '../stores/dialogs';
 import { useProfile } from '../stores/profile';
+import { navigationRef } from './incoming';
 import { DIALOGS, FIRST_RUN, PAGES } from './rootRoutes';
 import { linksOf, screensOf, Stack, useStackOptions } from './routes';
 
@@ -39,6 +40,7 @@ export const RootNavigator = ({ startsAtHome, onReady }) => {
   );
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       linking={LINKING}
       initialState={startsAtHome ? AT_HOME : undefined}

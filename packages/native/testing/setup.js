@@ -15,7 +15,7 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),
 }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-sharing', () => require('./fakeSharing'));
 jest.mock('react-native-localize', () => ({
   findBestLanguageTag: ([languageTag]) => ({ languageTag }),
 }));
