@@ -3,6 +3,7 @@ import { translatorFor } from '@unocho/translations';
 import { button, openApp, text } from '../support/app.js';
 import { counting } from './counting.js';
 import { learning } from './learning.js';
+import { links } from './links.js';
 import { mapping } from './mapping.js';
 import { sharing } from './sharing.js';
 import { shell } from './shell.js';
@@ -16,6 +17,7 @@ export const SCENES = {
   ...sharing,
   ...mapping,
   ...counting,
+  ...links,
   ...training,
   ...learning,
 };

@@ -78,7 +78,7 @@ export const mapping = {
       tapEvenly(control('marker.tap.pad'), { taps: 9, gapMs });
     await open({ ...LIBRARY, path: '/songs/luna/beats' });
     await show('marker-link');
-    await press('marker.link.start');
+    await press('link.countdown.start');
     await tap(240);
     await show('marker-too-fast');
     await press('marker.tempo.half.label');
@@ -105,6 +105,15 @@ export const mapping = {
     await press('common.undo');
     await pick('radio', 'editor.name.own');
     await show('editor-own-name');
+  },
+
+  'editor, suggestions': async ({ open, show, press, control }) => {
+    const song = { ...ownSong(), sections: [] };
+    await open({ songs: [song], files: FILES, path: '/songs/own/map' });
+    await show('editor-empty-file');
+    await press('editor.suggest.action');
+    await control('editor.suggest.decline').waitFor();
+    await show('editor-suggested');
   },
 
   'editor, long names': async ({ t, open, show, press }) => {

@@ -18,7 +18,8 @@ export const fitLine = ({ taps, oneMs, scale = 1 }) => {
   const isFar = one < -COUNTS || one > lastTapped + COUNTS;
   const line = isFar ? lineThrough([...points, [one, oneMs]]) : tapped;
 
-  const first = firstOneFrom(line.beatAt(0), one, stride);
+  // A song that starts on its 1 may have been tapped just before 0:00.
+  const first = firstOneFrom(Math.min(0, line.beatAt(0)), one, stride);
   const eights = Math.ceil(
     (Math.max(lastTapped, one) - first) / stride / COUNTS,
   );

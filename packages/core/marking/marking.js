@@ -7,7 +7,10 @@ import { hasMovedOnes, hasOne, isTapped } from './draft.js';
 import { agreesWith, chooseOwn, questionAbout } from './question.js';
 import { applyRepairs } from './repairs.js';
 import { carrySections, withNewBeats } from './sections.js';
+import { tappedSpansAfter } from './tappedSpans.js';
 import { scaledBpm } from './tempo.js';
+
+export * from './tappedSpans.js';
 
 // The same taps must give the very same map, or every repair is made again.
 const lines = new WeakMap();
@@ -114,7 +117,12 @@ export const markingOf = (song, draft, analysis = {}) => {
 /** What Save stores. Suggested sections never replace the song's own. */
 export const markedSong = (song, marking, newId) => {
   const { draft, beatMap, oneStatus, doubts, suggestions } = marking;
-  const marked = { ...withNewBeats(song, beatMap), oneStatus, doubts };
+  const marked = {
+    ...withNewBeats(song, beatMap),
+    oneStatus,
+    doubts,
+    tappedSpans: tappedSpansAfter(song, marking),
+  };
   return draft.keepsSuggestions && !song.sections.length
     ? withSections(
         marked,

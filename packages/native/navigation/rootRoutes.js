@@ -8,6 +8,7 @@ import { LessonScreen } from '../screens/Lesson/LessonScreen';
 import { ShareSongsDialog } from '../screens/Library/ShareSongsDialog';
 import { MapEditorScreen } from '../screens/MapEditor/MapEditorScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { OpeningScreen } from '../screens/Opening/OpeningScreen';
 import { SongDetailScreen } from '../screens/SongDetail/SongDetailScreen';
 import { StoreDialog } from '../screens/Store/StoreDialog';
 import { TAB_LINKS, TabNavigator } from './TabNavigator';
@@ -23,6 +24,7 @@ export const PAGES = {
   AddSong: { path: 'add', screen: () => AddSongScreen },
   SongDetail: { path: 'songs/:songId', screen: () => SongDetailScreen },
   BeatMarker: { path: 'songs/:songId/beats', screen: () => BeatMarkerScreen },
+  Opening: { path: 'songs/:songId/opening', screen: () => OpeningScreen },
   MapEditor: { path: 'songs/:songId/map', screen: () => MapEditorScreen },
   CountAlong: {
     path: 'songs/:songId/count',

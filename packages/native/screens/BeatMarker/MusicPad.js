@@ -1,16 +1,17 @@
-import { timeOfBeat } from '@unocho/core/beats';
-import { hasOne } from '@unocho/core/marking';
+import {
+  COUNTDOWN_MS,
+  firstJoinMs,
+  hasGuessedOpening,
+} from '@unocho/core/joining';
+import { hasOne, markedSong } from '@unocho/core/marking';
 import { formatTime } from '@unocho/core/songs';
 import Play from 'lucide-react-native/icons/play';
-import Timer from 'lucide-react-native/icons/timer';
+import { countdownPad } from '../../components/song/countdownPad';
 import { TapPad } from '../../components/TapPad';
 import { GRADIENTS } from '../../config/theme';
-import { useFrameValue } from '../../hooks/useFrameValue';
 import { useIsShort } from '../../hooks/useIsShort';
+import { useSecond } from '../../hooks/useSecond';
 import { useTranslator } from '../../hooks/useTranslator';
-
-// Time enough to reach the phone's own play button.
-const COUNTDOWN_MS = 3000;
 
 const COMPACT = {
   icon: null,
@@ -28,40 +29,28 @@ const padForFile = (t, { player, status, isPlaying }) => {
   };
 };
 
-const padForLink = (t, { player, isPlaying }, marking, secondsToGo) => {
-  if (isPlaying && !secondsToGo) return null;
-  const look = { gradient: GRADIENTS.deep, icon: null };
-  if (isPlaying) {
-    return {
-      ...look,
-      title: String(secondsToGo),
-      titleVariant: 'display',
-      hint: t('marker.link.countdown'),
-      onTap: () => {},
-    };
-  }
+const padForLink = (t, { song, playback, marking }, countdownMs) => {
+  const { player, isPlaying } = playback;
+  if (isPlaying) return countdownPad(t, countdownMs);
   // A second countdown would miss the first by enough to spoil every repair.
   if (marking.beatMap && hasOne(marking.draft)) {
-    const oneMs = timeOfBeat(marking.beatMap, 0);
+    const marked = markedSong(song, marking);
+    const oneMs = firstJoinMs(marked);
+    const time = formatTime(oneMs);
+    const where = hasGuessedOpening(marked) ? 'atTime' : 'atTop';
     return {
-      ...look,
-      title: t('marker.link.join'),
+      gradient: GRADIENTS.deep,
+      icon: null,
+      title: t(`link.rejoin.${where}.pad`, { time }),
       titleVariant: 'title',
-      hint: t('marker.link.joinHint', { time: formatTime(oneMs) }),
+      hint: t(`link.rejoin.${where}.hint`, { time }),
       onTap: (atMs) => player.startAt(oneMs, atMs),
     };
   }
-  return {
-    gradient: GRADIENTS.bright,
-    icon: Timer,
-    title: t('marker.link.start'),
-    titleVariant: 'display',
-    hint: t('marker.link.startHint'),
-    onTap: (atMs) => {
-      if (marking.draft.taps.length) marking.clear();
-      player.startAt(-COUNTDOWN_MS, atMs);
-    },
-  };
+  return countdownPad(t, null, (atMs) => {
+    if (marking.draft.taps.length) marking.clear();
+    player.startAt(-COUNTDOWN_MS, atMs);
+  });
 };
 
 /**
@@ -73,8 +62,8 @@ export const MusicPad = ({ song, playback, marking, onTap, ...pad }) => {
   const isShort = useIsShort();
   const { player, isPlaying } = playback;
   const isLink = song.source === 'link';
-  const secondsToGo = useFrameValue(
-    () => Math.max(0, Math.ceil(-player.heardAt() / 1000)),
+  const countdownMs = useSecond(
+    () => Math.min(0, player.heardAt()),
     isLink && isPlaying,
   );
   return (
@@ -82,7 +71,7 @@ export const MusicPad = ({ song, playback, marking, onTap, ...pad }) => {
       {...pad}
       onTap={(atMs) => onTap(player.tappedAt(atMs), atMs)}
       {...(isLink
-        ? padForLink(t, playback, marking, secondsToGo)
+        ? padForLink(t, { song, playback, marking }, countdownMs)
         : padForFile(t, playback))}
       {...(isShort && COMPACT)}
     />

@@ -1,82 +1,60 @@
-import { nearestEight, timeOfEight } from '@unocho/core/beats';
+import { timeOfEight } from '@unocho/core/beats';
 import { formatTime } from '@unocho/core/songs';
-import { useCallback } from 'react';
+import { useState } from 'react';
 import { Text, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ChipChoice } from '../../components/Chip';
-import { GroupTitle } from '../../components/Group';
-import { Column } from '../../components/Layout';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Column, Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
-import { Stepper } from '../../components/Stepper';
+import { OpeningNotice } from '../../components/song/OpeningNotice';
 import { TapPad } from '../../components/TapPad';
+import { roomForText } from '../../config/largeText';
 import { FONTS, GRADIENTS, tightLine } from '../../config/theme';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { cueEight, joinAt, joinEightOf } from '../../stores/countAlong/join';
+import { joinAt, joinEightOf } from '../../stores/countAlong/join';
 import { useCountAlong } from '../../stores/countAlong/state';
-import { Timeline } from './Timeline';
+import { CountMeIn } from './CountMeIn';
+import { JoinPlace } from './JoinPlace';
 
 const useStyles = themedStyles(({ colors }) => ({
   pad: { borderWidth: 2, borderColor: colors.accent },
   one: { fontFamily: FONTS.extraBold, color: colors.onColor },
+  offer: { paddingVertical: 8 },
 }));
 
 /** Where a song in another app is cued, and its count started with a tap. */
 export const JoinSong = () => {
   const t = useTranslator();
   const styles = useStyles();
+  const isShort = useIsShort();
   const session = useCountAlong();
-  const { beatMap, sections } = session.song;
-  const openLink = useOpenLink(session.song);
-  const fontSize = Math.max(48, (useWindowDimensions().height - 400) / 3);
+  const { song } = session;
+  const openLink = useOpenLink(song);
+  const fontSize = Math.max(40, (useWindowDimensions().height - 500) / 3);
+  const [isCountingIn, setCountingIn] = useState(false);
+  if (isCountingIn) {
+    return <CountMeIn song={song} onCancel={() => setCountingIn(false)} />;
+  }
 
-  const joinEight = joinEightOf(session);
-  const timeOf = (eight) => formatTime(timeOfEight(beatMap, eight));
-  const labels = new Map([
-    [0, t('count.join.firstOne')],
-    ...sections
-      .filter(({ startCount }) => startCount > 0)
-      .map(({ name, startCount }) => [
-        startCount,
-        `${name} ${timeOf(startCount)}`,
-      ]),
-  ]);
-  const cueNear = useCallback(
-    (ms) => cueEight(nearestEight(beatMap, ms)),
-    [beatMap],
-  );
-
+  const eight = joinEightOf(session);
+  const time = formatTime(timeOfEight(song.beatMap, eight));
   return (
     <>
-      {openLink && <PillButton kind="outline" {...openLink} />}
-      <Column gap={0}>
-        <GroupTitle>{t('count.join.title')}</GroupTitle>
-        <Timeline onSeek={cueNear} />
-        <ChipChoice
-          scrolls
-          label={t('count.join.title')}
-          options={[...labels.keys()]}
-          labelOf={(eight) => labels.get(eight)}
-          value={joinEight}
-          onChange={cueEight}
-        />
-      </Column>
-      {!labels.has(joinEight) && (
-        <Stepper
-          label={t('count.join.time')}
-          text={t('count.join.oneAt', { time: timeOf(joinEight) })}
-          onStep={(steps) => cueEight(joinEight + steps)}
-        />
+      {openLink && (
+        <PillButton kind="outline" isSmall={isShort} {...openLink} />
       )}
-      <AppText variant="note" tone="note">
-        {joinEight === 0
-          ? t('count.join.cueStart')
-          : t('count.join.cueTime', { time: timeOf(joinEight) })}
-      </AppText>
+      <JoinPlace song={song} eight={eight} />
       <TapPad
-        title={t('count.join.prompt')}
-        titleVariant="heading"
+        title={t('link.join.prompt')}
+        titleVariant={isShort ? 'strong' : 'heading'}
+        hint={t(
+          `link.join.${eight ? 'atTime' : 'atTop'}.${isShort ? 'short' : 'full'}`,
+          { time },
+        )}
         gradient={GRADIENTS.deep}
         onTap={joinAt}
         style={styles.pad}>
@@ -86,6 +64,23 @@ export const JoinSong = () => {
           1
         </Text>
       </TapPad>
+      <Card style={styles.offer}>
+        <Row wraps rowGap={0}>
+          <Column gap={2} style={roomForText(100)}>
+            <AppText variant="label">{t('link.countIn.title')}</AppText>
+            {!isShort && (
+              <AppText variant="note" tone="note">
+                {t('link.countIn.text')}
+              </AppText>
+            )}
+          </Column>
+          <Chip
+            label={t('link.countIn.action')}
+            onPress={() => setCountingIn(true)}
+          />
+        </Row>
+      </Card>
+      <OpeningNotice song={song} />
     </>
   );
 };

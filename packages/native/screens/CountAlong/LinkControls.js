@@ -1,6 +1,7 @@
 import { eightAtTime } from '@unocho/core/beats';
 import Square from 'lucide-react-native/icons/square';
 import { useCallback } from 'react';
+import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
@@ -8,11 +9,28 @@ import { MoveEightChip } from '../../components/song/MoveEightChip';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
-import { moveByEights, moveToEight } from '../../stores/countAlong/join';
+import {
+  moveByBeats,
+  moveByEights,
+  moveToEight,
+  useIsCountedIn,
+} from '../../stores/countAlong/join';
 import { useCountAlong } from '../../stores/countAlong/state';
 import { AwayNote } from './AwayNote';
 import { Timeline } from './Timeline';
 import { VoiceChip } from './VoiceChip';
+
+// To bring the count earlier, its clock moves on.
+const MoveBeatChip = ({ way }) => {
+  const t = useTranslator();
+  return (
+    <Chip
+      label={t(`link.countIn.${way}.short`)}
+      spokenLabel={t(`link.countIn.${way}.label`)}
+      onPress={() => moveByBeats(way === 'earlier' ? 1 : -1)}
+    />
+  );
+};
 
 /** The controls of a count whose song plays in another app. */
 export const LinkControls = () => {
@@ -24,12 +42,25 @@ export const LinkControls = () => {
     (ms) => moveToEight(eightAtTime(song.beatMap, ms)),
     [song.beatMap],
   );
+  // A countdown finds the right eight but maybe not the beat. A tap, the reverse.
+  const isCountedIn = useIsCountedIn();
+  const moveChip = (way, eights) =>
+    isCountedIn ? (
+      <MoveBeatChip way={way} />
+    ) : (
+      <MoveEightChip eights={eights} onMove={moveByEights} />
+    );
 
   return (
     <>
       <Timeline caption={useSongFacts(song).tempo} onSeek={moveTo} />
-      <Row gap={18} justify="center">
-        <MoveEightChip eights={-1} onMove={moveByEights} />
+      {isCountedIn && (
+        <AppText variant="note" tone="note" isCentred>
+          {t('link.countIn.mayBeOut')}
+        </AppText>
+      )}
+      <Row gap={12} justify="center">
+        {moveChip('earlier', -1)}
         <IconButton
           isSolid
           isIconFilled
@@ -38,7 +69,7 @@ export const LinkControls = () => {
           label={t('count.stop')}
           onPress={player.pause}
         />
-        <MoveEightChip eights={1} onMove={moveByEights} />
+        {moveChip('later', 1)}
       </Row>
       <ChipRow justify="center" label={t('count.options')}>
         <VoiceChip />

@@ -10,6 +10,7 @@ import { ShareMapAction } from '../../components/MapSharing';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { MissingFile } from '../../components/song/MissingFile';
+import { OpeningNotice } from '../../components/song/OpeningNotice';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTranslator } from '../../hooks/useTranslator';
 import { CountStatus } from './CountStatus';
@@ -69,6 +70,7 @@ export const OwnSongDetail = ({ song }) => {
         </Row>
       )}
       {openLink && <PillButton kind="outline" {...openLink} />}
+      <OpeningNotice song={song} />
       {song.beatMap && (
         <CountStatus
           song={song}

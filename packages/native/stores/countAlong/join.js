@@ -1,24 +1,36 @@
 // The controls of a count whose song plays in a music app.
 import { eightAtTime, nearestEight, timeOfEight } from '@unocho/core/beats';
 import { comingEight, sameCountIn } from '@unocho/core/counting';
+import { beatsFrom, joinEightFrom } from '@unocho/core/joining';
+import { create } from 'zustand';
 import { seekTo } from './controls';
 import { countClock, mapTimeNow, useCountAlong } from './state';
 
 const { getState, setState } = useCountAlong;
 
+/** Whether the count was last started by "Count me in", and not on a 1. */
+export const useIsCountedIn = create(() => false);
+
 /** The eight whose 1 the starting tap will stand for. */
 export const joinEightOf = ({ song }) =>
-  comingEight(song.beatMap, mapTimeNow());
+  joinEightFrom(song, comingEight(song.beatMap, mapTimeNow()));
 
-export const cueEight = (eight) =>
-  seekTo(timeOfEight(getState().song.beatMap, Math.max(0, eight)));
-
-// The tap says anew where the 1 is, so an earlier nudge no longer applies.
-const startOnEight = (eight, atMs) => {
-  const { song, player } = getState();
-  setState({ nudgeMs: 0 });
-  player.startAt(timeOfEight(song.beatMap, eight), atMs);
+export const cueEight = (eight) => {
+  const { song } = getState();
+  seekTo(timeOfEight(song.beatMap, joinEightFrom(song, eight)));
 };
+
+// The tap says anew where the beat is, so an earlier nudge no longer applies.
+const startAt = (ms, atMs, isCountedIn) => {
+  setState({ nudgeMs: 0 });
+  useIsCountedIn.setState(isCountedIn);
+  getState().player.startAt(ms, atMs);
+};
+
+const startOnEight = (eight, atMs) =>
+  startAt(timeOfEight(getState().song.beatMap, eight), atMs, false);
+
+export const countInAt = (ms, atMs) => startAt(ms, atMs, true);
 
 export const joinAt = (atMs) => startOnEight(joinEightOf(getState()), atMs);
 
@@ -36,3 +48,6 @@ export const moveToEight = (eight) =>
 
 export const moveByEights = (eights) =>
   moveToEight(eightAtTime(getState().song.beatMap, mapTimeNow()) + eights);
+
+export const moveByBeats = (beats) =>
+  seekTo(beatsFrom(getState().song.beatMap, mapTimeNow(), beats));

@@ -7,6 +7,7 @@ export { default as findOne } from './findOne.json' with { type: 'json' };
 export { default as home } from './home.json' with { type: 'json' };
 export { default as lab } from './lab.json' with { type: 'json' };
 export { default as learn } from './learn.json' with { type: 'json' };
+export { default as link } from './link.json' with { type: 'json' };
 export { default as marker } from './marker.json' with { type: 'json' };
 export { default as playback } from './playback.json' with { type: 'json' };
 export { default as progress } from './progress.json' with { type: 'json' };
