@@ -1,4 +1,4 @@
-import { clamp } from '../numbers/index.js';
+import { clamp, sum } from '../numbers/index.js';
 import { Problem } from '../problems/index.js';
 import { likelyName } from './names.js';
 import { inSongOrder, MAX_SECTIONS } from './overlaps.js';
@@ -106,27 +106,29 @@ export const dragEdge = (sections, section, edge, eight, eights) => {
 
 const partsOutside = (section, { startCount, endCount }) =>
   [
-    { ...section, endCount: startCount },
-    { ...section, startCount: endCount },
+    { ...section, endCount: Math.min(section.endCount, startCount) },
+    { ...section, startCount: Math.max(section.startCount, endCount) },
   ].filter((part) => lengthOf(part) > 0);
 
-/**
- * Which section of an overlap to trim, and the `parts` left of it. It spares
- * the `favoured` one where it can, and is undefined if nothing would be left.
- */
-export const trimFor = ({ first, second }, favoured) =>
-  (first.id === favoured?.id ? [second, first] : [first, second])
-    .map((section) => ({
-      section,
-      parts: partsOutside(section, section === first ? second : first),
-    }))
-    .find(({ parts }) => parts.length);
+/** The parts of some sections that none of the `others` covers. */
+export const uncoveredParts = (sections, others) =>
+  others.reduce(
+    (parts, other) => parts.flatMap((part) => partsOutside(part, other)),
+    sections,
+  );
 
-export const applyTrim = (
-  sections,
-  { section, parts: [part, rest] },
-  newId,
-) => {
-  const trimmed = changeSection(sections, section, part);
-  return rest ? insert(trimmed, rest, newId).sections : trimmed;
+/**
+ * One section of an overlap, trimmed to end it. It spares the `favoured` one
+ * where it can, and is undefined if nothing would be left of either. A section
+ * that covers the other keeps the side on which it has more eights to itself.
+ */
+export const trimFor = (sections, { first, second }, favoured) => {
+  const ownEights = (part) => {
+    const others = sections.filter(({ id }) => id !== part.id);
+    return sum(uncoveredParts([part], others).map(lengthOf));
+  };
+  return (first.id === favoured?.id ? [second, first] : [first, second])
+    .map((section) => partsOutside(section, section === first ? second : first))
+    .find((parts) => parts.length)
+    ?.sort((a, b) => ownEights(b) - ownEights(a))[0];
 };

@@ -5,3 +5,4 @@ export * from './format.js';
 export * from './names.js';
 export * from './openEnded.js';
 export * from './overlaps.js';
+export * from './suggestions.js';

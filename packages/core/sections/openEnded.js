@@ -1,34 +1,41 @@
 import { changeSection, cutAt } from './edits.js';
 
 /*
- * A link does not say where its song ends, so the section that was cut last
- * stays open: it grows for as long as the song is heard. A draft of such a map
- * is { sections, openId }, and `reached` is the farthest eight heard.
+ * A link does not say where its song ends, so after a cut at the end of the map
+ * the last section is open: it ends wherever the song has been heard to.
+ *
+ * A draft of such a map is { sections, leastEnd }. `leastEnd` is null while the
+ * map is closed, and otherwise where it ended when it was opened, which is kept
+ * if the song is stopped sooner. `reached` is the eight that has been heard.
  */
 
-export const grownTo = ({ sections, openId }, reached) => {
-  const last = sections.at(-1);
-  return last && last.id === openId && last.endCount < reached
-    ? changeSection(sections, last, { endCount: reached })
+const endingAt = (sections, endCount) =>
+  sections.length
+    ? changeSection(sections, sections.at(-1), { endCount })
     : sections;
-};
 
-/** `cutAt` for a draft. It also gives the `openId` that holds after the cut. */
+export const grownTo = ({ sections, leastEnd }, reached) =>
+  leastEnd !== null && sections.at(-1)?.endCount < reached
+    ? endingAt(sections, reached)
+    : sections;
+
+/**
+ * `cutAt` for a draft, which also gives the `leastEnd` and `reached` that hold
+ * after the cut. `isListening` is whether a song of unknown length is playing.
+ */
 export const cutDraftAt = (
   draft,
   eight,
-  { durationMs, reached, eights, newId },
+  { durationMs, isListening, reached, eights, newId },
 ) => {
-  const staysOpen =
-    !durationMs &&
-    draft.sections.every(
-      ({ id, startCount, endCount }) =>
-        (id === draft.openId ? startCount : endCount) <= eight,
-    );
-  const heard = grownTo(draft, Math.max(reached, eight));
-  const cut = cutAt(heard, eight, {
-    eights: staysOpen ? eight + 1 : eights,
-    newId,
-  });
-  return { ...cut, openId: staysOpen ? cut.made.id : draft.openId };
+  const heard = grownTo(draft, reached);
+  const { startCount = 0, endCount = 0 } = heard.at(-1) ?? {};
+  if (durationMs || eight < (isListening ? startCount : endCount)) {
+    const cut = cutAt(heard, eight, { eights, newId });
+    return { ...cut, leastEnd: draft.leastEnd, reached };
+  }
+  const leastEnd = Math.min(draft.leastEnd ?? endCount, endCount);
+  const end = Math.max(leastEnd, eight + 1);
+  const cut = cutAt(endingAt(heard, end), eight, { eights: end, newId });
+  return { ...cut, leastEnd, reached: eight };
 };

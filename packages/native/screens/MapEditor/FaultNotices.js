@@ -1,15 +1,17 @@
 import { nameFault, trimFor } from '@unocho/core/sections';
+import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
 import { useTranslator } from '../../hooks/useTranslator';
 
 /** Names an overlap, the selected section's first, and offers to end it. */
-export const OverlapNotice = ({ overlaps, draft }) => {
+export const OverlapFooter = ({ overlaps, draft }) => {
   const t = useTranslator();
   const overlap =
     overlaps.find(({ first, second }) =>
       [first, second].includes(draft.selected),
     ) ?? overlaps[0];
-  const trim = trimFor(overlap, draft.selected);
+  const trimmed = trimFor(draft.sections, overlap, draft.selected);
   const text = t('editor.overlap.text', {
     first: overlap.first.name,
     second: overlap.second.name,
@@ -18,16 +20,22 @@ export const OverlapNotice = ({ overlaps, draft }) => {
   });
   const count = overlaps.length - 1;
   return (
-    <Notice
-      kind="danger"
-      text={count ? `${text} ${t('editor.overlap.more', { count })}` : text}
-      action={
-        trim && {
-          label: t('editor.overlap.trim', { name: trim.section.name }),
-          onPress: () => draft.trim(trim),
-        }
-      }
-    />
+    <>
+      <Notice
+        kind="danger"
+        text={count ? `${text} ${t('editor.overlap.more', { count })}` : text}
+      />
+      <Row gap={8}>
+        {trimmed && (
+          <PillButton
+            fills
+            label={t('editor.overlap.trim', { name: trimmed.name })}
+            onPress={() => draft.trim(trimmed)}
+          />
+        )}
+        <PillButton fills isDisabled kind="outline" label={t('editor.save')} />
+      </Row>
+    </>
   );
 };
 

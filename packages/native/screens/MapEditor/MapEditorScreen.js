@@ -13,8 +13,9 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveMap } from '../../hooks/useSaveMap';
 import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
-import { NameNotice, OverlapNotice } from './FaultNotices';
+import { NameNotice, OverlapFooter } from './FaultNotices';
 import { SectionCard } from './SectionCard';
+import { SuggestButton, SuggestionNotice } from './Suggestions';
 import { Timeline } from './Timeline/Timeline';
 import { Transport } from './Transport';
 import { useDraft } from './useDraft';
@@ -31,13 +32,11 @@ const MapEditor = ({ song, navigation }) => {
 
   const overlaps = overlapsIn(draft.sections);
   const misnamed = misnamedIn(draft.sections);
-  const blocker = (overlaps[0] && 'overlap') ?? (misnamed[0] && 'name');
   // The selected section's own field says what is wrong with its name.
   const unseen = misnamed.find((section) => section !== draft.selected);
 
   const saveMap = useSaveMap(song);
   const save = useAction(async () => {
-    // Every screen tells of a failed save; the draft stays, to be saved again.
     if (!(await saveMap((stored) => withSections(stored, draft.sections))))
       return;
     allowLeaving();
@@ -46,20 +45,20 @@ const MapEditor = ({ song, navigation }) => {
 
   const footer = (
     <>
-      {blocker && (
+      {misnamed.length > 0 && (
         <AppText
           variant="note"
           tone="danger"
           isCentred
           style={{ marginVertical: -6 }}>
-          {t(`editor.blocked.${blocker}`)}
+          {t('editor.misnamed.blocks')}
         </AppText>
       )}
       <ProblemNotice error={save.error} />
       <PillButton
         label={t('editor.save')}
         isBusy={save.isBusy}
-        isDisabled={Boolean(blocker)}
+        isDisabled={misnamed.length > 0}
         onPress={save.run}
       />
     </>
@@ -70,16 +69,20 @@ const MapEditor = ({ song, navigation }) => {
       isWide
       title={t('songs.detail.editMap')}
       actions={<UndoRedo {...draft.history} />}
-      footer={footer}>
+      footer={
+        overlaps.length ? (
+          <OverlapFooter overlaps={overlaps} draft={draft} />
+        ) : (
+          footer
+        )
+      }>
       <Timeline song={song} draft={draft} playback={playback} />
       <Transport song={song} playback={playback} onCut={cut} />
+      <SuggestionNotice draft={draft} />
       {draft.selected ? (
         <SectionCard song={song} draft={draft} />
       ) : (
         <Notice text={t('editor.empty')} />
-      )}
-      {overlaps.length > 0 && (
-        <OverlapNotice overlaps={overlaps} draft={draft} />
       )}
       {unseen && <NameNotice section={unseen} onShow={draft.select} />}
       <PillButton
@@ -88,6 +91,7 @@ const MapEditor = ({ song, navigation }) => {
         label={t('editor.add')}
         onPress={add}
       />
+      {song.fileUri && <SuggestButton song={song} draft={draft} />}
     </Screen>
   );
 };

@@ -21,13 +21,18 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
 });
 
-const EdgeStepper = memo(({ edge, eight, beatMap, onStep, ...limits }) => {
+const EdgeStepper = memo(({ edge, eight, song, onStep, ...limits }) => {
   const t = useTranslator();
   const label = t(`editor.edges.${edge}`);
+  // A song may end partway through its last eight.
+  const ms = Math.min(
+    timeOfEight(song.beatMap, eight),
+    song.durationMs ?? Infinity,
+  );
   return (
     <Column fills gap={4}>
       <AppText variant="note" tone="note">
-        {joinFacts(label, formatTime(timeOfEight(beatMap, eight)))}
+        {joinFacts(label, formatTime(ms))}
       </AppText>
       <Stepper
         label={label}
@@ -73,11 +78,14 @@ export const SectionCard = ({ song, draft }) => {
   const go = useSteadyHandler((by) => draft.select(sections[index + by]));
   const remove = useSteadyHandler(draft.remove);
   const step = useSteadyHandler(draft.step);
+  const title = draft.suggested.includes(selected) ? 'suggested' : 'title';
   return (
     <Card gap={8}>
       <Row gap={0} style={styles.top}>
         <GroupTitle style={styles.title}>
-          {t('editor.section.title', { length: formatLength(song, selected) })}
+          {t(`editor.section.${title}`, {
+            length: formatLength(song, selected),
+          })}
         </GroupTitle>
         <Actions
           id={selected.id}
@@ -87,20 +95,20 @@ export const SectionCard = ({ song, draft }) => {
           onDelete={remove}
         />
       </Row>
-      <NamePicker dance={song.dance} draft={draft} />
       <Row>
         {EDGES.map((edge) => (
           <EdgeStepper
             key={edge}
             edge={edge}
             eight={selected[edge]}
-            beatMap={song.beatMap}
+            song={song}
             canLower={canStepEdge(selected, edge, -1, extent.eights)}
             canRaise={canStepEdge(selected, edge, 1, extent.eights)}
             onStep={step}
           />
         ))}
       </Row>
+      <NamePicker dance={song.dance} draft={draft} />
     </Card>
   );
 };

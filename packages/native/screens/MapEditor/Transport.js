@@ -73,7 +73,7 @@ export const Transport = memo(({ song, playback, onCut }) => {
   const { player, isLink, isPlaying, problem } = playback;
   const cut = () => {
     buzzForTap();
-    onCut(player.heardAt());
+    onCut(player.heardAt(), isPlaying);
   };
   return (
     <>

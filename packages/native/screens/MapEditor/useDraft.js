@@ -1,8 +1,8 @@
 import { eightAtTime, nearestEight } from '@unocho/core/beats';
-import { describeError } from '@unocho/core/problems';
+import { describeError, Problem } from '@unocho/core/problems';
 import {
   addSection,
-  applyTrim,
+  addSuggestions,
   canStepEdge,
   changeSection,
   colorSections,
@@ -29,17 +29,23 @@ const areAlike = (sections, others) =>
     EDITED.every((field) => section[field] === others[index][field]),
   );
 
-/** A song's sections as they are edited, with their history and selection. */
+/**
+ * The editor's draft: a song's `sections` as they are edited, the `selected`
+ * one, those that are only `suggested`, the timeline's `extent`, the `history`
+ * for undo, and a function for each edit.
+ */
 export const useDraft = (song) => {
   const t = useTranslator();
   const [saved] = useState(song.sections);
   const { past, present, future, set, history } = useHistory({
     sections: saved,
     selectedId: saved[0]?.id,
+    leastEnd: null,
   });
   // Picking a section is no edit, so it must not cost the steps to redo.
   const [pick, setPick] = useState({});
   const [reached, setReached] = useState(0);
+  const [offered, setOffered] = useState([]);
   const lastTyped = useRef(null);
 
   const sections = useMemo(() => grownTo(present, reached), [present, reached]);
@@ -47,16 +53,21 @@ export const useDraft = (song) => {
   const selected = byId(sections, selectedId);
   const extent = extentOf(song, sections, reached);
   const { eights } = extent;
+  // A suggestion that the user has changed is their own.
+  const suggested = sections.filter((section) => {
+    const offer = byId(offered, section.id);
+    return offer && areAlike([section], [offer]);
+  });
 
   const edit = (edited, { isNewStep = true, ...changes } = {}) => {
     // Undo comes back to the map as it looks now, with this selection.
-    const now = { sections, selectedId, openId: present.openId };
+    const now = { sections, selectedId, leastEnd: present.leastEnd };
     const next = {
       ...now,
       sections: colorSections(edited, sections),
       ...changes,
     };
-    if (areAlike(edited, sections)) {
+    if (areAlike(edited, sections) && next.leastEnd === now.leastEnd) {
       return setPick({ on: present, id: next.selectedId });
     }
     set(now);
@@ -65,19 +76,37 @@ export const useDraft = (song) => {
   };
 
   const moveEdge = (edge, edited) => {
-    const closes = edge === 'endCount' && selectedId === present.openId;
-    edit(edited, closes ? { openId: null } : {});
+    const closes = edge === 'endCount' && selected === sections.at(-1);
+    edit(edited, closes ? { leastEnd: null } : {});
   };
 
-  const cut = (ms) => {
+  const cut = (ms, isListening) => {
     const eight = Math.max(0, nearestEight(song.beatMap, ms));
     const { durationMs } = song;
-    const {
-      sections: edited,
-      made,
-      openId,
-    } = cutDraftAt(present, eight, { durationMs, reached, eights, newId });
-    edit(edited, { selectedId: made.id, openId });
+    const after = cutDraftAt(present, eight, {
+      durationMs,
+      isListening,
+      reached,
+      eights,
+      newId,
+    });
+    setReached(after.reached);
+    edit(after.sections, {
+      selectedId: after.made.id,
+      leastEnd: after.leastEnd,
+    });
+  };
+
+  const suggest = (found) => {
+    const { sections: filled, added } = addSuggestions(sections, found, newId);
+    if (!added.length) throw new Problem('editor.problems.noRoom');
+    setOffered([...offered, ...added]);
+    edit(filled, { selectedId: added[0].id });
+  };
+
+  const decline = () => {
+    const own = sections.filter((section) => !suggested.includes(section));
+    edit(own, { selectedId: own[0]?.id });
   };
 
   const add = (ms) => {
@@ -105,13 +134,15 @@ export const useDraft = (song) => {
     lastTyped.current = rename(name, { isNewStep });
   };
 
-  const orSayWhyNot = (action) => (value) => {
-    try {
-      action(value);
-    } catch (error) {
-      showMessage(describeError(t, error));
-    }
-  };
+  const orSayWhyNot =
+    (action) =>
+    (...values) => {
+      try {
+        action(...values);
+      } catch (error) {
+        showMessage(describeError(t, error));
+      }
+    };
 
   // The history too, so that a name that was replaced is still on offer.
   const names = [...past, ...future]
@@ -122,6 +153,7 @@ export const useDraft = (song) => {
   return {
     sections,
     selected,
+    suggested,
     extent,
     history,
     /** Changes with each edit, but not as an open section grows. */
@@ -129,10 +161,16 @@ export const useDraft = (song) => {
     ownNames: ownNamesAmong(names, song.dance),
     isChanged: !areAlike(sections, saved),
     select: ({ id }) => setPick({ on: present, id }),
-    reach: (eight) => setReached((before) => Math.max(before, eight)),
+    // A listen that began past the map's end says nothing about that end.
+    reach: (eight, joined) =>
+      setReached((before) =>
+        joined > before ? before : Math.max(before, eight),
+      ),
     cut: orSayWhyNot(cut),
     add: orSayWhyNot(add),
-    trim: orSayWhyNot((trim) => edit(applyTrim(sections, trim, newId))),
+    suggest: orSayWhyNot(suggest),
+    decline,
+    trim: (trimmed) => edit(changeSection(sections, trimmed, trimmed)),
     remove,
     rename,
     type,

@@ -1,18 +1,36 @@
 import { nearestEight, timeOfEight } from '@unocho/core/beats';
 import { countEndMs } from '@unocho/core/counting';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { joinEightFrom } from '@unocho/core/joining';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useSongPlayer } from '../../hooks/usePlayer';
+import { closeCountAlong } from '../../stores/countAlong/session';
+import {
+  isCounting,
+  mapTimeNow,
+  useCountAlong,
+} from '../../stores/countAlong/state';
+
+// Cuts are made where the editor's player is, so it must be the one that is heard.
+const takeOverFromDock = (songId, player) => {
+  const session = useCountAlong.getState();
+  if (session.song?.id !== songId) return;
+  player.seek(Math.max(0, mapTimeNow()));
+  if (isCounting(session)) player.play();
+  closeCountAlong();
+};
 
 /**
- * The song's player, as the editor moves it. `onReach(eight)` hears how far a
- * song in another app has played.
+ * The song's player, as the editor moves it. `onReach(eight, joined)` hears how
+ * far a song in another app has played, and from which eight.
  */
 export const useEditorPlayback = (song, onReach) => {
   const { player, isPlaying, problem, jumpCount } = useSongPlayer(song);
   const isLink = song.source === 'link';
   const isFollowingApp = isLink && isPlaying;
+  const joinedEight = useRef(0);
+  useEffect(() => takeOverFromDock(song.id, player), [song.id, player]);
 
   const eightNear = (ms) => Math.max(0, nearestEight(song.beatMap, ms));
   const heardMs = () => Math.min(player.heardAt(), countEndMs(song));
@@ -27,13 +45,15 @@ export const useEditorPlayback = (song, onReach) => {
     () => (isLink ? eightNear(heardMs()) : 0),
     isFollowingApp,
   );
-  const cueMs = timeOfEight(song.beatMap, eight);
+  // The song may go on past the end of its map so far.
+  const cueEight = Math.max(eight, joinEightFrom(song, eight));
+  const cueMs = timeOfEight(song.beatMap, cueEight);
   const isOver = useFrameValue(
     () => isFollowingApp && heardMs() >= countEndMs(song),
     isFollowingApp,
   );
   const onProgress = useEffectEvent(() => {
-    onReach(eight);
+    onReach(eight, joinedEight.current);
     if (isOver) stop();
   });
   useEffect(() => {
@@ -45,7 +65,10 @@ export const useEditorPlayback = (song, onReach) => {
     // The other app would play on, and the user would lose their place in it.
     else if (!isPlaying) cue(ms);
   });
-  const join = useSteadyHandler((atMs) => player.startAt(cueMs, atMs));
+  const join = useSteadyHandler((atMs) => {
+    joinedEight.current = cueEight;
+    player.startAt(cueMs, atMs);
+  });
 
   return useMemo(
     () => ({
