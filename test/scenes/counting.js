@@ -47,6 +47,12 @@ export const counting = {
     await press('common.play');
     await see('count.end.playNext');
     await show('count-end');
+    await press('count.end.playNext');
+    await playbackEpochMs(page);
+    await slideTo(page.getByRole('slider'), 0.975);
+    await press('common.back');
+    await see('count.ended');
+    await show('count-docked-end');
   },
 
   'count, long names': async ({

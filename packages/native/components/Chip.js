@@ -18,17 +18,19 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  tight: { paddingHorizontal: 5 },
   selected: { borderColor: colors.accent, backgroundColor: colors.selected },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -MARGIN },
   scrolled: { paddingHorizontal: MARGIN },
 }));
 
-/** A plain button, or with `isSelected` a checkbox. */
+/** A plain button, or with `isSelected` a checkbox. `isTight` suits one that stretches. */
 export const Chip = ({
   label,
   spokenLabel = label,
   icon,
   isSelected,
+  isTight,
   ...props
 }) => {
   const styles = useStyles();
@@ -43,7 +45,11 @@ export const Chip = ({
       <Row
         gap={6}
         justify="center"
-        style={[styles.chip, isSelected && styles.selected]}>
+        style={[
+          styles.chip,
+          isTight && styles.tight,
+          isSelected && styles.selected,
+        ]}>
         {icon && <Icon as={icon} tone={tone} size={16} />}
         <AppText variant="label" tone={tone} numberOfLines={1}>
           {label}

@@ -1,7 +1,10 @@
 import { LOOP_EIGHTS } from '@unocho/core/counting';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { GroupTitle } from '../../components/Group';
 import { Column } from '../../components/Layout';
+import { PILL } from '../../config/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import {
   loopLastEights,
@@ -11,8 +14,16 @@ import {
 } from '../../stores/countAlong/controls';
 import { useCountAlong } from '../../stores/countAlong/state';
 
-// A longer name would push the last chip out of sight.
-const MOST_LETTERS = 9;
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1, justifyContent: 'center', borderRadius: PILL },
+});
+
+// All five choices have to fit on one line of a small phone.
+const MOST_LETTERS = 7;
+
+const Choice = (props) => (
+  <Chip isTight role="radio" style={styles.choice} {...props} />
+);
 
 export const LoopChoice = ({ hasTitle }) => {
   const t = useTranslator();
@@ -21,17 +32,16 @@ export const LoopChoice = ({ hasTitle }) => {
   return (
     <Column gap={2}>
       {hasTitle && <GroupTitle>{t('count.loop.label')}</GroupTitle>}
-      <ChipRow scrolls role="radiogroup" label={t('count.loop.label')}>
-        <Chip
-          role="radio"
-          label={t(hasTitle ? 'count.loop.off' : 'count.loop.none')}
+      <ChipRow gap={5} role="radiogroup" label={t('count.loop.label')}>
+        <Choice
+          icon={!hasTitle && Repeat}
+          label={t('count.loop.off')}
           isSelected={!loop}
           onPress={() => setLoop(null)}
         />
         {LOOP_EIGHTS.map((eights) => (
-          <Chip
+          <Choice
             key={eights}
-            role="radio"
             label={t('count.loop.eights', { eights })}
             spokenLabel={t('count.loop.lastEights', { eights })}
             isSelected={loop?.eights === eights}
@@ -39,8 +49,7 @@ export const LoopChoice = ({ hasTitle }) => {
           />
         ))}
         {section && (
-          <Chip
-            role="radio"
+          <Choice
             label={
               section.name.length > MOST_LETTERS
                 ? t('count.loop.section')
@@ -51,8 +60,7 @@ export const LoopChoice = ({ hasTitle }) => {
             onPress={() => loopSection(section)}
           />
         )}
-        <Chip
-          role="radio"
+        <Choice
           label={t('count.loop.song')}
           isSelected={loop?.kind === 'song'}
           onPress={() => setLoop({ kind: 'song' })}
