@@ -47,7 +47,7 @@ export const sharing = {
     await see('sharing.clash.title');
     await show('import-clash');
     await press('common.close');
-    await press('sharing.set.title');
+    await press('sharing.set.action');
     await page.getByRole('checkbox', { name: LINKED.title }).click();
     await show('class-set');
     await page.goto('/songs/wordy/link');

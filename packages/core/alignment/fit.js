@@ -5,97 +5,100 @@ import {
   nearestBeat,
   timeOfBeat,
 } from '../beats/index.js';
-import { mean, median, sum } from '../numbers/index.js';
+import { strengthAt } from '../following/index.js';
+import { range } from '../numbers/index.js';
 
 const FARTHEST_SHIFT_MS = 30_000;
+const SHIFT_STEP_MS = 10;
 // Every third beat is enough, and still visits all eight counts.
 const BEAT_STRIDE = 3;
-// A link's beats were tapped, so they scatter around the true ones.
-const SCATTER_MS = 50;
 const ON_BEAT_MS = 70;
+// Decoders and encoders pad one recording differently by up to this much.
+const PADDING_MS = 80;
 // Two markings of the very same file differ by up to this much.
 const NO_SHIFT_MS = 20;
+// In standard deviations. Beats that are laid on other music stay under it.
+const LEAST_STRENGTH = 0.35;
 
-// What each sign is worth, beside every beat falling on one of the sound's.
-const BAR_WORTH = 0.25;
+// What each sign is worth: the strength of the strokes under the map's beats;
+// agreeing with the proposal's beats, bars and counts; a likely shift; a small one.
+const STRENGTH_WORTH = 0.25;
+const BEAT_WORTH = 0.5;
+const BAR_WORTH = 0.3;
 const COUNT_WORTH = 0.15;
 const LENGTH_WORTH = 0.3;
-const NEARNESS_WORTH = 0.03;
+const NEARNESS_WORTH = 0.05;
 // What the sound is not sure of counts for less.
-const UNSURE_SHARE = 0.4;
+const UNSURE_SHARE = 0.5;
 
-const closeness = (ms) => Math.exp(-((ms / SCATTER_MS) ** 2));
-const shareOf = (values, isTrue) =>
-  values.filter(isTrue).length / values.length;
-
-// Each beat beside the nearest one of the proposal, where the audio has one.
-const pairsAt = (beats, { beatMap, durationMs }, shiftMs) =>
-  beats
-    .filter(({ ms }) => ms + shiftMs >= 0 && ms + shiftMs < durationMs)
-    .map(({ ms, count }) => {
-      const beat = nearestBeat(beatMap, ms + shiftMs);
-      return {
-        errorMs: timeOfBeat(beatMap, beat) - ms - shiftMs,
-        countsOut: countOfBeat(beatMap, beat) - count,
-      };
-    });
-
-const agreementOf = (pairs, sureOf) => {
-  const worth = (sign) => (sureOf[sign] ? 1 : UNSURE_SHARE);
-  const isOnBar = ({ countsOut }) => countsOut % BAR_BEATS === 0;
-  return (
-    worth('beat') * mean(pairs.map(({ errorMs }) => closeness(errorMs))) +
-    worth('bar') * BAR_WORTH * shareOf(pairs, isOnBar) +
-    worth('one') * COUNT_WORTH * shareOf(pairs, (pair) => !pair.countsOut)
+// Past its anchors, a link's map is only a guess.
+const beatsToFit = ({ beatMap, durationMs }, audioMs) => {
+  const { anchors } = beatMap;
+  const lastMs = durationMs ?? (anchors[1] ? anchors.at(-1)[1] : audioMs);
+  const fromMs = Math.max(0, anchors[0][1]);
+  const toMs = Math.min(lastMs, audioMs + FARTHEST_SHIFT_MS);
+  return beatsBetween(beatMap, fromMs, Math.max(fromMs, toMs)).filter(
+    ({ beat }) => beat % BEAT_STRIDE === 0,
   );
 };
 
-/**
- * The shift that best lays a map with no signature on a `proposal` for audio of
- * `durationMs`, as `{ shiftMs, shareOnBeat }`. Copies most often start together
- * or end together, so those two shifts are the likeliest.
- */
-export function* fitToProposal(song, proposal, durationMs) {
-  const heard = { beatMap: proposal.beatMap, durationMs };
-  const { anchors } = song.beatMap;
-  // Past its anchors, a link's map is only a guess.
-  const lastMs =
-    song.durationMs ?? (anchors[1] ? anchors.at(-1)[1] : durationMs);
-  const firstMs = Math.max(0, anchors[0][1]);
-  const beats = beatsBetween(
-    song.beatMap,
-    firstMs,
-    Math.max(firstMs, Math.min(lastMs, durationMs + FARTHEST_SHIFT_MS)),
-  ).filter(({ beat }) => beat % BEAT_STRIDE === 0);
-  const likely = song.durationMs ? [0, durationMs - song.durationMs] : [];
-  const middleMs = beats[beats.length >> 1]?.ms ?? 0;
-  const onBeats = beatsBetween(
-    heard.beatMap,
-    middleMs - FARTHEST_SHIFT_MS,
-    middleMs + FARTHEST_SHIFT_MS,
-  ).map(({ ms }) => ms - middleMs);
+const meanStrength = (onsets, beats, shiftMs) => {
+  let total = 0;
+  for (const { ms } of beats) total += strengthAt(onsets, ms + shiftMs);
+  return total / beats.length;
+};
 
-  let best = { shiftMs: 0, shareOnBeat: 0, score: -Infinity };
-  const consider = (shiftMs) => {
-    const pairs = pairsAt(beats, heard, shiftMs);
+const agreementWith = ({ beatMap, sureOf }, beats, shiftMs) => {
+  const barWorth = BAR_WORTH * (sureOf.bar ? 1 : UNSURE_SHARE);
+  const countWorth = COUNT_WORTH * (sureOf.one ? 1 : UNSURE_SHARE);
+  let total = 0;
+  for (const { ms, count } of beats) {
+    const beat = nearestBeat(beatMap, ms + shiftMs);
+    const errorMs = Math.abs(timeOfBeat(beatMap, beat) - ms - shiftMs);
+    if (errorMs > ON_BEAT_MS) continue;
+    total += BEAT_WORTH * (1 - errorMs / ON_BEAT_MS);
+    const countsOut = countOfBeat(beatMap, beat) - count;
+    if (countsOut % BAR_BEATS === 0) total += barWorth;
+    if (countsOut === 0) total += countWorth;
+  }
+  return total / beats.length;
+};
+
+/**
+ * The shift that lays a map with no signature on what was heard in the audio,
+ * `{ onsets, proposal, durationMs }`, or null if its beats fit nowhere. The
+ * strokes give the shifts that are on the beat, and the proposal's count picks
+ * among them. Copies most often start together or end together.
+ */
+export function* findShift(song, { onsets, proposal, durationMs }) {
+  const beats = beatsToFit(song, durationMs);
+  const longerMs = song.durationMs ? durationMs - song.durationMs : Infinity;
+  const reachMs =
+    Math.abs(longerMs) <= PADDING_MS ? PADDING_MS : FARTHEST_SHIFT_MS;
+  const tried = [];
+  for (const step of range((2 * reachMs) / SHIFT_STEP_MS + 1)) {
+    const shiftMs = step * SHIFT_STEP_MS - reachMs;
+    tried.push({ shiftMs, strength: meanStrength(onsets, beats, shiftMs) });
+    if (step % 20 === 0) yield 1;
+  }
+  const strongest = Math.max(...tried.map(({ strength }) => strength));
+  if (!(strongest >= LEAST_STRENGTH)) return null;
+
+  let best = { score: -Infinity };
+  for (const [index, { shiftMs, strength }] of tried.entries()) {
+    const beside = [tried[index - 1], tried[index + 1]];
+    const isPeak = !beside.some((other) => other?.strength > strength);
+    if (!isPeak || strength < strongest / 2) continue;
+    const isLikely = [0, longerMs].some(
+      (ms) => Math.abs(shiftMs - ms) <= PADDING_MS / 2,
+    );
     const score =
-      agreementOf(pairs, proposal.sureOf) +
-      LENGTH_WORTH * sum(likely.map((ms) => closeness(shiftMs - ms))) -
+      STRENGTH_WORTH * strength +
+      (proposal ? agreementWith(proposal, beats, shiftMs) : 0) +
+      (song.durationMs && isLikely ? LENGTH_WORTH : 0) -
       NEARNESS_WORTH * Math.log1p(Math.abs(shiftMs) / 1000);
-    const isOnBeat = ({ errorMs }) => Math.abs(errorMs) <= ON_BEAT_MS;
-    if (score > best.score) {
-      best = { shiftMs, shareOnBeat: shareOf(pairs, isOnBeat), score };
-    }
-  };
-  likely.forEach(consider);
-  for (const shiftMs of onBeats) {
-    const errors = pairsAt(beats, heard, shiftMs).map(({ errorMs }) => errorMs);
-    consider(shiftMs + median(errors));
+    if (score > best.score) best = { shiftMs, score };
     yield 1;
   }
-  const { shiftMs, shareOnBeat } = best;
-  return {
-    shiftMs: Math.abs(shiftMs) < NO_SHIFT_MS ? 0 : Math.round(shiftMs),
-    shareOnBeat,
-  };
+  return Math.abs(best.shiftMs) <= NO_SHIFT_MS ? 0 : best.shiftMs;
 }

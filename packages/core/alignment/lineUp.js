@@ -1,7 +1,7 @@
 import { danceOf } from '../dances/index.js';
 import { measureFeatures, proposeMap } from '../listening/index.js';
 import { mapOf, mayBeAnotherEdit, moveMap } from '../songs/index.js';
-import { fitToProposal } from './fit.js';
+import { findShift } from './fit.js';
 import { locateSignature } from './locate.js';
 import { indexCopy } from './search.js';
 import { makeSignature } from './signature.js';
@@ -14,9 +14,6 @@ import { makeSignature } from './signature.js';
  * - 'edit': the same recording with parts added or taken out.
  * - 'other': another song or recording. The map has not moved.
  */
-
-// By chance, about two beats in five would fall on the proposal's.
-const LEAST_SHARE_ON_BEAT = 0.7;
 
 /** Whether the audio may be used without asking. */
 export const isUsable = ({ fit }) => fit === 'same' || fit === 'guessed';
@@ -48,17 +45,13 @@ function* fitByBeat(song, audio) {
   const { bpm } = song.beatMap;
   const dance = { ...danceOf(song.dance), usualBpm: [0.85 * bpm, 1.15 * bpm] };
   const proposal = yield* proposeMap(features, dance);
-  if (!proposal) return fitByLength(song, audio);
+  const heard = { ...audio, onsets: features.onsets, proposal };
+  const shiftMs = yield* findShift(song, heard);
+  if (shiftMs === null) return unsure('other', mapOf(song));
 
-  const found = yield* fitToProposal(song, proposal, audio.durationMs);
-  if (found.shareOnBeat < LEAST_SHARE_ON_BEAT) {
-    return proposal.sureOf.beat
-      ? unsure('other', mapOf(song))
-      : fitByLength(song, audio);
-  }
   const at = (startMs) => ({ startMs, endMs: startMs + 1 });
   return unsure('guessed', {
-    ...moveMap(song, at(0), at(found.shiftMs)),
+    ...moveMap(song, at(0), at(shiftMs)),
     signature: yield* makeSignature(audio.mono),
   });
 }

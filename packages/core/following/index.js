@@ -7,5 +7,6 @@ export { BANDS, createOctaveMeter, frameSamplesAt } from './octaves.js';
 export { fitOnes } from './ones.js';
 export { measureOnsets } from './onsets.js';
 export { doTapsFit } from './placeTaps.js';
+export { strengthAt } from './sound.js';
 export { lineThrough } from './straightLine.js';
 export { readScaledTaps, readTaps } from './taps.js';

@@ -144,6 +144,11 @@ for (const [how, content] of Object.entries({
     'songs.0.title',
     ' Canción\u00a0del\r\nmuelle\0',
   ),
+  'with its dance as people write it': withValue('songs.0.dance', 'Salsa '),
+  'with a status that is not known here': withValue(
+    'songs.0.oneStatus',
+    'voted',
+  ),
   'with fields of its own': withValue(
     'songs.1.fileUri',
     '../../profile.a.json',

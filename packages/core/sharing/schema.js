@@ -67,10 +67,12 @@ export const SharedSongSchema = v.pipe(
     importedAs: v.nullish(lineOf(title), null),
     title: nameOf(title),
     artist: v.nullish(lineOf(artist), null),
-    dance,
+    dance: v.pipe(v.string(), v.trim(), v.toLowerCase(), dance),
     link: v.nullish(LinkSchema, null),
     durationMs: v.nullish(DurationSchema, null),
     ...MapSchema.entries,
+    // A word from a later release vouches for nothing here.
+    oneStatus: v.fallback(MapSchema.entries.oneStatus, 'unchecked'),
     beatMap: v.nullish(
       v.pipe(
         BeatMapSchema,

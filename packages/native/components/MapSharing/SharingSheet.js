@@ -3,7 +3,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useSharingSheet } from '../../stores/sharing/sheets';
 import { ListRow } from '../ListRow';
-import { ProblemNotice } from '../Notice';
+import { Notice, ProblemNotice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { ProgressBar } from '../ProgressBar';
 import { Sheet } from '../Sheet';
@@ -52,6 +52,24 @@ const Failure = ({ error, canRetry, answer }) => {
   );
 };
 
+const Misfit = ({ text, answer }) => {
+  const t = useTranslator();
+  return (
+    <>
+      <Notice kind="warning" text={text} />
+      <PillButton
+        kind="outline"
+        label={t('songs.audio.use')}
+        onPress={() => answer('use')}
+      />
+      <PillButton
+        label={t('sharing.import.another')}
+        onPress={() => answer('another')}
+      />
+    </>
+  );
+};
+
 /** Draws whatever stores/sharing asks the user, or tells them. */
 export const SharingSheet = () => {
   const { sheet } = useSharingSheet();
@@ -59,6 +77,7 @@ export const SharingSheet = () => {
   const Content = {
     listening: Listening,
     failed: Failure,
+    misfit: Misfit,
     clash: ClashChoices,
     found: FoundAudio,
   }[sheet.kind];

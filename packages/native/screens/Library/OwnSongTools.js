@@ -54,7 +54,6 @@ export const OwnSongTools = ({ waiting, style }) => {
         <Chip
           icon={Share}
           label={t('sharing.set.action')}
-          spokenLabel={t('sharing.set.title')}
           onPress={() => navigation.navigate('ShareSongs')}
         />
       </Row>

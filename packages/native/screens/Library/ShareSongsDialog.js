@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { searchSongs } from '@unocho/core/songs';
+import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check-big';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { AppText } from '../../components/AppText';
+import { IconBadge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ProblemNotice } from '../../components/Notice';
@@ -62,10 +63,11 @@ export const ShareSongsDialog = ({ navigation }) => {
         role="checkbox"
         aria-checked={isChosen}
         trailing={
-          <Icon
-            as={isChosen ? CircleCheck : Circle}
-            tone={isChosen ? 'accent' : 'note'}
-          />
+          isChosen ? (
+            <IconBadge icon={Check} size={26} tone="onColor" tint="button" />
+          ) : (
+            <Icon as={Circle} size={26} tone="note" />
+          )
         }
         onPress={() => setChosenIds(isChosen ? others : [...others, song.id])}
         style={styles.row}

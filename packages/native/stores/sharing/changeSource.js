@@ -3,7 +3,7 @@ import { runInSlices } from '@unocho/core/slices';
 import { formatTime } from '@unocho/core/songs';
 import { confirm, showMessage } from '../dialogs';
 import { chooseAudio, replaceAudio, replaceWithLink } from '../ownSongs';
-import { explainingFailure, listenToEach, t } from './sheets';
+import { ask, explainingFailure, listenToEach, t } from './sheets';
 import { signSongs, soundOfChosen } from './sound';
 
 export const openCheck = (navigation, songId) =>
@@ -13,6 +13,7 @@ const describeMisfit = (song, audio, { fit, map }) => {
   const cut = map.doubts.find(({ kind }) => kind === 'otherEdit');
   const cause = fit === 'edit' && !cut ? 'length' : fit;
   return {
+    kind: 'misfit',
     title: t(`songs.audio.${cause}.title`),
     text: t(`songs.audio.${cause}.text`, {
       name: audio.name,
@@ -20,7 +21,6 @@ const describeMisfit = (song, audio, { fit, map }) => {
       mapped: formatTime(song.durationMs),
       chosen: formatTime(audio.durationMs),
     }),
-    confirmLabel: t('songs.audio.use'),
   };
 };
 
@@ -42,8 +42,11 @@ const giveAudio = async (unsigned, navigation) => {
   const [fitting] = (await listenToEach([audio], listen)) ?? [];
   if (!fitting) return;
   const isMisfit = !isUsable(fitting);
-  if (isMisfit && !(await confirm(describeMisfit(song, audio, fitting))))
-    return;
+  const answer = isMisfit
+    ? await ask(describeMisfit(song, audio, fitting))
+    : 'use';
+  if (answer === 'another') return giveAudio(song, navigation);
+  if (!answer) return;
   await replaceAudio(song, audio, fitting.map);
   if (fitting.fit === 'same') {
     showMessage(

@@ -97,7 +97,7 @@ test('a song from before signatures refuses other music, and moves onto another 
   await press('More');
   await choose('Change the audio', OTHER);
   expect(screen.getByText('This sounds like another song')).toBeOnTheScreen();
-  await press('Cancel');
+  await press('Close');
   expect(ownSongById('son')).toMatchObject({ beatMap, fileUri: song.fileUri });
 
   await press('More');
@@ -128,6 +128,20 @@ test('a song goes from audio to a link and back with its map', async () => {
     oneStatus: 'confirmed',
   });
   expectFirstOneAt(1500);
+});
+
+test('a map with no signature is fitted, and leads to Check', async () => {
+  await openSong({ songs: [{ ...unsigned, fileUri: null }] });
+  await choose('Choose the audio', {
+    name: 'son.wav',
+    bytes: wavOf(copyOf(samples, 50, [0])),
+  });
+  await press('Check now');
+  expect(
+    screen.getByRole('tab', { name: /Check/, selected: true }),
+  ).toBeOnTheScreen();
+  expect(ownSongById('son').oneStatus).toBe('unsure');
+  expectFirstOneAt(550);
 });
 
 describe('Replace mine', () => {
