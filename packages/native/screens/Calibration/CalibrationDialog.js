@@ -91,7 +91,9 @@ export const CalibrationDialog = () => {
       onClose={navigation.goBack}
       footer={buttons}>
       <Column accessible gap={0}>
-        <GroupTitle isCentred>{t('trainer.calibration.delay')}</GroupTitle>
+        <GroupTitle isCentred>
+          {t(`trainer.calibration.${latencyMs < 0 ? 'tapOffset' : 'delay'}`)}
+        </GroupTitle>
         <AppText variant="display" tone="accent" isCentred>
           {inMs(latencyMs)}
         </AppText>

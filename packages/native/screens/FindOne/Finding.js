@@ -74,23 +74,26 @@ export const Finding = ({ answers, action }) => {
   const t = useTranslator();
   const { drop, finding } = answers.at(-1);
   const { song } = drop.source;
+  const hasRoomForSong = !(useIsShort() && finding.suspectsLatency);
   return (
     <DropPage
       answers={answers}
       number={answers.length}
       action={action}
       {...describeFinding(t, finding)}>
-      <Card accessible gap={0}>
-        <AppText variant="strong" numberOfLines={1}>
-          {song.title}
-        </AppText>
-        <AppText variant="note" tone="note">
-          {describePlace(drop)}
-        </AppText>
-        {song.sections.length > 0 && (
-          <SectionBands song={song} height={10} style={styles.bands} />
-        )}
-      </Card>
+      {hasRoomForSong && (
+        <Card accessible gap={0}>
+          <AppText variant="strong" numberOfLines={1}>
+            {song.title}
+          </AppText>
+          <AppText variant="note" tone="note">
+            {describePlace(drop)}
+          </AppText>
+          {song.sections.length > 0 && (
+            <SectionBands song={song} height={10} style={styles.bands} />
+          )}
+        </Card>
+      )}
       <CountedPassage drop={drop} finding={finding} />
       {finding.suspectsLatency && (
         <CalibrationNotice kind="warning" text={t('findOne.delay.suspected')} />
