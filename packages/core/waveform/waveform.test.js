@@ -6,6 +6,7 @@ import {
   createOutline,
   DECODE_RATE_HZ,
   outlineOf,
+  wholeDecodeRateOf,
 } from './index.js';
 
 const secondWith = (level, fromMs, toMs) =>
@@ -55,4 +56,13 @@ test('bars outside the song are empty, and bars finer than a peak are not', () =
 test('silence draws flat', () => {
   const { peaks } = finish(outlineOf([secondWith(0, 0, 0)]));
   assert.deepEqual(barsBetween(peaks, 0, 1000, 2), [0, 0]);
+});
+
+test('only a long song that plays from its own file is decoded at half the rate', () => {
+  const rateOf = (minutes, playsFromCopy) =>
+    wholeDecodeRateOf({ durationMs: minutes * 60_000 }, { playsFromCopy });
+  assert.deepEqual(
+    [rateOf(6, false), rateOf(7, false), rateOf(7, true)],
+    [44_100, 22_050, 44_100],
+  );
 });

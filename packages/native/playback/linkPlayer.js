@@ -1,5 +1,5 @@
 import { createTapClock } from '@unocho/core/clock';
-import { AppState } from 'react-native';
+import { onAppActiveChange } from '../device/appActive';
 import { followOnLockScreen } from './lockScreen';
 import {
   registerPlayer,
@@ -18,13 +18,13 @@ export const createLinkPlayer = ({ onLockScreen = false } = {}) => {
   const { getState, setState, subscribe, is, jump } = createPlayerState();
   const clock = createTapClock();
   const heardAt = (atMs = performance.now()) => clock.timeAt(atMs);
-  let appWatch;
+  let stopWatchingApp;
 
   // performance.now() stands still while a phone sleeps, and the song does not.
   const watchForSleep = () => {
     const leadMs = wallLeadMs();
-    appWatch?.remove();
-    appWatch = AppState.addEventListener('change', () => {
+    stopWatchingApp?.();
+    stopWatchingApp = onAppActiveChange(() => {
       const sleptMs = wallLeadMs() - leadMs;
       if (sleptMs > SHORTEST_SLEEP_MS) seek(heardAt() + sleptMs);
     });
@@ -38,7 +38,7 @@ export const createLinkPlayer = ({ onLockScreen = false } = {}) => {
   };
 
   const stopAt = (ms) => {
-    appWatch?.remove();
+    stopWatchingApp?.();
     clock.stopAt(ms);
   };
 

@@ -74,5 +74,5 @@ export const openDecoder = async (song, pieceRate) => {
     decodesInPieces(song) && readMp3(await documents.readBytes(song.fileUri));
   return mp3
     ? openPieces(mp3, pieceRate)
-    : openWhole(uri, wholeDecodeRateOf(song));
+    : openWhole(uri, wholeDecodeRateOf(song, { playsFromCopy: isMp3(song) }));
 };
