@@ -59,14 +59,18 @@ const lagOf = (pass, taps, map, meeting) => {
   });
   if (lags.length < FEWEST_SHARED) throw new Problem('link.problems.tooFew');
   const beatMs = beatLengthMs(map, beatOfEight(map, meeting));
-  const lagMs = mean(lags);
+  const middleMs = median(lags);
+  // One pass may have a short phrase an eight sooner than the other.
+  const agreeing = lags.filter(
+    (lagMs) => Math.abs(lagMs - middleMs) <= WIDEST_SCATTER_BEATS * beatMs,
+  );
   if (
-    Math.abs(lagMs) > FARTHEST_APART_BEATS * beatMs ||
-    lags.some((each) => Math.abs(each - lagMs) > WIDEST_SCATTER_BEATS * beatMs)
+    agreeing.length < FEWEST_SHARED ||
+    Math.abs(middleMs) > FARTHEST_APART_BEATS * beatMs
   ) {
     throw new Problem('link.problems.apart');
   }
-  return lagMs;
+  return mean(agreeing);
 };
 
 /**

@@ -3,6 +3,7 @@ import { joinEightFrom, stepJoinEight } from '@unocho/core/joining';
 import { formatTime } from '@unocho/core/songs';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect } from 'react';
 import { AppText } from '../../components/AppText';
 import { ChipChoice } from '../../components/Chip';
 import { GroupTitle } from '../../components/Group';
@@ -16,6 +17,8 @@ import { Timeline } from './Timeline';
 export const JoinPlace = ({ song, eight }) => {
   const t = useTranslator();
   const { beatMap, sections } = song;
+  // The playhead waits on that 1, wherever the count was opened or stopped.
+  useEffect(() => cueEight(eight), [eight]);
   const timeOf = (each) => formatTime(timeOfEight(beatMap, each));
   const first = joinEightFrom(song, 0);
   const labels = new Map([

@@ -19,12 +19,14 @@ export const OverlapFooter = ({ overlaps, draft }) => {
     end: overlap.endCount,
   });
   const count = overlaps.length - 1;
+  const sentences = [
+    text,
+    !trimmed && t('editor.overlap.noTrim'),
+    count && t('editor.overlap.more', { count }),
+  ];
   return (
     <>
-      <Notice
-        kind="danger"
-        text={count ? `${text} ${t('editor.overlap.more', { count })}` : text}
-      />
+      <Notice kind="danger" text={sentences.filter(Boolean).join(' ')} />
       <Row gap={8}>
         {trimmed && (
           <PillButton
