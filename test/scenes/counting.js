@@ -89,7 +89,7 @@ export const counting = {
     await open({ ...LIBRARY, path: '/songs/son/count' });
     await show('count-join');
     await page.getByRole('radio', { name: 'cuerpo' }).click();
-    await press('count.join.prompt');
+    await press('link.join.prompt');
     await show('count-link');
   },
 
@@ -99,7 +99,7 @@ export const counting = {
     await watch.getByRole('heading').waitFor();
     await show('watch-paused', watch);
     await open({ ...LIBRARY, path: '/songs/son/count' });
-    await press('count.join.prompt');
+    await press('link.join.prompt');
     await control('watch.following').waitFor();
     await watch.getByRole('timer').waitFor();
     await show('watch', watch);

@@ -13,7 +13,7 @@ import {
 } from '../beats/index.js';
 import { fitOnes } from '../following/index.js';
 import { mergeSpans, tappedSpansOf, withNewBeats } from '../marking/index.js';
-import { mean, range } from '../numbers/index.js';
+import { mean, median, range } from '../numbers/index.js';
 import { Problem } from '../problems/index.js';
 import { withBeatMap } from '../songs/index.js';
 import { joinEightFrom } from './joinPlaces.js';
