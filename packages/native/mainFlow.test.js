@@ -66,7 +66,8 @@ test('a song is added, marked, mapped, and counted after an update', async () =>
     await playUntil(ms);
     expect(screen.getByLabelText('Count')).toHaveTextContent(count);
   }
-  expect(screen.getByText('moña')).toBeOnTheScreen();
+  // On the section's card, and on its loop chip.
+  expect(screen.getAllByText('moña')).toHaveLength(2);
   await press('Back');
   await press('Stop counting');
 });

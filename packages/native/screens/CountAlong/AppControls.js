@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -20,6 +21,14 @@ import { SpeedSheet } from './SpeedSheet';
 import { Timeline } from './Timeline';
 import { VoiceChip } from './VoiceChip';
 
+const styles = StyleSheet.create({
+  buttons: { width: '100%', maxWidth: 460, alignSelf: 'center' },
+  transport: { flexGrow: 20, maxWidth: 240 },
+  // Play stays near the middle, whatever the length of the words beside it.
+  left: { flexGrow: 1, minWidth: 64, alignItems: 'flex-start' },
+  right: { flexGrow: 1, minWidth: 64, alignItems: 'flex-end' },
+});
+
 const Transport = () => {
   const t = useTranslator();
   const player = useCountAlong((session) => session.player);
@@ -28,7 +37,7 @@ const Transport = () => {
   const next = useCountAlong((session) => neighboursOf(session).next);
   useFocusEffect(useCallback(() => onSpaceBar(player.toggle), [player]));
   return (
-    <Row gap={0} justify="space-evenly" style={{ flexGrow: 1, maxWidth: 240 }}>
+    <Row gap={0} justify="space-evenly" style={styles.transport}>
       <IconButton
         icon={SkipBack}
         label={t('count.previousSection')}
@@ -68,18 +77,22 @@ export const AppControls = ({ isTall }) => {
           {t('count.seeksRoughly')}
         </AppText>
       )}
-      <LoopChoice hasTitle={isTall} />
-      <Row wraps gap={0} justify="space-between">
-        <VoiceChip />
+      <LoopChoice hasTitle={isTall} style={styles.buttons} />
+      <Row wraps gap={0} style={styles.buttons}>
+        <View style={styles.left}>
+          <VoiceChip />
+        </View>
         <Transport />
-        <Chip
-          role="button"
-          aria-checked={undefined}
-          label={t('common.percent', { percent })}
-          spokenLabel={t('count.speed.label', { percent })}
-          isSelected={rate !== 1}
-          onPress={() => setChoosingSpeed(true)}
-        />
+        <View style={styles.right}>
+          <Chip
+            role="button"
+            aria-checked={undefined}
+            label={t('common.percent', { percent })}
+            spokenLabel={t('count.speed.label', { percent })}
+            isSelected={rate !== 1}
+            onPress={() => setChoosingSpeed(true)}
+          />
+        </View>
       </Row>
       {isChoosingSpeed && (
         <SpeedSheet percent={percent} onClose={() => setChoosingSpeed(false)} />

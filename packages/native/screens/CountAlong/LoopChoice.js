@@ -16,6 +16,8 @@ import { useCountAlong } from '../../stores/countAlong/state';
 
 const styles = StyleSheet.create({
   choice: { flexGrow: 1, justifyContent: 'center', borderRadius: PILL },
+  // The others stay where they are as its name changes.
+  section: { minWidth: 68 },
 });
 
 // All five choices have to fit on one line of a small phone.
@@ -25,12 +27,12 @@ const Choice = (props) => (
   <Chip isTight role="radio" style={styles.choice} {...props} />
 );
 
-export const LoopChoice = ({ hasTitle }) => {
+export const LoopChoice = ({ hasTitle, style }) => {
   const t = useTranslator();
   const loop = useCountAlong((session) => session.loop);
   const section = useCountAlong(sectionToLoop);
   return (
-    <Column gap={2}>
+    <Column gap={2} style={style}>
       {hasTitle && <GroupTitle>{t('count.loop.label')}</GroupTitle>}
       <ChipRow gap={5} role="radiogroup" label={t('count.loop.label')}>
         <Choice
@@ -55,6 +57,7 @@ export const LoopChoice = ({ hasTitle }) => {
                 ? t('count.loop.section')
                 : section.name
             }
+            style={[styles.choice, styles.section]}
             spokenLabel={t('count.loop.named', { name: section.name })}
             isSelected={loop?.kind === 'section'}
             onPress={() => loopSection(section)}

@@ -21,7 +21,7 @@ export const PremiumPitch = () => {
           <AppText role="heading" aria-level={2} variant="title" tone="onColor">
             {t('store.premium')}
           </AppText>
-          <AppText tone="onColorNote">{t('common.locked.text')}</AppText>
+          <AppText tone="onColorNote">{t('store.pitch')}</AppText>
         </Column>
       </HeroCard>
       <ListCard>
