@@ -69,10 +69,14 @@ test('a stray tap leaves a saved map and its repairs alone', () => {
 
 test('a finger that keeps time after "This is 1" leaves the 1, and a later press moves it', () => {
   const presses = [5000, 5500, 6000, 6500];
-  const draft = presses.reduce(pressOne, tapped(evenly(8, 500)));
+  const draft = presses.reduce(
+    (made, ms) => pressOne(made, ms),
+    tapped(evenly(8, 500)),
+  );
   assert.equal(countAt(mapOf(draft), 5000), 1);
   assert.equal(continuesRun(draft, pressOne(draft, 7000)), true);
   assert.equal(countAt(mapOf(pressOne(draft, 9500)), 9500), 1);
+  assert.equal(countAt(mapOf(pressOne(draft, 9800, 300)), 9500), 1);
 });
 
 test('on a half-tempo map with the 1 on the 5, Swap and 2× repair both in either order', () => {
@@ -197,6 +201,7 @@ const drawRepair = (random, map) => {
     { kind: 'pin', ms },
     { kind: 'moveOnes', by: pick([-1, 1]) },
     { kind: 'swap' },
+    { kind: 'swapAt', doubt: { startMs: ms, endMs: ms + gapMs } },
     {
       kind: 'countThrough',
       restartMs: pick(shortPhrases(map))?.restartMs ?? ms,

@@ -1,4 +1,4 @@
-export { clearDoubt, runUpTo, shortPhraseIn } from './doubts.js';
+export { clearDoubt, runUpTo } from './doubts.js';
 export * from './draft.js';
 export { offGridMs } from './grid.js';
 export * from './marking.js';

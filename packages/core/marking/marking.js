@@ -28,11 +28,21 @@ const firstMapOf = (draft, followed) =>
     ? (followed?.beatMap ?? lineOf(draft))
     : (draft.savedMap ?? draft.proposal?.beatMap ?? null);
 
-// What the sound alone says. Taps rule the tempo, so it must fit them.
-const hearingFor = (draft, { proposal, followed }) =>
-  isTapped(draft)
-    ? (followed?.rival ?? followed)
-    : (draft.proposal ?? proposal);
+// What the sound says, at the tapped tempo if there is one. Taps that fit no
+// pulse are only held against a proposal that is sure.
+const hearingFor = (draft, { proposal, followed }) => {
+  if (!isTapped(draft)) return draft.proposal ?? proposal;
+  if (followed === null) return proposal?.sureOf.one ? proposal : null;
+  return followed?.rival ?? followed;
+};
+
+// The stored status holds until the 1 is moved or its confirmation is taken back.
+const savedStatusOf = ({ oneStatus }, draft) =>
+  draft.savedMap &&
+  !hasMovedOnes(draft) &&
+  (oneStatus !== 'confirmed' || draft.isConfirmed)
+    ? oneStatus
+    : 'unchecked';
 
 const verdictOn = ({ sureOf }, question) => {
   if (sureOf.bar) return question?.kind ?? 'sure';
@@ -41,23 +51,19 @@ const verdictOn = ({ sureOf }, question) => {
 
 // How far the 1 can be trusted. `ownMap` is the count before the question.
 const judgeOne = (song, draft, hearing, { beatMap, ownMap }) => {
-  const isAsSaved = draft.savedMap && !hasMovedOnes(draft);
-  const agrees = hearing && agreesWith(hearing, beatMap, song.durationMs);
-  const heardStatus = agrees ? hearing.oneStatus : 'unsure';
-  if (isAsSaved && song.oneStatus === 'confirmed') {
-    const oneStatus = hearing ? heardStatus : 'unchecked';
-    return { oneStatus, verdict: 'confirmed', question: null };
+  const saved = savedStatusOf(song, draft);
+  const isSettled = saved === 'confirmed' || saved === 'sure';
+  if (isSettled || !hearing) {
+    const verdict = isSettled ? saved : 'unheard';
+    return { oneStatus: saved, verdict, question: null };
   }
-  if (isAsSaved && song.oneStatus === 'sure') {
-    return { oneStatus: 'sure', verdict: 'sure', question: null };
-  }
-  if (!hearing) {
-    const oneStatus = isAsSaved ? song.oneStatus : 'unchecked';
-    return { oneStatus, verdict: 'unheard', question: null };
-  }
+  const agrees = agreesWith(hearing, beatMap, song.durationMs);
   const question = questionAbout(hearing, ownMap, song.durationMs);
-  const verdict = verdictOn(hearing, question);
-  return { oneStatus: heardStatus, verdict, question };
+  return {
+    oneStatus: agrees ? hearing.oneStatus : 'unsure',
+    verdict: verdictOn(hearing, question),
+    question,
+  };
 };
 
 const doubtsOf = (song, draft, hearing) => {
@@ -79,7 +85,9 @@ const suggestionsFor = (song, { proposal }, beatMap) =>
 
 /**
  * A marking is what a draft comes to, given an analysis of the song's sound:
- * `{ onsets, proposal, followed }`, as far as it has come. It holds
+ * `{ onsets, proposal, followed }`, as far as it has come. `followed` is null
+ * once it is known that no pulse fits the taps. A marking holds
+ * - the `draft` itself;
  * - `bpm` and `isSteady`, from the second tap on;
  * - `beatMap`, or null while the draft has no beats;
  * - `oneStatus` and `doubts`, as Save would store them;
@@ -110,7 +118,7 @@ export const markingOf = (song, draft, analysis = {}) => {
     doubts: openDoubts(doubtsOf(song, draft, hearing), draft, beatMap),
     suggestions,
     sections: areKept ? suggestions : carrySections(song, beatMap),
-    blocker: range ?? (hasOne(draft) || hearing ? null : 'noOne'),
+    blocker: range ?? (hasOne(draft) || analysis.followed ? null : 'noOne'),
   };
 };
 

@@ -79,11 +79,18 @@ test('a song that is marked by taps gets no sections', () => {
   assert.deepEqual([mapStateOf(song), song.oneStatus], ['beatsMarked', 'sure']);
 });
 
-test('taps that fit nothing in the sound still rule, and nothing vouches for them', () => {
-  const proposal = { ...SURE, beatMap: steadyBeatMap(170, 0) };
-  const song = save(markOne(TAPPED, 5000), { proposal, followed: null });
-  assert.deepEqual([song.bpm, song.oneStatus], [120, 'unchecked']);
-  assert.deepEqual(song.doubts, []);
+test('taps that fit nothing in the sound still rule, and a sure proposal is offered beside them', () => {
+  const draft = markOne(TAPPED, 5000);
+  for (const [heard, oneStatus, verdict] of [
+    [UNSURE, 'unchecked', 'unheard'],
+    [SURE, 'unsure', 'differs'],
+  ]) {
+    const proposal = { ...heard, beatMap: steadyBeatMap(170, 0) };
+    const analysis = { proposal, followed: null };
+    const song = save(draft, analysis);
+    assert.deepEqual([song.bpm, song.oneStatus], [120, oneStatus]);
+    assert.equal(markingOf(NEW_SONG, draft, analysis).verdict, verdict);
+  }
 });
 
 test('where 1 and 5 are in doubt, both are offered at the telling place', () => {
@@ -135,6 +142,8 @@ test('a confirmed 1 is not questioned again, and stays confirmed until it is mov
     save(addRepair(draftOf(song), repair), analysis, song).oneStatus;
   assert.equal(statusAfter({ kind: 'shift', by: 10 }), 'confirmed');
   assert.equal(statusAfter({ kind: 'swap' }), 'unsure');
+  const withdrawn = { ...draftOf(song), isConfirmed: false };
+  assert.equal(save(withdrawn, {}, song).oneStatus, 'unchecked');
 });
 
 test('confirming the 1 is work to save, and clears no doubt', () => {
@@ -155,6 +164,24 @@ test('a doubt is kept until it has sounded right or been mended', () => {
     [addRepair(draft, { kind: 'swap' }), [STOP, PHRASE]],
   ]) {
     assert.deepEqual(save(edited).doubts, doubts);
+  }
+});
+
+test('1 and 5 can be swapped from a doubt on, and swapped back', () => {
+  const JOIN = { kind: 'join', startMs: 39_000, endMs: 42_500 };
+  const joined = { ...SURE, beatMap: { ...SURE.beatMap, restarts: [83] } };
+  for (const [proposal, doubt, laterOneMs] of [
+    [SURE, STOP, 25_000],
+    [SURE, PHRASE, 51_000],
+    [joined, JOIN, 50_500],
+  ]) {
+    const swap = (draft) => addRepair(draft, { kind: 'swapAt', doubt });
+    const once = swap(draftFromProposal(proposal));
+    const countsOf = (draft) =>
+      [13_000, laterOneMs].map((ms) => countAt(save(draft), ms));
+    assert.deepEqual(countsOf(once), [1, 5], doubt.kind);
+    assert.deepEqual(countsOf(swap(once)), [1, 1], doubt.kind);
+    assert.deepEqual(save(once).doubts, proposal.doubts);
   }
 });
 

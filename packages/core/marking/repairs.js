@@ -1,4 +1,5 @@
 import { fitOnes } from '../following/index.js';
+import { withOneAndFiveSwappedAt } from './doubts.js';
 import {
   withBeatsShifted,
   withHalfBeat,
@@ -22,6 +23,7 @@ const REPAIRS = {
   countThrough: (map, { restartMs }) => withoutRestart(map, restartMs),
   moveOnes: (map, { by }) => withOnesMoved(map, by),
   swap: withOneAndFiveSwapped,
+  swapAt: (map, { doubt }) => withOneAndFiveSwappedAt(map, doubt),
   halfBeat: (map, { by }) => withHalfBeat(map, by),
   shift: (map, { by }) => withBeatsShifted(map, by),
   tempo: (map, { by, oneMs }) => withTempoScaled(map, by, oneMs),

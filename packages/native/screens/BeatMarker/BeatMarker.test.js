@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { mixWav } from '@unocho/core/audio';
 import { clicksFor, fileSong, linkSong } from '../../../../test/support/songs';
 import { ownSongById } from '../../stores/songs';
+import { fakeAudio } from '../../testing/fakeAudio';
 import { launch, press, tap, wait } from '../../testing/launch';
 
 jest.mock('../../playback/soundBank', () => require('../../testing/fakeVoice'));
@@ -55,7 +57,10 @@ const repair = (noticed, ...presses) =>
   pressEach('Something is off', noticed, ...presses, 'Done');
 
 const openSaved = async (song, row = /The 1 has not been checked/) => {
-  await launch({ songs: [song], files: clicksFor(song) });
+  await launch({
+    songs: [song],
+    files: { [song.fileUri]: mixWav([], song.durationMs) },
+  });
   await press('Library', 'tab');
   await pressEach(/Son del Puerto/, row);
 };
@@ -65,6 +70,22 @@ const save = async (...answers) => {
   await screen.findByRole('button', { name: 'Count along' });
   return ownSongById('son');
 };
+
+// The song is silent, and so is every word of the stand-in voice but "one".
+const firstSpokenOneMs = async () => {
+  await wait(3000);
+  const [{ wav }] = fakeAudio.audible();
+  const { samples, sampleRate, channelCount } = wav;
+  const frame = samples.findIndex(Boolean) / channelCount;
+  return Math.round((frame / sampleRate) * 1000);
+};
+
+test('Check counts by voice, and the voice follows a repair', async () => {
+  await openSaved(fileSong({ durationMs: 20_000 }));
+  expect(await firstSpokenOneMs()).toBe(500);
+  await repair(/wrong beat/, 'Swap 1 and 5');
+  expect(await firstSpokenOneMs()).toBe(2500);
+});
 
 test('a saved map opens on Check, and its repairs undo and redo', async () => {
   await openSaved(fileSong({ durationMs: 20_000 }));

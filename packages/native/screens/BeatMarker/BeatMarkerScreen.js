@@ -48,8 +48,8 @@ const BeatMarker = ({ song, route }) => {
   const [chosenSound, chooseSound] = useState('voice');
   const fixedSound = analysis.canMix ? FIXED_SOUNDS[task ?? step] : 'off';
   const sound = fixedSound ?? chosenSound;
-  const { problem, playFrom } = useCountSound(song, player, beatMap, sound);
-  const listenAt = (ms, map = beatMap) => playFrom(runUpTo(map, ms));
+  const mix = useCountSound(song, player, beatMap, sound);
+  const listenAt = (ms, map = beatMap) => mix.playFrom(runUpTo(map, ms));
 
   const atMs = Number(route.params.atMs);
   const begin = useEffectEvent(() => {
@@ -88,13 +88,16 @@ const BeatMarker = ({ song, route }) => {
             player={player}
             problem={playback.problem}
           />
-          <ProblemNotice error={problem} />
+          <ProblemNotice error={mix.problem} />
           <Step
             {...parts}
             task={task}
             atMs={atMs}
-            sound={sound}
-            onChooseSound={!fixedSound && chooseSound}
+            sound={{
+              name: sound,
+              isMixed: mix.isMixed,
+              onChoose: !fixedSound && chooseSound,
+            }}
           />
         </>
       )}

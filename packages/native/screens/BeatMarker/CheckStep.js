@@ -13,14 +13,19 @@ import { Transport } from './Transport';
 import { VerdictCard } from './VerdictCard';
 
 const STRIP_HEIGHTS = { full: 72, short: 40 };
+// In a lower window the strip would hide the choices, so only these tasks have it.
+const HEIGHT_FOR_STRIP = 630;
+const TASKS_BY_EYE = ['tempo', 'halfBeat', 'shift', 'pin'];
 
-export const CheckStep = ({ task, sound, onChooseSound, ...parts }) => {
+export const CheckStep = ({ task, sound, ...parts }) => {
   const { song, playback, marking, goTo } = parts;
   const isShort = useIsShort();
+  const isTiny = useIsShort(HEIGHT_FOR_STRIP);
   // The beats whose last 1s the user has heard and found right.
   const [heardMap, setHeardMap] = useState(null);
   const isLink = song.source === 'link';
   const hasPad = task === 'ones' || task === 'slip';
+  const hasStrip = hasPad ? !isShort : !isTiny || TASKS_BY_EYE.includes(task);
   const basics = { song, playback, marking };
 
   return (
@@ -30,7 +35,7 @@ export const CheckStep = ({ task, sound, onChooseSound, ...parts }) => {
         !hasPad && <MusicPad {...basics} />
       ) : (
         <>
-          {!(hasPad && isShort) && (
+          {hasStrip && (
             <BeatStrip
               {...basics}
               height={STRIP_HEIGHTS[isLink || isShort ? 'short' : 'full']}
@@ -40,12 +45,7 @@ export const CheckStep = ({ task, sound, onChooseSound, ...parts }) => {
         </>
       )}
       {!isLink && (
-        <Transport
-          {...basics}
-          sound={sound}
-          onChooseSound={onChooseSound}
-          canSkip={Boolean(task)}
-        />
+        <Transport {...basics} sound={sound} canSkip={Boolean(task)} />
       )}
       {task === 'ones' && <EveryOnePad {...basics} />}
       {task === 'slip' && (

@@ -1,20 +1,49 @@
 import { clearDoubt } from '@unocho/core/marking';
+import { formatTime } from '@unocho/core/songs';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { DoubtRow, ListenRow } from '../../components/song/DoubtRow';
 import { useTranslator } from '../../hooks/useTranslator';
 import { RepairButton } from './RepairButton';
+
+const Answers = ({ doubt, marking: { edit, repair }, listenAt }) => {
+  const t = useTranslator();
+  return (
+    <Column gap={8} style={{ paddingBottom: 12 }}>
+      <AppText variant="note" tone="note">
+        {t('marker.doubts.ask')}
+      </AppText>
+      <Row gap={8}>
+        <RepairButton
+          label={t('marker.repairs.swap')}
+          spokenLabel={t('marker.doubts.swapFrom', {
+            time: formatTime(doubt.startMs),
+          })}
+          onPress={() => {
+            repair('swapAt', { doubt });
+            listenAt(doubt.startMs);
+          }}
+        />
+        <RepairButton
+          label={t('marker.doubts.right')}
+          onPress={() => edit(clearDoubt, doubt)}
+        />
+      </Row>
+    </Column>
+  );
+};
 
 /** The places where the count is likeliest to be wrong. Each asks after it has played. */
 export const Doubts = ({ marking, goTo, listenAt, atMs, isEndHeard }) => {
   const t = useTranslator();
   const [askedMs, setAskedMs] = useState(atMs);
-  const { doubts, analysis, edit } = marking;
+  const { doubts, analysis } = marking;
   if (!analysis.peaks) return null;
   return (
     <Group title={t('marker.doubts.title')}>
@@ -29,19 +58,7 @@ export const Doubts = ({ marking, goTo, listenAt, atMs, isEndHeard }) => {
               }}
             />
             {askedMs === doubt.startMs && (
-              <Row gap={8} style={{ paddingBottom: 12 }}>
-                <RepairButton
-                  label={t('marker.doubts.wrong')}
-                  onPress={() => {
-                    goTo('check', 'partway');
-                    listenAt(doubt.startMs);
-                  }}
-                />
-                <RepairButton
-                  label={t('marker.doubts.right')}
-                  onPress={() => edit(clearDoubt, doubt)}
-                />
-              </Row>
+              <Answers doubt={doubt} marking={marking} listenAt={listenAt} />
             )}
           </View>
         ))}

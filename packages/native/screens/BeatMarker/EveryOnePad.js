@@ -5,7 +5,7 @@ import { MusicPad } from './MusicPad';
 
 export const EveryOnePad = (parts) => {
   const t = useTranslator();
-  const { draft, edit } = parts.marking;
+  const { draft, lateMs, edit } = parts.marking;
   const count = latestOnes(draft).length;
   return (
     <MusicPad
@@ -14,7 +14,7 @@ export const EveryOnePad = (parts) => {
       title={t('marker.ones.pad')}
       titleVariant="display"
       hint={count ? t('marker.ones.tally', { count }) : t('marker.ones.hint')}
-      onTap={(ms) => edit(tapOne, ms)}
+      onTap={(ms) => edit(tapOne, ms - lateMs * parts.playback.rate)}
     />
   );
 };

@@ -38,12 +38,12 @@ const OneButton = ({ onOne, ...props }) => {
 /** "This is 1" from here on, and the offer to pin a press that fell between beats. */
 export const OneFromHere = ({ playback, marking, hasPlace, children }) => {
   const t = useTranslator();
-  const { player, isPlaying } = playback;
+  const { player, isPlaying, rate } = playback;
   const { beatMap, blocker, lateMs, repair } = marking;
   const [pressed, setPressed] = useState(null);
 
   const onOne = (touchMs) => {
-    const ms = player.tappedAt(touchMs) - (isPlaying ? lateMs : 0);
+    const ms = player.tappedAt(touchMs) - (isPlaying ? lateMs * rate : 0);
     const isOneAlready = withOneFrom(beatMap, ms) === beatMap;
     if (!isOneAlready || blocker === 'noOne') repair('oneFrom', { ms });
     const outcome = isOneAlready ? 'oneAlready' : 'restarted';

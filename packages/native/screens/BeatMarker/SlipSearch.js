@@ -120,7 +120,7 @@ export const SlipSearch = ({ onHolds, onMended, ...parts }) => {
           gradient={GRADIENTS.bright}
           title={t('marker.one.pad')}
           titleVariant="display"
-          onTap={(ms) => mend(ms - lateMs)}
+          onTap={(ms) => mend(ms - lateMs * playback.rate)}
         />
       )}
     </>

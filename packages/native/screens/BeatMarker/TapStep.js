@@ -39,13 +39,13 @@ const describeTaps = (t, { draft, isSteady }) => {
 };
 
 const padHintFor = (t, { song, marking }) => {
-  const { draft, blocker, analysis } = marking;
+  const { draft, blocker, analysis, lateMs } = marking;
   const tempo = tempoHintFor(t, song, marking)?.text;
   const cause = analysis.problem && describeError(t, analysis.problem);
   if (tempo) return tempo;
   if (blocker === 'noOne') return t('marker.tap.next');
   if (blocker || !isTapped(draft)) return cause ?? t('marker.tap.hint');
-  return cause ?? t('marker.tap.marked');
+  return cause ?? t(lateMs ? 'marker.tap.late' : 'marker.tap.marked');
 };
 
 /** Why Save is off while the tempo is out of range. It is as tall as any note. */

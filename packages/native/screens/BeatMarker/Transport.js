@@ -3,6 +3,8 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
+import { ActivityIndicator } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
@@ -12,22 +14,26 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { skipEights } from './SeekableSpan';
 
 const SOUND_ICONS = { voice: Volume2, click: Metronome, off: VolumeOff };
+const SOUNDS = Object.keys(SOUND_ICONS);
 const RATES = [1, 0.75, 0.5];
+
+const Spinner = ({ size, color }) => (
+  <ActivityIndicator size={size} color={color} />
+);
 
 const after = (choices, choice) =>
   choices[(choices.indexOf(choice) + 1) % choices.length];
 
-/** Play, with the count's sound and the speed, and with `canSkip` the eights. */
+/** Play, between the count's sound and the speed. With no sound to choose, it shows the BPM. */
 export const Transport = ({
   playback: { player, isPlaying, rate },
   marking,
   sound,
-  onChooseSound,
   canSkip,
 }) => {
   const t = useTranslator();
   const isTight = useIsNarrow() && canSkip;
-  const soundName = t(`marker.sounds.${sound}`);
+  const soundName = t(`marker.sounds.${sound.name}`);
   const speed = t('common.percent', { percent: rate * 100 });
   const skip = (eights, icon, name) =>
     canSkip && (
@@ -38,19 +44,30 @@ export const Transport = ({
       />
     );
   return (
-    <Row gap={0}>
+    <Row gap={isTight ? 0 : 4}>
       <Row fills>
-        <Chip
-          icon={!isTight && SOUND_ICONS[sound]}
-          label={soundName}
-          spokenLabel={t('marker.sounds.label', { sound: soundName })}
-          purpose="sound"
-          isDisabled={!onChooseSound}
-          onPress={() => onChooseSound(after(Object.keys(SOUND_ICONS), sound))}
-        />
+        {sound.onChoose ? (
+          <Chip
+            icon={
+              !isTight && (sound.isMixed ? SOUND_ICONS[sound.name] : Spinner)
+            }
+            label={soundName}
+            spokenLabel={t('marker.sounds.label', { sound: soundName })}
+            purpose="sound"
+            onPress={() => sound.onChoose(after(SOUNDS, sound.name))}
+          />
+        ) : (
+          <AppText variant="note" tone="note">
+            {t('common.bpm', { bpm: marking.bpm.toFixed(1) })}
+          </AppText>
+        )}
       </Row>
       {skip(-1, SkipBack, 'previous')}
-      <PlayButton size={56} isPlaying={isPlaying} onPress={player.toggle} />
+      <PlayButton
+        size={isTight ? 46 : 56}
+        isPlaying={isPlaying}
+        onPress={player.toggle}
+      />
       {skip(1, SkipForward, 'next')}
       <Row fills justify="flex-end">
         <Chip

@@ -13,7 +13,12 @@ import { WholeSong } from './WholeSong';
 
 const styles = StyleSheet.create({
   verdict: { paddingVertical: 12 },
-  choice: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+  choice: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '36%',
+    paddingHorizontal: 10,
+  },
 });
 
 /** A card's bold line, over what it asks of the dancer. */
@@ -33,12 +38,11 @@ const adviceFor = (t, { draft, verdict, question, blocker, analysis }) => {
     title: t(`marker.verdicts.${name}.title`),
     text: t(`marker.verdicts.${name}.text`, values),
   });
-  if (blocker === 'range') return words('range');
+  if (analysis.isBusy && verdict === 'unheard') return words('listening');
+  if (blocker) return words(blocker);
   if (verdict !== 'unheard') {
     return words(verdict, { time: question && formatTime(question.atMs) });
   }
-  if (analysis.isBusy) return words('listening');
-  if (blocker === 'noOne') return words('noOne');
   if (!analysis.problem) return words('unheard');
   const cause = describeError(t, analysis.problem);
   return words(draft.savedMap ? 'unread' : 'line', { cause });

@@ -38,7 +38,8 @@ const TempoLine = ({ beatMap, lengthMs, doubts }) => {
           key={kind + startMs}
           x={xOf(startMs) - 0.5}
           width={xOf(endMs - startMs) + 1}
-          height={HEIGHT}
+          y={2 * INSET}
+          height={HEIGHT - 4 * INSET}
           fill={colors.warningTint}
         />
       ))}

@@ -22,8 +22,8 @@ const strokesOf = async ({ beatMap, sound, language }, endMs) => {
 
 /**
  * Keeps the count of `beatMap` mixed into the song as a `sound`: 'voice',
- * 'click' or 'off'. Gives any `problem` with the mix, and `playFrom(ms)`, which
- * waits for the mix, so that the dancer never judges the count before it.
+ * 'click' or 'off'. Gives `isMixed`, any `problem`, and `playFrom(ms)`, which
+ * waits for the mix so that the dancer never judges an earlier count.
  */
 export const useCountSound = (song, player, beatMap, sound) => {
   const language = useProfile((profile) => profile.locale);
@@ -63,5 +63,5 @@ export const useCountSound = (song, player, beatMap, sound) => {
     player.seek(ms);
     setRequest({ ms });
   };
-  return { problem: mixed.problem, playFrom };
+  return { isMixed, problem: mixed.problem, playFrom };
 };

@@ -1,9 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import {
   displacedSections,
-  hasMovedOnes,
   hasUnsavedWork,
-  isTapped,
   markedSong,
 } from '@unocho/core/marking';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -48,7 +46,8 @@ export const useSaveBeats = (song, marking) => {
   const t = useTranslator();
   const navigation = useNavigation();
   const { params } = useRoute();
-  const allowLeaving = useLeaveGuard(hasUnsavedWork(draft, song));
+  const hasWork = hasUnsavedWork(draft, song);
+  const allowLeaving = useLeaveGuard(hasWork);
   // An edit while Save waits calls it off.
   const [askedFor, setAskedFor] = useState(null);
   const isAsked = askedFor === draft;
@@ -65,7 +64,7 @@ export const useSaveBeats = (song, marking) => {
     else navigation.popTo('SongDetail', { songId: song.id });
   });
   const save = useEffectEvent(() => saving.run().then(() => setAskedFor(null)));
-  const mustWait = analysis.isBusy && (isTapped(draft) || hasMovedOnes(draft));
+  const mustWait = analysis.isBusy && hasWork;
   useEffect(() => {
     if (isAsked && !mustWait) save();
   }, [isAsked, mustWait]);
