@@ -1,4 +1,7 @@
+import { encodeWav } from '@unocho/core/audio';
+import { makeSong } from '../support/madeSong.js';
 import { holdDecoding, onesOf, tapOnMusic } from '../support/marking.js';
+import { fileSong } from '../support/songs.js';
 import { slideTo, tapEvenly } from '../support/taps.js';
 import { BEATS, FILES, LIBRARY, LINKED, ownSong } from './content.js';
 
@@ -29,6 +32,16 @@ export const mapping = {
     await show('unsaved');
   },
 
+  'hearing a file whose 1 and 5 are alike': async ({ open, show, press }) => {
+    const audio = makeSong();
+    const song = fileSong({ beatMap: null });
+    const wav = encodeWav({ ...audio, channels: [audio.samples] });
+    await open({ songs: [song], files: { [song.fileUri]: wav } });
+    await press('songs.addMap');
+    await press('marker.hearing.hear');
+    await show('marker-one-or-five');
+  },
+
   'tapping a file': async ({ page, open, show, control, press, pick, see }) => {
     const late = (times) => times.map((ms) => ms + 140);
     const fromTheTop = () => slideTo(page.getByRole('slider'), 0.1);
@@ -46,6 +59,9 @@ export const mapping = {
     await show('marker-one');
     await press('marker.steps.check');
     await show('marker-differs');
+    await press('common.save');
+    await see('songs.detail.noSections.title');
+    await show('song-no-sections');
   },
 
   'checking a saved file': async ({ open, show, press, pick }) => {
@@ -62,8 +78,8 @@ export const mapping = {
     await pick('button', 'marker.doubts.kinds.stop', { time: '0:41' });
     await press('common.pause');
     await show('marker-doubt');
-    await press('marker.doubts.wrong');
-    await press('common.pause');
+    await press('marker.faults.button');
+    await pick('button', 'marker.faults.partway.title');
     await show('marker-partway');
     await press('common.done');
     await press('marker.faults.button');

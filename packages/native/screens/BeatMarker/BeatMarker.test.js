@@ -136,9 +136,10 @@ test('a song’s page leads to a doubt, and what sounded right is stored', async
   );
   await screen.findByRole('button', { name: 'Pause' });
   expect(screen.getByText(/^0:0[45]$/)).toBeVisible();
-  await press('Sounds right');
+  await pressEach('Swap 1 and 5 from 0:09 on', 'Sounds right');
   await press('The 1 sounds right', 'switch');
   expect(await save()).toMatchObject({
+    beatMap: { restarts: [20] },
     oneStatus: 'confirmed',
     doubts: [doubts[1]],
   });

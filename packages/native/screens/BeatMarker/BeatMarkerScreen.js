@@ -94,8 +94,8 @@ const BeatMarker = ({ song, route }) => {
             task={task}
             atMs={atMs}
             sound={{
+              ...mix,
               name: sound,
-              isMixed: mix.isMixed,
               onChoose: !fixedSound && chooseSound,
             }}
           />

@@ -51,6 +51,7 @@ export const CheckStep = ({ task, sound, ...parts }) => {
       {task === 'slip' && (
         <SlipSearch
           {...basics}
+          playFrom={sound.playFrom}
           onHolds={() => {
             setHeardMap(marking.beatMap);
             goTo('check');

@@ -29,14 +29,14 @@ const styles = StyleSheet.create({
 const CARD_OF_VERDICT = { sure: 'agrees', differs: 'differs', unheard: 'line' };
 
 // What the card says, and what its button does.
-const offerOf = (t, { song, marking, goTo, listenAt }) => {
+const offerOf = (t, { song, playback, marking, goTo, listenAt }) => {
   const { draft, analysis, verdict, question, edit } = marking;
   const { proposal, isBusy } = analysis;
   if (isTapped(draft) && hasOne(draft)) {
     if (isBusy) return { name: 'following' };
     const onPress = () => {
       goTo('check');
-      if (question) listenAt(question.atMs);
+      listenAt(question?.atMs ?? playback.player.heardAt());
     };
     return { name: CARD_OF_VERDICT[verdict] ?? 'unsure', onPress };
   }

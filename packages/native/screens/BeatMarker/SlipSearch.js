@@ -18,27 +18,22 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { GRADIENTS } from '../../config/theme';
-import { useFrameValue } from '../../hooks/useFrameValue';
 import { useTranslator } from '../../hooks/useTranslator';
+import { whenHeard } from '../../playback/whenHeard';
 import { showMessage } from '../../stores/dialogs';
 import { MusicPad } from './MusicPad';
 
 // Plays the span of each new question. Playing on past it would change the answer.
-const useListen = ({ player, isPlaying }, question, { fromMs, toMs }) => {
-  const listen = () => {
-    player.seek(fromMs);
-    player.play();
-  };
+const useListen = ({ playback, playFrom }, question, { fromMs, toMs }) => {
+  const { player, isPlaying } = playback;
+  const listen = () => playFrom(fromMs);
   const onQuestion = useEffectEvent(listen);
   useEffect(() => onQuestion(), [question]);
-
-  const isOver = useFrameValue(() => player.heardAt() > toMs, isPlaying);
-  const onOver = useEffectEvent(
-    () => player.heardAt() > toMs && player.pause(),
-  );
   useEffect(() => {
-    if (isOver) onOver();
-  }, [isOver]);
+    if (isPlaying && player.heardAt() < toMs) {
+      return whenHeard(player, toMs, player.pause);
+    }
+  }, [player, isPlaying, toMs]);
   return listen;
 };
 
@@ -52,7 +47,7 @@ const wordsFor = (t, search, span) => {
 };
 
 /** "Still on 1 at the end?", and after a no, the search for where it slipped. */
-export const SlipSearch = ({ onHolds, onMended, ...parts }) => {
+export const SlipSearch = ({ onHolds, onMended, playFrom, ...parts }) => {
   const t = useTranslator();
   const { playback, marking } = parts;
   const { beatMap, draft, analysis, lateMs } = marking;
@@ -60,9 +55,9 @@ export const SlipSearch = ({ onHolds, onMended, ...parts }) => {
   const [search, setSearch] = useState(null);
   const isFound = Boolean(search) && !listensLeft(search);
   const span = search ? searchSpan(beatMap, search) : endSpan(beatMap, endMs);
-  const listen = useListen(playback, search, {
+  const listen = useListen({ playback, playFrom }, search, {
     ...span,
-    ...(isFound && { toMs: Infinity }),
+    ...(isFound && { toMs: parts.song.durationMs }),
   });
 
   const answer = (isOnOne) => {
