@@ -7,4 +7,5 @@ export { chooseOther, chooseOwn, hasChosenOther } from './question.js';
 export * from './repairs.js';
 export * from './sections.js';
 export * from './slip.js';
+export * from './tappedSpans.js';
 export * from './tempo.js';

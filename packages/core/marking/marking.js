@@ -10,8 +10,6 @@ import { carrySections, withNewBeats } from './sections.js';
 import { tappedSpansAfter } from './tappedSpans.js';
 import { scaledBpm } from './tempo.js';
 
-export * from './tappedSpans.js';
-
 // The same taps must give the very same map, or every repair is made again.
 const lines = new WeakMap();
 
