@@ -42,12 +42,12 @@ test(
     await expect(button(page, 'Tap the opening')).toBeVisible();
 
     await button(page, 'Count along').click();
-    await expect(text(page, 'The 1 at 0:21')).toBeVisible();
-    zeroMs = Date.now() + 2000 - ONES[0];
+    await expect(text(page, 'The 1 at 0:26')).toBeVisible();
+    zeroMs = Date.now() + 2000 - ONES[2];
     await tapOn('Play in your music app, then tap when you hear the 1', [
-      ONES[0],
+      ONES[2],
     ]);
-    const midBeats = BEATS.slice(8).map((ms) => zeroMs + ms + 150);
-    expect(await countsShownAt(page, midBeats)).toEqual(COUNTS.slice(8));
+    const midBeats = BEATS.slice(20).map((ms) => zeroMs + ms + 150);
+    expect(await countsShownAt(page, midBeats)).toEqual(COUNTS.slice(20));
   },
 );

@@ -57,7 +57,7 @@ const passOver = (song, lateMs = 0) =>
 
 test('a song that was marked partway is joined on its first tapped 1', () => {
   assert.ok(hasGuessedOpening(LATE));
-  assertJoinsOn(LATE, ONES[4]);
+  assertJoinsOn(LATE, ONES[5]);
   assertJoinsOn(asVersion1(LATE), ONES[5]);
 });
 
@@ -68,6 +68,13 @@ test('a song that was tapped from its first 1 is joined at the top', () => {
     assert.ok(Math.abs(firstJoinMs(song) - firstMs) < 20);
     assert.ok(!hasGuessedOpening(asVersion1(song)));
   }
+});
+
+test('a press between two tapped beats does not vouch for the top', () => {
+  const beats = bandFrom(600);
+  const ones = onesOf(beats).map((ms) => ms + 180);
+  const song = mark(beats.slice(0, 16), ones.slice(2));
+  assert.ok(Math.abs(firstJoinMs(song) - ones[2]) < 50);
 });
 
 test('a first press on the 5 is never joined on, once it is put right', () => {

@@ -1,4 +1,10 @@
-import { beatMsOf, COUNTS, nearestBeat, timeOfBeat } from '../beats/index.js';
+import {
+  beatLengthMs,
+  beatMsOf,
+  COUNTS,
+  nearestBeat,
+  timeOfBeat,
+} from '../beats/index.js';
 
 // Two missed 1s still leave the beats between their neighbours well known.
 const WIDEST_GAP_BEATS = 3.5 * COUNTS;
@@ -6,6 +12,8 @@ const WIDEST_GAP_BEATS = 3.5 * COUNTS;
 const CORRECTION_BEATS = 3 * COUNTS;
 // The beats were tapped for about this long before "This is 1".
 const USUAL_TAPS = 2 * COUNTS;
+// A press further than this from a tapped beat may have meant its neighbour.
+const CLEAR_PRESS_BEATS = 0.4;
 
 const correctionAfter = ({ restarts }, pressed) =>
   restarts.findLast(
@@ -49,17 +57,29 @@ export const mergeSpans = (spans, { bpm }) => {
   return merged;
 };
 
+/*
+ * The beat taps get their counts backwards from "This is 1", which is wrong if
+ * the press fell between two of their beats or a short phrase came before it.
+ * So they are only relied on where that saves a second pass over the opening.
+ */
+const firstKnownBeat = (map, taps, pressMs) => {
+  const pressed = nearestBeat(map, pressMs);
+  const squeeze = beatLengthMs(map, pressed - 1) / beatLengthMs(map, 0);
+  const reachTheTop =
+    nearestBeat(map, taps[0]) <= 0 && Math.abs(squeeze - 1) < CLEAR_PRESS_BEATS;
+  return correctionAfter(map, pressed) ?? (reachTheTop ? 0 : pressed);
+};
+
 /** The tapped spans of a song, once a marking of it is saved. */
 export const tappedSpansAfter = (song, { draft, beatMap }) => {
   if (song.source !== 'link') return [];
   const { savedMap, taps, oneMs, repairs } = draft;
   const ones = [oneMs ?? [], repairs.flatMap((each) => each.ones ?? [])].flat();
-  const corrected =
-    savedMap || !ones.length
-      ? undefined
-      : correctionAfter(beatMap, nearestBeat(beatMap, ones[0]));
+  const first = savedMap
+    ? -Infinity
+    : firstKnownBeat(beatMap, taps, ones[0] ?? taps[0]);
   const tapped = [...taps, ...ones]
-    .filter((ms) => !corrected || nearestBeat(beatMap, ms) >= corrected)
+    .filter((ms) => nearestBeat(beatMap, ms) >= first)
     .map((ms) => ({ startMs: ms, endMs: ms }));
   const saved = savedMap ? tappedSpansOf(song) : [];
   return mergeSpans([...saved, ...tapped], beatMap);

@@ -7,7 +7,8 @@ import { launch, press, tap, wait } from '../../testing/launch';
 
 // An eight lasts four seconds, and the first begins at 0.5.
 const sections = [
-  ['intro', 0, 4],
+  ['applause', 0, 1],
+  ['intro', 1, 4],
   ['coro', 4, 6],
 ];
 const TAPPED_LATE = linkSong({
@@ -80,6 +81,7 @@ test('once its opening is tapped, a song is joined on its true first 1', async (
   await tapEvery('Tap every 1', 4000, 6);
   await wait(3000);
   expect(screen.getByText('The first 1 is at 0:04')).toBeOnTheScreen();
+  expect(screen.getByText(/removes .*: applause\.$/)).toBeOnTheScreen();
   await press('Save');
   expect(ownSongById('son').firstBeatMs).toBe(4500);
 

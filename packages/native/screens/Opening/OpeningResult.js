@@ -1,17 +1,22 @@
 import { timeOfBeat } from '@unocho/core/beats';
-import { sectionInDoubt } from '@unocho/core/joining';
+import { sectionInDoubt, withOpening } from '@unocho/core/joining';
 import { formatTime } from '@unocho/core/songs';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { useTranslator } from '../../hooks/useTranslator';
 
 export const OpeningResult = ({ song, beatMap, keepsEights, onKeepEights }) => {
   const t = useTranslator();
   const doubt = sectionInDoubt(song, beatMap);
   const question = doubt && t('link.opening.where', { name: doubt.name });
+  const { sections: kept } = withOpening(song, beatMap, { keepsEights });
+  const lost = song.sections
+    .filter(({ id }) => !kept.some((section) => section.id === id))
+    .map(({ name }) => name);
   return (
     <>
       <EmptyState
@@ -35,6 +40,12 @@ export const OpeningResult = ({ song, beatMap, keepsEights, onKeepEights }) => {
             onChange={onKeepEights}
           />
         </Card>
+      )}
+      {lost.length > 0 && (
+        <Notice
+          kind="warning"
+          text={t('link.opening.lost', { names: lost.join(', ') })}
+        />
       )}
     </>
   );
