@@ -134,3 +134,12 @@ test('a half-mapped link song is counted past the end of its map', () => {
   assert.ok(countEndMs(link) > 10 * 60_000);
   assert.equal(countEndMs(song), 60_000);
 });
+
+test('a loop stays inside a copy whose opening is cut', () => {
+  const cut = { ...song, beatMap: steadyBeatMap(120, -17_000) };
+  const loops = [{ kind: 'section', id: 'coro' }, loopOfLastEights(cut, 4, 5)];
+  assert.deepEqual(
+    loops.map((loop) => loopSpan(cut, loop).startMs),
+    [3000, 3000],
+  );
+});

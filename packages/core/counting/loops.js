@@ -8,6 +8,7 @@ import {
   timeOfEight,
 } from '../beats/index.js';
 import { wrap } from '../numbers/index.js';
+import { comingEight } from './places.js';
 
 /*
  * A loop is what the dancer asked for, in terms that outlast an edit of the map:
@@ -25,7 +26,8 @@ export const LOOP_EIGHTS = [2, 4];
 // A loop turns a moment before its 1 is heard, which is not a jump out of it.
 const SLACK_MS = 1000;
 
-// A loop has to turn on a 1 that the file still has.
+// A loop has to turn on 1s that the file has, and a copy may be cut at either end.
+const firstOneOf = ({ beatMap }) => comingEight(beatMap, 0);
 const lastOneOf = ({ beatMap, durationMs }) => eightAtTime(beatMap, durationMs);
 
 const spanOf = ({ beatMap }, startCount, endCount, section) => ({
@@ -44,14 +46,15 @@ export const loopOfLastEights = ({ beatMap }, eights, eight) => ({
 });
 
 const spanOfEights = (song, { eights, endMs }) => {
-  const first = timeOfEight(song.beatMap, 0) < 0 ? 1 : 0;
+  const first = firstOneOf(song);
   const asked = Math.max(first + eights, nearestEight(song.beatMap, endMs));
   const end = Math.max(first + 1, Math.min(asked, lastOneOf(song)));
   return spanOf(song, Math.max(first, end - eights), end);
 };
 
 const spanOfSection = (song, section) => {
-  const { startCount, endCount } = section;
+  const { endCount } = section;
+  const startCount = Math.max(section.startCount, firstOneOf(song));
   const hasLeadIn = timeOfEight(song.beatMap, startCount - 1) >= 0;
   const end = Math.max(startCount + 1, Math.min(endCount, lastOneOf(song)));
   return spanOf(song, hasLeadIn ? startCount - 1 : startCount, end, section);

@@ -1,6 +1,7 @@
 import { hasClave } from '../band/index.js';
 import { availabilityOf } from '../catalogue/index.js';
-import { trustedSpans } from '../songs/index.js';
+import { comingEight } from '../counting/index.js';
+import { needsAudio, trustedSpans } from '../songs/index.js';
 import { isTooLongToDecode } from '../waveform/index.js';
 import { passagesOf } from './drops.js';
 import { fitsRound } from './plan.js';
@@ -17,11 +18,11 @@ const dropObstacleOf = (song) => {
 /** Why a song cannot be used in a mode, or in 'findOne'. Null if it can. */
 export const obstacleOf = (song, mode, isLocked) => {
   const availability = availabilityOf(song, { isLocked });
-  if (song.source === 'file' && !song.fileUri) return 'noAudio';
+  if (needsAudio(song)) return 'noAudio';
   if (availability !== 'ready') return availability;
   if (isTooLongToDecode(song)) return 'tooLong';
   if (!suitsMode(song.dance, mode)) return 'noClave';
   if (!song.beatMap) return 'unmapped';
   if (mode === 'findOne') return dropObstacleOf(song);
-  return fitsRound(song, 0) ? null : 'tooShort';
+  return fitsRound(song, comingEight(song.beatMap, 0)) ? null : 'tooShort';
 };

@@ -6,6 +6,7 @@ import {
   usualClave,
 } from '../band/index.js';
 import { BpmSchema } from '../beats/index.js';
+import { comingEight } from '../counting/index.js';
 import { DANCES } from '../dances/index.js';
 import { DANCE_SETTINGS, withUnusualChosen, withUsual } from './choices.js';
 import { TRAINER_MODES } from './modes.js';
@@ -63,11 +64,16 @@ export const setupFromVersion1 = (setup) =>
 
 /** Where a round can start in a song: its first 1, and its sections. */
 export const startsOf = (song) => {
-  const sections = song.sections.map(({ name, startCount }) => ({
-    name,
-    eight: startCount,
-  }));
-  const top = sections[0]?.eight === 0 ? [] : [{ name: null, eight: 0 }];
+  // A map that has moved onto a copy with its opening cut starts before the audio.
+  const first = comingEight(song.beatMap, 0);
+  const sections = song.sections
+    .filter(({ endCount }) => endCount > first)
+    .map(({ name, startCount }) => ({
+      name,
+      eight: Math.max(first, startCount),
+    }));
+  const top =
+    sections[0]?.eight === first ? [] : [{ name: null, eight: first }];
   return [...top, ...sections].filter(({ eight }) => fitsRound(song, eight));
 };
 
@@ -82,14 +88,14 @@ export const playableSetup = (setup, song, isLocked) => {
     const played = suitsMode(dance, mode) ? dance : 'salsa';
     return { setup: { ...setup, dance: played, songId: null } };
   }
-  const isStart = startsOf(song).some(({ eight }) => eight === fromEight);
+  const starts = startsOf(song).map(({ eight }) => eight);
   const { claveDirection, claveType } = song.claveType ? song : setup;
   return {
     setup: {
       ...setup,
       claveDirection,
       claveType,
-      fromEight: isStart ? fromEight : 0,
+      fromEight: starts.includes(fromEight) ? fromEight : starts[0],
     },
     song,
   };

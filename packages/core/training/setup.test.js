@@ -29,9 +29,9 @@ const SONG = {
   durationMs: 40_000,
   beatMap: steadyBeatMap(120, 0),
   sections: [
-    { name: 'derecho', startCount: 2 },
-    { name: 'mambo', startCount: 6 },
-    { name: 'outro', startCount: 7 },
+    { name: 'derecho', startCount: 2, endCount: 6 },
+    { name: 'mambo', startCount: 6, endCount: 7 },
+    { name: 'outro', startCount: 7, endCount: 10 },
   ],
 };
 
@@ -80,6 +80,19 @@ test('a round starts at the first 1, or at a section with 32 beats after it', ()
     { name: 'mambo', eight: 6 },
   ]);
   assert.equal(obstacleOf({ ...SONG, durationMs: 15_000 }, 'on1'), 'tooShort');
+});
+
+test('a round never starts in the part of a song that a copy has lost', () => {
+  const cut = {
+    ...SONG,
+    beatMap: steadyBeatMap(120, -10_000),
+    durationMs: 30_000,
+  };
+  assert.deepEqual(startsOf(cut), [
+    { name: 'derecho', eight: 3 },
+    { name: 'mambo', eight: 6 },
+  ]);
+  assert.equal(playable({ songId: 'son' }, cut).setup.fromEight, 3);
 });
 
 test('a deleted song gives way to the band, and a lost section to the top', () => {

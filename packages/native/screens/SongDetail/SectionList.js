@@ -30,7 +30,11 @@ export const SectionList = ({ song, onChoose }) => {
       <ListCard>
         {song.sections.map((section, index) => {
           const { id, name, color } = section;
-          const time = formatTime(sectionSpan(song, section).startMs);
+          const { startMs, endMs } = sectionSpan(song, section);
+          // This copy of the song may be cut shorter than the one that was mapped.
+          if (endMs <= 0 || (song.fileUri && startMs >= song.durationMs))
+            return null;
+          const time = formatTime(startMs);
           const length = formatLength(song, section);
           return (
             <Touchable
