@@ -26,8 +26,28 @@ const BAND = [
   }, // piano
 ];
 const CHORD_RATIOS = [1, 4 / 3, 3 / 2, 4 / 3];
+// Each part has a chord for each of its bars, in semitones, and may add a horn.
+const PARTS = {
+  verse: { chords: [0, 5, 7, 0, 3, 8, 2, 7] },
+  chorus: { chords: [10, 3, 8, 7], hornHz: 880, row: 'x..x..x.x...x...' },
+  mambo: { chords: [5, 1, 6, 4], hornHz: 330, row: 'xx.x.x..x.xx....' },
+};
+const HORN = { decayMs: 200, gain: 0.15, isPitched: true };
+// The bass and the piano reach each chord this many slots ahead of its bar.
+const EARLY_SLOTS = 2;
 const DECAYS_HEARD = 6;
 const SWELL_BEATS = 90;
+
+const barsOf = (form) =>
+  form.flatMap(([name, length]) => {
+    const { chords, hornHz, row } = PARTS[name];
+    const players = hornHz ? [...BAND, { ...HORN, hz: hornHz, row }] : BAND;
+    return range(length).map((bar) => ({
+      players,
+      ratio: 2 ** (chords[bar % chords.length] / 12),
+      firstSlot: (bar % 2) * COUNTS,
+    }));
+  });
 
 const strike = (samples, sampleRate, ms, sound, random) => {
   const { hz, decayMs, gain, noise = 0 } = sound;
@@ -49,6 +69,8 @@ const strike = (samples, sampleRate, ms, sound, random) => {
  * - `drift`: the share by which the tempo swells and sags, such as 0.03.
  * - `changes`: `[{ beat, bpm }]`, sudden new tempos, in order.
  * - `breaks`: `[{ beat, beats }]`, silences through which the count goes on.
+ * - `form`: `[[part, bars]]`, such as `['verse', 16]`, in place of one vamp. An
+ *   odd number of bars ends in a four-beat phrase. `counts` gives every count.
  * - `looseMs`: how far the players scatter around the beat.
  */
 export const makeSong = ({
@@ -61,6 +83,7 @@ export const makeSong = ({
   changes = [],
   breaks = [],
   looseMs = 0,
+  form = [],
 } = {}) => {
   const random = seededRandom(seed);
   const hiss = seededRandom(seed + 1);
@@ -70,10 +93,23 @@ export const makeSong = ({
   );
   const beats = [];
 
+  const bars = barsOf(form);
+  const barAt = (slot) => {
+    const bar = Math.floor(slot / COUNTS);
+    return (
+      bars[bar % bars.length] ?? {
+        players: BAND,
+        ratio: CHORD_RATIOS[bar % CHORD_RATIOS.length],
+        firstSlot: (bar % 2) * COUNTS,
+      }
+    );
+  };
+  const placeOf = (slot) => barAt(slot).firstSlot + (slot % COUNTS);
+
   const play = (slot, ms) => {
-    const ratio = CHORD_RATIOS[Math.floor(slot / COUNTS) % CHORD_RATIOS.length];
-    for (const sound of BAND) {
-      if (sound.row[slot % sound.row.length] !== 'x') continue;
+    const { ratio } = barAt(bars.length ? slot + EARLY_SLOTS : slot);
+    for (const sound of barAt(slot).players) {
+      if (sound.row[placeOf(slot)] !== 'x') continue;
       const hz = sound.hz * (sound.isPitched ? ratio : 1);
       const gain = sound.gain * (0.7 + 0.3 * random());
       const playedMs = ms + looseMs * drawNormal(random);
@@ -94,7 +130,8 @@ export const makeSong = ({
     beats.push(ms);
     ms += beatMs;
   }
-  return { samples, sampleRate, durationMs, beats };
+  const counts = beats.map((_, beat) => placeOf(2 * beat) / 2 + 1);
+  return { samples, sampleRate, durationMs, beats, counts };
 };
 
 /** Taps on every `every`th of the beats, early and uneven as people's are. */

@@ -4,8 +4,8 @@ import { reporting } from '../slices/index.js';
 import { cheapest } from './cheapest.js';
 import { gridOf, onStrongQuarters } from './grid.js';
 import { startPulse } from './pulse.js';
-import { track as searchBeats } from './track.js';
-import { strengthAt } from './sound.js';
+import { searchBeats } from './search.js';
+import { strengthAt } from './strokes.js';
 
 // How well the start is known. Eight taps give the tempo this closely.
 const START_SPREAD_MS = 25;

@@ -5,14 +5,16 @@ import { mean, median } from '../numbers/index.js';
 const MUSIC_MATCH = 0.3;
 const BREAK_MATCH = 0.22;
 const WEAK_GAIN = 0.3;
+const SILENT_ENERGY = 0.01;
 // From one eight to the next. A live band wanders by less than half of this.
 const SUDDEN_TEMPO = 0.05;
 // A doubt shows only once it is under way.
-const MARGIN_BEATS = 2;
-const MOST_TO_HEAR = 6;
+export const MARGIN_BEATS = 2;
+// The stroke that ends a silence may come this early.
+const EARLY_FRAMES = 3;
 
 // The most telling first.
-const REASONS = ['break', 'tempo', 'weak'];
+const KINDS = ['stop', 'tempo', 'lostBeat'];
 
 const meansAround = (values, reach) =>
   values.map((_, at) =>
@@ -37,33 +39,49 @@ const areUnder = (share, values) => {
   return values.map((value) => value <= least);
 };
 
+function* energiesOf({ energies, frameMs }, { anchors }) {
+  const totals = [];
+  for (const [beat, ms] of anchors) {
+    const from = Math.max(0, Math.round(ms / frameMs));
+    const to = (anchors[beat + 1]?.[1] ?? 0) / frameMs - EARLY_FRAMES;
+    let total = 0;
+    for (const band of energies) {
+      for (let frame = from; frame < to; frame++) total += band[frame] ?? 0;
+    }
+    totals.push(total);
+    yield;
+  }
+  return totals;
+}
+
 /** The stretches of beats where the count may have slipped, and why. */
-export function* findDoubts(heard, grid) {
+export function* findDoubts(onsets, heard, grid) {
   const matches = heard.map(({ match }) => match);
   const areBreaks = areUnder(BREAK_MATCH, meansAround(matches, COUNTS / 4));
   yield;
   const gains = heard.map(({ gain }) => gain);
   const areWeak = areUnder(WEAK_GAIN, meansAround(gains, COUNTS / 2));
   yield;
-  const reasonAt = (beat) => {
-    if (areBreaks[beat]) return 'break';
+  const areSilent = areUnder(SILENT_ENERGY, yield* energiesOf(onsets, grid));
+  const kindAt = (beat) => {
+    if (areSilent[beat] && (areSilent[beat - 1] || areSilent[beat + 1]))
+      return 'stop';
+    if (areBreaks[beat]) return 'stop';
     if (tempoChangeAt(grid, beat) > SUDDEN_TEMPO) return 'tempo';
-    return areWeak[beat] ? 'weak' : null;
+    return areWeak[beat] ? 'lostBeat' : null;
   };
 
   const doubts = [];
   heard.forEach((_, beat) => {
-    const reason = reasonAt(beat);
-    if (!reason) return;
+    const kind = kindAt(beat);
+    if (!kind) return;
     const to = Math.min(heard.length - 1, beat + MARGIN_BEATS);
     const open = doubts.at(-1);
     if (open && to - open.to <= COUNTS) {
       open.to = to;
-      open.reason = REASONS.find((each) =>
-        [reason, open.reason].includes(each),
-      );
+      open.kind = KINDS.find((each) => [kind, open.kind].includes(each));
     } else {
-      doubts.push({ from: Math.max(0, beat - MARGIN_BEATS), to, reason });
+      doubts.push({ from: Math.max(0, beat - MARGIN_BEATS), to, kind });
     }
   });
   return doubts;
@@ -71,14 +89,3 @@ export function* findDoubts(heard, grid) {
 
 export const longestFirst = (doubts) =>
   [...doubts].sort((a, b) => b.to - b.from - (a.to - a.from));
-
-/** The few longest doubts in the song's order, as `{ fromMs, toMs, reason }`. */
-export const worthHearing = (doubts, { anchors }) =>
-  longestFirst(doubts)
-    .slice(0, MOST_TO_HEAR)
-    .sort((a, b) => a.from - b.from)
-    .map(({ from, to, reason }) => ({
-      fromMs: Math.max(0, Math.round(anchors[from][1])),
-      toMs: Math.round(anchors[to][1]),
-      reason,
-    }));

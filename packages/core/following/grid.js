@@ -1,8 +1,8 @@
 import { timeOfBeat } from '../beats/index.js';
 import { BANDS } from './octaves.js';
 import { smooth } from './smooth.js';
-import { meanSound, QUARTERS, strokeNear } from './sound.js';
-import { varianceOfMatch } from './track.js';
+import { meanStrokes, QUARTERS, strokeNear } from './strokes.js';
+import { varianceOfMatch } from './search.js';
 
 /*
  * A grid is a beat map with an anchor on every beat, numbered from the first
@@ -43,7 +43,7 @@ export function* gridOf(heard, beatMs) {
 export const onStrongQuarters = (onsets, grid) => {
   const whole = { from: 0, to: grid.anchors.length - 1 };
   const accents = [0, 0];
-  meanSound(onsets, grid, whole, 1).forEach((strength, slot) => {
+  meanStrokes(onsets, grid, whole, 1).forEach((strength, slot) => {
     accents[Math.floor(slot / BANDS) % 2] += strength;
   });
   if (accents[0] >= accents[1]) return grid;

@@ -1,12 +1,11 @@
 export { thinAnchors } from './anchors.js';
-export { followBeats } from './follow.js';
 export { followPulse } from './followPulse.js';
 export { fitLine } from './line.js';
 export { LEAD_SPREAD_MS, TAP_LEAD_MS } from './numbering.js';
 export { BANDS, createOctaveMeter, frameSamplesAt } from './octaves.js';
 export { fitOnes } from './ones.js';
 export { measureOnsets } from './onsets.js';
-export { doTapsFit } from './placeTaps.js';
-export { strengthAt } from './sound.js';
+export { doTapsFit } from './tapsFit.js';
+export { strengthAt } from './strokes.js';
 export { lineThrough } from './straightLine.js';
 export { readScaledTaps, readTaps } from './taps.js';

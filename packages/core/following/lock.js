@@ -2,7 +2,7 @@ import { BAR_BEATS, COUNTS, nearestBeat, timeOfBeat } from '../beats/index.js';
 import { range, sum } from '../numbers/index.js';
 import { cheapest } from './cheapest.js';
 import { LEAD_SPREAD_MS, TAP_LEAD_MS } from './numbering.js';
-import { strengthAt } from './sound.js';
+import { strengthAt } from './strokes.js';
 
 // Smoothed taps miss the band by a lag that changes slowly, so one lag a bar,
 // in frames, is all there is to find.

@@ -13,7 +13,7 @@ import { median, range } from '../numbers/index.js';
 import { thinAnchors } from './anchors.js';
 import { lockToSound, SAME_BEAT_MS } from './lock.js';
 import { CLOSEST_TAPS_MS, TAP_SPREAD_MS } from './numbering.js';
-import { QUARTERS } from './sound.js';
+import { QUARTERS } from './strokes.js';
 import { readOnes, SHORT_PHRASE } from './tappedOnes.js';
 
 // Without the sound, only a tap this far between two beats means the "and".

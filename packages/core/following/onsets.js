@@ -58,9 +58,14 @@ const standardise = (strengths, band, centre, variance, { from, to }) => {
 };
 
 /**
- * Finds where notes begin in mono samples, and yields its progress from 0 to
- * 1. `strengths[frame * BANDS + band]` is in standard deviations of the
- * seconds around it, so a soft verse counts as much as a loud chorus.
+ * Finds where notes begin in mono samples, and yields its progress from 0 to 1.
+ * The `onsets` that it gives hold
+ *
+ * - `strengths[frame * BANDS + band]`, how sharply each octave band rises. It is
+ *   in standard deviations of the seconds around it, so a soft verse counts as
+ *   much as a loud chorus
+ * - `energies[band][frame]`, how loud each band is
+ * - `frameMs`, the length of a frame, and `durationMs`, that of them all
  */
 export function* measureOnsets(samples, sampleRate) {
   const octaves = createOctaveMeter(samples, sampleRate, BLOCK_FRAMES);

@@ -1,7 +1,7 @@
 import { COUNTS } from '../beats/index.js';
 import { range } from '../numbers/index.js';
 import { BANDS } from './octaves.js';
-import { placesOf, QUARTERS, SIZE } from './sound.js';
+import { placesOf, QUARTERS, SIZE } from './strokes.js';
 
 /*
  * A pattern is the sound that one count of the eight has had, in two halves:

@@ -1,5 +1,5 @@
 import { COUNTS } from '../beats/index.js';
-import { strengthAt } from './sound.js';
+import { strengthAt } from './strokes.js';
 
 // Noise and speech correlate from one eight to the next by less than this,
 // however hard the search tried to make them. A short clip has more luck.

@@ -3,7 +3,7 @@ import { clamp, range, sum, wrap } from '../numbers/index.js';
 import { cheapest } from './cheapest.js';
 import { longestFirst } from './doubts.js';
 import { BANDS } from './octaves.js';
-import { meanSound, QUARTERS, SIZE } from './sound.js';
+import { meanStrokes, QUARTERS, SIZE } from './strokes.js';
 
 /*
  * After a break or a loose solo the search can come out a part of a beat off,
@@ -35,14 +35,16 @@ const IN_PLACE = { slip: 0, shift: 0 };
 // Making up a slip changes the tempo by no more than this share.
 const STEEPEST = 0.15;
 
-// An eight's sound, without what all of its half beats share.
+// An eight's strokes, without what all of its half beats share.
 const grooveOf = (onsets, grid, passage) => {
-  const sound = meanSound(onsets, grid, passage, COUNTS);
+  const strokes = meanStrokes(onsets, grid, passage, COUNTS);
   const shared = new Float32Array(SIZE / 2);
-  sound.forEach((strength, slot) => {
+  strokes.forEach((strength, slot) => {
     shared[slot % shared.length] += strength / (2 * COUNTS);
   });
-  return sound.map((strength, slot) => strength - shared[slot % shared.length]);
+  return strokes.map(
+    (strength, slot) => strength - shared[slot % shared.length],
+  );
 };
 
 const shifted = (groove, quarters) => {

@@ -1,63 +1,42 @@
 import { range } from '../numbers/index.js';
 import { BAR, BEAT } from './lengths.js';
-import { addTo } from './vectors.js';
-import { bestStates } from './viterbi.js';
+import { likenessByLag, onlyRepeats } from './repetition.js';
+import { concatenated, meanVector } from './vectors.js';
 
-// What a cue is worth on each half beat of a bar: 1 & 2 & 3 & 4 &.
-const onOne = (weight) => [weight, 0, 0, 0, 0, 0, 0, 0];
-const USUAL = {
-  stroke: [0.5, 0, 0.5, 0, 0.5, 0, 0.5, 0],
-  bassStroke: [1, 0, 0.3, 0, 0.3, 0, 0.3, 0],
-  bassLevel: onOne(1.6),
-  trebleLevel: onOne(2),
-  noteChange: onOne(1),
-  chordChange: onOne(2),
-  newKey: onOne(2),
-  newNotes: onOne(2),
-  newTimbre: onOne(3),
-  entry: onOne(3),
-  firstTime: onOne(2),
-  lastTime: onOne(1),
-};
-const TUMBAO = {
-  ...USUAL,
-  bassStroke: [0, 0, -1, 1, 0, -1, 1, 0],
-  bassLevel: [0, 0, -1, 1, 0, -1, 1, 0],
-  chordChange: [2, 0, 0, 0, 0, 0, 1, 1],
-};
-const WEIGHTS = { salsa: TUMBAO, rumba: TUMBAO };
+// About three minutes each way, which keeps the work in step with the length.
+const REACH_BARS = 128;
+const REPEAT_SHARE = 0.1;
 
-const JUMP_COSTS = { join: 2, tempo: 60, stop: 200, lostBeat: 250 };
-const UNHEARD_JUMP_COST = 600;
-
-export function* findBars(halves, cues, doubts, dance) {
-  const earnings = halves.map(() => range(BAR).fill(0));
-  for (const [name, weights] of Object.entries(WEIGHTS[dance.id] ?? USUAL)) {
-    cues[name].forEach((value, half) => addTo(earnings[half], weights, value));
+/**
+ * Compares the bars that begin at the half beats `firsts`. For each bar:
+ *
+ * - `timesMs`: when it begins
+ * - `timbres` and `tones`: its mean sound
+ * - `tune` and `groove`: its `likeness` to the bars around it, in notes and in
+ *   rhythm, and the `repeats` among those
+ */
+export function* compareBars(halves, firsts) {
+  const bars = { timesMs: [], timbres: [], tones: [] };
+  const patterns = { tune: [], groove: [] };
+  for (const first of firsts) {
+    const all = (name) =>
+      range(BAR).map((place) => (halves[first + place] ?? halves.at(-1))[name]);
+    const tones = all('tones');
+    const beatTones = range(BAR / BEAT).map((beat) =>
+      meanVector(tones.slice(beat * BEAT, (beat + 1) * BEAT)),
+    );
+    patterns.tune.push(concatenated(beatTones));
+    patterns.groove.push(concatenated([...all('attacks'), ...all('timbre')]));
+    bars.timesMs.push(halves[first].ms);
+    bars.timbres.push(meanVector(all('timbre')));
+    bars.tones.push(meanVector(beatTones));
     yield;
   }
-  const jumpCosts = halves.map(
-    ({ ms }) =>
-      JUMP_COSTS[
-        doubts.find(({ startMs, endMs }) => startMs <= ms && ms <= endMs)?.kind
-      ] ?? UNHEARD_JUMP_COST,
-  );
-  const places = yield* bestStates(earnings, (from, to, half) =>
-    to === (from + 1) % BAR ? 0 : jumpCosts[half],
-  );
-  const leads = range(BAR).map((shift) =>
-    places.reduce(
-      (lead, place, half) =>
-        lead +
-        ((earnings[half][place] - earnings[half][(place + shift) % BAR]) *
-          BAR) /
-          places.length,
-      0,
-    ),
-  );
-  return {
-    places,
-    beatLead: Math.min(...leads.filter((_, shift) => shift % BEAT)),
-    barLead: Math.min(...leads.slice(1)),
-  };
+  const reach = Math.min(REACH_BARS, firsts.length);
+  for (const [name, vectors] of Object.entries(patterns)) {
+    const likeness = yield* likenessByLag(vectors, 1, reach);
+    const repeats = yield* onlyRepeats(likeness, REPEAT_SHARE);
+    bars[name] = { likeness, repeats };
+  }
+  return bars;
 }

@@ -1,4 +1,3 @@
-import { range } from '../numbers/index.js';
 import { addTo, distance, similarity, standardised } from './vectors.js';
 
 // Curves of how much the music changes at each half beat. Each takes a vector
@@ -38,36 +37,3 @@ export const peaksOf = (curve, reach) =>
       return value === Math.max(...around) ? value : 0;
     }),
   );
-
-/** How much of each half beat's sound is in none of those `lags` before it. */
-export function* unheardAt(vectors, lags) {
-  const amounts = [];
-  for (const [half, vector] of vectors.entries()) {
-    const [first, second = first, third = second] = lags.map(
-      (lag) => vectors[half - lag],
-    );
-    let amount = 0;
-    for (let at = 0; first && at < vector.length; at++) {
-      let heard = first[at];
-      if (second[at] > heard) heard = second[at];
-      if (third[at] > heard) heard = third[at];
-      if (vector[at] > heard) amount += vector[at] - heard;
-    }
-    amounts.push(first ? amount : null);
-    if (half % HALVES_PER_STEP === 0) yield;
-  }
-  return standardised(amounts);
-}
-
-/** How far a curve steps up at each half beat, over `reach` on each side. */
-export const risesOf = (curve, reach) => {
-  const totals = [0];
-  for (const value of curve) totals.push(totals.at(-1) + value);
-  return standardised(
-    range(curve.length).map((at) =>
-      at < reach || at + reach > curve.length
-        ? null
-        : totals[at + reach] - 2 * totals[at] + totals[at - reach],
-    ),
-  );
-};

@@ -1,47 +1,33 @@
-import { BANDS } from '../following/index.js';
-import {
-  angleBetween,
-  changeOver,
-  peaksOf,
-  risesOf,
-  unheardAt,
-} from './change.js';
+import { sum } from '../numbers/index.js';
+import { angleBetween, changeOver, peaksOf } from './change.js';
 import { BAR, BEAT, EIGHT } from './lengths.js';
+import { changeOfRepeats, likenessByLag, onlyRepeats } from './repetition.js';
 import { standardised } from './vectors.js';
 
-const BASS = BANDS - 1;
+const CONGA_BAND = 4;
+const BASS_BAND = 5;
+const REPEAT_REACH_BARS = 32;
+const REPEAT_SHARE = 0.15;
 
+/**
+ * Curves that tend to rise at some place in the bar, with a value for each half
+ * beat, in standard deviations. The last three are flat but for their peaks.
+ */
 export function* measureCues(halves) {
-  const [chromas, notes, timbres] = ['chroma', 'notes', 'timbre'].map((name) =>
-    halves.map((half) => half[name]),
-  );
+  const all = (name) => halves.map((half) => half[name]);
   const curveOf = (read) => standardised(halves.map(read));
-  const back = [EIGHT, 2 * EIGHT, 4 * EIGHT];
-  const lastHeard = yield* unheardAt(
-    notes,
-    back.map((lag) => -lag),
+  const repeats = yield* onlyRepeats(
+    yield* likenessByLag(all('tones'), BAR, REPEAT_REACH_BARS),
+    REPEAT_SHARE,
   );
   return {
-    stroke: curveOf(({ attacks }) => attacks[2] + attacks[3] + attacks[4]),
-    bassStroke: curveOf(({ attacks }) => attacks[BASS]),
-    bassLevel: curveOf(({ levels }) => levels[BASS]),
-    trebleLevel: curveOf(({ levels }) => levels[0] + levels[1]),
-    noteChange: yield* changeOver(chromas, BEAT, angleBetween),
-    chordChange: yield* changeOver(chromas, 2 * BEAT, angleBetween),
-    newKey: peaksOf(yield* changeOver(chromas, 2 * EIGHT), BAR),
-    newNotes: peaksOf(yield* changeOver(notes, 2 * EIGHT), BAR),
-    newTimbre: peaksOf(yield* changeOver(timbres, 2 * EIGHT), BAR),
-    entry: peaksOf(
-      risesOf(yield* unheardAt(timbres, [BAR, EIGHT, 2 * EIGHT]), BAR),
-      BAR,
-    ),
-    firstTime: peaksOf(risesOf(yield* unheardAt(notes, back), EIGHT), BAR),
-    lastTime: peaksOf(
-      risesOf(
-        lastHeard.map((value) => -value),
-        EIGHT,
-      ),
-      BAR,
-    ),
+    stroke: curveOf(({ attacks }) => sum(attacks.slice(0, BASS_BAND))),
+    bassStroke: curveOf(({ attacks }) => attacks[BASS_BAND]),
+    bassNote: curveOf(({ bass }) => bass),
+    conga: curveOf(({ levels }) => levels[CONGA_BAND]),
+    newChord: yield* changeOver(all('chroma'), 2 * BEAT, angleBetween),
+    newHarmony: peaksOf(yield* changeOver(all('chroma'), 2 * EIGHT), BAR),
+    newPlayers: peaksOf(yield* changeOver(all('timbre'), 2 * EIGHT), BAR),
+    newPhrase: peaksOf(yield* changeOfRepeats(repeats, EIGHT), BAR),
   };
 }

@@ -1,7 +1,8 @@
 import { beatsBetween, COUNTS, timeOfBeat } from '../beats/index.js';
 import { doTapsFit, lineThrough, readScaledTaps } from '../following/index.js';
+import { clamp } from '../numbers/index.js';
 import { beatMapOf } from './beatMapOf.js';
-import { hear } from './hearing.js';
+import { hear, sureness } from './hearing.js';
 import { beatsAfterOne, disputedBy, readMeaning } from './meaning.js';
 
 // A band's tempo is a straight line for about this many taps, and the last ones
@@ -20,9 +21,10 @@ const latestFromZero = ({ points, stride }) => {
 function* hearAtTappedTempo(features, points, dance) {
   const { durationMs } = features.onsets;
   const { beatMs } = lineThrough(points);
-  const clearestMs = points[0][1];
   if (beatMs < SHORTEST_BEAT_MS || beatMs > LONGEST_BEAT_MS) return null;
-  if (clearestMs > durationMs) return null;
+  if (points[0][1] > durationMs) return null;
+  const latestMs = Math.max(0, durationMs - 2 * COUNTS * beatMs);
+  const clearestMs = clamp(points[0][1], 0, latestMs);
   const tempo = { fromMs: 0, toMs: durationMs, clearestMs, beatMs };
   const heard = yield* hear(features, [tempo], dance);
   return heard && doTapsFit(heard.hearing.beatMap, points)
@@ -30,28 +32,34 @@ function* hearAtTappedTempo(features, points, dance) {
     : null;
 }
 
-const withOneOn = ({ beatMap, musicStartMs }, one) => {
+// Every beat moves alike, the shorter way, until a 1 falls on the beat `one`.
+const withOneOn = ({ beatMap, musicStartMs }, one, durationMs) => {
   const late = beatsAfterOne(beatMap, one);
-  const shift = late > COUNTS / 2 ? late - COUNTS : late;
-  return beatMapOf(
-    beatsBetween(
-      beatMap,
-      timeOfBeat(beatMap, -2 * COUNTS),
-      beatMap.anchors.at(-1)[1],
-    )
-      .map(({ beat, count }) => ({
-        ms: timeOfBeat(beatMap, beat + shift),
-        isOne: count === 1,
-      }))
-      .filter(({ ms }) => ms > musicStartMs - 25),
-  );
+  const shift =
+    late > COUNTS / 2 && !beatsAfterOne(beatMap, one + COUNTS - late)
+      ? late - COUNTS
+      : late;
+  const marginMs = COUNTS * LONGEST_BEAT_MS;
+  const beats = beatsBetween(beatMap, -marginMs, durationMs + marginMs)
+    .map(({ beat, count }) => ({
+      ms: timeOfBeat(beatMap, beat + shift),
+      isOne: count === 1,
+    }))
+    .filter(({ ms }) => ms <= durationMs);
+  return { ...beatMapOf(beats, musicStartMs), bpm: beatMap.bpm };
 };
 
-export function* followTaps(
-  features,
-  { taps, oneMs = null, scale = 1 },
-  { dance, proposal },
-) {
+/**
+ * The count from taps and sound together, or null when the sound has no pulse
+ * that fits the taps. The taps rule the tempo, and a press at `oneMs` rules the
+ * 1. The sound settles which beat they meant. Gives a hearing, and
+ *
+ * - `tapDelayMs`, by how much the taps came steadily late, or null
+ * - `rival`, the sound's own hearing if it is sure of another 1, or null
+ */
+export function* followTaps(features, marks, { dance, proposal }) {
+  const { taps, oneMs = null, scale = 1 } = marks;
+  const { durationMs } = features.onsets;
   const read = readScaledTaps(taps, scale);
   if (!read) return null;
   const points = latestFromZero(read);
@@ -61,25 +69,23 @@ export function* followTaps(
       : yield* hearAtTappedTempo(features, points, dance);
   if (!found) return null;
 
-  const { bpm, stride } = read;
-  const heard = { ...found, beatMap: { ...found.beatMap, bpm } };
-  const { one, delayMs } = readMeaning(heard, { points, stride, oneMs });
-  const tapDelayMs =
-    heard.sureOf.beat && delayMs >= NOTICEABLE_DELAY_MS
-      ? Math.round(delayMs)
-      : null;
+  const heard = { ...found, beatMap: { ...found.beatMap, bpm: read.bpm } };
+  const { sureOf } = heard;
+  const { one, delayMs } = readMeaning(heard, {
+    points,
+    stride: read.stride,
+    oneMs,
+  });
   const dispute = disputedBy(heard.beatMap, one);
+  const isOnBeat = sureOf.beat && dispute !== 'beat';
+  const tapDelayMs =
+    isOnBeat && delayMs >= NOTICEABLE_DELAY_MS ? Math.round(delayMs) : null;
   if (!dispute) return { ...heard, tapDelayMs, rival: null };
   return {
     ...heard,
-    beatMap: { ...withOneOn(heard, one), bpm },
-    oneStatus: 'unsure',
-    sureOf: {
-      beat: heard.sureOf.beat && dispute !== 'beat',
-      bar: heard.sureOf.bar && dispute === 'one',
-      one: false,
-    },
+    beatMap: withOneOn(heard, one, durationMs),
+    ...sureness({ beat: isOnBeat, bar: sureOf.bar && dispute === 'one' }),
     tapDelayMs,
-    rival: heard.sureOf[dispute] ? heard : null,
+    rival: sureOf[dispute] ? heard : null,
   };
 }

@@ -1,5 +1,5 @@
 import { BANDS } from '../following/index.js';
-import { clamp, mean } from '../numbers/index.js';
+import { clamp, mean, sum } from '../numbers/index.js';
 import { measureSpectra, NOTES } from './spectra.js';
 import { meanVector } from './vectors.js';
 
@@ -12,6 +12,8 @@ const NOTES_PER_REGISTER = 8;
 // Shares of the song's mean, below which sound is as good as silence.
 const QUIET_NOTE = 0.05;
 const QUIET_ENERGY = 0.03;
+// Gives attacks about the spread of levels, as a groove is made of both.
+const ATTACK_SCALE = 0.5;
 const TINY = 1e-9;
 
 const frameAt = ({ frameMs, energies }, ms) =>
@@ -33,10 +35,9 @@ const attacksAt = (onsets, ms) => {
   const first = frameAt(onsets, ms) * BANDS;
   return onsets.energies.map((_, band) => {
     const at = first + band;
-    return Math.max(
-      strengths[at - BANDS],
-      strengths[at],
-      strengths[at + BANDS],
+    return (
+      ATTACK_SCALE *
+      Math.max(strengths[at - BANDS], strengths[at], strengths[at + BANDS])
     );
   });
 };
@@ -54,15 +55,23 @@ const envelopeOf = (spectra) => {
   );
 };
 
-const chromaOf = (notes) => {
+const tonesOf = (notes) => {
+  const tones = new Float32Array(NOTES);
+  const width = 2 * NEIGHBOURS + 1;
+  let around = sum(notes.subarray(0, width - 1));
+  for (let note = NEIGHBOURS; note < NOTES - NEIGHBOURS; note++) {
+    around += notes[note + NEIGHBOURS];
+    const height = notes[note] - around / width;
+    if (height > 0) tones[note] = height;
+    around -= notes[note - NEIGHBOURS];
+  }
+  return tones;
+};
+
+const chromaOf = (tones) => {
   const chroma = new Float32Array(OCTAVE);
-  for (let note = LOWEST_CHORD_NOTE; note < NOTES - NEIGHBOURS; note++) {
-    let around = 0;
-    for (let near = note - NEIGHBOURS; near <= note + NEIGHBOURS; near++) {
-      around += notes[near];
-    }
-    const height = notes[note] - around / (2 * NEIGHBOURS + 1);
-    if (height > 0) chroma[note % OCTAVE] += height;
+  for (let note = LOWEST_CHORD_NOTE; note < NOTES; note++) {
+    chroma[note % OCTAVE] += tones[note];
   }
   return chroma;
 };
@@ -84,7 +93,8 @@ const timbreOf = (levels, notes) => {
  * - `attacks`: how sharply each octave band is struck, and then a quarter of a
  *   beat later
  * - `levels`: how loud each octave band is
- * - `notes`: how loud each semitone is
+ * - `bass`: how loud the lowest octave of notes is
+ * - `tones`: how far each semitone stands out, which a drum's noise does not
  * - `chroma`: the twelve note names, for the chord
  * - `timbre`: the broad shape of the sound, for who is playing
  */
@@ -107,6 +117,7 @@ export function* describeHalfBeats({ mono, onsets }, timesMs) {
     const notes = spectrum.map((level, note) =>
       Math.log1p((2 * level) / envelope[note]),
     );
+    const tones = tonesOf(notes);
     halves.push({
       ms,
       attacks: [
@@ -114,8 +125,9 @@ export function* describeHalfBeats({ mono, onsets }, timesMs) {
         ...attacksAt(onsets, (ms + timesMs[half + 1]) / 2),
       ],
       levels,
-      notes,
-      chroma: chromaOf(notes),
+      bass: sum(notes.subarray(0, OCTAVE)),
+      tones,
+      chroma: chromaOf(tones),
       timbre: timbreOf(levels, notes),
     });
     yield 1;

@@ -1,8 +1,12 @@
 import { reporting } from '../slices/index.js';
-import { hear } from './hearing.js';
+import { hear, sureness } from './hearing.js';
 import { sectionsOf } from './sections.js';
 import { findTempos } from './tempo.js';
 
+/**
+ * A song's count from its sound and its dance alone: a hearing, with suggested
+ * `sections`. Null when there is no pulse. Yields its progress from 0 to 1.
+ */
 export function* proposeMap(features, dance) {
   const tempos = yield* reporting(
     () => 0,
@@ -10,10 +14,13 @@ export function* proposeMap(features, dance) {
   );
   const heard = yield* hear(features, tempos, dance);
   if (!heard) return null;
-  const { hearing, halves } = heard;
-  const sections = yield* reporting(
-    () => 1,
-    sectionsOf(halves, hearing.beatMap, dance),
-  );
-  return { ...hearing, sections };
+  const { beatMap } = heard.hearing;
+  const [leastBpm, mostBpm] = dance.usualBpm;
+  // Dancers may well count such a song at half or twice this tempo.
+  const isUnusual = beatMap.bpm < leastBpm || beatMap.bpm > mostBpm;
+  return {
+    ...heard.hearing,
+    ...(isUnusual && sureness()),
+    sections: sectionsOf(heard, beatMap, dance),
+  };
 }

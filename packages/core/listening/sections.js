@@ -1,58 +1,103 @@
-import { beatAtTime, eightAtTime, timeOfBeat } from '../beats/index.js';
-import { range, sum } from '../numbers/index.js';
+import {
+  beatAtTime,
+  countOfBeat,
+  eightAtTime,
+  eightOfBeat,
+  isStrongCount,
+  nearestBeat,
+  timeOfBeat,
+} from '../beats/index.js';
+import { range } from '../numbers/index.js';
 import { reporting } from '../slices/index.js';
+import { compareBars } from './bars.js';
+import { changeOver } from './change.js';
 import { measureFeatures } from './features.js';
 import { describeHalfBeats } from './halfBeats.js';
-import { BEAT } from './lengths.js';
-import { distance, meanVector, standardised } from './vectors.js';
+import { BEAT, EIGHT } from './lengths.js';
+import { changeOfRepeats } from './repetition.js';
+import { nameParts } from './sectionNames.js';
+import { concatenated, distance, meanVector } from './vectors.js';
 
-export function* sectionsOf(halves, beatMap) {
-  const groups = [];
-  for (const half of halves) {
-    const eight = eightAtTime(beatMap, half.ms + 30);
-    if (eight >= 0) (groups[eight] ??= []).push(half.timbre);
-    yield;
-  }
-  const timbres = Array.from(groups, (group = [halves[0].timbre]) =>
-    meanVector(group),
-  );
-  if (timbres.length < 8) return [];
-  const soundOf = (from, to) => meanVector(timbres.slice(from, to));
-  const changes = timbres.map((_, at) =>
-    at < 2 || at > timbres.length - 2
-      ? null
-      : distance(soundOf(at - 2, at), soundOf(at, at + 2)),
-  );
-  const scores = standardised(changes);
-  const starts = range(timbres.length).filter(
-    (at) =>
-      !at ||
-      (scores[at] > 0.3 &&
-        scores[at] > scores[at - 1] &&
-        scores[at] > scores[at + 1]),
-  );
-  if (starts.length < 2) return [];
-  const usual = sum(soundOf(0));
-  return starts.map((startCount, index) => {
-    const endCount = starts[index + 1] ?? timbres.length;
-    const name = sum(soundOf(startCount, endCount)) > usual ? 'coro' : 'cuerpo';
-    return { name: index ? name : 'intro', startCount, endCount };
-  });
+// In standard deviations, and the highest within this many eights each way.
+const LEAST_NOVELTY = 0.15;
+const RIVAL_EIGHTS = 2;
+const SHORTEST_SONG = 4 * EIGHT;
+
+// The progress at which each long step ends.
+const MEASURED = 0.3;
+const DESCRIBED = 0.8;
+
+/** How much each of the compared bars sounds like the start of a section. */
+export function* noveltyOf({ timbres, tones, tune, groove }) {
+  return meanVector([
+    yield* changeOfRepeats(tune.repeats, 4),
+    yield* changeOfRepeats(groove.repeats, 4),
+    yield* changeOver(timbres, 4),
+    yield* changeOver(timbres, 8),
+    yield* changeOver(tones, 8),
+  ]);
 }
 
+// The mean of some bars' sounds, and its standard error.
+const meanSoundOf = (sounds) => {
+  const sound = meanVector(sounds);
+  const misses = sounds.map((each) => distance(each, sound));
+  return { sound, error: Math.hypot(...misses) / sounds.length };
+};
+
+/** Sections as `{ name, startCount, endCount }`, or none if all sounds alike. */
+export const sectionsOf = ({ bars, novelty }, beatMap, dance) => {
+  const beats = bars.timesMs.map((ms) => nearestBeat(beatMap, ms));
+  const ones = range(beats.length).filter(
+    (bar) => beats[bar] >= 0 && countOfBeat(beatMap, beats[bar]) === 1,
+  );
+  const starts = ones.filter(
+    (bar, at) =>
+      at === 0 ||
+      (novelty[bar] > LEAST_NOVELTY &&
+        ones
+          .slice(Math.max(1, at - RIVAL_EIGHTS), at + RIVAL_EIGHTS + 1)
+          .every((rival) => novelty[rival] <= novelty[bar])),
+  );
+  const edges = [
+    ...starts.map((bar) => eightOfBeat(beatMap, beats[bar])),
+    eightAtTime(beatMap, timeOfBeat(beatMap, beats.at(-1) - 1)) + 1,
+  ];
+  const sounds = bars.timbres.map((timbre, bar) =>
+    concatenated([timbre, bars.tones[bar]]),
+  );
+  const parts = starts.map((first, index) => ({
+    startCount: edges[index],
+    endCount: edges[index + 1],
+    ...meanSoundOf(sounds.slice(first, starts[index + 1])),
+  }));
+  return nameParts(parts, dance);
+};
+
+/**
+ * Sections for any beat map of a song, from its mono samples. Yields its
+ * progress from 0 to 1.
+ */
 export function* suggestSections(mono, beatMap, dance) {
   const features = yield* reporting(
-    (share) => 0.4 * share,
+    (share) => share * MEASURED,
     measureFeatures(mono),
   );
-  const beats = beatAtTime(beatMap, features.onsets.durationMs);
-  if (beats < 2) return [];
-  const timesMs = range(BEAT * beats).map((half) =>
+  const length = Math.floor(
+    BEAT * beatAtTime(beatMap, features.onsets.durationMs),
+  );
+  if (length < SHORTEST_SONG) return [];
+  const timesMs = range(length + 1).map((half) =>
     timeOfBeat(beatMap, half / BEAT),
   );
   const halves = yield* reporting(
-    (share) => 0.4 + 0.6 * share,
+    (share) => MEASURED + share * (DESCRIBED - MEASURED),
     describeHalfBeats(features, timesMs),
   );
-  return yield* reporting(() => 1, sectionsOf(halves, beatMap, dance));
+  const firsts = range(length).filter((half) =>
+    isStrongCount(countOfBeat(beatMap, half / BEAT)),
+  );
+  const bars = yield* reporting(() => DESCRIBED, compareBars(halves, firsts));
+  const novelty = yield* reporting(() => 1, noveltyOf(bars));
+  return sectionsOf({ bars, novelty }, beatMap, dance);
 }

@@ -3,6 +3,7 @@ import { BANDS } from '../following/index.js';
 import { range } from '../numbers/index.js';
 import { fft, FFT_SIZE } from './fft.js';
 import { indexOfMax } from './vectors.js';
+import { bestStates } from './viterbi.js';
 
 // Onset frames are taken in pairs, so that a window of 12 s fills half a
 // transform. The other half stays empty, or the lags would wrap round.
@@ -16,6 +17,8 @@ const FADED_OUT_LAGS = 1.25 * WINDOW_LAGS;
 // 3-3-2 figure cannot pass for the beat.
 const PERIODS_BEATS = [0.25, 0.5, 1, 2, 4, 8];
 const TEMPO_STEP = 0.005;
+// One octave, which holds a true pulse of any song, even of another dance.
+const STEPS = Math.floor(Math.LN2 / TEMPO_STEP);
 
 // From one window to the next a band drifts by a few steps at most. A jump
 // costs what about 20 s of a clear groove earn.
@@ -59,41 +62,23 @@ const salienceOf = (correlations, beatLags) => {
   return total / PERIODS_BEATS.length / correlations[0] || 0;
 };
 
-// The Viterbi path: one step of tempo for each window.
-function* bestPath(saliences) {
-  let scores = saliences[0];
-  const origins = [];
-  for (const salience of saliences.slice(1)) {
-    const before = scores;
-    const best = indexOfMax(before);
-    const origin = before.map(() => best);
-    scores = salience.map((earned, step) => {
-      let score = before[best] - JUMP_COST;
-      for (let from = step - DRIFT_STEPS; from <= step + DRIFT_STEPS; from++) {
-        const drifted = before[from] - DRIFT_COST * Math.abs(step - from);
-        if (drifted > score) [score, origin[step]] = [drifted, from];
-      }
-      return score + earned;
-    });
-    origins.push(origin);
-    yield 1;
-  }
-  const path = [indexOfMax(scores)];
-  for (const origin of origins.reverse()) path.unshift(origin[path[0]]);
-  return path;
-}
+const driftsInto = (step) =>
+  range(STEPS)
+    .filter((from) => Math.abs(step - from) <= DRIFT_STEPS)
+    .map((from) => ({ from, cost: DRIFT_COST * Math.abs(step - from) }));
 
 /**
- * The tempo of a song, within `[least, most]` BPM. Gives one
- * `{ fromMs, toMs, clearestMs, beatMs }` for most songs, and one for each part
+ * The tempo of a song, in the octave around `[least, most]` BPM. Gives
+ * one `{ fromMs, toMs, clearestMs, beatMs }` for most songs, and one for each part
  * of a medley. `beatMs` is the beat's length at `clearestMs`. Neighbours
  * overlap, and the join lies somewhere in the overlap.
  */
 export function* findTempos(onsets, [leastBpm, mostBpm]) {
   const lagMs = FRAMES_PER_LAG * onsets.frameMs;
   const hopMs = HOP_LAGS * lagMs;
-  const beatsMs = range(1 + Math.log(mostBpm / leastBpm) / TEMPO_STEP).map(
-    (step) => beatMsOf(leastBpm * Math.exp(step * TEMPO_STEP)),
+  const slowestBpm = Math.sqrt((leastBpm * mostBpm) / 2);
+  const beatsMs = range(STEPS).map((step) =>
+    beatMsOf(slowestBpm * Math.exp(step * TEMPO_STEP)),
   );
   const windows = Math.max(1, Math.round(onsets.durationMs / hopMs) - 1);
   const saliences = [];
@@ -102,7 +87,10 @@ export function* findTempos(onsets, [leastBpm, mostBpm]) {
     saliences.push(beatsMs.map((ms) => salienceOf(correlations, ms / lagMs)));
   }
 
-  const path = yield* bestPath(saliences);
+  const path = yield* bestStates(saliences, {
+    waysInto: driftsInto,
+    jumpCostAt: () => JUMP_COST,
+  });
   const firsts = range(windows).filter(
     (window) =>
       window === 0 ||
@@ -121,10 +109,7 @@ export function* findTempos(onsets, [leastBpm, mostBpm]) {
     return {
       fromMs: Math.max(0, (first - 2) * hopMs),
       toMs: Math.min(onsets.durationMs, (end + 3) * hopMs),
-      clearestMs: Math.min(
-        (clearest + 0.5) * hopMs,
-        onsets.durationMs / 2 + clearest * hopMs,
-      ),
+      clearestMs: clearest * hopMs,
       beatMs: beatsMs[path[clearest]],
     };
   });

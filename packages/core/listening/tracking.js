@@ -1,8 +1,10 @@
 import { followPulse } from '../following/index.js';
 import { sum } from '../numbers/index.js';
 import { reporting } from '../slices/index.js';
+import { EIGHT } from './lengths.js';
 import { indexOfMax } from './vectors.js';
 
+const FEWEST_HALVES = 2 * EIGHT;
 const JOIN_MARGIN_MS = 1500;
 // The beat that spans a join is no shorter than this share of the next.
 const SHORTEST_JOINING_BEAT = 0.6;
@@ -31,6 +33,7 @@ const joined = (earlier, later) => {
     endMs: joinMs + JOIN_MARGIN_MS,
   };
   return {
+    musicStartMs: earlier.musicStartMs,
     beats: [
       ...earlier.beats.filter(({ ms }) => ms <= lastMs),
       ...later.beats.slice(first),
@@ -44,10 +47,10 @@ const joined = (earlier, later) => {
 };
 
 /**
- * Follows the pulse through each of a song's tempos. Gives the time of every
- * half beat and the doubts, or null when there is no pulse.
+ * Follows the band through each of a song's tempos. Gives its pulse, which is
+ * `timesMs` for every half beat, `doubts` and `musicStartMs`, or null.
  */
-export function* trackHalfBeats(onsets, tempos) {
+export function* trackPulse(onsets, tempos) {
   const parts = [];
   for (const [index, tempo] of tempos.entries()) {
     const part = yield* reporting(
@@ -57,9 +60,16 @@ export function* trackHalfBeats(onsets, tempos) {
     if (part) parts.push(part);
   }
   if (!parts.length) return null;
-  const { beats, doubts } = parts.reduce(joined);
-  const timesMs = beats.flatMap(({ ms }, index) =>
-    index ? [(beats[index - 1].ms + ms) / 2, ms] : [ms],
+  const { beats, doubts, musicStartMs } = parts.reduce(joined);
+  // One beat more than was heard, since the first 1 may be a rest.
+  const beatsMs = [2 * beats[0].ms - beats[1].ms, ...beats.map(({ ms }) => ms)];
+  const timesMs = beatsMs.flatMap((ms, beat) =>
+    beat ? [(beatsMs[beat - 1] + ms) / 2, ms] : ms,
   );
-  return { timesMs, doubts };
+  if (timesMs.length < FEWEST_HALVES) return null;
+  return {
+    timesMs,
+    doubts,
+    musicStartMs: Math.max(0, Math.round(musicStartMs)),
+  };
 }

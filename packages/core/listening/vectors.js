@@ -1,4 +1,4 @@
-import { mean, standardDeviation } from '../numbers/index.js';
+import { mean, standardDeviation, sum } from '../numbers/index.js';
 
 export const indexOfMax = (values) => {
   let best = 0;
@@ -47,4 +47,14 @@ export const standardised = (values) => {
   return values.map((value) =>
     value === null || !spread ? 0 : (value - centre) / spread,
   );
+};
+
+export const concatenated = (vectors) => {
+  const whole = new Float32Array(sum(vectors.map(({ length }) => length)));
+  let at = 0;
+  for (const vector of vectors) {
+    whole.set(vector, at);
+    at += vector.length;
+  }
+  return whole;
 };

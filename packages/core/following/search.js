@@ -1,7 +1,7 @@
 import { keepPromising } from './beam.js';
 import { expectedAfter, learnPattern, matchOf } from './pattern.js';
 import { advance, correct, loosen, surprise } from './pulse.js';
-import { peakBetween, placesOf } from './sound.js';
+import { peakBetween, placesOf } from './strokes.js';
 
 /*
  * A beam search, a beat at a time. Each path is a chain of steps with a pulse
@@ -99,7 +99,7 @@ const nextPaths = (onsets, paths, tappedBeatMs) => {
  * from the beats at `knownMs`, which lead up to the pulse's own. Yields each
  * time reached, and returns `{ ms, match, gain }` for each beat.
  */
-export function* track(onsets, { pulse, knownMs = [], untilMs }) {
+export function* searchBeats(onsets, { pulse, knownMs = [], untilMs }) {
   let start = stepAfter(null, pulse, pulse.ms, 0, 0);
   for (const [index, ms] of knownMs.entries()) {
     const beatMs = (knownMs[index + 1] ?? ms + pulse.beatMs) - ms;

@@ -1,6 +1,6 @@
 import { BANDS } from './octaves.js';
 
-// The sound of a beat is its onset strength in each band at each quarter of it.
+// A beat's strokes are its onset strength in each band at each quarter of it.
 export const QUARTERS = 4;
 export const SIZE = QUARTERS * BANDS;
 
@@ -58,10 +58,10 @@ export const placesOf = (onsets, ms, beatMs) => {
   return places;
 };
 
-/** The mean sound of a stretch of the grid, folded into a cycle of beats. */
-export const meanSound = (onsets, { anchors }, { from, to }, cycle) => {
+/** The mean strokes of a stretch of the grid, folded into a cycle of beats. */
+export const meanStrokes = (onsets, { anchors }, { from, to }, cycle) => {
   const { strengths } = onsets;
-  const sound = new Float32Array(cycle * SIZE);
+  const strokes = new Float32Array(cycle * SIZE);
   const weight = cycle / (to - from);
   for (let beat = from; beat < to; beat++) {
     const ms = anchors[beat][1];
@@ -69,9 +69,9 @@ export const meanSound = (onsets, { anchors }, { from, to }, cycle) => {
       if (at < 0 || at >= strengths.length) return;
       const slot = (beat % cycle) * SIZE + quarter * BANDS;
       for (let band = 0; band < BANDS; band++) {
-        sound[slot + band] += weight * strengths[at + band];
+        strokes[slot + band] += weight * strengths[at + band];
       }
     });
   }
-  return sound;
+  return strokes;
 };
