@@ -173,27 +173,29 @@ test('leaving docks a player that keeps counting', async ({ page }) => {
   expect(await audiblePlayers(page)).toEqual([]);
 });
 
-test('a song can be played again, and with Keep playing three follow untouched', async ({
-  page,
-}) => {
-  const songs = ['Uno', 'Dos', 'Tres'].map((title) =>
-    fileSong({ id: title, title, dance: 'bachata', durationMs: 3000 }),
-  );
-  const files = Object.assign(...songs.map(clicksFor));
-  await openApp(page, { path: '/songs/Uno', songs, files });
-  await button(page, 'Count along').click();
-  await expect(text(page, 'That’s the song')).toBeVisible();
-  await page.getByRole('switch', { name: 'Keep playing' }).click();
-  await button(page, 'Again').click();
+test(
+  'a song can be played again, and with Keep playing three follow untouched',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    const songs = ['Uno', 'Dos', 'Tres'].map((title) =>
+      fileSong({ id: title, title, dance: 'bachata', durationMs: 3000 }),
+    );
+    const files = Object.assign(...songs.map(clicksFor));
+    await openApp(page, { path: '/songs/Uno', songs, files });
+    await button(page, 'Count along').click();
+    await expect(text(page, 'That’s the song')).toBeVisible();
+    await page.getByRole('switch', { name: 'Keep playing' }).click();
+    await button(page, 'Again').click();
 
-  for (const { title } of songs) {
-    await expect(page.getByRole('heading', { name: title })).toBeVisible();
-    await expect(text(page, 'Eight 1')).toBeVisible();
-    expect(await audiblePlayers(page)).toHaveLength(1);
-    await expect(text(page, /Up next, in \d/)).toBeVisible();
-  }
-  await expect(page).toHaveURL(/Tres\/count$/);
-});
+    for (const { title } of songs) {
+      await expect(page.getByRole('heading', { name: title })).toBeVisible();
+      await expect(text(page, 'Eight 1')).toBeVisible();
+      expect(await audiblePlayers(page)).toHaveLength(1);
+      await expect(text(page, /Up next, in \d/)).toBeVisible();
+    }
+    await expect(page).toHaveURL(/Tres\/count$/);
+  },
+);
 
 test('a missing file still lets the song be counted in a music app', async ({
   page,

@@ -24,29 +24,31 @@ for (const [locale, { common, learn }] of Object.entries(STRINGS)) {
   });
 }
 
-test('examples play one at a time, and an excerpt keeps to its stretch of the song', async ({
-  page,
-}) => {
-  await openApp(page, { path: '/learn/guides/structure' });
-  const pattern = button(page, 'Play: Two eights of verse, then the bells');
-  const excerpt = button(page, 'Play: The horns take the mambo');
-  await pattern.click();
-  await playbackEpochMs(page);
+test(
+  'examples play one at a time, and an excerpt keeps to its stretch of the song',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    await openApp(page, { path: '/learn/guides/structure' });
+    const pattern = button(page, 'Play: Two eights of verse, then the bells');
+    const excerpt = button(page, 'Play: The horns take the mambo');
+    await pattern.click();
+    await playbackEpochMs(page);
 
-  await excerpt.click();
-  await expect(button(page, 'Pause: The horns take the mambo')).toBeVisible();
-  await expect(pattern).toBeVisible();
-  await expect(
-    page.getByRole('group', { name: 'The horns take the mambo' }),
-  ).toContainText('Calle Ocho · mambo');
-  // The mambo starts at eight 28, and an eight lasts three seconds.
-  const players = await audiblePlayers(page);
-  expect(players).toHaveLength(1);
-  expect(players[0].positionMs).toBeGreaterThan(81_000);
-  expect(players[0].positionMs).toBeLessThan(99_500);
-  await expect(excerpt).toBeVisible({ timeout: 30_000 });
-  expect(await audiblePlayers(page)).toEqual([]);
-});
+    await excerpt.click();
+    await expect(button(page, 'Pause: The horns take the mambo')).toBeVisible();
+    await expect(pattern).toBeVisible();
+    await expect(
+      page.getByRole('group', { name: 'The horns take the mambo' }),
+    ).toContainText('Calle Ocho · mambo');
+    // The mambo starts at eight 28, and an eight lasts three seconds.
+    const players = await audiblePlayers(page);
+    expect(players).toHaveLength(1);
+    expect(players[0].positionMs).toBeGreaterThan(81_000);
+    expect(players[0].positionMs).toBeLessThan(99_500);
+    await expect(excerpt).toBeVisible({ timeout: 30_000 });
+    expect(await audiblePlayers(page)).toEqual([]);
+  },
+);
 
 test('with the catalogue out of reach, patterns play and an excerpt says why it cannot', async ({
   page,

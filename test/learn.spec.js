@@ -41,41 +41,43 @@ const tapFirstLesson = async (page, { hits, bpm }) => {
   await tapPadAt(page, tapsMs);
 };
 
-test('check 8: a score of 80 unlocks lesson 2, and 60 does not', async ({
-  page,
-}) => {
-  const second = row(page, 'The pulse in a full band');
-  const takeFirst = async (hits) => {
-    await row(page, 'Find the pulse').click();
-    await button(page, 'Next').click();
-    await button(page, 'Next').click();
-    await button(page, 'Start').click();
-    await tapFirstLesson(page, { hits, bpm: 140 });
-  };
-  await openApp(page, { path: '/learn' });
+test(
+  'check 8: a score of 80 unlocks lesson 2, and 60 does not',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    const second = row(page, 'The pulse in a full band');
+    const takeFirst = async (hits) => {
+      await row(page, 'Find the pulse').click();
+      await button(page, 'Next').click();
+      await button(page, 'Next').click();
+      await button(page, 'Start').click();
+      await tapFirstLesson(page, { hits, bpm: 140 });
+    };
+    await openApp(page, { path: '/learn' });
 
-  await takeFirst(21);
-  await expect(text(page, 'Not yet: you need 70.')).toBeVisible();
-  await button(page, 'Back').click();
-  await expect(row(page, 'Find the pulse')).toContainText('Best 60');
-  await expect(text(page, 'Pass lesson 1 to open')).toBeVisible();
-  await expect(second).toHaveCount(0);
+    await takeFirst(21);
+    await expect(text(page, 'Not yet: you need 70.')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(row(page, 'Find the pulse')).toContainText('Best 60');
+    await expect(text(page, 'Pass lesson 1 to open')).toBeVisible();
+    await expect(second).toHaveCount(0);
 
-  await takeFirst(28);
-  await expect(text(page, 'Passed! Lesson 2 is open.')).toBeVisible();
-  await button(page, 'Done').click();
-  await expect
-    .poll(() => storedResults(page))
-    .toMatchObject([
-      { lessonId: 'salsa-pulse', score: 60, passed: false },
-      { lessonId: 'salsa-pulse', score: 80, passed: true },
-    ]);
-  await expect(page).toHaveURL(/\/learn$/);
-  await page.reload();
-  await expect(row(page, 'Find the pulse')).toContainText('Passed · Best 80');
-  await second.click();
-  await expect(text(page, 'Listen for the bell')).toBeVisible();
-});
+    await takeFirst(28);
+    await expect(text(page, 'Passed! Lesson 2 is open.')).toBeVisible();
+    await button(page, 'Done').click();
+    await expect
+      .poll(() => storedResults(page))
+      .toMatchObject([
+        { lessonId: 'salsa-pulse', score: 60, passed: false },
+        { lessonId: 'salsa-pulse', score: 80, passed: true },
+      ]);
+    await expect(page).toHaveURL(/\/learn$/);
+    await page.reload();
+    await expect(row(page, 'Find the pulse')).toContainText('Passed · Best 80');
+    await second.click();
+    await expect(text(page, 'Listen for the bell')).toBeVisible();
+  },
+);
 
 test('check 10: a cached entitlement opens a premium lesson offline', async ({
   page,
@@ -182,20 +184,22 @@ test('a quiz is answered from its sound, explains each answer and saves the clav
   expect(await audiblePlayers(page)).toEqual([]);
 });
 
-test('after two failures a slower try is offered, and passing it counts', async ({
-  page,
-}) => {
-  const lessonResults = resultsOf(['salsa-pulse', 40], ['salsa-pulse', 55]);
-  await openApp(page, {
-    path: '/lessons/salsa-pulse',
-    stores: { lessonResults },
-  });
-  await button(page, 'Skip').click();
-  await button(page, 'Try it slower: 112 BPM').click();
-  await tapFirstLesson(page, { hits: 32, bpm: 112 });
-  await button(page, 'Next lesson').click();
-  await expect(text(page, 'Listen for the bell')).toBeVisible();
-});
+test(
+  'after two failures a slower try is offered, and passing it counts',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    const lessonResults = resultsOf(['salsa-pulse', 40], ['salsa-pulse', 55]);
+    await openApp(page, {
+      path: '/lessons/salsa-pulse',
+      stores: { lessonResults },
+    });
+    await button(page, 'Skip').click();
+    await button(page, 'Try it slower: 112 BPM').click();
+    await tapFirstLesson(page, { hits: 32, bpm: 112 });
+    await button(page, 'Next lesson').click();
+    await expect(text(page, 'Listen for the bell')).toBeVisible();
+  },
+);
 
 test("Home offers the level's first lesson, and Back returns there in silence", async ({
   page,
