@@ -2,7 +2,7 @@ import { COUNTS, timeOfBeat } from '../beats/index.js';
 import { clamp, range, sum } from '../numbers/index.js';
 import { reporting } from '../slices/index.js';
 import { cheapest } from './cheapest.js';
-import { gridOf, onStrongQuarters } from './grid.js';
+import { gridOf, onStrongestStrokes } from './grid.js';
 import { startPulse } from './pulse.js';
 import { searchBeats } from './search.js';
 import { strengthAt } from './strokes.js';
@@ -42,7 +42,7 @@ function* searchOpening(onsets, { clearestMs, beatMs, toMs }) {
     ),
     untilMs: firstMs + beats * beatMs,
   });
-  const grid = onStrongQuarters(onsets, yield* gridOf(heard, beatMs));
+  const grid = yield* onStrongestStrokes(onsets, yield* gridOf(heard, beatMs));
   return range(beats).map((beat) => timeOfBeat(grid, beat));
 }
 

@@ -2,7 +2,7 @@ import { beatAtTime, COUNTS } from '../beats/index.js';
 import { reporting } from '../slices/index.js';
 import { searchBothWays } from './bothWays.js';
 import { findDoubts, MARGIN_BEATS, withoutSilentEnds } from './doubts.js';
-import { gridOf, onStrongQuarters, sharpen } from './grid.js';
+import { gridOf, onStrongestStrokes, sharpen } from './grid.js';
 import { hasRhythm } from './rhythm.js';
 import { mendSlips } from './slips.js';
 
@@ -23,7 +23,8 @@ function* settle(onsets, heard, { clearestMs, beatMs }) {
   const doubts = yield* findDoubts(onsets, heard, rough);
   const start = beatAtTime(rough, clearestMs);
   const mended = yield* mendSlips(onsets, rough, doubts, start);
-  const grid = yield* sharpen(onsets, onStrongQuarters(onsets, mended), beatMs);
+  const placed = yield* onStrongestStrokes(onsets, mended);
+  const grid = yield* sharpen(onsets, placed, beatMs);
   const timeOf = (beat) => grid.anchors[beat][1];
   return {
     musicStartMs: timeOf(firstOfMusic(doubts, heard.length)),

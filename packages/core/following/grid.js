@@ -1,7 +1,9 @@
 import { timeOfBeat } from '../beats/index.js';
+import { sum } from '../numbers/index.js';
+import { cheapest } from './cheapest.js';
 import { BANDS } from './octaves.js';
 import { smooth } from './smooth.js';
-import { meanStrokes, QUARTERS, strokeNear } from './strokes.js';
+import { meanStrokes, strokeNear } from './strokes.js';
 import { varianceOfMatch } from './search.js';
 
 /*
@@ -20,6 +22,9 @@ const GRID_WEIGHT = 0.2;
 // How far a stroke of strength 1 lies from the beat.
 const STROKE_SPREAD_MS = 13;
 
+// In beats, from one sixteenth to the next.
+const SIXTEENTH_PLACES = [0.17, 0.2, 0.225, 0.25, 0.28];
+
 const evenOut = (timesMs, variances, driftsMs) =>
   smooth(
     timesMs.map((ms, beat) => [beat, ms]),
@@ -37,23 +42,25 @@ export function* gridOf(heard, beatMs) {
 }
 
 /**
- * The grid, moved by a quarter of a beat if the sixteenths between its half
- * beats are struck harder than they are.
+ * The grid, moved onto the sixteenths between its half beats if those are
+ * struck harder. Players swing them, so they need not lie halfway.
  */
-export const onStrongQuarters = (onsets, grid) => {
-  const whole = { from: 0, to: grid.anchors.length - 1 };
-  const accents = [0, 0];
-  meanStrokes(onsets, grid, whole, 1).forEach((strength, slot) => {
-    accents[Math.floor(slot / BANDS) % 2] += strength;
-  });
-  if (accents[0] >= accents[1]) return grid;
-  return {
-    anchors: grid.anchors.map(([beat]) => [
-      beat,
-      timeOfBeat(grid, beat + 1 / QUARTERS),
-    ]),
-  };
-};
+export function* onStrongestStrokes(onsets, grid) {
+  const choices = [];
+  for (const shift of [0, ...SIXTEENTH_PLACES]) {
+    const timesMs = grid.anchors.map(([beat]) =>
+      timeOfBeat(grid, beat + shift),
+    );
+    const anchors = [...timesMs.entries()];
+    const whole = { from: 0, to: anchors.length - 1 };
+    const onHalves = meanStrokes(onsets, { anchors }, whole, 1).filter(
+      (_, slot) => Math.floor(slot / BANDS) % 2 === 0,
+    );
+    choices.push({ anchors, cost: -sum(onHalves) });
+    yield;
+  }
+  return { anchors: cheapest(choices).anchors };
+}
 
 /**
  * A learnt pattern can sit a little beside the strokes that it was learnt from.

@@ -33,6 +33,19 @@ const TUMBAO = {
 const JUMP_COSTS = { join: 40, tempo: 60, stop: 120, lostBeat: 150 };
 const UNHEARD_JUMP_COST = 350;
 
+const leadsOver = (places, earnedAt) => {
+  const [chosen, ...shifted] = range(BAR).map(
+    (shift) =>
+      BAR *
+      mean(places.map((place, half) => earnedAt(half, (place + shift) % BAR))),
+  );
+  const onAnds = shifted.filter((_, index) => index % BEAT === 0);
+  return {
+    beat: chosen - Math.max(...onAnds),
+    bar: chosen - Math.max(...shifted),
+  };
+};
+
 /**
  * Gives each half beat its place in the bar, from 0 to 7. `beatLead` is what a
  * bar earns more than with beats and "ands" swapped, and `barLead` what it
@@ -53,15 +66,12 @@ export function* findDownbeats(halves, doubts, dance) {
       JUMP_COSTS[doubtBetween(doubts, halves[half].ms)?.kind] ??
       UNHEARD_JUMP_COST,
   });
-  const [chosen, ...shifted] = range(BAR).map(
-    (shift) =>
-      BAR *
-      mean(places.map((place, half) => earnings[half][(place + shift) % BAR])),
-  );
-  const onAnds = shifted.filter((_, index) => index % BEAT === 0);
-  return {
+  const leads = leadsOver(places, (half, place) => earnings[half][place]);
+  const phrases = leadsOver(
     places,
-    beatLead: chosen - Math.max(...onAnds),
-    barLead: chosen - Math.max(...shifted),
-  };
+    (half, place) => cues.newPhrase[half] * rows.newPhrase[place],
+  );
+  // A bass on every "and" can outvote the phrases, so their dissent counts twice.
+  const beatLead = leads.beat + Math.min(0, phrases.beat);
+  return { places, beatLead, barLead: leads.bar };
 }

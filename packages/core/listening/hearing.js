@@ -12,10 +12,12 @@ import { trackPulse } from './tracking.js';
 import { indexOfMax } from './vectors.js';
 
 // How far the chosen reading must lead the next best, to be called sure.
-const SURE_LEADS = { beat: 2, bar: 1.5, one: 4 };
+const SURE_LEADS = { beat: 3, bar: 1.5, one: 4 };
 const MOST_DOUBTED_SHARE = 0.3;
 // In fewer bars, too few phrases open to tell 1 from 5 for sure.
 const FEWEST_SURE_BARS = 24;
+// Where several short phrases were heard, there may well be one more.
+const MOST_SURE_RESTARTS = 1;
 
 // The progress at which each long step ends.
 const TRACKED = 0.3;
@@ -51,7 +53,11 @@ function* findCount(pulse, { halves, places, beatLead, barLead }) {
   const close = songs
     .map(({ weakest }) => weakest)
     .filter(({ lead }) => lead < SURE_LEADS.one);
-  const one = bar && !close.length && firsts.length >= FEWEST_SURE_BARS;
+  const one =
+    bar &&
+    !close.length &&
+    firsts.length >= FEWEST_SURE_BARS &&
+    beatMap.restarts.length <= MOST_SURE_RESTARTS;
   const countDoubts = close
     .filter(({ isWholeSong }) => bar && (!isWholeSong || songs.length > 1))
     .map((stretch) => ({ ...stretch, kind: 'oneOrFive' }));

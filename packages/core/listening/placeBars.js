@@ -7,17 +7,14 @@ import { BEAT } from './lengths.js';
 import { meanVector } from './vectors.js';
 
 // Sixteenths struck this hard beside the half beats could be the half beats.
-// They are tried if the bar is unclear, and taken if it is then clearly better.
+// The harder they are struck, the clearer the bar must be to rule that out.
 const STRONG_SIXTEENTHS = 0.4;
-const CLEAR_BAR_LEAD = 4;
+const CLEAR_BAR_LEAD = 10;
 const CLEARLY_BETTER = 1;
 
-const hasStrongSixteenths = (halves) => {
+const strengthOfSixteenths = (halves) => {
   const attacks = meanVector(halves.map((half) => half.attacks));
-  return (
-    mean(attacks.slice(BANDS)) >
-    STRONG_SIXTEENTHS * mean(attacks.slice(0, BANDS))
-  );
+  return mean(attacks.slice(BANDS)) / mean(attacks.slice(0, BANDS));
 };
 
 /**
@@ -29,8 +26,9 @@ export function* placeBars(features, { timesMs, doubts }, halves, dance) {
   const first = { halves, ...(yield* findDownbeats(halves, doubts, dance)) };
   // Tapped at half the dance's tempo, what seem sixteenths are its "ands".
   const isSlow = bpmOf(BEAT * median(gapsOf(timesMs))) < dance.usualBpm[0];
-  const isClear = first.barLead >= CLEAR_BAR_LEAD;
-  if (isSlow || isClear || !hasStrongSixteenths(halves)) return first;
+  const sixteenths = strengthOfSixteenths(halves);
+  const isClear = first.barLead >= CLEAR_BAR_LEAD * sixteenths;
+  if (isSlow || isClear || sixteenths < STRONG_SIXTEENTHS) return first;
   const betweenMs = timesMs
     .slice(1)
     .map((ms, half) => (timesMs[half] + ms) / 2);

@@ -10,13 +10,14 @@ export const indexOfMax = (values) => {
 
 export const dot = (one, other) => {
   let total = 0;
-  for (let at = 0; at < one.length; at++) total += one[at] * other[at];
+  for (let at = 0, { length } = one; at < length; at++)
+    total += one[at] * other[at];
   return total;
 };
 
 export const distance = (one, other) => {
   let squares = 0;
-  for (let at = 0; at < one.length; at++) {
+  for (let at = 0, { length } = one; at < length; at++) {
     const gap = one[at] - other[at];
     squares += gap * gap;
   }
@@ -29,7 +30,8 @@ export const similarity = (one, other) =>
 
 /** Adds a multiple of a vector to `total`, in place. */
 export const addTo = (total, vector, times = 1) => {
-  for (let at = 0; at < total.length; at++) total[at] += times * vector[at];
+  for (let at = 0, { length } = total; at < length; at++)
+    total[at] += times * vector[at];
   return total;
 };
 
