@@ -1,4 +1,10 @@
-import { beatsBetween, COUNTS, timeOfBeat } from '../beats/index.js';
+import {
+  beatLengthMs,
+  beatsBetween,
+  COUNTS,
+  nearestBeat,
+  timeOfBeat,
+} from '../beats/index.js';
 import { doTapsFit, lineThrough, readScaledTaps } from '../following/index.js';
 import { clamp } from '../numbers/index.js';
 import { beatMapOf } from './beatMapOf.js';
@@ -10,6 +16,7 @@ import { beatsAfterOne, disputedBy, readMeaning } from './meaning.js';
 const TAPS_USED = 24;
 const SHORTEST_BEAT_MS = 150;
 const LONGEST_BEAT_MS = 2000;
+const OCTAVE_TOLERANCE = 0.1;
 // People's own habits differ by less than this.
 const NOTICEABLE_DELAY_MS = 80;
 
@@ -18,17 +25,28 @@ const latestFromZero = ({ points, stride }) => {
   return latest.map(([beat, ms]) => [(beat - latest[0][0]) / stride, ms]);
 };
 
-function* hearAtTappedTempo(features, points, dance) {
+const areOctavesApart = ({ beatMap }, ms, beatMs) => {
+  const octaves = Math.log2(
+    beatMs / beatLengthMs(beatMap, nearestBeat(beatMap, ms)),
+  );
+  return Math.abs(octaves - Math.round(octaves)) < OCTAVE_TOLERANCE;
+};
+
+// The sound did not choose this tempo, so it is sure of nothing in it.
+function* hearAtTappedTempo(features, points, { dance, proposal }) {
   const { durationMs } = features.onsets;
   const { beatMs } = lineThrough(points);
   if (beatMs < SHORTEST_BEAT_MS || beatMs > LONGEST_BEAT_MS) return null;
   if (points[0][1] > durationMs) return null;
   const latestMs = Math.max(0, durationMs - 2 * COUNTS * beatMs);
   const clearestMs = clamp(points[0][1], 0, latestMs);
+  // Any groove has strokes at two thirds of its tempo too, but they are no beat.
+  if (proposal?.sureOf.bar && !areOctavesApart(proposal, clearestMs, beatMs))
+    return null;
   const tempo = { fromMs: 0, toMs: durationMs, clearestMs, beatMs };
   const heard = yield* hear(features, [tempo], dance);
   return heard && doTapsFit(heard.hearing.beatMap, points)
-    ? heard.hearing
+    ? { ...heard.hearing, ...sureness() }
     : null;
 }
 
@@ -66,7 +84,7 @@ export function* followTaps(features, marks, { dance, proposal }) {
   const found =
     proposal && doTapsFit(proposal.beatMap, points)
       ? proposal
-      : yield* hearAtTappedTempo(features, points, dance);
+      : yield* hearAtTappedTempo(features, points, { dance, proposal });
   if (!found) return null;
 
   const heard = { ...found, beatMap: { ...found.beatMap, bpm: read.bpm } };

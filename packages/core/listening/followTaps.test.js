@@ -162,6 +162,19 @@ describe('with a confident proposal', () => {
     }
   });
 
+  test('taps at two thirds of the tempo fit nothing, and half is never sure', () => {
+    const tapsEvery = (gapMs) => ({
+      taps: range(16).map((tap) => beats[16] + tap * gapMs),
+    });
+    assert.equal(follow(song, tapsEvery(562.5), proposal), null);
+    const { sureOf, rival, tapDelayMs } = follow(
+      song,
+      tapsEvery(750),
+      proposal,
+    );
+    assert.deepEqual([sureOf.beat, rival, tapDelayMs], [false, null, null]);
+  });
+
   test('with no press the sound picks the 1, and the taps still give the BPM', () => {
     const taps = range(16).map((tap) => beats[3] + tap * 380);
     const followed = follow(song, { taps, oneMs: null }, proposal);
