@@ -12,9 +12,10 @@ jest.mock('../../playback/soundBank', () => {
   return { loadBank: async () => ({ clave: { strike } }) };
 });
 
-// At this tempo each renewal falls on the start of an eight.
-const EIGHT_MS = 4000;
-const piece = pieceOfMix({ ...withSolo(usualMix('salsa'), 'clave'), bpm: 120 });
+// At this tempo each renewal begins just before the end of an eight.
+const BPM = 121;
+const EIGHT_MS = (8 * 60_000) / BPM;
+const piece = pieceOfMix({ ...withSolo(usualMix('salsa'), 'clave'), bpm: BPM });
 
 const wait = (ms) => act(() => passTime(ms));
 
