@@ -3,7 +3,10 @@ import { exportApp } from '@unocho/scripts/tasks/exportApp.js';
 import compression from 'compression';
 import express from 'express';
 
-const root = await exportApp({ folder: 'dev', platforms: ['web'] });
+// A benchmark serves another build with WEB_FOLDER.
+const root =
+  process.env.WEB_FOLDER ??
+  (await exportApp({ folder: 'dev', platforms: ['web'] }));
 
 const app = express()
   .use('/catalogue', createCatalogueServer(process.env.CATALOGUE_FOLDER))

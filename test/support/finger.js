@@ -10,6 +10,7 @@ import { SAME_PLACE_POINTS, tappingMs } from '@unocho/core/touch';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const SPARE_MS = 30;
+const SETTLING_MS = 2000;
 
 const recordTaps = () => {
   let before = {};
@@ -62,10 +63,12 @@ const lastTapFrom = (element) => {
 
 const msToWait = (tap) => (tap ? tappingMs(tap) + SPARE_MS - tap.agoMs : 0);
 
-const waitToAim = async (control) => {
+export const waitToAim = async (control) => {
   if (msToWait(await control.evaluate(lastTapFrom)) <= 0) return;
-  // It may yet slide or scroll to under the finger, or be replaced meanwhile.
-  await control.scrollIntoViewIfNeeded().catch(() => {});
+  // It may yet slide or scroll to under the finger, or be covered meanwhile.
+  await control
+    .scrollIntoViewIfNeeded({ timeout: SETTLING_MS })
+    .catch(() => {});
   const tap = await control.evaluate(lastTapFrom);
   if (tap?.distance <= SAME_PLACE_POINTS + 1)
     await sleep(Math.max(0, msToWait(tap)));
