@@ -71,7 +71,7 @@ export const Screen = ({
           {scrolls ? (
             <ScrollView
               ref={scrollRef}
-              {...measuring}
+              {...(footer && measuring)}
               {...(hasNoControls && {
                 tabIndex: 0,
                 role: 'group',

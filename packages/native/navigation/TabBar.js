@@ -62,7 +62,7 @@ const Tab = ({ name, icon, isSelected, navigation }) => {
 export const TabBar = ({ tabs, state, navigation, insets }) => {
   const styles = useStyles();
   const current = state.routes[state.index];
-  const first = tabs[current.name].links.initialRouteName;
+  const first = tabs[current.name].initialRouteName;
   const isAway = (getFocusedRouteNameFromRoute(current) ?? first) !== first;
 
   return (

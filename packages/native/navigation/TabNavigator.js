@@ -1,10 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { linksOf, screensOf } from './routes';
 import { TabBar } from './TabBar';
 import { TABS } from './tabRoutes';
 
-export const TAB_LINKS = Object.fromEntries(
-  Object.entries(TABS).map(([name, { links }]) => [name, links]),
-);
+export const TAB_LINKS = linksOf(TABS);
 
 const Tabs = createBottomTabNavigator();
 
@@ -13,8 +12,6 @@ export const TabNavigator = () => (
     backBehavior="fullHistory"
     screenOptions={{ headerShown: false }}
     tabBar={(props) => <TabBar tabs={TABS} {...props} />}>
-    {Object.entries(TABS).map(([name, { Navigator }]) => (
-      <Tabs.Screen key={name} name={name} component={Navigator} />
-    ))}
+    {screensOf(TABS, Tabs)}
   </Tabs.Navigator>
 );

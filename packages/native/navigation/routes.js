@@ -32,28 +32,29 @@ export const Stack = createStackNavigator();
 
 const framed = ({ children }) => <RouteFrame>{children}</RouteFrame>;
 
-export const screensOf = (routes) =>
+export const screensOf = (routes, { Screen } = Stack) =>
   Object.entries(routes).map(([name, { screen }]) => (
-    <Stack.Screen
-      key={name}
-      name={name}
-      getComponent={screen}
-      layout={framed}
-    />
+    <Screen key={name} name={name} getComponent={screen} layout={framed} />
   ));
 
 export const linksOf = (routes) =>
   Object.fromEntries(
-    Object.entries(routes).map(([name, { screen, ...link }]) => [name, link]),
+    Object.entries(routes).map(([name, { screen, icon, ...link }]) => [
+      name,
+      link,
+    ]),
   );
 
-/** A tab's own short stack. Its first route is the one under the tab bar. */
-export const tabStack = (icon, routes) => ({
-  icon,
-  links: { initialRouteName: Object.keys(routes)[0], screens: linksOf(routes) },
-  Navigator: () => (
+/** A route for a tab's own short stack. Its first is the one under the tab bar. */
+export const stackOf = (routes) => {
+  const TabStack = () => (
     <Stack.Navigator screenOptions={useStackOptions()}>
       {screensOf(routes)}
     </Stack.Navigator>
-  ),
-});
+  );
+  return {
+    initialRouteName: Object.keys(routes)[0],
+    screens: linksOf(routes),
+    screen: () => TabStack,
+  };
+};

@@ -19,34 +19,41 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TrainScreen } from '../screens/Train/TrainScreen';
 import { RoundScreen } from '../screens/Trainer/RoundScreen';
 import { TrainerScreen } from '../screens/Trainer/TrainerScreen';
-import { tabStack } from './routes';
+import { stackOf } from './routes';
 
 export const TABS = {
-  HomeTab: tabStack(House, {
-    Home: { path: '', screen: () => HomeScreen },
-  }),
-  LibraryTab: tabStack(ListMusic, {
-    Library: { path: 'library', screen: () => LibraryScreen },
-  }),
-  TrainTab: tabStack(Target, {
-    Train: { path: 'train', screen: () => TrainScreen },
-    Trainer: { path: 'train/tap', screen: () => TrainerScreen },
-    Round: { path: 'train/tap/round', screen: () => RoundScreen },
-    FindOne: { path: 'train/find', screen: () => FindOneScreen },
-    Lab: { path: 'train/lab', screen: () => LabScreen },
-  }),
-  LearnTab: tabStack(GraduationCap, {
-    Learn: { path: 'learn', screen: () => LearnScreen },
-    Guides: { path: 'learn/guides', screen: () => GuidesScreen },
-    Guide: { path: 'learn/guides/:guideId', screen: () => GuideScreen },
-  }),
-  ProgressTab: tabStack(ChartLine, {
-    Progress: { path: 'progress', screen: () => ProgressScreen },
-  }),
-  SettingsTab: tabStack(Settings, {
-    Settings: { path: 'settings', screen: () => SettingsScreen },
-    Dancer: { path: 'settings/dancer', screen: () => DancerScreen },
-    Privacy: { path: 'settings/privacy', screen: () => PrivacyScreen },
-    Credits: { path: 'settings/credits', screen: () => CreditsScreen },
-  }),
+  HomeTab: { icon: House, path: '', screen: () => HomeScreen },
+  LibraryTab: { icon: ListMusic, path: 'library', screen: () => LibraryScreen },
+  TrainTab: {
+    icon: Target,
+    ...stackOf({
+      Train: { path: 'train', screen: () => TrainScreen },
+      Trainer: { path: 'train/tap', screen: () => TrainerScreen },
+      Round: { path: 'train/tap/round', screen: () => RoundScreen },
+      FindOne: { path: 'train/find', screen: () => FindOneScreen },
+      Lab: { path: 'train/lab', screen: () => LabScreen },
+    }),
+  },
+  LearnTab: {
+    icon: GraduationCap,
+    ...stackOf({
+      Learn: { path: 'learn', screen: () => LearnScreen },
+      Guides: { path: 'learn/guides', screen: () => GuidesScreen },
+      Guide: { path: 'learn/guides/:guideId', screen: () => GuideScreen },
+    }),
+  },
+  ProgressTab: {
+    icon: ChartLine,
+    path: 'progress',
+    screen: () => ProgressScreen,
+  },
+  SettingsTab: {
+    icon: Settings,
+    ...stackOf({
+      Settings: { path: 'settings', screen: () => SettingsScreen },
+      Dancer: { path: 'settings/dancer', screen: () => DancerScreen },
+      Privacy: { path: 'settings/privacy', screen: () => PrivacyScreen },
+      Credits: { path: 'settings/credits', screen: () => CreditsScreen },
+    }),
+  },
 };

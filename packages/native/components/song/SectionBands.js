@@ -1,10 +1,10 @@
 import { clamp } from '@unocho/core/numbers';
 import { sectionSpan, songLengthMs } from '@unocho/core/songs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gradient } from '../../device/Gradient';
 
-const SHEEN = ['#ffffff38', '#ffffff00'];
+const SHEEN = { colors: ['#ffffff38', '#ffffff00'], locations: [0, 1] };
 const SHEEN_FROM_HEIGHT = 24;
 
 const styles = StyleSheet.create({
@@ -24,7 +24,7 @@ const Band = memo(({ left, right, color, borderRadius, hasSheen }) => (
   <View style={[styles.slot, { left, right }]}>
     <View style={[styles.band, { borderRadius, backgroundColor: color }]}>
       {hasSheen && (
-        <LinearGradient colors={SHEEN} style={StyleSheet.absoluteFill} />
+        <Gradient runsDown {...SHEEN} style={StyleSheet.absoluteFill} />
       )}
     </View>
   </View>

@@ -1,7 +1,7 @@
 import { clamp } from '@unocho/core/numbers';
 import { sectionSpan, songLengthMs } from '@unocho/core/songs';
 import { memo } from 'react';
-import { Stripes } from '../../device/Stripes';
+import { Gradient } from '../../device/Gradient';
 
 const HALF_GAP = 0.004;
 
@@ -19,6 +19,6 @@ export const SectionStrip = memo(({ song, style }) => {
     locations.push(from, from, to, to);
   }
   return (
-    <Stripes aria-hidden colors={colors} locations={locations} style={style} />
+    <Gradient aria-hidden colors={colors} locations={locations} style={style} />
   );
 });
