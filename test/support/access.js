@@ -34,7 +34,7 @@ export const controlFaults = (page) =>
       .filter(
         (control) =>
           control.checkVisibility({ visibilityProperty: true }) &&
-          !control.matches('[aria-modal], [role="presentation"]'),
+          !control.matches('[aria-modal], [role="presentation"], [inert] *'),
       )
       .flatMap((control) => {
         const name = control.ariaLabel || control.innerText;

@@ -27,6 +27,8 @@ const useStyles = themedStyles(({ colors }) => ({
   confirm: { marginTop: 6 },
   shelf: {
     position: 'absolute',
+    // Over a sheet's backdrop.
+    zIndex: 10_000,
     left: 0,
     right: 0,
     alignItems: 'center',

@@ -36,6 +36,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: 0,
     backgroundColor: colors.card,
   },
+  grip: { backgroundColor: colors.faint },
   top: { width: '100%', paddingLeft: MARGIN, paddingRight: 6 },
   body: { paddingHorizontal: MARGIN, gap: GAP },
 }));
@@ -70,7 +71,7 @@ export const Sheet = ({ title, onClose, children }) => {
           {...entrance}>
           <ThemeProvider mode={mode}>
             <ActionsheetDragIndicatorWrapper>
-              <ActionsheetDragIndicator />
+              <ActionsheetDragIndicator style={styles.grip} />
             </ActionsheetDragIndicatorWrapper>
             <Row justify="space-between" style={styles.top}>
               <AppText

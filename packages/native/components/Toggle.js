@@ -1,29 +1,23 @@
-import { View } from 'react-native';
-import { PILL } from '../config/theme';
-import { themedStyles } from '../hooks/useTheme';
+import { Switch } from '@gluestack-ui/themed';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
-const useStyles = themedStyles(({ colors }) => ({
-  target: { justifyContent: 'center' },
-  track: {
-    width: 46,
-    padding: 3,
-    borderRadius: PILL,
-    backgroundColor: colors.faint,
-  },
-  on: { alignItems: 'flex-end', backgroundColor: colors.button },
-  thumb: {
-    width: 22,
-    height: 22,
-    borderRadius: PILL,
-    backgroundColor: colors.onColor,
-  },
-}));
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', alignItems: 'center' },
+  picture: { pointerEvents: 'none' },
+  switch: Platform.select({ web: { width: 48, height: 24 } }),
+});
 
-/** A switch with a target for a thumb; the platforms' own are 20 to 31 tall. */
+/** A switch in a target for a thumb: the platforms' own are 20 to 31 tall. */
 export const Toggle = ({ isOn, onChange, ...props }) => {
-  const styles = useStyles();
+  const { colors } = useTheme();
+  // Except on iOS, the thumb overhangs its track, and a white one would be lost.
+  const [thumb, track] =
+    Platform.OS === 'ios'
+      ? [colors.onColor, colors.button]
+      : [colors.accent, colors.padEdge];
   return (
     <Touchable
       role="switch"
@@ -31,8 +25,15 @@ export const Toggle = ({ isOn, onChange, ...props }) => {
       onPress={() => onChange(!isOn)}
       style={styles.target}
       {...props}>
-      <View style={[styles.track, isOn && styles.on]}>
-        <View style={styles.thumb} />
+      <View aria-hidden inert style={styles.picture}>
+        <Switch
+          value={isOn}
+          trackColor={{ false: colors.faint, true: track }}
+          ios_backgroundColor={colors.faint}
+          thumbColor={isOn ? thumb : colors.onColor}
+          activeThumbColor={thumb}
+          style={styles.switch}
+        />
       </View>
     </Touchable>
   );
