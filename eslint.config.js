@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 
 // A package may import only the ones after it.
 const LAYERS = [
@@ -60,21 +61,43 @@ const importRules = (name, folder, ownPatterns = []) => ({
   },
 });
 
-const folderRules = (name, layers) =>
-  layers.slice(1).map((folder) =>
+const folderRules = (name, layers, patternsFor) =>
+  layers.map((folder, index) =>
     importRules(name, `${folder}/`, [
-      {
-        regex: `^(\\.\\./)+(${layersAbove(folder, layers).join('|')})(/|$)`,
-        caseSensitive: true,
-        message: 'Imports point one way: see docs/architecture.md.',
-      },
+      ...(index
+        ? [
+            {
+              regex: `^(\\.\\./)+(${layersAbove(folder, layers).join('|')})(/|$)`,
+              caseSensitive: true,
+              message: 'Imports point one way: see docs/architecture.md.',
+            },
+          ]
+        : []),
+      ...patternsFor(folder),
     ]),
   );
 
+const THROUGH_INDEX = {
+  regex: `^(\\.\\./)+(${CORE_LAYERS.join('|')})/(?!index\\.js$)`,
+  message: 'Import another folder of core through its index.js.',
+};
+
+const SCREENS = readdirSync(
+  new URL('packages/native/screens', import.meta.url),
+).map((name) => name.replace(/\..*/, ''));
+
+const NO_OTHER_SCREEN = {
+  regex: `^(\\.\\./)+(${SCREENS.join('|')})(/|$)`,
+  caseSensitive: true,
+  message: 'What screens share belongs in components/ or hooks/.',
+};
+
 const importsPointDown = [
   ...LAYERS.slice(1).map((name) => importRules(name, '')),
-  ...folderRules('core', CORE_LAYERS),
-  ...folderRules('native', APP_LAYERS),
+  ...folderRules('core', CORE_LAYERS, () => [THROUGH_INDEX]),
+  ...folderRules('native', APP_LAYERS, (folder) =>
+    folder === 'screens' ? [NO_OTHER_SCREEN] : [],
+  ),
 ];
 
 // Of the globals that Node and browsers share, those that phones have too.
