@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { CLAVE_DIRECTIONS, CLAVE_TYPES } from '../band/index.js';
 import { BpmSchema, LONGEST_SONG_MS, steadyBeatMap } from '../beats/index.js';
 import { colorSections } from '../sections/index.js';
-import { SharedSongSchema } from '../sharing/index.js';
+import { BASIC_FIELDS, SharedSongSchema } from '../sharing/index.js';
 import {
   createSong,
   MAX_AUDIO_BYTES,
@@ -15,17 +15,6 @@ import {
 const ID = /^[a-z0-9][a-z0-9-]{0,63}$/;
 const PATH_UNDER_MANIFEST = /^\w[\w.-]*(\/\w[\w.-]*)*$/;
 const AUDIO_EXTENSION = /\.(mp3|m4a|wav)$/;
-
-const PUBLISHED_FIELDS = [
-  'id',
-  'title',
-  'artist',
-  'dance',
-  'link',
-  'durationMs',
-  'beatMap',
-  'sections',
-];
 
 const DownloadSchema = v.object({
   url: v.pipe(
@@ -50,7 +39,8 @@ const DownloadSchema = v.object({
 export const EntrySchema = v.pipe(
   v.object({
     // A published map is checked, and comes with its own audio.
-    ...v.pick(v.object(SharedSongSchema.entries), PUBLISHED_FIELDS).entries,
+    ...v.pick(v.object(SharedSongSchema.entries), ['id', ...BASIC_FIELDS])
+      .entries,
     id: v.pipe(
       v.string(),
       v.regex(ID, 'An id is up to 64 small letters, digits and hyphens'),

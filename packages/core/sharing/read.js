@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { Problem } from '../problems/index.js';
 import { checkFileSize } from '../songs/index.js';
 import {
+  BASIC_FIELDS,
   FORMAT,
   MAX_SHARED_BYTES,
   MAX_SHARED_SONGS,
@@ -10,16 +11,6 @@ import {
 } from './schema.js';
 
 const VersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
-
-const EXPLAINED_FIELDS = [
-  'title',
-  'artist',
-  'dance',
-  'link',
-  'durationMs',
-  'beatMap',
-  'sections',
-];
 
 /** The songs in a shared file, all valid, or else a Problem naming the cause. */
 export const readSharedMaps = ({ name, bytes }) => {
@@ -56,7 +47,7 @@ export const readSharedMaps = ({ name, bytes }) => {
     if (success) return output;
     // What is not a song at all has no title either.
     const field = issues[0].path?.[0].key ?? 'title';
-    const cause = EXPLAINED_FIELDS.includes(field) ? field : 'other';
+    const cause = BASIC_FIELDS.includes(field) ? field : 'other';
     throw refusal(`song.${cause}`, { number: index + 1, field });
   });
 };

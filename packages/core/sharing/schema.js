@@ -23,6 +23,17 @@ const MAX_RESTARTS = 2000;
 // Release 1.0 measured a link as pasted, and encoding makes a letter up to nine.
 const MAX_LINK_LENGTH = 9 * MAX_LINK_TEXT_LENGTH;
 
+/** The fields that users know by name, and that the catalogue publishes. */
+export const BASIC_FIELDS = [
+  'title',
+  'artist',
+  'dance',
+  'link',
+  'durationMs',
+  'beatMap',
+  'sections',
+];
+
 /** Pasted text brings line breaks, tabs and no-break spaces along. */
 export const onOneLine = (text) =>
   text && text.replace(/[\s\p{Cc}]+/gu, ' ').trim();

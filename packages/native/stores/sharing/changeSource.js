@@ -1,13 +1,17 @@
 import { isUsable, lineUp } from '@unocho/core/alignment';
 import { runInSlices } from '@unocho/core/slices';
 import { formatTime } from '@unocho/core/songs';
+import { closeCountAlong } from '../countAlong/session';
 import { confirm, showMessage } from '../dialogs';
 import { chooseAudio, replaceAudio, replaceWithLink } from '../ownSongs';
 import { ask, explainingFailure, listenToEach, t } from './sheets';
 import { signSongs, soundOfChosen } from './sound';
 
-export const openCheck = (navigation, songId) =>
+export const openCheck = (navigation, songId) => {
   navigation.navigate('BeatMarker', { songId, step: 'check' });
+  // Or the unchecked count would play on in the dock.
+  closeCountAlong();
+};
 
 const describeMisfit = (song, audio, { fit, map }) => {
   const cut = map.doubts.find(({ kind }) => kind === 'otherEdit');

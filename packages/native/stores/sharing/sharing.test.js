@@ -132,6 +132,7 @@ test('a song goes from audio to a link and back with its map', async () => {
 
 test('a map with no signature is fitted, and leads to Check', async () => {
   await openSong({ songs: [{ ...unsigned, fileUri: null }] });
+  await press('Count along');
   await choose('Choose the audio', {
     name: 'son.wav',
     bytes: wavOf(copyOf(samples, 50, [0])),
@@ -141,6 +142,7 @@ test('a map with no signature is fitted, and leads to Check', async () => {
     screen.getByRole('tab', { name: /Check/, selected: true }),
   ).toBeOnTheScreen();
   expect(ownSongById('son').oneStatus).toBe('unsure');
+  expect(fakeAudio.audible()).toEqual([]);
   expectFirstOneAt(550);
 });
 
