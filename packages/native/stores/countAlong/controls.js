@@ -114,10 +114,11 @@ export const undoRecount = () =>
 
 /**
  * Saves the re-sync, by `withOneThroughout` or by `withOneFrom`, and resolves
- * to whether it reached the disk.
+ * to whether it reached the disk. One tap can be a beat late, so only Check
+ * vouches for the new 1.
  */
 export const keepRecount = (withOne) =>
   saveSong({
     ...recounted(withOne, getState().resyncedAtMs),
-    oneStatus: 'confirmed',
+    oneStatus: 'unchecked',
   });

@@ -112,6 +112,14 @@ describe('a song in the app', () => {
     expect(session().resyncedAtMs).toBeNull();
   });
 
+  test('a kept re-sync is one tap, so nothing vouches for its 1', async () => {
+    await countAlong({ ...song, oneStatus: 'sure' }, mambo);
+    await wait(800);
+    controls.recountFrom(performance.now());
+    controls.keepRecount(withOneThroughout);
+    expect(ownSongById(song.id).oneStatus).toBe('unchecked');
+  });
+
   test('it ends cleanly, with the practice and the song recorded', async () => {
     usePractice.setState({ msByDay: {}, lastSongId: null });
     await countAlong(song, mambo);
