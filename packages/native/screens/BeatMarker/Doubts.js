@@ -39,7 +39,7 @@ const Answers = ({ doubt, marking: { edit, repair }, listenAt }) => {
   );
 };
 
-/** The places where the count is likeliest to be wrong. Each asks after it has played. */
+/** The places where the count is likeliest to be wrong. */
 export const Doubts = ({ marking, goTo, listenAt, atMs, isEndHeard }) => {
   const t = useTranslator();
   const [askedMs, setAskedMs] = useState(atMs);

@@ -1,7 +1,7 @@
 import { timeOfBeat } from '@unocho/core/beats';
 import { formatTime } from '@unocho/core/songs';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ampersand from 'lucide-react-native/icons/ampersand';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -14,9 +14,9 @@ import { Card } from '../../components/Card';
 import { PillButton } from '../../components/PillButton';
 import { MenuSheet } from '../../components/Sheet';
 import { useTranslator } from '../../hooks/useTranslator';
+import { Advice } from './Advice';
 import { HalfBeat, Nudge, StartsHere, Tempo } from './BeatRepairs';
 import { OneFromHere, Partway, WrongBeat } from './OneRepairs';
-import { Advice } from './VerdictCard';
 import { WholeSong } from './WholeSong';
 
 // What a dancer may notice, the commonest first. "Tap every 1" has a pad instead.

@@ -12,15 +12,15 @@ import {
 import { formatTime } from '@unocho/core/songs';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { GRADIENTS } from '../../config/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { whenHeard } from '../../playback/whenHeard';
 import { showMessage } from '../../stores/dialogs';
+import { Advice } from './Advice';
 import { MusicPad } from './MusicPad';
 
 // Plays the span of each new question. Playing on past it would change the answer.
@@ -80,14 +80,7 @@ export const SlipSearch = ({ onHolds, onMended, playFrom, ...parts }) => {
     <>
       <Card style={{ marginTop: 'auto' }}>
         <Row gap={4}>
-          <Column fills gap={2} aria-live="polite">
-            <AppText role="heading" aria-level={2} variant="heading">
-              {title}
-            </AppText>
-            <AppText variant="note" tone="note">
-              {text}
-            </AppText>
-          </Column>
+          <Advice fills title={title} text={text} />
           <IconButton
             icon={RotateCcw}
             tone="accent"
@@ -103,6 +96,7 @@ export const SlipSearch = ({ onHolds, onMended, playFrom, ...parts }) => {
                 fills
                 kind="tinted"
                 label={t(isOnOne ? 'marker.slip.yes' : 'marker.slip.no')}
+                purpose={title}
                 onPress={() => answer(isOnOne)}
               />
             ))}

@@ -60,7 +60,7 @@ export const RangeAlert = () => {
   );
 };
 
-/** Whatever this step has to say goes in a line that is there already, so the pad stays put. */
+/** Every message goes in a line that is there already, so the pad stays put. */
 export const TapStep = ({ song, playback, marking, goTo, listenAt }) => {
   const t = useTranslator();
   const isShort = useIsShort();

@@ -2,13 +2,13 @@ import { chooseOther, chooseOwn, hasChosenOther } from '@unocho/core/marking';
 import { describeError } from '@unocho/core/problems';
 import { formatTime } from '@unocho/core/songs';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
 import { ToggleRow } from '../../components/Toggle';
 import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
+import { Advice } from './Advice';
 import { WholeSong } from './WholeSong';
 
 const styles = StyleSheet.create({
@@ -20,18 +20,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
   },
 });
-
-/** A card's bold line, over what it asks of the dancer. */
-export const Advice = ({ title, text }) => (
-  <Column gap={2} aria-live="polite">
-    <AppText role="heading" aria-level={2} variant="strong">
-      {title}
-    </AppText>
-    <AppText variant="note" tone="note">
-      {text}
-    </AppText>
-  </Column>
-);
 
 const adviceFor = (t, { draft, verdict, question, blocker, analysis }) => {
   const words = (name, values) => ({

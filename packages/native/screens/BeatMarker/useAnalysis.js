@@ -8,6 +8,7 @@ import { Problem } from '@unocho/core/problems';
 import { runInSlices } from '@unocho/core/slices';
 import { useEffect, useMemo, useState } from 'react';
 import { afterPaint } from '../../device/afterPaint';
+import { logError } from '../../device/errorLog';
 import { useSongOutline } from '../../hooks/useSongOutline';
 
 // Each step of progress draws the screen again.
@@ -32,7 +33,10 @@ const useSlices = (start) => {
       .then(() => runInSlices(start(), { signal, onProgress }))
       .then(
         (result) => tell({ result, isDone: true }),
-        (error) => tell({ error, isDone: true }),
+        (error) => {
+          logError(error);
+          tell({ error, isDone: true });
+        },
       );
     return () => running.abort();
   }, [start]);

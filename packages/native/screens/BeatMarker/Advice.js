@@ -1,0 +1,14 @@
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Layout';
+
+/** A card's bold line, over what it asks of the dancer. */
+export const Advice = ({ title, text, fills }) => (
+  <Column fills={fills} gap={2} aria-live="polite">
+    <AppText role="heading" aria-level={2} variant="strong">
+      {title}
+    </AppText>
+    <AppText variant="note" tone="note">
+      {text}
+    </AppText>
+  </Column>
+);
