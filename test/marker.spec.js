@@ -94,7 +94,11 @@ test(
     await catchUp();
     await expect(button(page, 'Count along')).toBeVisible();
     expect(offCount((await storedSongs(page))[0], audio.beats)).toEqual([]);
-    expect(JSON.parse(await storedText(page, 'songs.a.json')).sequence).toBe(1);
+    // The two files are written in turn: the map once, and then its signature.
+    await expect
+      .poll(async () => (await storedSongs(page))[0].signature)
+      .toBeTruthy();
+    expect(JSON.parse(await storedText(page, 'songs.b.json')).sequence).toBe(2);
   },
 );
 
