@@ -1,17 +1,30 @@
 import { range } from '../numbers/index.js';
 import { BAR, BEAT } from './lengths.js';
 import { likenessByLag, onlyRepeats } from './repetition.js';
-import { concatenated, meanVector } from './vectors.js';
+import { concatenated, distance, meanVector } from './vectors.js';
 
 // About three minutes each way, which keeps the work in step with the length.
 const REACH_BARS = 128;
 const REPEAT_SHARE = 0.1;
+// Any cycle of chords has come round in this many bars.
+const PASSAGE_BARS = 8;
+const LEAST_VARIETY = 0.5;
+
+// How far any passage sounds from the song as a whole.
+const varietyOf = (sounds) => {
+  const passages = range(sounds.length / PASSAGE_BARS).map((index) =>
+    meanVector(sounds.slice(index * PASSAGE_BARS, (index + 1) * PASSAGE_BARS)),
+  );
+  const usual = meanVector(sounds);
+  return Math.max(0, ...passages.map((passage) => distance(passage, usual)));
+};
 
 /**
- * Compares the bars that begin at the half beats `firsts`. For each bar:
+ * Compares the bars that begin at the half beats `firsts`. `isVaried` is false
+ * for one vamp or a click, whose ripples are no phrases. For each bar:
  *
  * - `timesMs`: when it begins
- * - `timbres` and `tones`: its mean sound
+ * - `timbres` and `tones`, and `sounds`, which is both together
  * - `tune` and `groove`: its `likeness` to the bars around it, in notes and in
  *   rhythm, and the `repeats` among those
  */
@@ -38,5 +51,8 @@ export function* compareBars(halves, firsts) {
     const repeats = yield* onlyRepeats(likeness, REPEAT_SHARE);
     bars[name] = { likeness, repeats };
   }
-  return bars;
+  const sounds = bars.timbres.map((timbre, bar) =>
+    concatenated([timbre, bars.tones[bar]]),
+  );
+  return { ...bars, sounds, isVaried: varietyOf(sounds) >= LEAST_VARIETY };
 }

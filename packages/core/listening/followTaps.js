@@ -8,8 +8,9 @@ import {
 import { doTapsFit, lineThrough, readScaledTaps } from '../following/index.js';
 import { clamp } from '../numbers/index.js';
 import { beatMapOf } from './beatMapOf.js';
-import { hear, sureness } from './hearing.js';
+import { hear } from './hearing.js';
 import { beatsAfterOne, disputedBy, readMeaning } from './meaning.js';
+import { sureness } from './sureness.js';
 
 // A band's tempo is a straight line for about this many taps, and the last ones
 // are those that the person was content with.

@@ -12,6 +12,7 @@ const TIES_PER_BAR = 4;
 // Most four-beat phrases come with a break.
 const RESTART_COST = 8;
 const RESTART_COST_IN_DOUBT = 1.5;
+const RESTART_COST_IN_VAMP = 1000;
 // The first bar of a new song may begin just before the join that was found.
 const JOIN_SLACK_MS = 500;
 
@@ -51,12 +52,14 @@ function* tiesOf({ timesMs, tune, groove }) {
   return ties;
 }
 
-const restartCostsOf = ({ timesMs }, doubts) =>
-  timesMs.map((ms, bar) =>
+const restartCostsOf = ({ timesMs, isVaried }, doubts) => {
+  const usual = isVaried ? RESTART_COST : RESTART_COST_IN_VAMP;
+  return timesMs.map((ms, bar) =>
     doubtBetween(doubts, (ms + (timesMs[bar - 1] ?? ms)) / 2, ms)
       ? RESTART_COST_IN_DOUBT
-      : RESTART_COST,
+      : usual,
   );
+};
 
 /**
  * Tells 1 from 5, four-beat phrases included. Gives the times of the 1s, and

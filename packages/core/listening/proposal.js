@@ -1,6 +1,7 @@
 import { reporting } from '../slices/index.js';
-import { hear, sureness } from './hearing.js';
+import { hear } from './hearing.js';
 import { sectionsOf } from './sections.js';
+import { sureness } from './sureness.js';
 import { findTempos } from './tempo.js';
 
 /**

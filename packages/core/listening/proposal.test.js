@@ -121,7 +121,8 @@ test('the count starts with the music, and not with the noise before it', () => 
 });
 
 test('a vamp with no phrases, or a short clip, is not called sure', () => {
-  for (const vague of [makeSong({ looseMs: 6 }), cutSong(song, 40, 100)]) {
+  const vamp = makeSong({ looseMs: 6, durationMs: 240_000 });
+  for (const vague of [vamp, cutSong(song, 40, 100)]) {
     assert.equal(propose(vague).oneStatus, 'unsure');
   }
 });

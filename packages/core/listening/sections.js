@@ -16,7 +16,7 @@ import { describeHalfBeats } from './halfBeats.js';
 import { BEAT, EIGHT } from './lengths.js';
 import { changeOfRepeats } from './repetition.js';
 import { nameParts } from './sectionNames.js';
-import { concatenated, distance, meanVector } from './vectors.js';
+import { distance, meanVector } from './vectors.js';
 
 // In standard deviations, and the highest within this many eights each way.
 const LEAST_NOVELTY = 0.15;
@@ -47,6 +47,7 @@ const meanSoundOf = (sounds) => {
 
 /** Sections as `{ name, startCount, endCount }`, or none if all sounds alike. */
 export const sectionsOf = ({ bars, novelty }, beatMap, dance) => {
+  if (!bars.isVaried) return [];
   const beats = bars.timesMs.map((ms) => nearestBeat(beatMap, ms));
   const ones = range(beats.length).filter(
     (bar) => beats[bar] >= 0 && countOfBeat(beatMap, beats[bar]) === 1,
@@ -63,13 +64,10 @@ export const sectionsOf = ({ bars, novelty }, beatMap, dance) => {
     ...starts.map((bar) => eightOfBeat(beatMap, beats[bar])),
     eightAtTime(beatMap, timeOfBeat(beatMap, beats.at(-1) - 1)) + 1,
   ];
-  const sounds = bars.timbres.map((timbre, bar) =>
-    concatenated([timbre, bars.tones[bar]]),
-  );
   const parts = starts.map((first, index) => ({
     startCount: edges[index],
     endCount: edges[index + 1],
-    ...meanSoundOf(sounds.slice(first, starts[index + 1])),
+    ...meanSoundOf(bars.sounds.slice(first, starts[index + 1])),
   }));
   return nameParts(parts, dance);
 };
