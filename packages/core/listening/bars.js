@@ -3,8 +3,8 @@ import { BAR, BEAT } from './lengths.js';
 import { likenessByLag, onlyRepeats } from './repetition.js';
 import { concatenated, distance, meanVector } from './vectors.js';
 
-// About three minutes each way, which keeps the work in step with the length.
-const REACH_BARS = 128;
+// Over two minutes each way, which keeps the work in step with the length.
+const REACH_BARS = 96;
 const REPEAT_SHARE = 0.1;
 // Any cycle of chords has come round in this many bars.
 const PASSAGE_BARS = 8;

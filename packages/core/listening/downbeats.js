@@ -1,4 +1,4 @@
-import { mean, range } from '../numbers/index.js';
+import { gapsOf, mean, range } from '../numbers/index.js';
 import { measureCues } from './cues.js';
 import { doubtBetween } from './doubts.js';
 import { BAR, BEAT } from './lengths.js';
@@ -33,6 +33,17 @@ const TUMBAO = {
 const JUMP_COSTS = { join: 40, tempo: 60, stop: 120, lostBeat: 150 };
 const UNHEARD_JUMP_COST = 350;
 
+// A band's own tempo wanders by less than this through a break.
+const STRAIN = 1.025;
+
+// A stop that was crossed with no stretching of the beats has kept its bars.
+const isStopInTime = (halves, { kind, startMs, endMs }) => {
+  const gapsMs = gapsOf(
+    halves.map(({ ms }) => ms).filter((ms) => ms >= startMs && ms <= endMs),
+  );
+  return kind === 'stop' && Math.max(...gapsMs) <= STRAIN * Math.min(...gapsMs);
+};
+
 const leadsOver = (places, earnedAt) => {
   const [chosen, ...shifted] = range(BAR).map(
     (shift) =>
@@ -60,10 +71,11 @@ export function* findDownbeats(halves, doubts, dance) {
     yield;
   }
 
+  const seams = doubts.filter((doubt) => !isStopInTime(halves, doubt));
   const places = yield* bestStates(earnings, {
     waysInto: (place) => [{ from: (place + BAR - 1) % BAR, cost: 0 }],
     jumpCostAt: (half) =>
-      JUMP_COSTS[doubtBetween(doubts, halves[half].ms)?.kind] ??
+      JUMP_COSTS[doubtBetween(seams, halves[half].ms)?.kind] ??
       UNHEARD_JUMP_COST,
   });
   const leads = leadsOver(places, (half, place) => earnings[half][place]);
