@@ -14,6 +14,8 @@ import { sharedPath, withoutShared } from './support/shared.js';
 import { fileSong, silentMp3 } from './support/songs.js';
 import { fillDisk, storedPaths, storedSongs } from './support/storage.js';
 
+test.use({ hasTouch: true });
+
 const field = (page, name) => page.getByRole('textbox', { name });
 const chooser = (page) =>
   page.getByRole('button', { name: /Choose a file|Change/ });

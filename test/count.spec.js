@@ -9,6 +9,8 @@ import {
 import { storedSongs } from './support/storage.js';
 import { tapAt } from './support/taps.js';
 
+test.use({ hasTouch: true });
+
 // A beat is 500 ms and an eight 4 s, from a first 1 at 0.5 s.
 const sections = [
   ['intro', 0, 2],

@@ -5,6 +5,8 @@ import { band, openEditor, saveMap, THREE_SECTIONS } from './support/editor.js';
 import { fileSong, linkSong } from './support/songs.js';
 import { fillDisk, storedSongs } from './support/storage.js';
 
+test.use({ hasTouch: true });
+
 const chip = (page, name) => page.getByRole('radio', { name, exact: true });
 const nameField = (page) => page.getByRole('textbox', { name: 'Section name' });
 

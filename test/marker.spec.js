@@ -25,6 +25,8 @@ import { playbackEpochMs } from './support/sound.js';
 import { storedSongs, storedText } from './support/storage.js';
 import { tapEvenly } from './support/taps.js';
 
+test.use({ hasTouch: true });
+
 const openMarker = async (page, { audio, profile } = {}) => {
   const song = fileSong({
     beatMap: null,

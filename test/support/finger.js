@@ -4,6 +4,8 @@
  * `dblclick` and `tap` first wait, if they aim where the last tap fell.
  * `page.mouse`, `page.touchscreen` and `tapAt` never wait: use those for a tap
  * that is meant to be stray.
+ *
+ * Phones are the product, so on a touch screen a single `click` is a tap too.
  */
 
 import { SAME_PLACE_POINTS, tappingMs } from '@unocho/core/touch';
@@ -74,6 +76,9 @@ export const waitToAim = async (control) => {
     await sleep(Math.max(0, msToWait(tap)));
 };
 
+export const hasTouch = (page) =>
+  page.evaluate(() => navigator.maxTouchPoints > 0);
+
 const prepared = new WeakSet();
 
 const isNew = (thing) => !prepared.has(thing) && prepared.add(thing);
@@ -83,11 +88,16 @@ export const pressLikeAPerson = async (page) => {
   // Playwright has no hook before an action that knows the action's target.
   const locators = Object.getPrototypeOf(page.locator('body'));
   if (!isNew(locators)) return;
+  const { tap } = locators;
   for (const name of ['click', 'dblclick', 'tap']) {
     const press = locators[name];
     locators[name] = async function (options) {
       await waitToAim(this);
-      await press.call(this, options);
+      const isTap =
+        name === 'click' &&
+        !options?.clickCount &&
+        (await hasTouch(this.page()));
+      await (isTap ? tap : press).call(this, options);
     };
   }
 };

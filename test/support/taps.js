@@ -1,5 +1,17 @@
 import { range } from '@unocho/core/numbers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { hasTouch } from './finger.js';
+
+const tapEvents = (place) => [
+  ['Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [place] }],
+  ['Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }],
+];
+
+const clickEvents = (place) =>
+  ['mousePressed', 'mouseReleased'].map((type) => [
+    'Input.dispatchMouseEvent',
+    { type, ...place, button: 'left', clickCount: 1 },
+  ]);
 
 /**
  * Taps a control at wall times. Each event is stamped with its time, as a
@@ -10,20 +22,15 @@ export const tapAt = async (control, epochTimesMs) => {
   await control.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await control.boundingBox();
   const input = await page.context().newCDPSession(page);
+  const events = ((await hasTouch(page)) ? tapEvents : clickEvents)({
+    x: x + width / 2,
+    y: y + height / 2,
+  });
   const sent = [];
   for (const epochMs of epochTimesMs) {
     await sleep(Math.max(0, epochMs + 3 - Date.now()));
-    for (const type of ['mousePressed', 'mouseReleased']) {
-      sent.push(
-        input.send('Input.dispatchMouseEvent', {
-          type,
-          x: x + width / 2,
-          y: y + height / 2,
-          button: 'left',
-          clickCount: 1,
-          timestamp: epochMs / 1000,
-        }),
-      );
+    for (const [method, event] of events) {
+      sent.push(input.send(method, { ...event, timestamp: epochMs / 1000 }));
     }
   }
   await Promise.all(sent);
