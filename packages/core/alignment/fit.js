@@ -26,7 +26,7 @@ const STRENGTH_WORTH = 0.25;
 const BEAT_WORTH = 0.5;
 const BAR_WORTH = 0.3;
 const COUNT_WORTH = 0.15;
-const LENGTH_WORTH = 0.3;
+const LENGTH_WORTH = 0.5;
 const NEARNESS_WORTH = 0.05;
 // What the sound is not sure of counts for less.
 const UNSURE_SHARE = 0.5;
@@ -89,13 +89,14 @@ export function* findShift(song, { onsets, proposal, durationMs }) {
     const beside = [tried[index - 1], tried[index + 1]];
     const isPeak = !beside.some((other) => other?.strength > strength);
     if (!isPeak || strength < strongest / 2) continue;
-    const isLikely = [0, longerMs].some(
-      (ms) => Math.abs(shiftMs - ms) <= PADDING_MS / 2,
-    );
+    const offMs = Math.min(Math.abs(shiftMs), Math.abs(shiftMs - longerMs));
+    const likelihood = song.durationMs
+      ? Math.max(0, 1 - offMs / PADDING_MS)
+      : 0;
     const score =
       STRENGTH_WORTH * strength +
       (proposal ? agreementWith(proposal, beats, shiftMs) : 0) +
-      (song.durationMs && isLikely ? LENGTH_WORTH : 0) -
+      LENGTH_WORTH * likelihood -
       NEARNESS_WORTH * Math.log1p(Math.abs(shiftMs) / 1000);
     if (score > best.score) best = { shiftMs, score };
     yield 1;
