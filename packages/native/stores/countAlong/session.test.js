@@ -99,7 +99,7 @@ describe('a song in the app', () => {
   });
 
   test('a re-sync changes the saved map only when it is kept', async () => {
-    await countAlong(song, mambo);
+    await countAlong({ ...song, oneStatus: 'sure' }, mambo);
     await wait(800);
     controls.recountFrom(performance.now());
     expect(session().position).toMatchObject({
@@ -108,7 +108,10 @@ describe('a song in the app', () => {
     });
     expect(ownSongById(song.id).firstBeatMs).toBe(1000);
     controls.keepRecount(withOneThroughout);
-    expect(ownSongById(song.id).firstBeatMs).toBe(2000);
+    expect(ownSongById(song.id)).toMatchObject({
+      firstBeatMs: 2000,
+      oneStatus: 'unchecked',
+    });
     expect(session().resyncedAtMs).toBeNull();
   });
 
