@@ -47,6 +47,12 @@ const verdictOn = ({ sureOf }, question) => {
   return sureOf.beat ? 'unsureOfOne' : 'unsureOfBeat';
 };
 
+const heardStatusOf = (hearing, beatMap, endMs) => {
+  if (agreesWith(hearing, beatMap, endMs)) return hearing.oneStatus;
+  const differs = questionAbout(hearing, beatMap, endMs)?.kind === 'differs';
+  return differs ? 'disputed' : 'unsure';
+};
+
 // How far the 1 can be trusted. `ownMap` is the count before the question.
 const judgeOne = (song, draft, hearing, { beatMap, ownMap }) => {
   const saved = savedStatusOf(song, draft);
@@ -55,10 +61,9 @@ const judgeOne = (song, draft, hearing, { beatMap, ownMap }) => {
     const verdict = isSettled ? saved : 'unheard';
     return { oneStatus: saved, verdict, question: null };
   }
-  const agrees = agreesWith(hearing, beatMap, song.durationMs);
   const question = questionAbout(hearing, ownMap, song.durationMs);
   return {
-    oneStatus: agrees ? hearing.oneStatus : 'unsure',
+    oneStatus: heardStatusOf(hearing, beatMap, song.durationMs),
     verdict: verdictOn(hearing, question),
     question,
   };

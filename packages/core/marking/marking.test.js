@@ -83,7 +83,7 @@ test('taps that fit nothing in the sound still rule, and a sure proposal is offe
   const draft = markOne(TAPPED, 5000);
   for (const [heard, oneStatus, verdict] of [
     [UNSURE, 'unchecked', 'unheard'],
-    [SURE, 'unsure', 'differs'],
+    [SURE, 'disputed', 'differs'],
   ]) {
     const proposal = { ...heard, beatMap: steadyBeatMap(170, 0) };
     const analysis = { proposal, followed: null };
@@ -100,17 +100,18 @@ test('where 1 and 5 are in doubt, both are offered at the telling place', () => 
   const swapped = chooseOther(chooseOther(draft, question), question);
   assert.equal(countAt(save(swapped), 33_000), 5);
   assert.deepEqual(namesOf(save(swapped)), ['intro', 'coro']);
+  assert.equal(save(swapped).oneStatus, 'unsure');
   assert.deepEqual(chooseOwn(swapped), draft);
   assert.equal(markingOf(NEW_SONG, draftFromProposal(SURE)).question, null);
 });
 
-test('a 1 pressed on the 8 is questioned, and saved as unsure if the dancer keeps it', () => {
+test('a 1 pressed on the 8 is questioned, and saved as disputed if the dancer keeps it', () => {
   const followed = { ...UNSURE, beatMap: steadyBeatMap(120, 500), rival: SURE };
   const draft = markOne(TAPPED, 4500);
   const { question, blocker } = markingOf(NEW_SONG, draft, { followed });
   assert.deepEqual([question.kind, blocker], ['differs', null]);
   const kept = save(draft, { followed });
-  assert.deepEqual([countAt(kept, 4500), kept.oneStatus], [1, 'unsure']);
+  assert.deepEqual([countAt(kept, 4500), kept.oneStatus], [1, 'disputed']);
 
   const other = chooseOther(draft, question);
   const taken = save(other, { followed });
@@ -131,7 +132,7 @@ test('a saved 1 that nothing had checked becomes sure only if the sound agrees',
     return save(draftOf(song), { proposal: SURE }, song).oneStatus;
   };
   assert.equal(statusOf(SURE.beatMap), 'sure');
-  assert.equal(statusOf(steadyBeatMap(120, 1250)), 'unsure');
+  assert.equal(statusOf(steadyBeatMap(120, 1250)), 'disputed');
 });
 
 test('a confirmed 1 is not questioned again, and stays confirmed until it is moved', () => {
@@ -141,7 +142,7 @@ test('a confirmed 1 is not questioned again, and stays confirmed until it is mov
   const statusAfter = (repair) =>
     save(addRepair(draftOf(song), repair), analysis, song).oneStatus;
   assert.equal(statusAfter({ kind: 'shift', by: 10 }), 'confirmed');
-  assert.equal(statusAfter({ kind: 'swap' }), 'unsure');
+  assert.equal(statusAfter({ kind: 'swap' }), 'disputed');
   const withdrawn = { ...draftOf(song), isConfirmed: false };
   assert.equal(save(withdrawn, {}, song).oneStatus, 'unchecked');
 });

@@ -48,8 +48,9 @@ export const MapSchema = v.object({
   beatMap: v.nullish(BeatMapSchema, null),
   sections: v.optional(v.array(SectionSchema), () => []),
   // Who vouches for the 1: a person who heard the count, or the sound alone.
+  // It is disputed where the sound clearly has its 1 on another beat.
   oneStatus: v.optional(
-    v.picklist(['confirmed', 'sure', 'unsure', 'unchecked']),
+    v.picklist(['confirmed', 'sure', 'unsure', 'disputed', 'unchecked']),
     'unchecked',
   ),
   // The stretches that are still worth a listen.

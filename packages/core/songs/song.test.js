@@ -46,7 +46,7 @@ test('a count is trusted between its doubts, once its 1 is vouched for', () => {
     { startMs: 4000, endMs: 30_000 },
     { startMs: 40_000, endMs: 60_000 },
   ]);
-  for (const oneStatus of ['unsure', 'unchecked']) {
+  for (const oneStatus of ['unsure', 'disputed', 'unchecked']) {
     assert.deepEqual(trustedSpans(mapped({ oneStatus })), []);
   }
 });

@@ -16,6 +16,7 @@ const BADGES = {
   confirmed: { icon: Check, tone: 'good', tint: 'goodTint' },
   sure: { icon: AudioLines },
   unsure: { icon: Ear, tone: 'warning', tint: 'warningTint' },
+  disputed: { icon: Ear, tone: 'warning', tint: 'warningTint' },
   unchecked: { icon: Ear, tone: 'note', tint: 'strip' },
 };
 
