@@ -6,6 +6,7 @@ import { useTheme } from '../hooks/useTheme';
 import { useLocale } from '../hooks/useTranslator';
 import { dropQuestion } from '../stores/dialogs';
 import { useProfile } from '../stores/profile';
+import { dropRetryOffer } from '../stores/sharing/sheets';
 import { navigationRef } from './incoming';
 import { DIALOGS, FIRST_RUN, PAGES } from './rootRoutes';
 import { linksOf, screensOf, Stack, useStackOptions } from './routes';
@@ -47,7 +48,10 @@ export const RootNavigator = ({ startsAtHome, onReady }) => {
       // `Screen` names the page: an option would render every navigator again.
       documentTitle={{ enabled: false }}
       // A question belongs to the screen that asked it.
-      onStateChange={dropQuestion}
+      onStateChange={() => {
+        dropQuestion();
+        dropRetryOffer();
+      }}
       onReady={onReady}>
       <Stack.Navigator screenOptions={pageOptions}>
         {screensOf(isOnboarded ? PAGES : FIRST_RUN)}

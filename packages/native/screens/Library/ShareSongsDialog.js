@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { searchSongs } from '@unocho/core/songs';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
@@ -21,6 +20,7 @@ import { showLibrary } from '../../stores/sharing/importMaps';
 import { shareMaps } from '../../stores/sharing/shareMaps';
 import { useSongs } from '../../stores/songs';
 import { LibraryFilters } from './LibraryFilters';
+import { RowList } from './RowList';
 
 const useStyles = themedStyles(({ colors }) => ({
   hint: { paddingHorizontal: MARGIN, paddingBottom: GAP },
@@ -97,12 +97,10 @@ export const ShareSongsDialog = ({ navigation }) => {
           onDance={setDance}
         />
       )}
-      <FlashList
+      <RowList
         data={searchSongs(mapped, { query, dance })}
         renderItem={rowOf}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           mapped.length > 0 && (
             <AppText variant="note" tone="note" style={styles.hint}>

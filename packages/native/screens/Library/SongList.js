@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useState } from 'react';
 import { afterPaint } from '../../device/afterPaint';
 import { kindOf, LibraryItem } from './LibraryItem';
+import { RowList } from './RowList';
 
 const LIST = {
   renderItem: ({ item }) => <LibraryItem item={item} />,
@@ -10,8 +10,6 @@ const LIST = {
   getItemType: kindOf,
   // A keystroke redraws the rows beyond the screen's edge too.
   drawDistance: 150,
-  maintainVisibleContentPosition: { disabled: true },
-  keyboardShouldPersistTaps: 'handled',
 };
 
 // So that neither a save elsewhere nor the way back here waits for the rows.
@@ -33,5 +31,5 @@ const useHeldWhileCovered = (items) => {
 };
 
 export const SongList = memo(({ ref, items }) => (
-  <FlashList ref={ref} data={useHeldWhileCovered(items)} {...LIST} />
+  <RowList ref={ref} data={useHeldWhileCovered(items)} {...LIST} />
 ));

@@ -15,6 +15,10 @@ export const t = (...words) =>
 
 const closeSheet = () => useSharingSheet.getState().sheet?.answer(null);
 
+/** An offer to choose another file belongs to the screen that opened the picker. */
+export const dropRetryOffer = () =>
+  useSharingSheet.getState().sheet?.canRetry && closeSheet();
+
 /** Shows a sheet, and resolves to its answer, or to null if it is closed. */
 export const ask = (sheet) =>
   new Promise((resolve) => {
