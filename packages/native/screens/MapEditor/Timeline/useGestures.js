@@ -66,7 +66,8 @@ export const useGestures = (viewport, scroller, onTap) => {
           eightPx: viewport.getState().eightPx,
         };
       })
-      .onStart(hold)
+      // Passed by name, Babel makes these two worklets, which `scheduleOnRN` refuses.
+      .onStart(() => hold())
       .onUpdate(
         withNewest(({ scale }) =>
           viewport.zoomBy(
@@ -75,7 +76,7 @@ export const useGestures = (viewport, scroller, onTap) => {
           ),
         ),
       )
-      .onEnd(letGo);
+      .onEnd(() => letGo());
 
     const tap = Gesture.Tap()
       .runOnJS(true)
