@@ -1,5 +1,6 @@
 import { timeOfEight } from '@unocho/core/beats';
-import { isOwnSong } from '@unocho/core/songs';
+import { withNewBeats } from '@unocho/core/marking';
+import { haveSameMap, isOwnSong } from '@unocho/core/songs';
 import { shallow } from 'zustand/shallow';
 import { mayAutoplay } from '../../device/playerTraits';
 import { createLinkPlayer } from '../../playback/linkPlayer';
@@ -17,15 +18,24 @@ export const closeCountAlong = () => getState().player?.release();
 
 // The song was edited, or given its audio again, while it was being counted.
 const adopt = (song) => {
-  const { savedSong, player, via, playback } = getState();
+  const { savedSong, resyncedAtMs, player, via, playback } = getState();
   if (shallow(song, savedSong)) return;
   if (!song?.beatMap) return closeCountAlong();
-  setState({ song, savedSong: song, resyncedAtMs: null });
+  if (resyncedAtMs !== null && haveSameMap(song, savedSong)) {
+    const { beatMap } = getState().song;
+    setState({ song: withNewBeats(song, beatMap), savedSong: song });
+  } else setState({ song, savedSong: song, resyncedAtMs: null });
   if (via === 'app' && song.fileUri !== savedSong.fileUri)
     player.load(
       { song },
       { plays: playback.status === 'failed' && mayAutoplay() },
     );
+};
+
+// Not always the song that the session began with, since it goes on to others.
+const followStoredSong = () => {
+  const { savedSong } = getState();
+  if (isOwnSong(savedSong)) adopt(ownSongById(savedSong.id));
 };
 
 const startSession = (song, via) => {
@@ -40,7 +50,7 @@ const startSession = (song, via) => {
 
   const stops = [
     runCount(),
-    useSongs.subscribe(() => isOwnSong(song) && adopt(ownSongById(song.id))),
+    useSongs.subscribe(followStoredSong),
     player.subscribe((playback) => {
       if (playback.status !== 'empty') return setState({ playback });
       stops.forEach((stop) => stop());

@@ -115,6 +115,21 @@ describe('a song in the app', () => {
     expect(session().resyncedAtMs).toBeNull();
   });
 
+  test('a re-sync outlasts a signature that is saved in the background', async () => {
+    saveSong(song);
+    await countAlong(ownSongById(song.id), mambo);
+    await wait(800);
+    controls.recountFrom(performance.now());
+    const signature = { startMs: 0, endMs: 93, rises: 'A' };
+    saveSong({ ...song, title: 'Otra', signature });
+    expect(session().song).toMatchObject({ title: 'Otra', firstBeatMs: 2000 });
+    controls.keepRecount(withOneThroughout);
+    expect(ownSongById(song.id)).toMatchObject({
+      title: 'Otra',
+      firstBeatMs: 2000,
+    });
+  });
+
   test('a kept re-sync is one tap, so nothing vouches for its 1', async () => {
     await countAlong({ ...song, oneStatus: 'sure' }, mambo);
     await wait(800);

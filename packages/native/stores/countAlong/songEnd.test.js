@@ -13,7 +13,7 @@ import { fakeAudio } from '../../testing/fakeAudio';
 import { lockPhone } from '../../testing/phone';
 import { usePractice } from '../practice';
 import { updateProfile } from '../profile';
-import { saveSong, useSongs } from '../songs';
+import { dropSong, saveSong, useSongs } from '../songs';
 import { nudge, setLoop } from './controls';
 import { joinAt } from './join';
 import { placeOf } from './place';
@@ -101,6 +101,17 @@ describe('with Keep playing', () => {
     lockPhone();
     await wait(13_000);
     expect(playing()).toBe('tres');
+  });
+
+  test('the count follows the edits of the song that it has gone on to', async () => {
+    lockPhone();
+    await wait(13_000);
+    saveSong({ ...first, title: 'Uno' });
+    expect(playing()).toBe('dos');
+    saveSong(bachata('dos', { title: 'Dos' }));
+    expect(session().savedSong.title).toBe('Dos');
+    dropSong(first.id);
+    expect(playing()).toBe('dos');
   });
 
   test.each([
