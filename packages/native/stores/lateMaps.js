@@ -21,7 +21,7 @@ export const moveLateMaps = async () => {
   const isLate = ({ id, firstBeatMs }) => lateMaps[id] === firstBeatMs;
   const leadsMs = new Map();
   for (const { id, fileUri } of songs.filter(isLate)) {
-    const bytes = await documents.readBytes(fileUri);
+    const bytes = fileUri && (await documents.readBytes(fileUri));
     if (bytes) leadsMs.set(id, Math.round(readMp3(bytes)?.leadMs ?? 0));
   }
   if (!leadsMs.size) return;

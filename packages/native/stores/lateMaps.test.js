@@ -4,6 +4,7 @@ import { clickMp3 } from '../../../test/support/mp3';
 import { fileSong } from '../../../test/support/songs';
 import { documents } from '../device/files';
 import { moveLateMaps } from './lateMaps';
+import { replaceWithLink } from './ownSongs';
 import { loadStore } from './savedStore';
 import { ownSongById, saveSong, useSongs } from './songs';
 
@@ -27,10 +28,14 @@ const firstBeatsAtLaunch = async () => {
   return IDS.map((id) => ownSongById(id).firstBeatMs);
 };
 
-test('a version 1 map of an mp3 moves once, by the lead of its file', async () => {
+beforeEach(async () => {
   const state = { songs: IDS.map(songOf) };
   const saved = JSON.stringify({ sequence: 1, version: 1, state });
+  await documents.clear();
   await documents.write('songs.a.json', saved);
+});
+
+test('a version 1 map of an mp3 moves once, by the lead of its file', async () => {
   await storeMp3('bare');
   for (const id of ['lame', 'long']) await storeMp3(id, LAME);
   expect(await firstBeatsAtLaunch()).toEqual([1000, 1051, 1051, 1051, 1051]);
@@ -38,4 +43,11 @@ test('a version 1 map of an mp3 moves once, by the lead of its file', async () =
   for (const id of ['missing', 'remade']) await storeMp3(id, LAME);
   await saveSong(withBeatMap(ownSongById('remade'), steadyBeatMap(120, 990)));
   expect(await firstBeatsAtLaunch()).toEqual([1000, 1051, 1000, 990, 1051]);
+});
+
+test('a song that became a link while it waited holds up no other', async () => {
+  await firstBeatsAtLaunch();
+  await replaceWithLink('lame', 'https://youtu.be/abcdefghijk');
+  await storeMp3('missing', LAME);
+  expect(await firstBeatsAtLaunch()).toEqual([1051, 1051, 1000, 1051, 1051]);
 });
