@@ -16,6 +16,8 @@ const DOUBLE_TAP_MS = 700;
 const USUAL_GAP_MS = 400;
 // An eight at 80 BPM. Taps further apart are no rhythm.
 const SLOWEST_GAP_MS = 6000;
+// Wide, as a slider only learns of a tap when the finger lifts.
+const IN_RHYTHM_WITHIN_MS = 200;
 
 /**
  * How long a finger may go on after a tap. `gapMs` is the time since its
@@ -27,6 +29,11 @@ export const tappingMs = ({ isTimed, gapMs = 0 }) => {
   return DOUBLE_TAP_MS + 1.25 * paceMs;
 };
 
+const keepsRhythm = ({ isTimed, atMs, gapMs }, tap) =>
+  isTimed &&
+  gapMs > 0 &&
+  Math.abs(tap.atMs - atMs - gapMs) < IN_RHYTHM_WITHIN_MS;
+
 /** Makes a function that is given every tap, and tells whether it was meant. */
 export const createTapFilter = () => {
   let last = null;
@@ -34,12 +41,13 @@ export const createTapFilter = () => {
     const isRepeat =
       tap.control === last?.control && tap.purpose === last.purpose;
     const isStray =
+      last &&
       !isRepeat &&
-      tap.atMs < last?.untilMs &&
+      tap.atMs < last.atMs + tappingMs(last) &&
       Math.hypot(tap.x - last.x, tap.y - last.y) < SAME_PLACE_POINTS;
-    if (isStray) return false;
-    const gapMs = isRepeat ? tap.atMs - last.atMs : 0;
-    last = { ...tap, untilMs: tap.atMs + tappingMs({ ...tap, gapMs }) };
-    return true;
+    if (!isStray) last = { ...tap, gapMs: isRepeat ? tap.atMs - last.atMs : 0 };
+    // A finger that goes on keeping time has not noticed that its pad is gone.
+    else if (keepsRhythm(last, tap)) last = { ...last, atMs: tap.atMs };
+    return !isStray;
   };
 };
