@@ -40,14 +40,18 @@ export const createTapFilter = () => {
   return (tap) => {
     const isRepeat =
       tap.control === last?.control && tap.purpose === last.purpose;
-    const isStray =
+    const isUnderFinger =
       last &&
       !isRepeat &&
-      tap.atMs < last.atMs + tappingMs(last) &&
       Math.hypot(tap.x - last.x, tap.y - last.y) < SAME_PLACE_POINTS;
-    if (!isStray) last = { ...tap, gapMs: isRepeat ? tap.atMs - last.atMs : 0 };
     // A finger that goes on keeping time has not noticed that its pad is gone.
-    else if (keepsRhythm(last, tap)) last = { ...last, atMs: tap.atMs };
-    return !isStray;
+    if (isUnderFinger && keepsRhythm(last, tap)) {
+      last = { ...last, atMs: tap.atMs };
+      return false;
+    }
+    if (isUnderFinger && tap.atMs < last.untilMs) return false;
+    const gapMs = isRepeat ? tap.atMs - last.atMs : 0;
+    last = { ...tap, gapMs, untilMs: tap.atMs + tappingMs({ ...tap, gapMs }) };
+    return true;
   };
 };
