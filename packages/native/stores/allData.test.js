@@ -21,12 +21,17 @@ const MIGRATED = {
   }),
 };
 
-test.each(STORES)(
-  'every field that version 1 stored in %s opens',
-  async (name) => {
+const AT_VERSION_2 = ['labPresets', 'profile', 'sessions', 'songs', 'trainer'];
+
+test.each([
+  ...STORES.map((name) => [1, name, MIGRATED[name]]),
+  ...AT_VERSION_2.map((name) => [2, name, undefined]),
+])(
+  'every field that version %i stored in %s opens',
+  async (version, name, migrated) => {
     const { testPath } = expect.getState();
     const files = storedFilesIn(
-      join(testPath, '../../../../test/fixtures/stored-v1'),
+      join(testPath, `../../../../test/fixtures/stored-v${version}`),
     );
     for (const file of Object.entries(files)) await documents.write(...file);
     const stored = await newestStateOf(name);
@@ -35,6 +40,6 @@ test.each(STORES)(
     const store = SAVED_STORES.find(
       ({ persist }) => persist.getOptions().name === name,
     );
-    expect(store.getState()).toMatchObject(MIGRATED[name]?.(stored) ?? stored);
+    expect(store.getState()).toMatchObject(migrated?.(stored) ?? stored);
   },
 );
