@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import {
   useAnimatedReaction,
   useDerivedValue,
@@ -44,9 +44,15 @@ export const FollowedPlayhead = ({
     useShallow((state) => boxOf(state, state)),
   );
   const heardMs = useAnimatedTime(player.heardAt, isPlaying);
+  const pixels = PixelRatio.get();
+  // In whole pixels, so that most frames have nothing to draw.
   const share = useDerivedValue(() => {
-    const { startMs, endMs } = view.get();
-    return (heardMs.get() - startMs) / (endMs - startMs);
+    const { startMs, endMs, pxPerMs } = view.get();
+    const perMs = pxPerMs * pixels;
+    return (
+      Math.round((heardMs.get() - startMs) * perMs) /
+      ((endMs - startMs) * perMs)
+    );
   });
 
   useLayoutEffect(() => reveal(player.heardAt()), [reveal, player, jumpCount]);
