@@ -22,11 +22,14 @@ export const createSong = (fields) => ({
   ...fields,
 });
 
-/** The song with new beats. Its signature was of the audio under the old ones. */
+// A signature is of the audio under the old beats. A song with a file is signed again.
+const keepsSignature = (song, { anchors }) =>
+  song.signature && !song.fileUri && areAlike(song.beatMap?.anchors, anchors);
+
 export const withBeatMap = (song, beatMap) => ({
   ...song,
   beatMap,
-  signature: null,
+  signature: keepsSignature(song, beatMap) ? song.signature : null,
   bpm: beatMap.bpm,
   firstBeatMs: Math.round(timeOfBeat(beatMap, 0)),
 });

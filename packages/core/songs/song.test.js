@@ -6,6 +6,7 @@ import {
   haveSameMap,
   mapOf,
   trustedSpans,
+  withBeatMap,
   withMap,
 } from './index.js';
 
@@ -49,4 +50,11 @@ test('a count is trusted between its doubts, once its 1 is vouched for', () => {
   for (const oneStatus of ['unsure', 'disputed', 'unchecked']) {
     assert.deepEqual(trustedSpans(mapped({ oneStatus })), []);
   }
+});
+
+test('a song with no audio keeps its signature until its beats move', () => {
+  const signature = { startMs: 0, endMs: 93, rises: 'A' };
+  const song = mapped({ signature });
+  assert.equal(withBeatMap(song, steadyBeatMap(120, 500)).signature, signature);
+  assert.equal(withBeatMap(song, steadyBeatMap(120, 900)).signature, null);
 });

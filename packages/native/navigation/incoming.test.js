@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { writeSharedMaps } from '@unocho/core/sharing';
 import { Linking } from 'react-native';
 import { clicksFor, fileSong, linkSong } from '../../../test/support/songs';
+import { openCheck } from '../stores/sharing/changeSource';
 import { useSongs } from '../stores/songs';
 import { appFiles } from '../testing/fakeFileSystem';
 import { openWithApp, shareToApp } from '../testing/fakeSharing';
 import { launch, press, relaunch, wait } from '../testing/launch';
+import { navigationRef } from './incoming';
 
 const [bytes] = Object.values(clicksFor(fileSong({ durationMs: 2000 })));
 const AUDIO = { name: 'Canción 7.wav', bytes };
@@ -53,4 +55,17 @@ test('a file that is neither is refused by name', async () => {
   expect(screen.getByText(/“notes.pdf”/)).toBeOnTheScreen();
   expect(songs()).toEqual([]);
   expect(appFiles().join()).not.toContain('songs/');
+});
+
+test("another song's Check opens above a Beat Marker, not in its place", async () => {
+  await launch({ songs: [linkSong({ id: 'a' }), linkSong({ id: 'b' })] });
+  for (const id of ['a', 'b']) {
+    act(() => openCheck(navigationRef, id));
+    await wait(1000);
+  }
+  const { routes } = navigationRef.getRootState();
+  expect(routes.slice(1).map(({ params }) => params.songId)).toEqual([
+    'a',
+    'b',
+  ]);
 });

@@ -23,7 +23,12 @@ export const PAGES = {
   Lesson: { path: 'lessons/:lessonId', screen: () => LessonScreen },
   AddSong: { path: 'add', screen: () => AddSongScreen },
   SongDetail: { path: 'songs/:songId', screen: () => SongDetailScreen },
-  BeatMarker: { path: 'songs/:songId/beats', screen: () => BeatMarkerScreen },
+  BeatMarker: {
+    path: 'songs/:songId/beats',
+    // A share can lead to another song's Check, which must not replace this draft.
+    getId: ({ params }) => params.songId,
+    screen: () => BeatMarkerScreen,
+  },
   Opening: { path: 'songs/:songId/opening', screen: () => OpeningScreen },
   MapEditor: { path: 'songs/:songId/map', screen: () => MapEditorScreen },
   CountAlong: {

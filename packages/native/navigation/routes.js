@@ -33,13 +33,19 @@ export const Stack = createStackNavigator();
 const framed = ({ children }) => <RouteFrame>{children}</RouteFrame>;
 
 export const screensOf = (routes, { Screen } = Stack) =>
-  Object.entries(routes).map(([name, { screen }]) => (
-    <Screen key={name} name={name} getComponent={screen} layout={framed} />
+  Object.entries(routes).map(([name, { screen, getId }]) => (
+    <Screen
+      key={name}
+      name={name}
+      getComponent={screen}
+      getId={getId}
+      layout={framed}
+    />
   ));
 
 export const linksOf = (routes) =>
   Object.fromEntries(
-    Object.entries(routes).map(([name, { screen, icon, ...link }]) => [
+    Object.entries(routes).map(([name, { screen, getId, icon, ...link }]) => [
       name,
       link,
     ]),
