@@ -29,10 +29,12 @@ export const tappingMs = ({ isTimed, gapMs = 0 }) => {
   return DOUBLE_TAP_MS + 1.25 * paceMs;
 };
 
-const keepsRhythm = ({ isTimed, atMs, gapMs }, tap) =>
+// After a single tap on a pad, the first one that follows sets the rhythm.
+const keepsRhythm = ({ isTimed, atMs, gapMs, untilMs }, tap) =>
   isTimed &&
-  gapMs > 0 &&
-  Math.abs(tap.atMs - atMs - gapMs) < IN_RHYTHM_WITHIN_MS;
+  (gapMs
+    ? Math.abs(tap.atMs - atMs - gapMs) < IN_RHYTHM_WITHIN_MS
+    : tap.atMs < untilMs);
 
 /** Makes a function that is given every tap, and tells whether it was meant. */
 export const createTapFilter = () => {
@@ -46,7 +48,8 @@ export const createTapFilter = () => {
       Math.hypot(tap.x - last.x, tap.y - last.y) < SAME_PLACE_POINTS;
     // A finger that goes on keeping time has not noticed that its pad is gone.
     if (isUnderFinger && keepsRhythm(last, tap)) {
-      last = { ...last, atMs: tap.atMs };
+      const gapMs = last.gapMs || tap.atMs - last.atMs;
+      last = { ...last, gapMs, atMs: tap.atMs };
       return false;
     }
     if (isUnderFinger && tap.atMs < last.untilMs) return false;

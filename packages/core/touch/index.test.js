@@ -59,10 +59,9 @@ test('after a pad, the next taps of its rhythm are ignored, however slow', () =>
 
 test('a finger that keeps time after its pad has gone is ignored until it rests', () => {
   const onwards = [750, 1080, 1440, 1760, 2110, 2450, 3800];
-  assert.deepEqual(
-    fired(['pad', 0], ['pad', 340], ...onwards.map((ms) => ['timeline', ms])),
-    [0, 340, 3800],
-  );
+  const strays = onwards.map((ms) => ['timeline', ms]);
+  assert.deepEqual(fired(['pad', 0], ['pad', 340], ...strays), [0, 340, 3800]);
+  assert.deepEqual(fired(['pad', 340], ...strays), [340, 3800]);
 });
 
 test('a single tap on the 1 may be followed by a slow 2', () => {
