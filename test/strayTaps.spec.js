@@ -73,6 +73,11 @@ test("a double tap on a link's Stop does not start the count again", async ({
   await openApp(page, { path: '/songs/son/count', songs: [linkSong()] });
   const pad = button(page, /tap when you hear the 1/);
   await pad.press('Enter');
+  // Nor does a tap where the pad was move the count.
+  const timeline = page.getByRole('slider', { name: 'Place in the song' });
+  await timeline.tap();
+  await page.waitForTimeout(1100);
+  await expect(timeline).toHaveAttribute('aria-valuetext', /^0:/);
   await doubleTap(button(page, 'Stop counting'), pad);
   await expect(pad).toBeVisible();
   await expect(page.getByRole('timer')).toBeHidden();

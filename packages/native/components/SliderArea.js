@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
  */
 export const SliderArea = ({
   dragged,
+  isDragOnly,
   onDrag,
   onChoose,
   style,
@@ -40,7 +41,8 @@ export const SliderArea = ({
     afterPaint().then(() => dragged?.set(null));
   });
   const tap = useSteadyHandler((share, x, y) => {
-    if (isMeant({ x, y, atMs: performance.now() })) onChoose(share);
+    if (!isDragOnly && isMeant({ x, y, atMs: performance.now() }))
+      onChoose(share);
   });
   const gesture = useMemo(() => {
     const shareAt = ({ x }) => {

@@ -25,6 +25,7 @@ export const SeekArea = ({
   label,
   timeAt,
   isPlaying,
+  isDragOnly,
   fromMs = 0,
   toMs,
   onDrag,
@@ -59,6 +60,7 @@ export const SeekArea = ({
       now={Math.floor(clamp(secondMs, fromMs, toMs) / 1000)}
       text={formatTime(secondMs)}
       dragged={dragged}
+      isDragOnly={isDragOnly}
       onStep={onStep}
       onDrag={(part) => onDrag?.(msOf(part))}
       onChoose={(part) => onSeek(msOf(part))}

@@ -53,7 +53,8 @@ export const LinkControls = () => {
 
   return (
     <>
-      <Timeline caption={useSongFacts(song).tempo} onSeek={moveTo} />
+      {/* It can lie where the pad was, and a dancer may tap the next 1 too. */}
+      <Timeline isDragOnly caption={useSongFacts(song).tempo} onSeek={moveTo} />
       {isCountedIn && (
         <AppText variant="note" tone="note" isCentred>
           {t('link.countIn.mayBeOut')}

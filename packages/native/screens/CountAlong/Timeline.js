@@ -58,7 +58,7 @@ const LoopFrame = ({ lengthMs }) => {
  * The song's sections with a playhead. A press or a drag calls `onSeek(ms)`,
  * and so do arrow keys and screen readers, an eight at a time.
  */
-export const Timeline = ({ caption, onSeek }) => {
+export const Timeline = ({ caption, isDragOnly, onSeek }) => {
   const t = useTranslator();
   const song = useCountAlong((session) => session.song);
   const { status } = useCountAlong((session) => session.playback);
@@ -93,6 +93,7 @@ export const Timeline = ({ caption, onSeek }) => {
       label={t('count.place')}
       timeAt={mapTimeNow}
       isPlaying={status === 'playing'}
+      isDragOnly={isDragOnly}
       toMs={lengthMs}
       onDrag={setDraggedMs}
       onSeek={onSeek}
