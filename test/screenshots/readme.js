@@ -4,7 +4,7 @@ import { SCENES, stageFor } from '../scenes/index.js';
 
 const STATE_OF_SCENE = {
   tabs: 'home',
-  'marking a file': 'marker-check',
+  'hearing a file': 'marker-check',
   editor: 'editor',
   'count along': 'count',
 };
