@@ -122,7 +122,7 @@ test('unsaved work outlasts Back and a full disk', async ({ page }) => {
 
   await fillDisk(page, /songs/);
   await button(page, 'Save map').click();
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText([/^The map /]);
   await fillDisk(page, null);
   expect(await saveMap(page)).toBe('intro 0-4');
 });

@@ -20,7 +20,7 @@ const Part = memo(({ share, height }) => {
   return (
     <Progress
       aria-hidden
-      tabIndex={-1}
+      tabIndex={null}
       value={100 * share}
       style={{ height, backgroundColor: colors.line }}>
       <ProgressFilledTrack style={{ backgroundColor: colors.accent }} />

@@ -1,4 +1,4 @@
-import { mergeStates, openSavedFile } from '@unocho/core/storage';
+import { areAlike, mergeStates, openSavedFile } from '@unocho/core/storage';
 import { logError } from '../device/errorLog';
 import { documents } from '../device/files';
 import { withLock } from '../device/lock';
@@ -39,8 +39,10 @@ export const fileStorage = ({ initial, rehydrate, isPaused, ...format }) => {
       if (unsaved) await saveChanges();
     } catch (cause) {
       logError(new Error(`Could not save the ${name} store`, { cause }));
-      noteSave(name, false);
-      return false;
+      // A change that has been taken back leaves nothing to save.
+      if (areAlike(unsaved, saved)) unsaved = null;
+      noteSave(name, !unsaved);
+      return !unsaved;
     }
     noteSave(name, true);
     return !isPaused();

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { readErrorLog } from '../device/errorLog';
 import { disk } from '../testing/fakeFileSystem';
 import { createSavedStore, loadStore, saveAgain } from './savedStore';
+import { useStorageHealth } from './storageHealth';
 
 // Tabs whose messages to each other never arrive in time.
 jest.mock('../device/otherTabs', () => ({
@@ -41,4 +42,13 @@ test('a save that fails keeps its change, and its cause in the log', async () =>
   disk.roomBytes = Infinity;
   saveAgain();
   expect((await openTab()).ids()).toEqual(['a']);
+});
+
+test('a failed change that is taken back is no longer unsaved', async () => {
+  const tab = await openTab();
+  disk.roomBytes = 0;
+  await tab.add('a');
+  expect(useStorageHealth.getState().unsaved).toEqual(['notes']);
+  await tab.dropFirst();
+  expect(useStorageHealth.getState().unsaved).toEqual([]);
 });
