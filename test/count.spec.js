@@ -47,19 +47,21 @@ const pauseAtEight = async (page, eight) => {
     await timeline(page).press('ArrowRight');
 };
 
-test('check 5: at count 2, a section named "presión" at 4–6 is next in 16 counts', async ({
-  page,
-}) => {
-  await countAlong(page, fileSong({ sections }));
-  await page.waitForFunction(() =>
-    document.body.textContent.includes('next: presión in 16 counts'),
-  );
-  expect((await audiblePlayers(page))[0].positionMs).toBeGreaterThan(8450);
+test(
+  'check 5: at count 2, a section named "presión" at 4–6 is next in 16 counts',
+  { tag: '@realtime' },
+  async ({ page }) => {
+    await countAlong(page, fileSong({ sections }));
+    await page.waitForFunction(() =>
+      document.body.textContent.includes('next: presión in 16 counts'),
+    );
+    expect((await audiblePlayers(page))[0].positionMs).toBeGreaterThan(8450);
 
-  await pauseAtEight(page, 2);
-  await expect(text(page, 'next: presión in 16 counts')).toBeVisible();
-  await expect(count(page)).toHaveText('1');
-});
+    await pauseAtEight(page, 2);
+    await expect(text(page, 'next: presión in 16 counts')).toBeVisible();
+    await expect(count(page)).toHaveText('1');
+  },
+);
 
 test('it warns of a short phrase an eight ahead, clear of the number on a small phone', async ({
   page,

@@ -42,7 +42,7 @@ test('check 4: sections at 0–4 and 3–8 are highlighted, and block Save', asy
   expect(await saveMap(page)).toBe('intro 0-3, cuerpo 3-8');
 });
 
-test('one listen maps a whole song', async ({ page }) => {
+test('one listen maps a whole song', { tag: '@realtime' }, async ({ page }) => {
   await openEditor(
     page,
     fileSong({ dance: 'bachata', beatMap: SLOW, durationMs: 30_000 }),

@@ -57,45 +57,50 @@ const test = base.extend({
   serviceWorkers: 'allow',
 });
 
-test('from a plain static server, it adds, marks and counts a song with no service', async ({
-  page,
-  baseURL,
-}) => {
-  const unserved = [];
-  page.on('request', (request) => {
-    const url = request.url();
-    if (/^http/.test(url) && !url.startsWith(baseURL)) unserved.push(url);
-  });
-  page.on('response', (response) => {
-    if (response.status() >= 400) unserved.push(response.url());
-  });
-  const audio = makeSong({ durationMs: 60_000 });
-  await watchPlayers(page);
-  await page.goto('/');
-  await button(page, 'Get started').click();
-  await button(page, /^Add a song/).click();
-  await pickWith(button(page, /Choose a file/), {
-    name: 'Son.wav',
-    bytes: encodeWav({ ...audio, channels: [audio.samples] }),
-  });
-  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Son');
-  await button(page, 'Save and mark the beats').click();
-  await markShortWay(page, audio.beats);
-  expect(offCount(await saveBeats(page), audio.beats)).toEqual([]);
-  await button(page, 'Count along').click();
-  const count = page.getByRole('timer', { name: 'Count' });
-  await expect(count).toHaveText(/[1-4]/);
-  await expect(count).toHaveText(/[5-8]/);
+test(
+  'from a plain static server, it adds, marks and counts a song with no service',
+  { tag: '@realtime' },
+  async ({ page, baseURL }) => {
+    const unserved = [];
+    page.on('request', (request) => {
+      const url = request.url();
+      if (/^http/.test(url) && !url.startsWith(baseURL)) unserved.push(url);
+    });
+    page.on('response', (response) => {
+      if (response.status() >= 400) unserved.push(response.url());
+    });
+    const audio = makeSong({ durationMs: 60_000 });
+    await watchPlayers(page);
+    await page.goto('/');
+    await button(page, 'Get started').click();
+    await button(page, /^Add a song/).click();
+    await pickWith(button(page, /Choose a file/), {
+      name: 'Son.wav',
+      bytes: encodeWav({ ...audio, channels: [audio.samples] }),
+    });
+    await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(
+      'Son',
+    );
+    await button(page, 'Save and mark the beats').click();
+    await markShortWay(page, audio.beats);
+    expect(offCount(await saveBeats(page), audio.beats)).toEqual([]);
+    await button(page, 'Count along').click();
+    const count = page.getByRole('timer', { name: 'Count' });
+    await expect(count).toHaveText(/[1-4]/);
+    await expect(count).toHaveText(/[5-8]/);
 
-  await page.goto('/');
-  await openTab(page, 'Library');
-  await expect(text(page, 'The catalogue is out of reach')).toBeVisible();
-  await openTab(page, 'Settings');
-  await expect(text(page, 'No watch with Unocho is paired')).toBeVisible();
-  await button(page, /Premium/).click();
-  await expect(text(page, 'The store is unavailable')).toBeVisible();
-  await expect(page.getByRole('alert')).toBeHidden();
-  const privacy = await page.request.get('/privacy.html');
-  expect(await privacy.text()).toMatch(/collects nothing[^]*no recopila nada/);
-  expect(unserved).toEqual([]);
-});
+    await page.goto('/');
+    await openTab(page, 'Library');
+    await expect(text(page, 'The catalogue is out of reach')).toBeVisible();
+    await openTab(page, 'Settings');
+    await expect(text(page, 'No watch with Unocho is paired')).toBeVisible();
+    await button(page, /Premium/).click();
+    await expect(text(page, 'The store is unavailable')).toBeVisible();
+    await expect(page.getByRole('alert')).toBeHidden();
+    const privacy = await page.request.get('/privacy.html');
+    expect(await privacy.text()).toMatch(
+      /collects nothing[^]*no recopila nada/,
+    );
+    expect(unserved).toEqual([]);
+  },
+);
