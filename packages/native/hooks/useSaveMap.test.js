@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { mapOf } from '@unocho/core/songs';
 import { linkSong } from '../../../test/support/songs';
-import { ownSongById } from '../stores/songs';
+import { loadAllData } from '../stores/allData';
+import { ownSongById, saveSong } from '../stores/songs';
 import { disk } from '../testing/fakeFileSystem';
 import { launch, press } from '../testing/launch';
 
@@ -31,8 +32,10 @@ test.each([
     await press('Discard');
 
     disk.roomBytes = Infinity;
-    await press('Try again');
     expect(screen.queryByText(/could not be saved/)).toBeNull();
+    screen.unmount();
+    expect(await saveSong(linkSong({ id: 'later' }))).toBe(true);
+    await loadAllData();
     expect(mapOf(ownSongById(song.id))).toEqual(mapOf(song));
   },
 );
