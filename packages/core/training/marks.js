@@ -1,4 +1,9 @@
-import { beatAtTime, withoutBounces } from '../beats/index.js';
+import {
+  beatAtTime,
+  beatMsOf,
+  timeOfBeat,
+  withoutBounces,
+} from '../beats/index.js';
 import { gapsOf, mean, standardDeviation } from '../numbers/index.js';
 
 const RIGHT_BEAT_SHARE = 0.25;
@@ -30,7 +35,9 @@ const withDriftMissed = (beatMap, marks) => {
     else if (place - last.place >= SHORTEST_COUNT) {
       last = { place, beat: last.beat + Math.round(place - last.place) };
     }
-    return last.beat === beat ? mark : { ...mark, timing: 'off' };
+    if (last.beat === beat) return mark;
+    const driftMs = mark.ms - timeOfBeat(beatMap, last.beat);
+    return { ...mark, timing: 'off', driftMs };
   });
 };
 
@@ -49,7 +56,8 @@ const withStraysMissed = (marks) => {
 /**
  * The taps that are scored, each with its nearest target. `timing` is 'onTime',
  * 'early' or 'late' on the right beat, and 'off' elsewhere. A tap `isStray` if
- * its target has a nearer one.
+ * its target has a nearer one. One that has drifted onto another count in
+ * silence has `driftMs`, its offset from the beat that the dancer meant.
  */
 export const markTaps = (plan, tapsMs) => {
   const marks = withoutBounces(tapsMs)
@@ -74,11 +82,25 @@ export const tallyOf = ({ targets }, marks, isCounted = () => true) => {
   };
 };
 
+// Past half a beat of drift, taps near the next beat and would seem to improve,
+// or fall after the silence and go untimed. So those beats stay half a beat out.
+const timedOffsetsOf = ({ targets, bpm }, marks) => {
+  const mostMs = beatMsOf(bpm) / 2;
+  const offsetsMs = [];
+  for (const target of targets) {
+    const mark = marks.find((each) => each.target === target && !each.isStray);
+    const trendMs = 2 * offsetsMs.at(-1) - offsetsMs.at(-2);
+    const driftMs = mark ? mark.driftMs : trendMs;
+    if (target.isMuted && Math.ceil(Math.abs(driftMs)) >= mostMs)
+      offsetsMs.push(Math.sign(driftMs) * mostMs);
+    else if (mark) offsetsMs.push(mark.offsetMs);
+  }
+  return offsetsMs;
+};
+
 /** The mean offset and the steadiness of taps, without the stray ones. */
-export const timingFiguresOf = (marks) => {
-  const offsetsMs = marks
-    .filter(({ isStray }) => !isStray)
-    .map(({ offsetMs }) => offsetMs);
+export const timingFiguresOf = (plan, marks) => {
+  const offsetsMs = timedOffsetsOf(plan, marks);
   return {
     meanOffsetMs: mean(offsetsMs),
     // A gap played, less the gap between its targets, is a change of offset.

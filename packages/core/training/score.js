@@ -38,7 +38,7 @@ export const scoreRound = (plan, tapsMs) => {
 
   const { right, total } = tallyOf(plan, marks);
   const accuracy = right / total;
-  const { meanOffsetMs, steadinessMs } = timingFiguresOf(marks);
+  const { meanOffsetMs, steadinessMs } = timingFiguresOf(plan, marks);
   const timing = 100 - Math.abs(meanOffsetMs) / 2 - steadinessMs / 2;
   const verdict = verdictOf(plan, marks);
   return {

@@ -139,26 +139,45 @@ test('silent count tallies the muted bars, and hears a dancer rush them', () => 
   assert.equal(drifting(28).verdict.code, 'draggedSilence');
 });
 
+// Each gap between the silent taps is `gapShare` of a beat.
+const strayInSilence = (bpm, gapShare) => {
+  const plan = planOf('silent', bpm);
+  const beats = [0, 16].flatMap((first) => [
+    ...range(8).map((beat) => first + beat),
+    ...range(8.5 / gapShare).map((tap) => first + 7 + (tap + 1) * gapShare),
+  ]);
+  const { beatMs } = plan.targets[0];
+  return scoreRound(
+    plan,
+    beats.map((beat) => plan.startMs + beat * beatMs),
+  );
+};
+
+const assertNeverRises = (values) =>
+  assert.deepEqual(
+    values,
+    [...values].sort((a, b) => b - a),
+  );
+
 test('the further the tempo strays in silence, the less of it is held', () => {
-  const plan = planOf('silent');
-  const heldWith = (gapShare) => {
-    const beats = [0, 16].flatMap((first) => [
-      ...range(8).map((beat) => first + beat),
-      ...range(8.5 / gapShare).map((tap) => first + 7 + (tap + 1) * gapShare),
-    ]);
-    const taps = beats.map((beat) => plan.startMs + beat * 500);
-    const { right, total } = scoreRound(plan, taps).tallies.silence;
-    return right / total;
-  };
   for (const way of [-1, 1]) {
-    const held = range(36).map((percent) =>
-      heldWith(1 + (way * percent) / 100),
-    );
-    assert.deepEqual(
-      held,
-      [...held].sort((a, b) => b - a),
-    );
+    const held = range(36)
+      .map((percent) => strayInSilence(120, 1 + (way * percent) / 100))
+      .map(({ tallies: { silence } }) => silence.right / silence.total);
+    assertNeverRises(held);
     assert.ok(held[0] === 1 && held[20] < held[6]);
+  }
+});
+
+test('more drift in silence never scores higher', () => {
+  for (const bpm of [70, 120, 180, 220]) {
+    for (const way of [-1, 1]) {
+      const scores = range(351).map(
+        (step) => strayInSilence(bpm, 1 + (way * step) / 1000).score,
+      );
+      assertNeverRises(scores);
+      assert.ok(scores[0] === 100 && scores[200] < 35);
+    }
   }
 });
 

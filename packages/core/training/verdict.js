@@ -95,7 +95,7 @@ const wrongCounts = (marks) => {
 };
 
 const feelOf = (plan, marks) => {
-  const { meanOffsetMs, steadinessMs } = timingFiguresOf(marks);
+  const { meanOffsetMs, steadinessMs } = timingFiguresOf(plan, marks);
   const { right, total } = tallyOf(plan, marks);
   const isSteady = steadinessMs <= STEADY_MS;
   const side = meanOffsetMs < 0 ? 'Early' : 'Late';
