@@ -1,6 +1,6 @@
 import { timeOfBeat, timeOfEight } from '../beats/index.js';
 import { areAlike } from '../storage/index.js';
-import { emptyMap, mapOf } from './map.js';
+import { emptyMap, mapOf, moveMap } from './map.js';
 
 const USUAL_SONG_MS = 5 * 60_000;
 const SAME_EDIT_WITHIN_MS = 500;
@@ -33,6 +33,12 @@ export const withBeatMap = (song, beatMap) => ({
   bpm: beatMap.bpm,
   firstBeatMs: Math.round(timeOfBeat(beatMap, 0)),
 });
+
+/** The song with its beats `leadMs` earlier, and the rest of its map as it is. */
+export const withoutLead = (song, leadMs) => {
+  const from = (startMs) => ({ startMs, endMs: startMs + 1000 });
+  return withBeatMap(song, moveMap(song, from(leadMs), from(0)).beatMap);
+};
 
 export const withSections = (song, sections) => ({
   ...song,

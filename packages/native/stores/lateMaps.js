@@ -1,12 +1,21 @@
-import { readMp3 } from '@unocho/core/audio';
-import { moveMap, withBeatMap } from '@unocho/core/songs';
+import { id3LengthOf, readMp3 } from '@unocho/core/audio';
+import { withoutLead } from '@unocho/core/songs';
 import { documents } from '../device/files';
 import { useSongs } from './songs';
 
-// Only the beats move, since a signature would have been made from today's sound.
-const withoutLead = (song, leadMs) => {
-  const from = (startMs) => ({ startMs, endMs: startMs + 1000 });
-  return withBeatMap(song, moveMap(song, from(leadMs), from(0)).beatMap);
+// The lead is declared in the first frame, which this much holds many times over.
+const PART_BYTES = 32_768;
+
+/** An mp3's lead in whole ms, or null if its file is missing. */
+const readLeadMs = async (path) => {
+  const partFrom = (at) => documents.readPart(path, at, at + PART_BYTES);
+  const tag = path && (await partFrom(0));
+  if (!tag) return null;
+  // Some files have a long run of padding between their tag and their sound.
+  const mp3 =
+    readMp3(await partFrom(id3LengthOf(tag))) ??
+    readMp3(await documents.readBytes(path));
+  return Math.round(mp3?.leadMs ?? 0);
 };
 
 /**
@@ -21,8 +30,8 @@ export const moveLateMaps = async () => {
   const isLate = ({ id, firstBeatMs }) => lateMaps[id] === firstBeatMs;
   const leadsMs = new Map();
   for (const { id, fileUri } of songs.filter(isLate)) {
-    const bytes = fileUri && (await documents.readBytes(fileUri));
-    if (bytes) leadsMs.set(id, Math.round(readMp3(bytes)?.leadMs ?? 0));
+    const leadMs = await readLeadMs(fileUri);
+    if (leadMs !== null) leadsMs.set(id, leadMs);
   }
   if (!leadsMs.size) return;
 

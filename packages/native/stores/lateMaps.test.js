@@ -51,3 +51,13 @@ test('a song that became a link while it waited holds up no other', async () => 
   await storeMp3('missing', LAME);
   expect(await firstBeatsAtLaunch()).toEqual([1051, 1051, 1000, 1051, 1051]);
 });
+
+test('only the start of the sound is read, even behind a large cover', async () => {
+  const tag = Buffer.alloc(10 + 2 ** 21);
+  tag.write('ID3\x04\0\0\x01');
+  const sound = clickMp3({ durationMs: 60_000, ...LAME });
+  await documents.write('songs/lame.mp3', Buffer.concat([tag, sound]));
+  const readWhole = jest.spyOn(documents, 'readBytes');
+  expect((await firstBeatsAtLaunch())[0]).toBe(1000);
+  expect(readWhole).not.toHaveBeenCalled();
+});
