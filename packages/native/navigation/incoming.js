@@ -1,6 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { onIncoming } from '../device/incoming';
 import { openFiles } from '../stores/sharing/openFiles';
+import { inTurn } from '../stores/sharing/sheets';
 
 export const navigationRef = createNavigationContainerRef();
 
@@ -22,7 +23,7 @@ export const receiveShares = () =>
   onIncoming({
     openText: async (link) => {
       await whenPagesOpen();
-      navigationRef.navigate('AddSong', { link });
+      await inTurn(() => navigationRef.navigate('AddSong', { link }));
     },
     openFiles: async (assets) => {
       await whenPagesOpen();

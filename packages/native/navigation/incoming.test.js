@@ -55,6 +55,21 @@ test('a file that is neither is refused by name', async () => {
   expect(screen.getByText(/“notes.pdf”/)).toBeOnTheScreen();
   expect(songs()).toEqual([]);
   expect(appFiles().join()).not.toContain('songs/');
+  await press('Close');
+});
+
+test('a second share waits until the sheet of the first is answered', async () => {
+  await launch({ songs: [linkSong({ sections: [['giro', 0, 2]] })] });
+  shareToApp(MAP);
+  await wait(1000);
+  shareToApp({ name: 'notes.pdf', bytes: Buffer.from('%PDF-1.7 and so on') });
+  await wait(1000);
+  await press(/^Keep both/);
+  await wait(1000);
+  expect(songs()).toHaveLength(2);
+  expect(screen.getByText(/“notes.pdf”/)).toBeOnTheScreen();
+  await press('Close');
+  expect(leftovers()).toEqual([]);
 });
 
 test("another song's Check opens above a Beat Marker, not in its place", async () => {

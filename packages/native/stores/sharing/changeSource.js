@@ -4,7 +4,7 @@ import { formatTime } from '@unocho/core/songs';
 import { closeCountAlong } from '../countAlong/session';
 import { confirm, showMessage } from '../dialogs';
 import { chooseAudio, replaceAudio, replaceWithLink } from '../ownSongs';
-import { ask, explainingFailure, listenToEach, t } from './sheets';
+import { ask, explainingFailure, inTurn, listenToEach, t } from './sheets';
 import { signSongs, soundOfChosen } from './sound';
 
 export const openCheck = (navigation, songId) => {
@@ -64,13 +64,13 @@ export const changeAudio = (song, navigation) =>
   explainingFailure(
     t('songs.audio.failed'),
     () => giveAudio(song, navigation),
-    () => changeAudio(song, navigation),
+    { canRetry: true },
   );
 
 /** Makes a song play from a link, and resolves to whether it did. */
 export const changeLink = async (song, link) => {
   // With a signature, the map can go back onto audio later.
-  const isSigned = Boolean(await signSongs([song]));
+  const isSigned = Boolean(await inTurn(() => signSongs([song])));
   if (isSigned) await replaceWithLink(song.id, link);
   return isSigned;
 };

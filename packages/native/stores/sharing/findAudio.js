@@ -6,7 +6,7 @@ import { pickAssets, withFiles } from '../../device/picker';
 import { AUDIO_TYPES, checkAudio, replaceAudio } from '../ownSongs';
 import { useSongs } from '../songs';
 import { openCheck } from './changeSource';
-import { ask, listenToEach, t } from './sheets';
+import { ask, inTurn, listenToEach, t } from './sheets';
 import { soundOfChosen } from './sound';
 
 export const waitingSongs = () => useSongs.getState().songs.filter(needsAudio);
@@ -48,5 +48,7 @@ export const reportPlaced = async (outcomes, navigation) => {
 /** Asks for many audio files at once, and lets each find its map. */
 export const findAudio = async (navigation) => {
   const assets = await pickAssets({ types: AUDIO_TYPES, multiple: true });
-  await reportPlaced(await withFiles(assets, placeFiles), navigation);
+  await inTurn(async () =>
+    reportPlaced(await withFiles(assets, placeFiles), navigation),
+  );
 };

@@ -90,5 +90,5 @@ export const chooseMaps = (navigation) =>
       const file = await pickFile({ types: '*/*', maxBytes: MAX_SHARED_BYTES });
       if (file) await importMaps(file, navigation);
     },
-    () => chooseMaps(navigation),
+    { canRetry: true },
   );

@@ -13,6 +13,11 @@ export const useSharingSheet = create(() => ({ sheet: null }));
 export const t = (...words) =>
   translatorFor(useProfile.getState().locale)(...words);
 
+let lastTurn = Promise.resolve();
+
+/** There is one sheet, so work that may need it waits for all earlier work. */
+export const inTurn = (work) => (lastTurn = lastTurn.then(work, work));
+
 const closeSheet = () => useSharingSheet.getState().sheet?.answer(null);
 
 /** An offer to choose another file belongs to the screen that opened the picker. */
@@ -22,7 +27,6 @@ export const dropRetryOffer = () =>
 /** Shows a sheet, and resolves to its answer, or to null if it is closed. */
 export const ask = (sheet) =>
   new Promise((resolve) => {
-    closeSheet();
     const answer = (value) => {
       useSharingSheet.setState({ sheet: null });
       resolve(value);
@@ -55,14 +59,16 @@ export const listenToEach = async (items, listen) => {
   }
 };
 
-/** Runs `work`. If it fails, says why under `title`, and offers `chooseAgain`. */
-export const explainingFailure = async (title, work, chooseAgain) => {
-  try {
-    await work();
-  } catch (error) {
-    logError(error);
-    const canRetry = Boolean(chooseAgain);
-    if (await ask({ kind: 'failed', title, error, canRetry }))
-      await chooseAgain();
-  }
+/** Runs `work` in turn. If it fails, says why, and with `canRetry` offers it again. */
+export const explainingFailure = (title, work, { canRetry } = {}) => {
+  const attempt = async () => {
+    try {
+      await work();
+    } catch (error) {
+      logError(error);
+      if (await ask({ kind: 'failed', title, error, canRetry }))
+        await attempt();
+    }
+  };
+  return inTurn(attempt);
 };
