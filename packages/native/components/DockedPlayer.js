@@ -99,6 +99,7 @@ const Dock = () => {
   const open = () =>
     navigation.navigate('CountAlong', {
       songId: song.id,
+      from: 'dock',
       ...(via === 'link' && { via }),
     });
 

@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useCallback, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { HeaderAction } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -53,24 +53,29 @@ const CountAlong = ({ song, route, navigation }) => {
   const Footer = FOOTERS.get(Body);
   useAwake();
 
-  const opening = useRef();
-  opening.current = { song, section: song.sections[route.params.section] };
-  useFocusEffect(
-    useCallback(() => {
-      const { section } = opening.current;
-      openCountAlong(opening.current.song, { via, section });
-      // Coming back to this screen must not jump there a second time.
-      if (section) navigation.setParams({ section: undefined });
-      const stopFollowing = useCountAlong.subscribe((session, before) => {
-        if (session.song && session.song.id !== before.song?.id)
-          navigation.setParams({ songId: session.song.id });
-      });
-      return () => {
-        stopFollowing();
-        leaveCountAlong(song.id);
-      };
-    }, [navigation, song.id, via]),
-  );
+  const hasOpened = useRef(false);
+  const open = useEffectEvent(() => {
+    const { section, from } = route.params;
+    // Coming back to this screen must not jump to the section or play again.
+    const resumes = !hasOpened.current && from !== 'dock';
+    hasOpened.current = true;
+    openCountAlong(song, { via, section: song.sections[section], resumes });
+    if (section !== undefined || from)
+      navigation.setParams({ section: undefined, from: undefined });
+  });
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    open();
+    const stopFollowing = useCountAlong.subscribe((session, before) => {
+      if (session.song && session.song.id !== before.song?.id)
+        navigation.setParams({ songId: session.song.id });
+    });
+    return () => {
+      stopFollowing();
+      leaveCountAlong(song.id);
+    };
+  }, [isFocused, navigation, song.id, via]);
 
   return (
     <ThemeProvider mode="dark">

@@ -35,6 +35,21 @@ test('a file song is counted, docked and closed', async () => {
   expect(fakeAudio.players).toEqual([]);
 });
 
+test('a song paused in the dock opens paused from there, and plays from "Count along"', async () => {
+  const song = fileSong(MAP);
+  await countAlongWith(song, clicksFor(song));
+  await press('Back');
+  await press('Pause');
+  await press(/^Open .*Son del Puerto/);
+  await wait(500);
+  expect(fakeAudio.audible()).toEqual([]);
+
+  await press('Back');
+  await press('Count along');
+  await wait(500);
+  expect(fakeAudio.audible()).toHaveLength(1);
+});
+
 test('it says "1 count", and names nothing after the last section', async () => {
   const song = fileSong(MAP);
   await countAlongWith(song, clicksFor(song));

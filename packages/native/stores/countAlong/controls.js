@@ -11,6 +11,7 @@ import {
 } from '@unocho/core/counting';
 import { withNewBeats, withOneThroughout } from '@unocho/core/marking';
 import { clamp } from '@unocho/core/numbers';
+import { signSong } from '../sharing/sound';
 import { saveSong } from '../songs';
 import { loopSpanOf, mapTimeNow, useCountAlong } from './state';
 
@@ -117,8 +118,9 @@ export const undoRecount = () =>
  * to whether it reached the disk. One tap can be a beat late, so only Check
  * vouches for the new 1.
  */
-export const keepRecount = (withOne) =>
-  saveSong({
-    ...recounted(withOne, getState().resyncedAtMs),
-    oneStatus: 'unchecked',
-  });
+export const keepRecount = async (withOne) => {
+  const song = recounted(withOne, getState().resyncedAtMs);
+  const isSaved = await saveSong({ ...song, oneStatus: 'unchecked' });
+  if (isSaved) signSong(song.id);
+  return isSaved;
+};

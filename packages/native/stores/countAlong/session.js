@@ -21,9 +21,14 @@ const adopt = (song) => {
   const { savedSong, resyncedAtMs, player, via, playback } = getState();
   if (shallow(song, savedSong)) return;
   if (!song?.beatMap) return closeCountAlong();
-  if (resyncedAtMs !== null && haveSameMap(song, savedSong)) {
+  if (haveSameMap(song, savedSong)) {
+    // The beats that are being counted stay, so the voice is not mixed again.
     const { beatMap } = getState().song;
-    setState({ song: withNewBeats(song, beatMap), savedSong: song });
+    const counted =
+      resyncedAtMs === null
+        ? { ...song, beatMap }
+        : withNewBeats(song, beatMap);
+    setState({ song: counted, savedSong: song });
   } else setState({ song, savedSong: song, resyncedAtMs: null });
   if (via === 'app' && song.fileUri !== savedSong.fileUri)
     player.load(
@@ -61,17 +66,18 @@ const startSession = (song, via) => {
 
 /**
  * Counts along with a song, `via` 'app' or 'link', from a section if one is
- * given. A song that is being counted already carries on from where it is.
+ * given. A song that is being counted already carries on from where it is, and
+ * with `resumes` it does so even if it was paused in the dock.
  */
-export const openCountAlong = (song, { via, section }) => {
-  const { savedSong, player, playback } = getState();
+export const openCountAlong = (song, { via, section, resumes }) => {
+  const { savedSong, player, playback, isDocked } = getState();
   const isOpen = savedSong?.id === song.id && via === getState().via;
   if (!isOpen || playback.status === 'failed') startSession(song, via);
   else {
     adopt(song);
     setState({ isDocked: false });
     if (playback.status === 'ended') playAgain();
-    else if (section && via === 'app') player.play();
+    else if (via === 'app' && (section || (resumes && isDocked))) player.play();
   }
   if (!section) return;
   if (via === 'app') return cueLeadIn(section);

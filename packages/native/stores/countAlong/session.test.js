@@ -130,12 +130,16 @@ describe('a song in the app', () => {
     });
   });
 
-  test('a kept re-sync is one tap, so nothing vouches for its 1', async () => {
-    await countAlong({ ...song, oneStatus: 'sure' }, mambo);
+  test('a song whose re-sync is kept is signed again', async () => {
+    await countAlong(song, mambo);
     await wait(800);
     controls.recountFrom(performance.now());
     controls.keepRecount(withOneThroughout);
-    expect(ownSongById(song.id).oneStatus).toBe('unchecked');
+    const { beatMap } = session().song;
+    await wait(3000);
+    expect(ownSongById(song.id).signature).toMatchObject({ startMs: 0 });
+    // Another copy of the same beats would have the voice mixed again.
+    expect(session().song.beatMap).toBe(beatMap);
   });
 
   test('it ends cleanly, with the practice and the song recorded', async () => {
