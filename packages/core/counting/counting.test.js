@@ -98,13 +98,26 @@ test('a loop announces the short phrase that it comes round to, and none that it
 
 test('the next song is of the same dance, and after the last comes the first', () => {
   const songs = ['salsa', 'bachata', 'salsa', 'salsa'].map((dance, id) => ({
+    ...song,
     id,
     dance,
+    fileUri: 'song.mp3',
   }));
   assert.deepEqual(
-    songs.map((each) => songAfter(each, songs)?.id),
+    songs.map((each) => songAfter(each, songs, () => false)?.id),
     [2, undefined, 3, 0],
   );
+});
+
+test('the next song is mapped, unlocked and on the device', () => {
+  const songs = [
+    { id: 'link' },
+    { id: 'remote', download: {} },
+    { id: 'unmapped', fileUri: 'song.mp3', beatMap: null },
+    { id: 'locked', fileUri: 'song.mp3', premium: true },
+    { id: 'bundled', isBundled: true },
+  ].map((each) => ({ ...song, ...each }));
+  assert.equal(songAfter(song, songs, ({ premium }) => premium).id, 'bundled');
 });
 
 test('Previous restarts a section, or from its first eight goes back one', () => {

@@ -6,6 +6,7 @@ import {
   timeOfBeat,
   timeOfEight,
 } from '../beats/index.js';
+import { availabilityOf } from '../catalogue/index.js';
 import { songLengthMs } from '../songs/index.js';
 
 export const NUDGE_STEP_MS = 10;
@@ -58,12 +59,13 @@ export const sectionBefore = ({ sections }, eight) =>
 export const leadInMs = ({ beatMap }, { startCount }) =>
   Math.max(0, timeOfEight(beatMap, startCount - 1));
 
-/** The next of `songs` in the same dance, going round. Null if there is no other. */
-export const songAfter = (song, songs) => {
+/** The next of `songs`, going round, that is of the same dance and plays in the app. */
+export const songAfter = (song, songs, isLocked) => {
   const place = songs.findIndex(({ id }) => id === song.id);
-  return (
-    [...songs.slice(place + 1), ...songs].find(
-      ({ id, dance }) => dance === song.dance && id !== song.id,
-    ) ?? null
-  );
+  const canFollow = (other) =>
+    other.id !== song.id &&
+    other.dance === song.dance &&
+    other.beatMap &&
+    availabilityOf(other, { isLocked: isLocked(other) }) === 'ready';
+  return [...songs.slice(place + 1), ...songs].find(canFollow) ?? null;
 };

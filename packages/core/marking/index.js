@@ -5,6 +5,7 @@ export * from './marking.js';
 export { shortPhrases, withOneFrom, withOneThroughout } from './ones.js';
 export { chooseOther, chooseOwn, hasChosenOther } from './question.js';
 export * from './repairs.js';
+export * from './resync.js';
 export * from './sections.js';
 export * from './slip.js';
 export * from './tappedSpans.js';

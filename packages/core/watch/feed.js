@@ -16,3 +16,10 @@ export const createWatchFeed = (send) => {
     heartbeat = setInterval(tell, HEARTBEAT_MS);
   };
 };
+
+/** `isReachable` is null where no watch is paired. */
+export const watchStatusAfter = (status, isReachable) => {
+  if (isReachable) return 'connected';
+  if (status === 'connected' || status === 'lost') return 'lost';
+  return isReachable === null ? 'unavailable' : 'waiting';
+};

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createWatchFace, createWatchFeed } from './index.js';
+import { createWatchFace, createWatchFeed, watchStatusAfter } from './index.js';
 
 const wrist = (t) => {
   t.mock.timers.enable({ now: 10_000 });
@@ -61,4 +61,14 @@ test('of five late messages the newest shows, with no buzz', (t) => {
     receive({ beat, section: null, ts: Date.now() - ageMs });
   }
   assert.deepEqual([seen.message.beat, seen.buzzes], [3, 0]);
+});
+
+test('only a watch that has been reached can be lost', () => {
+  let status = 'unavailable';
+  assert.deepEqual(
+    [null, false, true, false, null, true].map(
+      (isReachable) => (status = watchStatusAfter(status, isReachable)),
+    ),
+    ['unavailable', 'waiting', 'connected', 'lost', 'lost', 'connected'],
+  );
 });

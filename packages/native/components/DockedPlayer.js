@@ -1,4 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  countOf,
+  hasFinished,
+  isCounting,
+  nameOfPlace,
+  nextPlaceOf,
+  placeOf,
+} from '@unocho/core/counting';
 import { joinFacts } from '@unocho/core/songs';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
@@ -8,15 +16,9 @@ import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
 import { useNextSong } from '../hooks/useNextSong';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import { useTranslator } from '../hooks/useTranslator';
-import { nameOfPlace, nextPlaceOf, placeOf } from '../stores/countAlong/place';
 import { closeCountAlong } from '../stores/countAlong/session';
 import { playNext } from '../stores/countAlong/songEnd';
-import {
-  countOf,
-  hasFinished,
-  isCounting,
-  useCountAlong,
-} from '../stores/countAlong/state';
+import { useCountAlong } from '../stores/countAlong/state';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { IconButton } from './IconButton';

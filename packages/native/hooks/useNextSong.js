@@ -1,17 +1,8 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { onCatalogueChange } from '../stores/catalogue';
-import { nextSongOf, unpackBundledSong } from '../stores/countAlong/nextSong';
+import { songAfter } from '@unocho/core/counting';
 import { useSongs } from '../stores/songs';
-
-const onLibraryChange = (listener) => {
-  const stops = [useSongs.subscribe(listener), onCatalogueChange(listener)];
-  return () => stops.forEach((stop) => stop());
-};
+import { useLocks } from './useLocks';
+import { useCatalogueSongs } from './useSong';
 
 /** What can play after a song, or null. */
-export const useNextSong = (song) => {
-  useEffect(() => {
-    unpackBundledSong(song.dance);
-  }, [song.dance]);
-  return useSyncExternalStore(onLibraryChange, () => nextSongOf(song));
-};
+export const useNextSong = (song) =>
+  songAfter(song, [...useSongs().songs, ...useCatalogueSongs()], useLocks());

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { onAppActiveChange } from '../device/appActive';
 import { onNetworkChange } from '../device/network';
 import { refreshCatalogue, useCatalogueHealth } from './catalogue';
 import { cancelDownloads, forgetPastOutage } from './downloads';
@@ -8,12 +8,8 @@ import { useProfile } from './profile';
 export const followCatalogue = () => {
   // Nothing is fetched or stored before onboarding, or after erasing.
   const refresh = () => useProfile.getState().id && refreshCatalogue();
-  const onReturn = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && refresh(),
-  );
   const stops = [
-    () => onReturn.remove(),
+    onAppActiveChange((isActive) => isActive && refresh()),
     onNetworkChange(refresh),
     useCatalogueHealth.subscribe(forgetPastOutage),
     useProfile.subscribe(({ id }, before) => {

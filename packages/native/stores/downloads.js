@@ -113,6 +113,10 @@ export const downloadSong = async (song) => {
   return transfer(song.id, song.isBundled ? fromApp : fromCatalogue);
 };
 
+/** The song inside the app gets its file when it is first wanted. */
+export const unpacked = async (song) =>
+  (song.isBundled && (await downloadSong(song))) || song;
+
 /** Swaps a song's audio and map for those that the catalogue has now. */
 export const updateDownload = ({ id }) => transfer(id, fromCatalogue);
 

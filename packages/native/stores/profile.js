@@ -3,6 +3,7 @@ import {
   PROFILE_MIGRATIONS,
   ProfileSchema,
 } from '@unocho/core/profile';
+import { translatorFor } from '@unocho/translations';
 import { newId } from '../device/ids';
 import { deviceLanguage } from '../device/language';
 import { createSavedStore } from './savedStore';
@@ -15,6 +16,10 @@ export const useProfile = createSavedStore({
 });
 
 export const readLatencyMs = () => useProfile.getState().latencyMs;
+
+/** Translates outside React, in the language of the moment. */
+export const t = (key, values) =>
+  translatorFor(useProfile.getState().locale)(key, values);
 
 export const updateProfile = (changes) => useProfile.setState(changes);
 

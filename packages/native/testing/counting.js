@@ -1,4 +1,5 @@
 import { steadyBeatMap } from '@unocho/core/beats';
+import { countOf } from '@unocho/core/counting';
 import { newProfile } from '@unocho/core/profile';
 import { clicksFor } from '../../../test/support/songs';
 import { documents } from '../device/files';
@@ -6,7 +7,7 @@ import { silenceAll } from '../playback';
 import { onCountedBeat } from '../stores/countAlong/beats';
 import { goToSection } from '../stores/countAlong/controls';
 import { openCountAlong } from '../stores/countAlong/session';
-import { countOf, useCountAlong } from '../stores/countAlong/state';
+import { useCountAlong } from '../stores/countAlong/state';
 import { updateProfile } from '../stores/profile';
 import { saveSong } from '../stores/songs';
 import { fakeAudio } from './fakeAudio';

@@ -3,11 +3,7 @@ import { instrumentsOf, renderPiece } from '@unocho/core/band';
 import { excerptOf, mixRound } from '@unocho/core/training';
 import { afterPaint } from '../../device/afterPaint';
 import { loadBank, loadSongExcerpt } from '../../playback';
-import { downloadSong } from '../../stores/downloads';
-
-// The song inside the app gets its file when it is first wanted.
-const withFile = async (song) =>
-  (song.isBundled && (await downloadSong(song))) || song;
+import { unpacked } from '../../stores/downloads';
 
 /** The sound of a round, or of a drop of "Find the 1". */
 export const loadRoundWav = async (plan, language) => {
@@ -19,7 +15,7 @@ export const loadRoundWav = async (plan, language) => {
   ]);
   await afterPaint();
   const music = song
-    ? await loadSongExcerpt(await withFile(song), fromMs, lengthMs)
+    ? await loadSongExcerpt(await unpacked(song), fromMs, lengthMs)
     : excerptOf(renderPiece(piece, bank).wav, fromMs, lengthMs);
   return mixRound(plan, music, { language, bank });
 };

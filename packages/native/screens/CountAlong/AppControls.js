@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { neighboursOf } from '@unocho/core/counting';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useCallback, useState } from 'react';
@@ -10,11 +11,7 @@ import { Row } from '../../components/Layout';
 import { PlayButton } from '../../components/PlayButton';
 import { onSpaceBar } from '../../device/spaceBar';
 import { useTranslator } from '../../hooks/useTranslator';
-import {
-  goToSection,
-  neighboursOf,
-  seekTo,
-} from '../../stores/countAlong/controls';
+import { goToSection, seekTo } from '../../stores/countAlong/controls';
 import { useCountAlong } from '../../stores/countAlong/state';
 import { LoopChoice } from './LoopChoice';
 import { SpeedSheet } from './SpeedSheet';

@@ -1,3 +1,4 @@
+import { countOf } from '@unocho/core/counting';
 import { memo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
@@ -7,7 +8,7 @@ import { RestDot } from '../../components/RestDot';
 import { FONTS, ROSE, tightLine } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { countOf, useCountAlong } from '../../stores/countAlong/state';
+import { useCountAlong } from '../../stores/countAlong/state';
 
 const PULSE_MS = 200;
 const PLAIN = { tone: 'note', size: 0.8, glow: 0, pulse: 1.07 };

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { hasFinished, hasLostSong, viaOf } from '@unocho/core/counting';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { HeaderAction } from '../../components/IconButton';
@@ -13,11 +14,7 @@ import {
   leaveCountAlong,
   openCountAlong,
 } from '../../stores/countAlong/session';
-import {
-  hasFinished,
-  hasLostSong,
-  useCountAlong,
-} from '../../stores/countAlong/state';
+import { useCountAlong } from '../../stores/countAlong/state';
 import { CountFace } from './CountFace';
 import { downloadingFirst } from './downloadingFirst';
 import { JoinSong } from './JoinSong';
@@ -26,11 +23,6 @@ import { NoSound } from './NoSound';
 import { SongEnd, SongEndButtons } from './SongEnd';
 import { SyncControls } from './SyncControls';
 import { WatchIndicator } from './WatchStatus';
-
-const viaOf = ({ source, fileUri }, asked) =>
-  asked === 'link' || source === 'link' || (source === 'catalogue' && !fileUri)
-    ? 'link'
-    : 'app';
 
 const bodyFor = (session) => {
   if (session.playback.status === 'failed') return NoSound;

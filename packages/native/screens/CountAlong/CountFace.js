@@ -1,9 +1,10 @@
+import { countOf } from '@unocho/core/counting';
 import { CountDots } from '../../components/CountDots';
 import { Column } from '../../components/Layout';
 import { WatchNotice } from '../../components/WatchNotice';
 import { GAP } from '../../config/theme';
 import { useIsShort } from '../../hooks/useIsShort';
-import { countOf, useCountAlong } from '../../stores/countAlong/state';
+import { useCountAlong } from '../../stores/countAlong/state';
 import { AppControls } from './AppControls';
 import { BigCount } from './BigCount';
 import { LinkControls } from './LinkControls';

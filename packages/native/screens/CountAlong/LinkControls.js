@@ -1,6 +1,5 @@
 import { eightAtTime } from '@unocho/core/beats';
 import Square from 'lucide-react-native/icons/square';
-import { useCallback } from 'react';
 import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -13,7 +12,6 @@ import {
   moveByBeats,
   moveByEights,
   moveToEight,
-  useIsCountedIn,
 } from '../../stores/countAlong/join';
 import { useCountAlong } from '../../stores/countAlong/state';
 import { AwayNote } from './AwayNote';
@@ -38,12 +36,9 @@ export const LinkControls = () => {
   const song = useCountAlong((session) => session.song);
   const player = useCountAlong((session) => session.player);
   const openLink = useOpenLink(song);
-  const moveTo = useCallback(
-    (ms) => moveToEight(eightAtTime(song.beatMap, ms)),
-    [song.beatMap],
-  );
+  const moveTo = (ms) => moveToEight(eightAtTime(song.beatMap, ms));
   // A countdown finds the right eight but maybe not the beat. A tap, the reverse.
-  const isCountedIn = useIsCountedIn();
+  const isCountedIn = useCountAlong((session) => session.isCountedIn);
   const moveChip = (way, eights) =>
     isCountedIn ? (
       <MoveBeatChip way={way} />

@@ -1,4 +1,4 @@
-import { LOOP_EIGHTS } from '@unocho/core/counting';
+import { LOOP_EIGHTS, sectionToLoop } from '@unocho/core/counting';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -9,7 +9,6 @@ import { useTranslator } from '../../hooks/useTranslator';
 import {
   loopLastEights,
   loopSection,
-  sectionToLoop,
   setLoop,
 } from '../../stores/countAlong/controls';
 import { useCountAlong } from '../../stores/countAlong/state';

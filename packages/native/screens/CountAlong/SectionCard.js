@@ -1,3 +1,4 @@
+import { nameOfPlace, nextPlaceOf, placeOf } from '@unocho/core/counting';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,11 +8,6 @@ import { FONTS, RADIUS } from '../../config/theme';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import {
-  nameOfPlace,
-  nextPlaceOf,
-  placeOf,
-} from '../../stores/countAlong/place';
 import { useCountAlong } from '../../stores/countAlong/state';
 import { ShortPhraseWarning } from './ShortPhraseWarning';
 

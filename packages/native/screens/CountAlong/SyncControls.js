@@ -1,4 +1,4 @@
-import { MOST_NUDGE_MS } from '@unocho/core/counting';
+import { isCounting, MOST_NUDGE_MS } from '@unocho/core/counting';
 import { withOneFrom, withOneThroughout } from '@unocho/core/marking';
 import { formatSigned, formatTime, isOwnSong } from '@unocho/core/songs';
 import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line';
@@ -16,13 +16,13 @@ import { buzzForTap } from '../../device/haptics';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
 import {
-  keepRecount,
+  keepResync,
   nudge,
-  recountFrom,
-  undoRecount,
+  resyncAt,
+  undoResync,
 } from '../../stores/countAlong/controls';
 import { rejoinAt } from '../../stores/countAlong/join';
-import { isCounting, useCountAlong } from '../../stores/countAlong/state';
+import { useCountAlong } from '../../stores/countAlong/state';
 import { showMessage } from '../../stores/dialogs';
 
 const styles = StyleSheet.create({
@@ -45,7 +45,7 @@ export const KeepOffer = () => {
     title: t(`count.resync.${key}.title`, { time: formatTime(resyncedAtMs) }),
     note: t(`count.resync.${key}.note`),
     onPress: async () => {
-      if (await keepRecount(withOne)) showMessage(t('count.resync.kept'));
+      if (await keepResync(withOne)) showMessage(t('count.resync.kept'));
     },
   });
   return (
@@ -53,7 +53,7 @@ export const KeepOffer = () => {
       <AppText role="status" variant="label" style={styles.moved}>
         {t('count.resync.moved')}
       </AppText>
-      <Chip label={t('common.undo')} onPress={undoRecount} />
+      <Chip label={t('common.undo')} onPress={undoResync} />
       {isOwnSong(song) && (
         <Chip label={t('count.resync.keep')} onPress={() => setAsking(true)} />
       )}
@@ -80,7 +80,7 @@ export const SyncControls = () => {
 
   const resync = (atMs) => {
     buzzForTap();
-    (via === 'app' ? recountFrom : rejoinAt)(atMs);
+    (via === 'app' ? resyncAt : rejoinAt)(atMs);
   };
 
   return (

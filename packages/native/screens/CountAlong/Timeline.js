@@ -1,4 +1,5 @@
 import { eightAtTime, timeOfEight } from '@unocho/core/beats';
+import { loopSpanOf } from '@unocho/core/counting';
 import { formatTime, songLengthMs } from '@unocho/core/songs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,11 +12,7 @@ import { SeekArea } from '../../components/song/SeekArea';
 import { useSecond } from '../../hooks/useSecond';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import {
-  loopSpanOf,
-  mapTimeNow,
-  useCountAlong,
-} from '../../stores/countAlong/state';
+import { mapTimeNow, useCountAlong } from '../../stores/countAlong/state';
 
 const styles = StyleSheet.create({
   playhead: { height: 28 },

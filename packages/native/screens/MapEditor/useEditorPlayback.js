@@ -1,16 +1,12 @@
 import { nearestEight, timeOfEight } from '@unocho/core/beats';
-import { countEndMs } from '@unocho/core/counting';
+import { countEndMs, isCounting } from '@unocho/core/counting';
 import { joinEightFrom } from '@unocho/core/joining';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useSongPlayer } from '../../hooks/usePlayer';
 import { closeCountAlong } from '../../stores/countAlong/session';
-import {
-  isCounting,
-  mapTimeNow,
-  useCountAlong,
-} from '../../stores/countAlong/state';
+import { mapTimeNow, useCountAlong } from '../../stores/countAlong/state';
 
 // Cuts are made where the editor's player is, so it must be the one that is heard.
 const takeOverFromDock = (songId, player) => {

@@ -3,17 +3,16 @@ import {
   leadInMs,
   loopOfLastEights,
   loopSpan,
+  loopSpanOf,
   MOST_NUDGE_MS,
   NUDGE_STEP_MS,
-  sectionAfter,
-  sectionBefore,
   timeInLoop,
 } from '@unocho/core/counting';
-import { withNewBeats, withOneThroughout } from '@unocho/core/marking';
+import { resynced, withOneThroughout } from '@unocho/core/marking';
 import { clamp } from '@unocho/core/numbers';
 import { signSong } from '../sharing/sound';
 import { saveSong } from '../songs';
-import { loopSpanOf, mapTimeNow, useCountAlong } from './state';
+import { mapTimeNow, useCountAlong } from './state';
 
 const { getState, setState } = useCountAlong;
 
@@ -31,25 +30,6 @@ export const nudge = (steps) => {
   const nudgeMs = getState().nudgeMs + steps * NUDGE_STEP_MS;
   setState({ nudgeMs: clamp(nudgeMs, -MOST_NUDGE_MS, MOST_NUDGE_MS) });
 };
-
-/** Where Previous and Next lead. In a loop, they lead out of that section. */
-export const neighboursOf = (session) => {
-  const eight =
-    loopSpanOf(session)?.section?.startCount ?? session.position.eight;
-  return {
-    previous: sectionBefore(session.song, eight),
-    next: sectionAfter(session.song, eight),
-  };
-};
-
-/** The section that is looped or playing, or else the one that is nearest ahead. */
-export const sectionToLoop = (session) =>
-  loopSpanOf(session)?.section ??
-  (session.position?.eight === session.leadInEight
-    ? null
-    : session.position?.section) ??
-  session.position?.next?.section ??
-  session.song?.sections.at(-1);
 
 const loopFromLeadIn = ({ id }) => {
   const loop = { kind: 'section', id };
@@ -92,25 +72,17 @@ export const cueLeadIn = (section) => {
 };
 
 // Always from the saved song, so that repeated presses cannot walk its sections.
-const recounted = (withOne, ms) => {
-  const { savedSong } = getState();
-  const beatMap = withOne(savedSong.beatMap, ms);
-  return beatMap === savedSong.beatMap
-    ? savedSong
-    : withNewBeats(savedSong, beatMap);
-};
-
-export const recountFrom = (atMs) => {
+export const resyncAt = (atMs) => {
   const { player, nudgeMs, savedSong } = getState();
   const ms = timeInLoop(
     loopSpanOf(getState()),
     player.tappedAt(atMs) - nudgeMs,
   );
-  const song = recounted(withOneThroughout, ms);
+  const song = resynced(savedSong, withOneThroughout, ms);
   setState({ song, resyncedAtMs: song === savedSong ? null : ms });
 };
 
-export const undoRecount = () =>
+export const undoResync = () =>
   setState({ song: getState().savedSong, resyncedAtMs: null });
 
 /**
@@ -118,8 +90,9 @@ export const undoRecount = () =>
  * to whether it reached the disk. One tap can be a beat late, so only Check
  * vouches for the new 1.
  */
-export const keepRecount = async (withOne) => {
-  const song = recounted(withOne, getState().resyncedAtMs);
+export const keepResync = async (withOne) => {
+  const { savedSong, resyncedAtMs } = getState();
+  const song = resynced(savedSong, withOne, resyncedAtMs);
   const isSaved = await saveSong({ ...song, oneStatus: 'unchecked' });
   if (isSaved) signSong(song.id);
   return isSaved;

@@ -2,14 +2,10 @@
 import { eightAtTime, nearestEight, timeOfEight } from '@unocho/core/beats';
 import { comingEight, sameCountIn } from '@unocho/core/counting';
 import { beatsFrom, joinEightFrom } from '@unocho/core/joining';
-import { create } from 'zustand';
 import { seekTo } from './controls';
 import { countClock, mapTimeNow, useCountAlong } from './state';
 
 const { getState, setState } = useCountAlong;
-
-/** Whether the count was last started by "Count me in", and not on a 1. */
-export const useIsCountedIn = create(() => false);
 
 /** The eight whose 1 the starting tap will stand for. */
 export const joinEightOf = ({ song }) =>
@@ -22,8 +18,7 @@ export const cueEight = (eight) => {
 
 // The tap says anew where the beat is, so an earlier nudge no longer applies.
 const startAt = (ms, atMs, isCountedIn) => {
-  setState({ nudgeMs: 0 });
-  useIsCountedIn.setState(isCountedIn);
+  setState({ nudgeMs: 0, isCountedIn });
   getState().player.startAt(ms, atMs);
 };
 

@@ -1,3 +1,4 @@
+import { neighboursOf, placeOf } from '@unocho/core/counting';
 import { withOneThroughout } from '@unocho/core/marking';
 import { fileSong } from '../../../../test/support/songs.js';
 import {
@@ -10,7 +11,6 @@ import {
 import { updateProfile } from '../profile';
 import { ownSongById, saveSong } from '../songs';
 import * as controls from './controls';
-import { placeOf } from './place';
 import { leaveCountAlong, openCountAlong } from './session';
 import { useCountAlong } from './state';
 
@@ -82,7 +82,7 @@ test.each([0, 150, 300])(
 test('a loop follows Next, and ends with a seek out of it', async () => {
   await countAlong(song, mambo);
   controls.loopSection(mambo);
-  controls.goToSection(controls.neighboursOf(session()).next);
+  controls.goToSection(neighboursOf(session()).next);
   expect([eightOf(session()), session().loop.id]).toEqual([5, coro.id]);
   controls.seekTo(2000);
   expect(session().loop).toBeNull();
@@ -115,8 +115,8 @@ test.each([
     session().player.setRate(0.75);
     controls.nudge(2);
     await wait(1000);
-    controls.recountFrom(performance.now());
-    controls.keepRecount(withOneThroughout);
+    controls.resyncAt(performance.now());
+    controls.keepResync(withOneThroughout);
     saveSong({ ...ownSongById(song.id), artist: 'La Banda' });
     expect(new Set(await seenOver(40_000, eightOf))).toEqual(new Set(eights));
     expect(session()).toMatchObject({

@@ -1,7 +1,13 @@
 import { soundDelayOf, withLatency } from '@unocho/core/clock';
-import { countEndMs, isNearSpan, practiceEndMs } from '@unocho/core/counting';
+import {
+  countEndMs,
+  isCounting,
+  isNearSpan,
+  isPractisingAt,
+  loopSpanOf,
+} from '@unocho/core/counting';
+import { describeError } from '@unocho/core/problems';
 import { voicePatternOf } from '@unocho/core/profile';
-import { translatorFor } from '@unocho/translations';
 import { buzzForOne } from '../../device/haptics';
 import { keepAwake } from '../../device/keepAwake';
 import { setTimer } from '../../playback/timers';
@@ -11,16 +17,10 @@ import { asPlaybackProblem } from '../../playback/playerState';
 import { createVoice } from '../../playback/voice';
 import { showMessage } from '../dialogs';
 import { notePlayed, timePractice } from '../practice';
-import { readLatencyMs, updateProfile, useProfile } from '../profile';
+import { readLatencyMs, t, updateProfile, useProfile } from '../profile';
 import { announceBeat } from './beats';
 import { goOnAtEnd, prepareNextInTime } from './songEnd';
-import {
-  countClock,
-  isCounting,
-  loopSpanOf,
-  mapTimeNow,
-  useCountAlong,
-} from './state';
+import { countClock, mapTimeNow, useCountAlong } from './state';
 import { whenChanged } from './whenChanged';
 
 const { getState, setState } = useCountAlong;
@@ -44,7 +44,7 @@ const tickBeats = () => {
   );
 };
 
-const markCounting = () =>
+const stayAwake = () =>
   whenChanged(isCounting, (session) => {
     if (!isCounting(session)) return;
     notePlayed(session.song.id);
@@ -55,26 +55,17 @@ const markCounting = () =>
     };
   });
 
-// A count can run on by itself long after the song in a music app is over.
-const isPractising = (session) => {
-  const { song, via, isDocked } = session;
-  if (!isCounting(session)) return false;
-  return (
-    via === 'app' ||
-    mapTimeNow() < practiceEndMs(song, { isOnScreen: !isDocked })
-  );
-};
+const isPractising = (session) => isPractisingAt(session, mapTimeNow());
 
-const bookPractice = () =>
+const recordPractice = () =>
   whenChanged(isPractising, (session) => {
     if (isPractising(session)) return timePractice();
   });
 
 const giveUpVoice = (error) => {
-  const t = translatorFor(useProfile.getState().locale);
-  const { code, details } = asPlaybackProblem(error);
+  const reason = describeError(t, asPlaybackProblem(error));
   updateProfile({ voiceOn: false });
-  showMessage(t('count.voice.failed', { reason: t(code, details) }));
+  showMessage(t('count.voice.failed', { reason }));
 };
 
 const speakCounts = () => {
@@ -122,7 +113,7 @@ const endLoopOnJump = () =>
     },
   );
 
-const turnLoop = () =>
+const playLoop = () =>
   whenChanged(
     ({ song, loop, nudgeMs }) => [song, loop, nudgeMs],
     (session) => {
@@ -138,7 +129,7 @@ const turnLoop = () =>
     },
   );
 
-const endTappedCount = () =>
+const stopLinkAtEnd = () =>
   whenChanged(
     ({ playback }) => playback,
     (session) => {
@@ -156,14 +147,14 @@ const endTappedCount = () =>
 export const runCount = () => {
   const stops = [
     tickBeats(),
-    markCounting(),
-    bookPractice(),
+    stayAwake(),
+    recordPractice(),
     speakCounts(),
     endLoopOnJump(),
-    turnLoop(),
+    playLoop(),
     prepareNextInTime(),
     goOnAtEnd(),
-    endTappedCount(),
+    stopLinkAtEnd(),
   ];
   return () => stops.forEach((stop) => stop());
 };

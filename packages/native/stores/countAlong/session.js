@@ -1,6 +1,7 @@
 import { timeOfEight } from '@unocho/core/beats';
-import { withNewBeats } from '@unocho/core/marking';
-import { haveSameMap, isOwnSong } from '@unocho/core/songs';
+import { canDock, NO_SESSION } from '@unocho/core/counting';
+import { sessionAfterSave } from '@unocho/core/marking';
+import { isOwnSong } from '@unocho/core/songs';
 import { shallow } from 'zustand/shallow';
 import { mayAutoplay } from '../../device/playerTraits';
 import { createLinkPlayer } from '../../playback/linkPlayer';
@@ -10,26 +11,18 @@ import { ownSongById, useSongs } from '../songs';
 import { cueLeadIn, seekTo } from './controls';
 import { runCount } from './run';
 import { playAgain } from './songEnd';
-import { NO_SESSION, useCountAlong } from './state';
+import { useCountAlong } from './state';
 
 const { getState, setState } = useCountAlong;
 
 export const closeCountAlong = () => getState().player?.release();
 
 // The song was edited, or given its audio again, while it was being counted.
-const adopt = (song) => {
-  const { savedSong, resyncedAtMs, player, via, playback } = getState();
+const updateSong = (song) => {
+  const { savedSong, player, via, playback } = getState();
   if (shallow(song, savedSong)) return;
   if (!song?.beatMap) return closeCountAlong();
-  if (haveSameMap(song, savedSong)) {
-    // The beats that are being counted stay, so the voice is not mixed again.
-    const { beatMap } = getState().song;
-    const counted =
-      resyncedAtMs === null
-        ? { ...song, beatMap }
-        : withNewBeats(song, beatMap);
-    setState({ song: counted, savedSong: song });
-  } else setState({ song, savedSong: song, resyncedAtMs: null });
+  setState(sessionAfterSave(getState(), song));
   if (via === 'app' && song.fileUri !== savedSong.fileUri)
     player.load(
       { song },
@@ -40,7 +33,7 @@ const adopt = (song) => {
 // Not always the song that the session began with, since it goes on to others.
 const followStoredSong = () => {
   const { savedSong } = getState();
-  if (isOwnSong(savedSong)) adopt(ownSongById(savedSong.id));
+  if (isOwnSong(savedSong)) updateSong(ownSongById(savedSong.id));
 };
 
 const startSession = (song, via) => {
@@ -74,7 +67,7 @@ export const openCountAlong = (song, { via, section, resumes }) => {
   const isOpen = savedSong?.id === song.id && via === getState().via;
   if (!isOpen || playback.status === 'failed') startSession(song, via);
   else {
-    adopt(song);
+    updateSong(song);
     setState({ isDocked: false });
     if (playback.status === 'ended') playAgain();
     else if (via === 'app' && (section || (resumes && isDocked))) player.play();
@@ -88,9 +81,7 @@ export const openCountAlong = (song, { via, section, resumes }) => {
 
 /** Docks the count when its screen is left, unless there is nothing to go on with. */
 export const leaveCountAlong = (songId) => {
-  const { song, via, playback } = getState();
-  if (song?.id !== songId) return;
-  const goesOn = via === 'app' ? ['loading', 'paused', 'playing'] : ['playing'];
-  if (goesOn.includes(playback.status)) setState({ isDocked: true });
+  if (getState().song?.id !== songId) return;
+  if (canDock(getState())) setState({ isDocked: true });
   else closeCountAlong();
 };

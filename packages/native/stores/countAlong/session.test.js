@@ -101,13 +101,13 @@ describe('a song in the app', () => {
   test('a re-sync changes the saved map only when it is kept', async () => {
     await countAlong({ ...song, oneStatus: 'sure' }, mambo);
     await wait(800);
-    controls.recountFrom(performance.now());
+    controls.resyncAt(performance.now());
     expect(session().position).toMatchObject({
       count: 1,
       section: { name: 'mambo' },
     });
     expect(ownSongById(song.id).firstBeatMs).toBe(1000);
-    controls.keepRecount(withOneThroughout);
+    controls.keepResync(withOneThroughout);
     expect(ownSongById(song.id)).toMatchObject({
       firstBeatMs: 2000,
       oneStatus: 'unchecked',
@@ -119,11 +119,11 @@ describe('a song in the app', () => {
     saveSong(song);
     await countAlong(ownSongById(song.id), mambo);
     await wait(800);
-    controls.recountFrom(performance.now());
+    controls.resyncAt(performance.now());
     const signature = { startMs: 0, endMs: 93, rises: 'A' };
     saveSong({ ...song, title: 'Otra', signature });
     expect(session().song).toMatchObject({ title: 'Otra', firstBeatMs: 2000 });
-    controls.keepRecount(withOneThroughout);
+    controls.keepResync(withOneThroughout);
     expect(ownSongById(song.id)).toMatchObject({
       title: 'Otra',
       firstBeatMs: 2000,
@@ -133,8 +133,8 @@ describe('a song in the app', () => {
   test('a song whose re-sync is kept is signed again', async () => {
     await countAlong(song, mambo);
     await wait(800);
-    controls.recountFrom(performance.now());
-    controls.keepRecount(withOneThroughout);
+    controls.resyncAt(performance.now());
+    controls.keepResync(withOneThroughout);
     const { beatMap } = session().song;
     await wait(3000);
     expect(ownSongById(song.id).signature).toMatchObject({ startMs: 0 });

@@ -1,9 +1,14 @@
+import { hasFinished, songAfter } from '@unocho/core/counting';
+import { isLocked } from '@unocho/core/premium';
 import { isAppActive, onAppActiveChange } from '../../device/appActive';
 import { prepareSong } from '../../playback';
 import { setTimer } from '../../playback/timers';
 import { whenHeard } from '../../playback/whenHeard';
-import { nextSongOf, unpackBundledSong } from './nextSong';
-import { hasFinished, useCountAlong } from './state';
+import { catalogueSongs } from '../catalogue';
+import { unpacked } from '../downloads';
+import { useEntitlements } from '../entitlements';
+import { useSongs } from '../songs';
+import { useCountAlong } from './state';
 import { whenChanged } from './whenChanged';
 
 const COUNTDOWN_SECONDS = 5;
@@ -19,13 +24,25 @@ export const playAgain = () => {
   player.play();
 };
 
+const nextSongOf = (song) =>
+  songAfter(
+    song,
+    [...useSongs.getState().songs, ...catalogueSongs().values()],
+    (other) => isLocked(other, useEntitlements.getState().entitlements),
+  );
+
 // A song whose audio has gone is passed over, unless every one has been tried.
-const playFrom = async (song, tried) => {
+const playFrom = async (listed, tried) => {
   const { player } = getState();
-  const loading = player.load({ song }, { plays: true });
-  setState({ song, savedSong: song, resyncedAtMs: null, leadInEight: null });
-  await loading;
-  if (player.getState().status !== 'failed') return;
+  // A locked phone could fall asleep in any wait between two songs.
+  const song = listed.fileUri ? listed : await unpacked(listed);
+  if (player !== getState().player) return;
+  if (song.fileUri) {
+    const loading = player.load({ song }, { plays: true });
+    setState({ song, savedSong: song, resyncedAtMs: null, leadInEight: null });
+    await loading;
+    if (player.getState().status !== 'failed') return;
+  }
   const next = nextSongOf(song);
   if (next && !tried.includes(next.id)) playFrom(next, [...tried, song.id]);
 };
@@ -67,9 +84,8 @@ export const goOnAtEnd = () =>
   );
 
 const prepareNext = async (song) => {
-  await unpackBundledSong(song.dance);
   const next = nextSongOf(song);
-  if (next) prepareSong(next);
+  if (next) prepareSong(await unpacked(next));
 };
 
 export const prepareNextInTime = () =>

@@ -1,3 +1,4 @@
+import { countOf, placeOf } from '@unocho/core/counting';
 import { sum } from '@unocho/core/numbers';
 import { fileSong, linkSong } from '../../../../test/support/songs.js';
 import {
@@ -16,11 +17,13 @@ import { updateProfile } from '../profile';
 import { dropSong, saveSong, useSongs } from '../songs';
 import { nudge, setLoop } from './controls';
 import { joinAt } from './join';
-import { placeOf } from './place';
 import { leaveCountAlong, openCountAlong } from './session';
-import { countOf } from './state';
+import { playNext } from './songEnd';
 
 jest.mock('../../playback/soundBank', () => require('../../testing/fakeVoice'));
+jest.mock('../../device/assets', () => ({
+  readAssetBytes: async () => new Uint8Array(64),
+}));
 
 watchCounts();
 
@@ -56,6 +59,13 @@ test('a slowed song that ends docked waits there, and plays again as it was set'
   await wait(500);
   expect(fakeAudio.audible()).toMatchObject([{ playbackRate: 0.75 }]);
   expect([playing(), session().nudgeMs]).toEqual(['uno', 10]);
+});
+
+test('the song inside the app can come next before it has ever been played', async () => {
+  await countAlong(fileSong({ id: 'salsa' }));
+  playNext();
+  await wait(500);
+  expect(playing()).toBe('calle-ocho');
 });
 
 describe('with Keep playing', () => {

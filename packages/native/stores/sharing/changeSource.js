@@ -4,7 +4,8 @@ import { formatTime } from '@unocho/core/songs';
 import { closeCountAlong } from '../countAlong/session';
 import { confirm, showMessage } from '../dialogs';
 import { chooseAudio, replaceAudio, replaceWithLink } from '../ownSongs';
-import { ask, explainingFailure, inTurn, listenToEach, t } from './sheets';
+import { t } from '../profile';
+import { ask, explainingFailure, inTurn, listenToEach } from './sheets';
 import { signSongs, soundOfChosen } from './sound';
 
 export const openCheck = (navigation, songId) => {

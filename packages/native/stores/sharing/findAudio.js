@@ -4,9 +4,10 @@ import { MAX_AUDIO_BYTES, needsAudio } from '@unocho/core/songs';
 import { logError } from '../../device/errorLog';
 import { pickAssets, withFiles } from '../../device/picker';
 import { AUDIO_TYPES, checkAudio, replaceAudio } from '../ownSongs';
+import { t } from '../profile';
 import { useSongs } from '../songs';
 import { openCheck } from './changeSource';
-import { ask, inTurn, listenToEach, t } from './sheets';
+import { ask, inTurn, listenToEach } from './sheets';
 import { soundOfChosen } from './sound';
 
 export const waitingSongs = () => useSongs.getState().songs.filter(needsAudio);

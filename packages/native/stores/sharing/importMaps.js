@@ -10,8 +10,9 @@ import { runInSlices } from '@unocho/core/slices';
 import { newId } from '../../device/ids';
 import { pickFile } from '../../device/picker';
 import { showMessage } from '../dialogs';
+import { t } from '../profile';
 import { saveSongs, useSongs } from '../songs';
-import { ask, explainingFailure, listenToEach, t } from './sheets';
+import { ask, explainingFailure, listenToEach } from './sheets';
 import { soundOfSong } from './sound';
 
 // Their map moves onto my audio. One that is not for that audio replaces nothing.

@@ -4,9 +4,10 @@ import { create } from 'zustand';
 import { withFiles } from '../../device/picker';
 import { showMessage } from '../dialogs';
 import { checkAudio } from '../ownSongs';
+import { t } from '../profile';
 import { placeFiles, reportPlaced, waitingSongs } from './findAudio';
 import { importMaps, showLibrary } from './importMaps';
-import { explainingFailure, t } from './sheets';
+import { explainingFailure } from './sheets';
 
 /** Audio on its way to Add Song, which is too large for a route's params. */
 export const useOfferedAudio = create(() => ({ audio: null }));

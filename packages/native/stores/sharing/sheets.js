@@ -1,17 +1,13 @@
-import { translatorFor } from '@unocho/translations';
 import { create } from 'zustand';
 import { logError } from '../../device/errorLog';
 import { newId } from '../../device/ids';
-import { useProfile } from '../profile';
+import { t } from '../profile';
 
 /*
  * A file can arrive on any screen, so sharing has a sheet of its own above them
  * all: `{ kind, title, answer, …props }`, which SharingSheet draws.
  */
 export const useSharingSheet = create(() => ({ sheet: null }));
-
-export const t = (...words) =>
-  translatorFor(useProfile.getState().locale)(...words);
 
 let lastTurn = Promise.resolve();
 

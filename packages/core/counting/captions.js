@@ -1,6 +1,8 @@
-import { beatOfEight, timeOfEight } from '@unocho/core/beats';
-import { songLengthMs } from '@unocho/core/songs';
-import { hasLostSong, loopSpanOf } from './state';
+import { beatOfEight, timeOfEight } from '../beats/index.js';
+import { songLengthMs } from '../songs/index.js';
+import { hasLostSong, loopSpanOf } from './session.js';
+
+// What a session says about where it is, as keys of the translations.
 
 const stopOf = (session) => {
   if (hasLostSong(session)) return 'count.stopped';
