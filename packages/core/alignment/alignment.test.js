@@ -5,7 +5,13 @@ import { copyOf, makeRecording } from '../../../test/support/recordings.js';
 import { fileSong } from '../../../test/support/songs.js';
 import { finish } from '../slices/index.js';
 import { withMap } from '../songs/index.js';
-import { findMapsFor, lineUp, makeSignature } from './index.js';
+import {
+  findMapsFor,
+  lineUp,
+  makeSignature,
+  misfitOf,
+  replaceOnAudio,
+} from './index.js';
 
 const audioOf = (mono, name = 'track.mp3') => ({
   mono,
@@ -179,3 +185,15 @@ for (const [whose, durationMs] of [
     );
   });
 }
+
+test('their map replaces mine only if it fits my audio', () => {
+  const choiceOn = ({ samples }) =>
+    finish(replaceOnAudio({ theirs: song }, audioOf(samples))).choice;
+  assert.equal(choiceOn(recording), 'replace');
+  assert.equal(choiceOn(makeRecording({ seed: 9, bpm: 150 })), 'keepBoth');
+});
+
+test('audio that could not be heard can only misfit by its length', () => {
+  const fitting = finish(lineUp(song, { durationMs: song.durationMs + 9000 }));
+  assert.equal(misfitOf(fitting).cause, 'length');
+});

@@ -1,3 +1,3 @@
 export { findMapsFor } from './classSet.js';
-export { isUsable, lineUp } from './lineUp.js';
+export { isUsable, lineUp, misfitOf, replaceOnAudio } from './lineUp.js';
 export { makeSignature } from './signature.js';

@@ -63,3 +63,20 @@ export function* lineUp(song, audio) {
   if (!song.signature) return yield* fitByBeat(song, audio);
   return yield* fitBySignature(song, yield* indexCopy(audio.mono));
 }
+
+/**
+ * Settles a clash in which their map is to replace mine, by moving it onto my
+ * audio. One that is not for that audio replaces nothing.
+ */
+export function* replaceOnAudio({ mine, theirs }, audio) {
+  const { fit, map } = yield* lineUp(theirs, audio);
+  return isUsable({ fit })
+    ? { mine, theirs: { ...theirs, ...map }, choice: 'replace', fit }
+    : { mine, theirs, choice: 'keepBoth', fit: 'other' };
+}
+
+/** Why a fitting is not usable: 'other', its 'length', or an 'edit' from `atMs`. */
+export const misfitOf = ({ fit, map }) => {
+  const cut = map.doubts.find(({ kind }) => kind === 'otherEdit');
+  return { cause: fit === 'edit' && !cut ? 'length' : fit, atMs: cut?.startMs };
+};

@@ -9,6 +9,7 @@ import {
   leadInMs,
   loopOfLastEights,
   loopSpan,
+  planVoiceClip,
   positionInLoop,
   sameCountIn,
   sectionAfter,
@@ -155,4 +156,23 @@ test('a loop stays inside a copy whose opening is cut', () => {
     loops.map((loop) => loopSpan(cut, loop).startMs),
     [3000, 3000],
   );
+});
+
+test('one voice clip covers a usual song, with its beats spread for the speed', () => {
+  const clip = planVoiceClip({ ...song, endMs: 60_000, rate: 0.5 }, 30_000);
+  assert.ok(clip.covers(-60_000) && clip.covers(120_000));
+  assert.deepEqual(clip.beats.slice(0, 2), [
+    { ms: clip.placeOf(-3000), count: 1 },
+    { ms: clip.placeOf(-3000) + 1000, count: 2 },
+  ]);
+});
+
+test('a long song gets five minutes of voice around the place asked for', () => {
+  const clip = planVoiceClip({ ...song, endMs: 900_000, rate: 1 }, 400_000);
+  assert.equal(clip.durationMs, 300_000);
+  assert.deepEqual([200_000, 400_000, 599_000].map(clip.covers), [
+    false,
+    true,
+    false,
+  ]);
 });

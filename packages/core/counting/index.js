@@ -3,3 +3,4 @@ export * from './captions.js';
 export * from './loops.js';
 export * from './places.js';
 export * from './session.js';
+export * from './voiceClip.js';

@@ -15,7 +15,7 @@ const CLOSE_WITH_TIME_MS = 8;
  * `placeOf` turns a time in `from` into a time in `to`.
  */
 export const prepareCrossOver = async (from, to, options) => {
-  const { placeOf, atMs, byMs = atMs, rate, volume, isWanted } = options;
+  const { placeOf, atMs, byMs = atMs, rate, isWanted } = options;
   const timeUntil = (ms) =>
     ms === undefined ? 0 : (ms - from.clock.timeAt(performance.now())) / rate;
   const untilDueMs = () => timeUntil(atMs);
@@ -29,7 +29,7 @@ export const prepareCrossOver = async (from, to, options) => {
     const targetAt = (instantMs) => placeMs + (instantMs - aimMs) * rate;
     // With no run-up, an unheard start would swallow the first stroke.
     const hasRunUp = placeMs > noticeNeededMs();
-    to.setVolume(hasRunUp ? INAUDIBLE : volume);
+    to.setVolume(hasRunUp ? INAUDIBLE : 1);
     const aheadMs = await startInStep(to, targetAt, { rate, isWanted });
     const hasTime = timeUntil(byMs) > SPARE_TIME_MS;
     const closeMs = hasTime ? CLOSE_WITH_TIME_MS : CLOSE_ENOUGH_MS;

@@ -32,7 +32,6 @@ export const createPlayer = ({
 }) => {
   const { getState, setState, subscribe, is, jump } = createPlayerState();
   let deck = null;
-  let volume = 1;
   // Where and whether to start, while there is no deck yet to be told.
   let cue = { ms: 0, plays: false };
   // Each load or switch outdates the one before it.
@@ -86,7 +85,7 @@ export const createPlayer = ({
   const insert = (opened) => {
     deck = opened;
     deck.onEvent = onDeckEvent;
-    deck.setVolume(volume);
+    deck.setVolume(1);
   };
 
   // iOS refuses to start a player during a call. Play works again after it.
@@ -150,7 +149,7 @@ export const createPlayer = ({
       const isWanted = () => isStillOn() && getState() === state;
       next.pause();
       next.setRate(rate);
-      const aim = { ...timing, rate, volume, isWanted };
+      const aim = { ...timing, rate, isWanted };
       if (is('playing'))
         await prepareCrossOver(deck, next, aim).catch(onRefused);
       else await next.seek(timing.placeOf(clock.timeAt(performance.now())));
@@ -208,10 +207,6 @@ export const createPlayer = ({
     setRate: (rate) => {
       deck?.setRate(rate);
       setState({ rate });
-    },
-    setVolume: (level) => {
-      volume = level;
-      deck?.setVolume(level);
     },
     release: () => {
       eject();

@@ -1,4 +1,4 @@
-import { encodeWavInSteps, framesIn } from '@unocho/core/audio';
+import { encodeWavInSteps, framesIn, wavReader } from '@unocho/core/audio';
 import { Problem } from '@unocho/core/problems';
 import {
   createOutline,
@@ -18,7 +18,6 @@ import {
   openDecoder,
   originalUriOf,
 } from './songDecoder';
-import { openWavFile } from './wavFiles';
 
 let queue = Promise.resolve();
 // Each is `{ song, result }`: the copies being made, and the last outline.
@@ -59,7 +58,10 @@ const copyPathOf = (song) =>
     .result;
 
 /** A reader of the song's wav copy, which is made if there is none. */
-export const openSongCopy = async (song) => openWavFile(await copyPathOf(song));
+export const openSongCopy = async (song) => {
+  const path = await copyPathOf(song);
+  return wavReader((from, to) => cache.readPart(path, from, to));
+};
 
 /** A 16-bit wav of a span of the song, which is silent past either end. */
 export const loadSongExcerpt = async (song, fromMs, lengthMs) => {

@@ -1,6 +1,7 @@
+import { wavHeaderOf } from '@unocho/core/audio';
 import { cache } from '../device/files';
 import { loadedSongIds } from './openPlayers';
-import { headerOf, writeWavFile } from './wavFiles';
+import { writeWavFile } from './wavFiles';
 
 // About five songs of four minutes.
 const MOST_BYTES = 220 * 1024 * 1024;
@@ -11,9 +12,9 @@ const slug = (text) => text.replace(/[^\w-]/g, '_');
 // Version 1 copies of an mp3 began with the encoder's delay.
 const VERSION = 2;
 
-// The size in the name shows up a write that was cut off.
 const songPrefix = (songId) => `${FOLDER}/${slug(songId)}.`;
 
+// The size in the name shows up a write that was cut off.
 const pathOf = ({ id, fileUri, durationMs }, size) =>
   `${songPrefix(id)}${slug(fileUri)}.${Math.round(durationMs)}.${size}.v${VERSION}.wav`;
 
@@ -45,7 +46,7 @@ export const removeCopies = async ({ id }) => {
 
 /** Writes a song's copy from a wav reader, and resolves with its path. */
 export const saveCopy = async (song, reader, isWanted) => {
-  const { size } = headerOf(reader);
+  const { size } = wavHeaderOf(reader);
   await removeCopies(song);
   await makeRoomFor(size);
   await writeWavFile(pathOf(song, size), reader, isWanted);

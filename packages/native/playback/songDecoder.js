@@ -1,4 +1,4 @@
-import { cutChannels, framesIn, readMp3 } from '@unocho/core/audio';
+import { channelsReader, mp3Reader, readMp3 } from '@unocho/core/audio';
 import { Problem } from '@unocho/core/problems';
 import { wholeDecodeRateOf } from '@unocho/core/waveform';
 import { decodeAudio, DECODES_BARE_MP3_FRAMES } from '../device/decoder';
@@ -20,59 +20,35 @@ const decode = (source, sampleRate) =>
     throw new Problem('playback.problems.undecodable', {}, { cause });
   });
 
-const openWhole = async (uri, sampleRate) => {
-  const channels = (await decode(uri, sampleRate)).slice(0, 2);
-  const frameAt = (ms) => framesIn(ms, sampleRate);
-  return {
-    durationMs: (channels[0].length * 1000) / sampleRate,
-    channelCount: channels.length,
-    sampleRate,
-    read: async (fromMs, toMs) =>
-      cutChannels(channels, frameAt(fromMs), frameAt(toMs)),
-  };
-};
-
-const openPieces = (mp3, sampleRate = mp3.sampleRate) => {
-  const { durationMs, channelCount } = mp3;
+// The decoder has a thread of its own, so it can work on the next piece while
+// this one is being converted.
+const readingAhead = (reader) => {
+  const { durationMs } = reader;
   let ahead;
-
-  const decodeSpan = async (fromMs, toMs) => {
-    const { bytes, endMs } = mp3.pieceFor(fromMs, toMs);
-    const [left, right = left] = await decode(bytes.buffer, sampleRate);
-    const firstFrame = framesIn(endMs, sampleRate) - left.length;
-    const frameAt = (ms) => framesIn(ms, sampleRate) - firstFrame;
-    const channels = [left, right].slice(0, channelCount);
-    return cutChannels(channels, frameAt(fromMs), frameAt(toMs));
-  };
-
-  // The decoder has a thread of its own, so it can work on the next piece while
-  // this one is being converted.
   const read = async (fromMs, toMs) => {
     const isAhead = ahead?.fromMs === fromMs && ahead.toMs === toMs;
-    const channels = await (isAhead
-      ? ahead.channels
-      : decodeSpan(fromMs, toMs));
+    const channels = await (isAhead ? ahead.piece : reader.read(fromMs, toMs));
     if (toMs - fromMs === PIECE_MS && toMs < durationMs) {
       ahead = { fromMs: toMs, toMs: Math.min(durationMs, toMs + PIECE_MS) };
-      ahead.channels = decodeSpan(ahead.fromMs, ahead.toMs);
+      ahead.piece = reader.read(ahead.fromMs, ahead.toMs);
       // Its failure is told to whoever reads it, if anyone does.
-      ahead.channels.catch(() => {});
+      ahead.piece.catch(() => {});
     }
     return channels;
   };
-  return { durationMs, channelCount, sampleRate, read };
+  return { ...reader, read };
 };
 
 /**
- * `{ durationMs, channelCount, sampleRate, read(fromMs, toMs) }`, where `read`
- * resolves with a Float32Array for each channel. `pieceRate` is for a song that
- * decodes in pieces, which otherwise keeps its own rate.
+ * A reader of a song's channels: see core/audio/readers.js. `pieceRate` is for
+ * a song that decodes in pieces, which otherwise keeps its own rate.
  */
 export const openDecoder = async (song, pieceRate) => {
   const uri = await originalUriOf(song);
   const mp3 =
     decodesInPieces(song) && readMp3(await documents.readBytes(song.fileUri));
-  return mp3
-    ? openPieces(mp3, pieceRate)
-    : openWhole(uri, wholeDecodeRateOf(song, { playsFromCopy: isMp3(song) }));
+  if (mp3) return readingAhead(mp3Reader(mp3, decode, pieceRate));
+  const sampleRate = wholeDecodeRateOf(song, { playsFromCopy: isMp3(song) });
+  const channels = await decode(uri, sampleRate);
+  return channelsReader(channels.slice(0, 2), sampleRate);
 };

@@ -1,12 +1,10 @@
-import { mixIntoWav } from '@unocho/core/audio';
+import { mixIntoWav, strokesInSpan } from '@unocho/core/audio';
 import { cache } from '../device/files';
 import { runAudioWork } from './audioWork';
 import { openSongCopy, openSongFile } from './songAudio';
 import { writeCacheFile, writeWavFile } from './wavFiles';
 
 const FOLDER = 'rendered';
-// Longer than a click or a word, which may lie across two pieces.
-const STROKE_MS = 2000;
 
 let filesWritten = 0;
 let sweeping;
@@ -32,10 +30,7 @@ const openMixedSong = async (song, strokes, isWanted) => {
   const plain = await openSongCopy(song);
   const read = async (fromMs, toMs) => {
     const wav = await plain.read(fromMs, toMs);
-    const placed = strokes
-      .filter(({ ms }) => fromMs - STROKE_MS < ms && ms < toMs + STROKE_MS)
-      .map((stroke) => ({ ...stroke, ms: stroke.ms - fromMs }));
-    await runAudioWork(mixIntoWav(wav, placed));
+    await runAudioWork(mixIntoWav(wav, strokesInSpan(strokes, fromMs, toMs)));
     return wav;
   };
   return openTemporary('wav', (path) =>

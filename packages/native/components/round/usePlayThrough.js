@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { AppState } from 'react-native';
+import { onAppActiveChange } from '../../device/appActive';
 import { useAwake } from '../../hooks/useAwake';
 import { usePlayer } from '../../hooks/usePlayer';
 
@@ -32,10 +32,9 @@ export const usePlayThrough = ({ makeWav, rate = 1, onEnd }) => {
   useEffect(() => {
     begin();
     // The sound would play on in the background, where nobody can tap.
-    const leaving = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') endUnasked('interrupted');
-    });
-    return () => leaving.remove();
+    return onAppActiveChange(
+      (isActive) => isActive || endUnasked('interrupted'),
+    );
   }, []);
 
   useEffect(

@@ -1,23 +1,17 @@
-import {
-  clickStrokes,
-  voiceInstrument,
-  voiceStrokes,
-} from '@unocho/core/audio';
-import { beatsBetween } from '@unocho/core/beats';
-import { isCounted } from '@unocho/core/counting';
+import { clickStrokes } from '@unocho/core/audio';
+import { countedBeats } from '@unocho/core/counting';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { loadBank } from '../../playback';
+import { loadVoiceStrokes } from '../../playback/voiceClip';
 import { useProfile } from '../../stores/profile';
 
 // A run of presses on ±10 ms mixes the song once.
 const SETTLE_MS = 200;
 
-const strokesOf = async ({ beatMap, sound, language }, endMs) => {
-  const beats = beatsBetween(beatMap, 0, endMs).filter(isCounted);
+const strokesOf = ({ beatMap, sound, language }, endMs) => {
+  const beats = countedBeats(beatMap, 0, endMs);
   if (sound === 'click') return clickStrokes(beats);
-  const bank = await loadBank([voiceInstrument(language)]);
-  return voiceStrokes(beats, { language, pattern: 'all' }, bank);
+  return loadVoiceStrokes(beats, { language, pattern: 'all' });
 };
 
 /**

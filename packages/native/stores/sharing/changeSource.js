@@ -1,4 +1,4 @@
-import { isUsable, lineUp } from '@unocho/core/alignment';
+import { isUsable, lineUp, misfitOf } from '@unocho/core/alignment';
 import { runInSlices } from '@unocho/core/slices';
 import { formatTime } from '@unocho/core/songs';
 import { closeCountAlong } from '../countAlong/session';
@@ -14,15 +14,14 @@ export const openCheck = (navigation, songId) => {
   closeCountAlong();
 };
 
-const describeMisfit = (song, audio, { fit, map }) => {
-  const cut = map.doubts.find(({ kind }) => kind === 'otherEdit');
-  const cause = fit === 'edit' && !cut ? 'length' : fit;
+const describeMisfit = (song, audio, fitting) => {
+  const { cause, atMs } = misfitOf(fitting);
   return {
     kind: 'misfit',
     title: t(`songs.audio.${cause}.title`),
     text: t(`songs.audio.${cause}.text`, {
       name: audio.name,
-      time: formatTime(cut?.startMs),
+      time: formatTime(atMs),
       mapped: formatTime(song.durationMs),
       chosen: formatTime(audio.durationMs),
     }),

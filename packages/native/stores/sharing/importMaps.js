@@ -1,4 +1,4 @@
-import { isUsable, lineUp } from '@unocho/core/alignment';
+import { replaceOnAudio } from '@unocho/core/alignment';
 import { Problem } from '@unocho/core/problems';
 import {
   MAX_SHARED_BYTES,
@@ -15,16 +15,8 @@ import { saveSongs, useSongs } from '../songs';
 import { ask, explainingFailure, listenToEach } from './sheets';
 import { soundOfSong } from './sound';
 
-// Their map moves onto my audio. One that is not for that audio replaces nothing.
-const onMyAudio = async ({ mine, theirs }, signal) => {
-  const fitting = await runInSlices(lineUp(theirs, await soundOfSong(mine)), {
-    signal,
-  });
-  const { fit, map } = fitting ?? {};
-  return isUsable({ fit })
-    ? { mine, theirs: { ...theirs, ...map }, choice: 'replace', fit }
-    : { mine, theirs, choice: 'keepBoth', fit: 'other' };
-};
+const onMyAudio = async (clash, signal) =>
+  runInSlices(replaceOnAudio(clash, await soundOfSong(clash.mine)), { signal });
 
 // The clashes, each with its `choice`, or null if the user gave up.
 const settle = async (clashes) => {
