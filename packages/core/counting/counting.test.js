@@ -14,6 +14,7 @@ import {
   sameCountIn,
   sectionAfter,
   sectionBefore,
+  skipEights,
   songAfter,
 } from './index.js';
 
@@ -175,4 +176,9 @@ test('a long song gets five minutes of voice around the place asked for', () => 
     true,
     false,
   ]);
+});
+
+test('a skip from a hair before a 1 goes on from that 1', () => {
+  assert.equal(skipEights(song.beatMap, 4999.9, 1), 9000);
+  assert.equal(skipEights(song.beatMap, 6000, -1), 1000);
 });

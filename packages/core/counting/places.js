@@ -34,6 +34,11 @@ export const practiceEndMs = (song, { isOnScreen }) =>
 export const comingEight = (map, ms) =>
   Math.max(0, eightAtTime(map, ms - 1) + 1);
 
+/** The 1 of a later eight, or of an earlier one. */
+export const skipEights = (map, ms, eights) =>
+  // A player can land a hair before the 1 that it was sent to.
+  timeOfEight(map, eightAtTime(map, ms + 1) + eights);
+
 /**
  * The same count in another eight, so that the count keeps its phase. An eight
  * that is too short to have that count is passed over.

@@ -1,8 +1,10 @@
+export * from './advice.js';
 export { clearDoubt, runUpTo } from './doubts.js';
 export * from './draft.js';
 export { offGridMs } from './grid.js';
 export * from './marking.js';
 export { shortPhrases, withOneFrom, withOneThroughout } from './ones.js';
+export * from './pages.js';
 export { chooseOther, chooseOwn, hasChosenOther } from './question.js';
 export * from './repairs.js';
 export * from './resync.js';

@@ -9,16 +9,20 @@ import { mapStateOf, SongSchema } from '../songs/index.js';
 import {
   addRepair,
   addTap,
+  checkAdvice,
   chooseOther,
   chooseOwn,
   clearDoubt,
   draftFromProposal,
   draftOf,
   hasUnsavedWork,
+  hearingAdvice,
   markedSong,
   markingOf,
   markOne,
   newDraft,
+  pageAtTime,
+  pageSpan,
 } from './index.js';
 
 // 120 BPM with a 1 at 0:01, 0:05 and so on, and a four-beat phrase at 0:41.
@@ -195,4 +199,35 @@ test('Save says what it lacks, and takes a 1 from a press, a yes or the sound', 
   assert.equal(blockerOf(markOne(TAPPED, 4000)), null);
   assert.equal(blockerOf(confirmed(TAPPED)), null);
   assert.equal(markingOf(NEW_SONG, TAPPED, { followed: SURE }).blocker, null);
+});
+
+const adviceOn = (draft, analysis, song = NEW_SONG) =>
+  [hearingAdvice, checkAdvice].map((advise) =>
+    advise({ ...markingOf(song, draft, analysis), analysis }),
+  );
+
+test('Unocho says that it hears the 1 only when it is sure', () => {
+  const heard = (proposal) =>
+    adviceOn(draftFromProposal(proposal), { proposal })[0];
+  assert.deepEqual([SURE, UNSURE].map(heard), ['one', 'beat']);
+});
+
+test('a tapped count is not called right before the sound has been heard, or if it cannot be', () => {
+  const own = markOne(TAPPED, 1000);
+  const problem = new Error('Undecodable');
+  assert.deepEqual(adviceOn(own, { isBusy: true }), ['following', 'listening']);
+  assert.deepEqual(adviceOn(own, { followed: SURE }), ['agrees', 'sure']);
+  assert.deepEqual(adviceOn(own, { problem }), ['line', 'line']);
+  assert.deepEqual(adviceOn(TAPPED, { problem }), ['nothing', 'noOne']);
+  const saved = fileSong();
+  assert.equal(adviceOn(draftOf(saved), { problem }, saved)[1], 'unread');
+});
+
+test('a page of beats turns on the 7', () => {
+  const { beatMap } = SURE;
+  assert.deepEqual(
+    [3999, 4000].map((ms) => pageAtTime(beatMap, ms)),
+    [0, 1],
+  );
+  assert.deepEqual(pageSpan(beatMap, 1), { fromMs: 3700, toMs: 8300 });
 });

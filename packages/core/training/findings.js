@@ -87,6 +87,16 @@ export const findingOf = (drop, tapsMs, { isCalibrated }) => {
   };
 };
 
+/**
+ * A `{ drop, finding }` for each `{ drop, tapsMs }` that was played. The delay
+ * comes off here, so that measuring it judges earlier drops again.
+ */
+export const answersOf = (played, { latencyMs, isCalibrated }) =>
+  played.map(({ drop, tapsMs }) => {
+    const heardMs = tapsMs.map((ms) => ms - latencyMs);
+    return { drop, finding: findingOf(drop, heardMs, { isCalibrated }) };
+  });
+
 /** The drops in which the 1 was found, out of those that could be judged. */
 export const tallyFindings = (findings) => ({
   right: findings.filter(({ isFound }) => isFound).length,

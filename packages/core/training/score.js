@@ -57,3 +57,12 @@ export const scoreRound = (plan, tapsMs) => {
     durationMs: Math.round(plan.durationMs),
   };
 };
+
+/**
+ * The score, or else the `ending` that cut the round short. Once the last beat
+ * is scored, nothing that ends the music loses the round.
+ */
+export const resultOfRound = (plan, tapsMs, ending) =>
+  ending.status === 'ended' || ending.heardMs / plan.rate >= plan.closesMs
+    ? scoreRound(plan, tapsMs)
+    : ending;

@@ -5,8 +5,12 @@ import { timeOfBeat } from '../beats/index.js';
 import { range, seededRandom } from '../numbers/index.js';
 import {
   planRound,
+  progressBarOf,
+  resultOfRound,
   scoreRound,
   sessionOf,
+  shownCountAt,
+  shownMarks,
   TRAINER_MODES,
   TrainingSessionSchema,
 } from './index.js';
@@ -222,4 +226,27 @@ test('a session can be read back, and is dated from its start', () => {
   assert.deepEqual(v.parse(TrainingSessionSchema, session), session);
   assert.equal(session.meanOffsetMs, -12.3);
   assert.equal(Date.parse(session.startedAt), now - session.durationMs);
+});
+
+test('nothing that is shown gives the count away in silence', () => {
+  const plan = planOf('silent');
+  const taps = tapsOn(plan);
+  assert.deepEqual(
+    [7, 8, 16].map((tap) => shownCountAt(plan, taps[tap] + 1)),
+    [8, null, 1],
+  );
+  assert.equal(shownMarks(plan, taps.slice(0, 8), 'tapping').length, 3);
+  assert.equal(shownMarks(plan, taps.slice(0, 9), 'muted').length, 0);
+  assert.equal(shownMarks(plan, taps.slice(0, 17), 'tapping').length, 1);
+  assert.deepEqual(progressBarOf(plan), { fromMs: 0, parts: 1 });
+  assert.equal(progressBarOf(planOf('on1')).parts, 4);
+});
+
+test('a round that is cut short is scored only if its last beat had been heard', () => {
+  const plan = planOf('on1');
+  const statusAt = (heardMs) =>
+    resultOfRound(plan, tapsOn(plan), { status: 'interrupted', heardMs })
+      .status;
+  assert.equal(statusAt(plan.closesMs - 1), 'interrupted');
+  assert.equal(statusAt(plan.closesMs), 'complete');
 });

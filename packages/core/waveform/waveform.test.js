@@ -6,6 +6,7 @@ import {
   createOutline,
   DECODE_RATE_HZ,
   outlineOf,
+  tallBars,
   wholeDecodeRateOf,
 } from './index.js';
 
@@ -65,4 +66,11 @@ test('only a long song that plays from its own file is decoded at half the rate'
     [rateOf(6, false), rateOf(7, false), rateOf(7, true)],
     [44_100, 22_050, 44_100],
   );
+});
+
+test('a quiet stretch is drawn at full height, but near silence is not', () => {
+  const heightOf = (level) =>
+    tallBars(new Array(225).fill(level), 0, 1000, 1)[0];
+  assert.equal(heightOf(0.25), 1);
+  assert.ok(heightOf(0.01) < 0.1);
 });

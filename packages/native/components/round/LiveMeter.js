@@ -1,5 +1,5 @@
 import { clamp } from '@unocho/core/numbers';
-import { markTaps, ON_TIME_MS } from '@unocho/core/training';
+import { ON_TIME_MS, shownMarks } from '@unocho/core/training';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { PILL } from '../../config/theme';
@@ -12,7 +12,6 @@ import { TapDot } from './TapDot';
 import { describeOffset, TIMING_TONES } from './words';
 
 const REACH_MS = 130;
-const TAPS_SHOWN = 3;
 
 const placeOf = (offsetMs) =>
   `${clamp(50 + (50 * offsetMs) / REACH_MS, 3, 97)}%`;
@@ -90,11 +89,7 @@ const readingOf = (t, stage, mark) => {
 /** How early or late the last tap was, or else where the round has got to. */
 export const LiveMeter = ({ plan, taps, stage }) => {
   const t = useTranslator();
-  const { tapsMs } = useStore(taps);
-  const showsTaps = plan.helps.dot && !['muted', 'over'].includes(stage);
-  const marks = markTaps(plan, showsTaps ? tapsMs : [])
-    .slice(-TAPS_SHOWN)
-    .filter(({ target }) => !target.isMuted);
+  const marks = shownMarks(plan, useStore(taps).tapsMs, stage);
   const { tone, title, note } = readingOf(t, stage, marks.at(-1));
   // One line each, so that the pad never moves under the thumb.
   return (

@@ -1,5 +1,10 @@
-import { COUNTS, positionAt } from '@unocho/core/beats';
-import { planRound, scoreRound, stageAt } from '@unocho/core/training';
+import {
+  planRound,
+  progressBarOf,
+  resultOfRound,
+  shownCountAt,
+  stageAt,
+} from '@unocho/core/training';
 import Ear from 'lucide-react-native/icons/ear';
 import Pointer from 'lucide-react-native/icons/pointer';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -20,17 +25,9 @@ import { usePlayThrough } from './usePlayThrough';
 
 const PAD_ICONS = { countIn: Ear, muted: VolumeX };
 
-const LiveCount = ({ plan, timeAt }) => {
-  const count = useFrameValue(() => {
-    const ms = timeAt();
-    const position = positionAt(plan, ms);
-    const isShown =
-      position.beat >= plan.firstBeat &&
-      !['muted', 'over'].includes(stageAt(plan, ms));
-    return isShown ? position.count : null;
-  });
-  return <CountDots count={count} />;
-};
+const LiveCount = ({ plan, timeAt }) => (
+  <CountDots count={useFrameValue(() => shownCountAt(plan, timeAt()))} />
+);
 
 /**
  * A whole screen that plays a round from the moment it is mounted, and saves
@@ -45,13 +42,8 @@ export const Round = ({ round, title, onFinish }) => {
   const { player, isLoading, stop } = usePlayThrough({
     makeWav: () => loadRoundWav(plan, language),
     rate: plan.rate,
-    // Once the last beat is scored, nothing that ends the music loses the round.
     onEnd: (ending) =>
-      onFinish(
-        ending.status === 'ended' || ending.heardMs / plan.rate >= plan.closesMs
-          ? scoreRound(plan, taps.getState().tapsMs)
-          : ending,
-      ),
+      onFinish(resultOfRound(plan, taps.getState().tapsMs, ending)),
   });
   usePracticeTime(!isLoading);
 
@@ -61,9 +53,7 @@ export const Round = ({ round, title, onFinish }) => {
       tapsMs: [...tapsMs, player.tappedAt(atMs) / plan.rate],
     }));
   const stage = useFrameValue(() => stageAt(plan, timeAt()));
-  // A bar that is cut into eights, or sets off on a 1, would give the count away.
-  const showsEights = plan.helps.numbers && plan.mode !== 'silent';
-  const fromMs = showsEights ? plan.startMs : 0;
+  const { fromMs, parts } = progressBarOf(plan);
 
   return (
     <Screen
@@ -74,9 +64,7 @@ export const Round = ({ round, title, onFinish }) => {
         <HeaderAction icon={X} label={t('trainer.round.stop')} onPress={stop} />
       }>
       <PlayedBar
-        parts={
-          showsEights ? Math.round((plan.endBeat - plan.startBeat) / COUNTS) : 1
-        }
+        parts={parts}
         readShare={() => (timeAt() - fromMs) / (plan.endMs - fromMs)}
       />
       {plan.helps.numbers && <LiveCount plan={plan} timeAt={timeAt} />}

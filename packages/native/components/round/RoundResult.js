@@ -7,8 +7,8 @@ import { roomForText } from '../../config/largeText';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useProfile } from '../../stores/profile';
 import { AppText } from '../AppText';
-import { IconBadge } from '../Badge';
 import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
 import { Column, Row } from '../Layout';
 import { Screen } from '../Screen';
 import { BigScore } from './BigScore';
@@ -19,8 +19,6 @@ import { describeOffset, listCounts } from './words';
 const styles = StyleSheet.create({
   figures: { alignItems: 'stretch' },
   figure: { ...roomForText(84), paddingHorizontal: 4, paddingVertical: 12 },
-  incomplete: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  reason: { maxWidth: 290 },
 });
 
 const sentenceOf = (t, { code, count, played, mode }) =>
@@ -87,14 +85,12 @@ const Incomplete = ({ result: { status, taps, problem }, children }) => {
     : t(`trainer.incomplete.${status}`, { count: taps, least: LEAST_TAPS });
   return (
     <>
-      <Column role="status" style={styles.incomplete}>
-        <IconBadge icon={CircleDashed} size={84} />
-        <AppText role="heading" aria-level={2} variant="title" isCentred>
-          {t('trainer.incomplete.title')}
-        </AppText>
-        <AppText tone="note" isCentred style={styles.reason}>
-          {reason} {t('trainer.incomplete.unsaved')}
-        </AppText>
+      <Column role="status" style={{ flexGrow: 1 }}>
+        <EmptyState
+          icon={CircleDashed}
+          title={t('trainer.incomplete.title')}
+          text={`${reason} ${t('trainer.incomplete.unsaved')}`}
+        />
       </Column>
       {children}
     </>

@@ -23,20 +23,22 @@ import { useMarking } from './useMarking';
 const STEPS = { tap: TapStep, one: OneStep, check: CheckStep };
 const STEP_NAMES = Object.keys(STEPS);
 
-// A count would pull taps towards the beats that they are to replace, and a
-// voice would hide the 1 that the dancer is listening for.
-const FIXED_SOUNDS = { tap: 'off', ones: 'off', one: 'click', slip: 'click' };
-
+/*
+ * The steps, and most of what they draw, are given these `parts`:
+ * - the `song` as it is stored, and its `playback`;
+ * - `marking`, from useMarking, and `sound`, from useCountSound;
+ * - the `step`, and in Check any `task`: a repair, or the search for a slip;
+ * - `goTo(step, task)`, and `listenAt(ms)`, which plays up to a time and on.
+ */
 const BeatMarker = ({ song, route }) => {
   const t = useTranslator();
   useAwake();
   const playback = useSongPlayer(song);
   const { player } = playback;
 
-  // In Check, a `task` is one of the repairs, or the search for a slip.
   const [place, setPlace] = useState({ step: song.beatMap ? 'check' : 'tap' });
   const marking = useMarking(song, { isTapping: place.step === 'tap' });
-  const { beatMap, analysis } = marking;
+  const { beatMap } = marking;
   if (place.step !== 'tap' && !beatMap) setPlace({ step: 'tap' });
   const { step, task } = beatMap ? place : { step: 'tap' };
   const scroller = useRef();
@@ -45,11 +47,8 @@ const BeatMarker = ({ song, route }) => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   };
 
-  const [chosenSound, chooseSound] = useState('voice');
-  const fixedSound = analysis.canMix ? FIXED_SOUNDS[task ?? step] : 'off';
-  const sound = fixedSound ?? chosenSound;
-  const mix = useCountSound(song, player, beatMap, sound);
-  const listenAt = (ms, map = beatMap) => mix.playFrom(runUpTo(map, ms));
+  const sound = useCountSound(song, player, marking, task ?? step);
+  const listenAt = (ms, map = beatMap) => sound.playFrom(runUpTo(map, ms));
 
   const atMs = Number(route.params.atMs);
   const begin = useEffectEvent(() => {
@@ -65,14 +64,14 @@ const BeatMarker = ({ song, route }) => {
     if (isSlowedForTaps) player.setRate(1);
   }, [isSlowedForTaps, player]);
 
-  const parts = { song, playback, marking, goTo, listenAt };
+  const parts = { song, playback, marking, sound, step, task, goTo, listenAt };
   const Step = STEPS[step];
   return (
     <Screen
       title={t('marker.title')}
       actions={<UndoRedo {...marking.history} />}
       scrollRef={scroller}
-      footer={<MarkerFooter {...parts} step={step} task={task} />}>
+      footer={<MarkerFooter {...parts} />}>
       {isFileMissing(playback.problem) ? (
         <MissingFile song={song} />
       ) : (
@@ -88,17 +87,8 @@ const BeatMarker = ({ song, route }) => {
             player={player}
             problem={playback.problem}
           />
-          <ProblemNotice error={mix.problem} />
-          <Step
-            {...parts}
-            task={task}
-            atMs={atMs}
-            sound={{
-              ...mix,
-              name: sound,
-              onChoose: !fixedSound && chooseSound,
-            }}
-          />
+          <ProblemNotice error={sound.problem} />
+          <Step {...parts} atMs={atMs} />
         </>
       )}
     </Screen>

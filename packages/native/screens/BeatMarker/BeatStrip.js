@@ -1,11 +1,6 @@
-import {
-  beatAtTime,
-  beatsBetween,
-  COUNTS,
-  timeOfBeat,
-} from '@unocho/core/beats';
-import { roundToTenth } from '@unocho/core/numbers';
-import { memo } from 'react';
+import { beatsBetween } from '@unocho/core/beats';
+import { pageAtTime, pageSpan } from '@unocho/core/marking';
+import { tallBars } from '@unocho/core/waveform';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -14,11 +9,7 @@ import { useFrameValue } from '../../hooks/useFrameValue';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { SeekableSpan } from './SeekableSpan';
-import { tallBars } from './tallBars';
 
-// A page opens on 7, to show the way into the 1.
-const LEAD_IN_BEATS = 2;
-const MARGIN_BEATS = 0.6;
 const BARS = 110;
 const NUMBERS_HEIGHT = 24;
 
@@ -40,7 +31,7 @@ const useStyles = themedStyles(({ colors }) => ({
   playhead: { top: NUMBERS_HEIGHT },
 }));
 
-const BeatLine = memo(({ count, percent }) => {
+const BeatLine = ({ count, percent }) => {
   const styles = useStyles();
   const emphasis = { 1: styles.one, 5: styles.five }[count];
   return (
@@ -55,62 +46,43 @@ const BeatLine = memo(({ count, percent }) => {
       <View style={[styles.line, emphasis]} />
     </View>
   );
-});
-
-const Page = memo(({ beatMap, peaks, fromMs, toMs, height }) => {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <View style={styles.wave}>
-        <Waveform
-          bars={tallBars(peaks, fromMs, toMs, BARS)}
-          color={colors.faint}
-          height={height}
-        />
-      </View>
-      {beatsBetween(beatMap, fromMs, toMs).map(({ ms, count }, index) => (
-        <BeatLine
-          key={index}
-          count={count}
-          percent={roundToTenth(((ms - fromMs) / (toMs - fromMs)) * 100)}
-        />
-      ))}
-    </View>
-  );
-});
+};
 
 /** The waveform under numbered beat lines, turned like a page every eight. */
 export const BeatStrip = ({ height, ...parts }) => {
   const t = useTranslator();
   const styles = useStyles();
+  const { colors } = useTheme();
   const { beatMap, analysis } = parts.marking;
   const { player, isPlaying } = parts.playback;
   const page = useFrameValue(
-    () =>
-      Math.floor(
-        (beatAtTime(beatMap, player.heardAt()) + LEAD_IN_BEATS) / COUNTS,
-      ),
+    () => pageAtTime(beatMap, player.heardAt()),
     isPlaying,
   );
-  const first = page * COUNTS - LEAD_IN_BEATS;
-  const span = {
-    fromMs: timeOfBeat(beatMap, first - MARGIN_BEATS),
-    toMs: timeOfBeat(beatMap, first + COUNTS + MARGIN_BEATS),
-  };
+  const { fromMs, toMs } = pageSpan(beatMap, page);
   return (
     <Card style={styles.card}>
       <SeekableSpan
         {...parts}
         label={t('marker.check.strip')}
-        span={span}
+        span={{ fromMs, toMs }}
         playheadStyle={styles.playhead}>
-        <Page
-          {...span}
-          beatMap={beatMap}
-          peaks={analysis.peaks}
-          height={height}
-        />
+        <View aria-hidden>
+          <View style={styles.wave}>
+            <Waveform
+              bars={tallBars(analysis.peaks, fromMs, toMs, BARS)}
+              color={colors.faint}
+              height={height}
+            />
+          </View>
+          {beatsBetween(beatMap, fromMs, toMs).map(({ ms, count }, index) => (
+            <BeatLine
+              key={index}
+              count={count}
+              percent={((ms - fromMs) / (toMs - fromMs)) * 100}
+            />
+          ))}
+        </View>
       </SeekableSpan>
     </Card>
   );

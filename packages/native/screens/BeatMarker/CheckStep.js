@@ -12,13 +12,12 @@ import { SongPlayer } from './SongPlayer';
 import { Transport } from './Transport';
 import { VerdictCard } from './VerdictCard';
 
-const STRIP_HEIGHTS = { full: 72, short: 40 };
 // In a lower window the strip would hide the choices, so only these tasks have it.
 const HEIGHT_FOR_STRIP = 630;
 const TASKS_BY_EYE = ['tempo', 'halfBeat', 'shift', 'pin'];
 
-export const CheckStep = ({ task, sound, ...parts }) => {
-  const { song, playback, marking, goTo } = parts;
+export const CheckStep = (parts) => {
+  const { song, playback, marking, task, goTo } = parts;
   const isShort = useIsShort();
   const isTiny = useIsShort(HEIGHT_FOR_STRIP);
   // The beats whose last 1s the user has heard and found right.
@@ -26,40 +25,32 @@ export const CheckStep = ({ task, sound, ...parts }) => {
   const isLink = song.source === 'link';
   const hasPad = task === 'ones' || task === 'slip';
   const hasStrip = hasPad ? !isShort : !isTiny || TASKS_BY_EYE.includes(task);
-  const basics = { song, playback, marking };
 
   return (
     <>
-      {isLink && <SongPlayer {...basics} showsTempo />}
+      {isLink && <SongPlayer {...parts} showsTempo />}
       {isLink && !playback.isPlaying ? (
-        !hasPad && <MusicPad {...basics} />
+        !hasPad && <MusicPad {...parts} />
       ) : (
         <>
           {hasStrip && (
-            <BeatStrip
-              {...basics}
-              height={STRIP_HEIGHTS[isLink || isShort ? 'short' : 'full']}
-            />
+            <BeatStrip {...parts} height={isLink || isShort ? 40 : 72} />
           )}
-          <LiveDots {...basics} />
+          <LiveDots {...parts} />
         </>
       )}
-      {!isLink && (
-        <Transport {...basics} sound={sound} canSkip={Boolean(task)} />
-      )}
-      {task === 'ones' && <EveryOnePad {...basics} />}
+      {!isLink && <Transport {...parts} canSkip={Boolean(task)} />}
+      {task === 'ones' && <EveryOnePad {...parts} />}
       {task === 'slip' && (
         <SlipSearch
-          {...basics}
-          playFrom={sound.playFrom}
+          {...parts}
           onHolds={() => {
             setHeardMap(marking.beatMap);
             goTo('check');
           }}
-          onMended={() => goTo('check')}
         />
       )}
-      {task && !hasPad && <RepairCard {...parts} task={task} />}
+      {task && !hasPad && <RepairCard {...parts} />}
       {!task && (
         <>
           <VerdictCard {...parts} />

@@ -1,4 +1,8 @@
-import { draftFromProposal, hasOne, isTapped } from '@unocho/core/marking';
+import {
+  draftFromProposal,
+  hasOwnCount,
+  hearingAdvice,
+} from '@unocho/core/marking';
 import { joinFacts } from '@unocho/core/songs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -26,50 +30,34 @@ const styles = StyleSheet.create({
   spinner: { width: TOUCH },
 });
 
-const CARD_OF_VERDICT = { sure: 'agrees', differs: 'differs', unheard: 'line' };
-
-// What the card says, and what its button does.
-const offerOf = (t, { song, playback, marking, goTo, listenAt }) => {
-  const { draft, analysis, verdict, question, edit } = marking;
-  const { proposal, isBusy } = analysis;
-  if (isTapped(draft) && hasOne(draft)) {
-    if (isBusy) return { name: 'following' };
-    const onPress = () => {
-      goTo('check');
-      listenAt(question?.atMs ?? playback.player.heardAt());
-    };
-    return { name: CARD_OF_VERDICT[verdict] ?? 'unsure', onPress };
-  }
-  if (!proposal) return { name: isBusy ? 'listening' : 'nothing' };
-  const { beatMap, oneStatus, sureOf, sections, tellingMs } = proposal;
+const describeProposal = (t, song, { beatMap, sections }) => {
   const count = song.sections.length ? 0 : sections.length;
-  const guess = sureOf.beat ? 'beat' : 'guess';
-  return {
-    name: oneStatus === 'sure' ? 'one' : guess,
-    facts: joinFacts(
-      t('common.bpm', { bpm: Math.round(beatMap.bpm) }),
-      count > 0 && t('marker.hearing.sections', { count }),
-    ),
-    onPress: () => {
-      if (!draft.proposal) edit(() => draftFromProposal(proposal));
-      goTo('check');
-      listenAt(tellingMs, beatMap);
-    },
-  };
+  return joinFacts(
+    t('common.bpm', { bpm: Math.round(beatMap.bpm) }),
+    count > 0 && t('marker.hearing.sections', { count }),
+  );
 };
 
 /**
  * What Unocho hears in a file song: its own count, and later how the dancer's 1
  * compares. It keeps one height throughout, so the pad below it never moves.
  */
-export const HearingCard = (parts) => {
+export const HearingCard = ({ song, playback, marking, goTo, listenAt }) => {
   const t = useTranslator();
   const { colors } = useTheme();
   const isShort = useIsShort();
   const isNarrow = useIsNarrow();
-  const { isBusy, progress } = parts.marking.analysis;
-  const { name, facts, onPress } = offerOf(t, parts);
-  const title = t(`marker.hearing.${name}.title`);
+  const { draft, question, analysis, edit } = marking;
+  const { isBusy, progress } = analysis;
+  const advice = `marker.hearing.${hearingAdvice(marking)}`;
+  const title = t(`${advice}.title`);
+  const offer = !hasOwnCount(draft) && analysis.proposal;
+  const hear = () => {
+    if (offer && !draft.proposal) edit(() => draftFromProposal(offer));
+    goTo('check');
+    if (offer) listenAt(offer.tellingMs, offer.beatMap);
+    else listenAt(question?.atMs ?? playback.player.heardAt());
+  };
   return (
     <LinearGradient
       colors={GRADIENTS.deep}
@@ -89,7 +77,7 @@ export const HearingCard = (parts) => {
           tone="onColorNote"
           maxFontSizeMultiplier={1.2}
           numberOfLines={1}>
-          {facts ?? t(`marker.hearing.${name}.note`)}
+          {offer ? describeProposal(t, song, offer) : t(`${advice}.note`)}
         </AppText>
       </Column>
       <View style={styles.action}>
@@ -100,12 +88,12 @@ export const HearingCard = (parts) => {
             style={styles.spinner}
           />
         )}
-        {onPress && (
+        {(offer || (hasOwnCount(draft) && !isBusy)) && (
           <PillButton
             isSmall
             kind="white"
             label={t('marker.hearing.hear')}
-            onPress={onPress}
+            onPress={hear}
           />
         )}
       </View>

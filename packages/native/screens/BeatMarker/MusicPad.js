@@ -77,3 +77,16 @@ export const MusicPad = ({ song, playback, marking, onTap, ...pad }) => {
     />
   );
 };
+
+/** The pad for pointing out a 1. */
+export const OnePad = (props) => {
+  const t = useTranslator();
+  return (
+    <MusicPad
+      gradient={GRADIENTS.bright}
+      title={t('marker.one.pad')}
+      titleVariant="display"
+      {...props}
+    />
+  );
+};

@@ -1,20 +1,19 @@
 import { hasOne, latestOnes, pressOne, startOnes } from '@unocho/core/marking';
 import Ear from 'lucide-react-native/icons/ear';
 import { Notice } from '../../components/Notice';
-import { GRADIENTS } from '../../config/theme';
 import { useIsShort } from '../../hooks/useIsShort';
 import { useTranslator } from '../../hooks/useTranslator';
 import { EveryOnePad } from './EveryOnePad';
 import { LiveDots } from './LiveDots';
-import { MusicPad } from './MusicPad';
+import { OnePad } from './MusicPad';
 import { MoveOne } from './OneRepairs';
 import { SongPlayer } from './SongPlayer';
 import { tempoHintFor } from './TempoChips';
 
-export const OneStep = ({ song, playback, marking }) => {
+export const OneStep = (parts) => {
   const t = useTranslator();
   const isShort = useIsShort();
-  const parts = { song, playback, marking };
+  const { song, marking } = parts;
   const isLink = song.source === 'link';
   const { draft } = marking;
   const tempoHint = tempoHintFor(t, song, marking);
@@ -30,11 +29,8 @@ export const OneStep = ({ song, playback, marking }) => {
       ) : (
         <>
           <Notice icon={Ear} text={t(`marker.cues.${song.dance}`)} />
-          <MusicPad
+          <OnePad
             {...parts}
-            gradient={GRADIENTS.bright}
-            title={t('marker.one.pad')}
-            titleVariant="display"
             hint={t(`marker.one.${hasOne(draft) ? hintName : 'hint'}`)}
             onTap={(ms) =>
               marking.edit(isLink ? startOnes : pressOne, ms, marking.lateMs)

@@ -70,10 +70,10 @@ export const SomethingIsOff = ({ song, playback, marking, goTo }) => {
 };
 
 /** The one repair that the dancer chose, with how to use it. */
-export const RepairCard = ({ task, ...parts }) => {
+export const RepairCard = (parts) => {
   const t = useTranslator();
+  const { song, playback, marking, task } = parts;
   const { Controls } = FAULTS[task];
-  const { song, playback, marking } = parts;
   const time = formatTime(timeOfBeat(marking.beatMap, 0));
   return (
     <Card gap={8}>

@@ -1,4 +1,4 @@
-import { eightAtTime, timeOfEight } from '@unocho/core/beats';
+import { skipEights } from '@unocho/core/counting';
 import { StyleSheet } from 'react-native';
 import { Playhead } from '../../components/song/Playhead';
 import { SeekArea } from '../../components/song/SeekArea';
@@ -6,13 +6,6 @@ import { SeekArea } from '../../components/song/SeekArea';
 const styles = StyleSheet.create({
   playhead: { top: 0, bottom: 0, width: 2, marginLeft: -1 },
 });
-
-/** Goes to the 1 of a later eight, or of an earlier one. */
-export const skipEights = (player, beatMap, eights) => {
-  // A player can land a hair before the 1 that it was sent to.
-  const eight = eightAtTime(beatMap, player.heardAt() + 1);
-  player.seek(timeOfEight(beatMap, eight + eights));
-};
 
 /** A picture of part of the song under a playhead. A file song seeks in it. */
 export const SeekableSpan = ({
@@ -30,7 +23,9 @@ export const SeekableSpan = ({
     timeAt={player.heardAt}
     isPlaying={isPlaying}
     onSeek={song.source !== 'link' && player.seek}
-    onStep={(eights) => skipEights(player, marking.beatMap, eights)}>
+    onStep={(eights) =>
+      player.seek(skipEights(marking.beatMap, player.heardAt(), eights))
+    }>
     {(share) => (
       <>
         {children}

@@ -16,17 +16,16 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { PillButton } from '../../components/PillButton';
-import { GRADIENTS } from '../../config/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { whenHeard } from '../../playback/whenHeard';
 import { showMessage } from '../../stores/dialogs';
 import { Advice } from './Advice';
-import { MusicPad } from './MusicPad';
+import { OnePad } from './MusicPad';
 
 // Plays the span of each new question. Playing on past it would change the answer.
-const useListen = ({ playback, playFrom }, question, { fromMs, toMs }) => {
+const useListen = ({ playback, sound }, question, { fromMs, toMs }) => {
   const { player, isPlaying } = playback;
-  const listen = () => playFrom(fromMs);
+  const listen = () => sound.playFrom(fromMs);
   const onQuestion = useEffectEvent(listen);
   useEffect(() => onQuestion(), [question]);
   useEffect(() => {
@@ -47,7 +46,7 @@ const wordsFor = (t, search, span) => {
 };
 
 /** "Still on 1 at the end?", and after a no, the search for where it slipped. */
-export const SlipSearch = ({ onHolds, onMended, playFrom, ...parts }) => {
+export const SlipSearch = ({ onHolds, ...parts }) => {
   const t = useTranslator();
   const { playback, marking } = parts;
   const { beatMap, draft, analysis, lateMs } = marking;
@@ -55,10 +54,8 @@ export const SlipSearch = ({ onHolds, onMended, playFrom, ...parts }) => {
   const [search, setSearch] = useState(null);
   const isFound = Boolean(search) && !listensLeft(search);
   const span = search ? searchSpan(beatMap, search) : endSpan(beatMap, endMs);
-  const listen = useListen({ playback, playFrom }, search, {
-    ...span,
-    ...(isFound && { toMs: parts.song.durationMs }),
-  });
+  const toMs = isFound ? parts.song.durationMs : span.toMs;
+  const listen = useListen(parts, search, { ...span, toMs });
 
   const answer = (isOnOne) => {
     if (search) setSearch(answerSearch(search, isOnOne));
@@ -72,7 +69,7 @@ export const SlipSearch = ({ onHolds, onMended, playFrom, ...parts }) => {
     const ms = slipAt(beatMap, search, pressedMs);
     marking.repair('oneFrom', { ms });
     showMessage(t('marker.repairs.restarted', { time: formatTime(ms) }));
-    onMended();
+    parts.goTo('check');
   };
 
   const [title, text] = wordsFor(t, search, span);
@@ -104,13 +101,7 @@ export const SlipSearch = ({ onHolds, onMended, playFrom, ...parts }) => {
         )}
       </Card>
       {isFound && (
-        <MusicPad
-          {...parts}
-          gradient={GRADIENTS.bright}
-          title={t('marker.one.pad')}
-          titleVariant="display"
-          onTap={(ms) => mend(ms - lateMs * playback.rate)}
-        />
+        <OnePad {...parts} onTap={(ms) => mend(ms - lateMs * playback.rate)} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { formatTime, joinFacts } from '@unocho/core/songs';
+import { tallBars } from '@unocho/core/waveform';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
@@ -15,7 +16,7 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSecond } from '../../hooks/useSecond';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { tallBars } from './tallBars';
+import { describeTempo } from './TempoChips';
 
 const BAR_WIDTH = 4;
 const HEIGHT = 44;
@@ -32,10 +33,7 @@ const styles = StyleSheet.create({
 const Overview = ({ peaks, lengthMs, share }) => {
   const { colors } = useTheme();
   const [width, setWidth] = useState(BAR_WIDTH);
-  const bars = useMemo(
-    () => tallBars(peaks, 0, lengthMs, Math.ceil(width / BAR_WIDTH)),
-    [peaks, lengthMs, width],
-  );
+  const bars = tallBars(peaks, 0, lengthMs, Math.ceil(width / BAR_WIDTH));
   const played = useAnimatedStyle(() => ({ width: share.get() * width }));
   return (
     <>
@@ -53,8 +51,9 @@ const Overview = ({ peaks, lengthMs, share }) => {
   );
 };
 
-const FilePlayer = ({ song, playback, peaks, tempo }) => {
+const FilePlayer = ({ song, playback, marking, tempo }) => {
   const t = useTranslator();
+  const { peaks } = marking.analysis;
   const { player, isPlaying } = playback;
   const ms = useSecond(player.heardAt, isPlaying);
   return (
@@ -107,18 +106,9 @@ const LinkPlayer = ({ song, playback, tempo }) => {
 };
 
 /** Where the song is, and with `showsTempo` its BPM. */
-export const SongPlayer = ({ song, playback, marking, showsTempo }) => {
+export const SongPlayer = ({ showsTempo, ...parts }) => {
   const t = useTranslator();
-  const Player = song.source === 'link' ? LinkPlayer : FilePlayer;
-  const tempo = showsTempo
-    ? t('common.bpm', { bpm: marking.bpm.toFixed(1) })
-    : null;
-  return (
-    <Player
-      song={song}
-      playback={playback}
-      peaks={marking.analysis.peaks}
-      tempo={tempo}
-    />
-  );
+  const Player = parts.song.source === 'link' ? LinkPlayer : FilePlayer;
+  const tempo = showsTempo ? describeTempo(t, parts.marking) : null;
+  return <Player {...parts} tempo={tempo} />;
 };

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
@@ -14,7 +13,7 @@ const useStyles = themedStyles(({ colors }) => ({
   reached: { backgroundColor: colors.accent },
 }));
 
-export const StepTabs = memo(({ steps, step, canGoOn, onChoose }) => {
+export const StepTabs = ({ steps, step, canGoOn, onChoose }) => {
   const t = useTranslator();
   const styles = useStyles();
   return (
@@ -41,4 +40,4 @@ export const StepTabs = memo(({ steps, step, canGoOn, onChoose }) => {
       ))}
     </Row>
   );
-});
+};

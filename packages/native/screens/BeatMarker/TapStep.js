@@ -61,19 +61,17 @@ export const RangeAlert = () => {
 };
 
 /** Every message goes in a line that is there already, so the pad stays put. */
-export const TapStep = ({ song, playback, marking, goTo, listenAt }) => {
+export const TapStep = (parts) => {
   const t = useTranslator();
   const isShort = useIsShort();
+  const { song, marking } = parts;
   const { draft, beatMap, bpm, blocker } = marking;
-  const parts = { song, playback, marking };
   const onTap = (ms, touchMs) =>
     marking.edit(addTap, { ms, touchMs, latencyMs: readLatencyMs() });
   return (
     <>
       <SongPlayer {...parts} />
-      {song.source === 'file' && (
-        <HearingCard {...parts} goTo={goTo} listenAt={listenAt} />
-      )}
+      {song.source === 'file' && <HearingCard {...parts} />}
       <Column gap={0} style={isShort && { marginVertical: -5 }}>
         <Row gap={6} justify="center" style={styles.figure}>
           <AppText

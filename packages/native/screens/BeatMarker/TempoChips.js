@@ -8,6 +8,9 @@ import {
 import { Chip } from '../../components/Chip';
 import { useTranslator } from '../../hooks/useTranslator';
 
+export const describeTempo = (t, { bpm }) =>
+  t('common.bpm', { bpm: bpm.toFixed(1) });
+
 const buttonFor = (t, name, { beatMap, bpm, edit }) => ({
   label: t(`marker.tempo.${name}.label`),
   isDisabled: !beatMap || !canScale(bpm, TEMPO_FACTORS[name]),

@@ -1,3 +1,4 @@
+import { skipEights } from '@unocho/core/counting';
 import Metronome from 'lucide-react-native/icons/metronome';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -11,7 +12,7 @@ import { Row } from '../../components/Layout';
 import { PlayButton } from '../../components/PlayButton';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
-import { skipEights } from './SeekableSpan';
+import { describeTempo } from './TempoChips';
 
 const SOUND_ICONS = { voice: Volume2, click: Metronome, off: VolumeOff };
 const SOUNDS = Object.keys(SOUND_ICONS);
@@ -25,13 +26,9 @@ const after = (choices, choice) =>
   choices[(choices.indexOf(choice) + 1) % choices.length];
 
 /** Play, between the count's sound and the speed. With no sound to choose, it shows the BPM. */
-export const Transport = ({
-  playback: { player, isPlaying, rate },
-  marking,
-  sound,
-  canSkip,
-}) => {
+export const Transport = ({ playback, marking, sound, canSkip }) => {
   const t = useTranslator();
+  const { player, isPlaying, rate } = playback;
   const isTight = useIsNarrow() && canSkip;
   const soundName = t(`marker.sounds.${sound.name}`);
   const speed = t('common.percent', { percent: rate * 100 });
@@ -40,7 +37,9 @@ export const Transport = ({
       <IconButton
         icon={icon}
         label={t(`marker.check.${name}`)}
-        onPress={() => skipEights(player, marking.beatMap, eights)}
+        onPress={() =>
+          player.seek(skipEights(marking.beatMap, player.heardAt(), eights))
+        }
       />
     );
   return (
@@ -58,7 +57,7 @@ export const Transport = ({
           />
         ) : (
           <AppText variant="note" tone="note">
-            {t('common.bpm', { bpm: marking.bpm.toFixed(1) })}
+            {describeTempo(t, marking)}
           </AppText>
         )}
       </Row>

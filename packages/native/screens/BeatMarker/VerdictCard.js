@@ -1,4 +1,9 @@
-import { chooseOther, chooseOwn, hasChosenOther } from '@unocho/core/marking';
+import {
+  checkAdvice,
+  chooseOther,
+  chooseOwn,
+  hasChosenOther,
+} from '@unocho/core/marking';
 import { describeError } from '@unocho/core/problems';
 import { formatTime } from '@unocho/core/songs';
 import { StyleSheet } from 'react-native';
@@ -20,21 +25,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
   },
 });
-
-const adviceFor = (t, { draft, verdict, question, blocker, analysis }) => {
-  const words = (name, values) => ({
-    title: t(`marker.verdicts.${name}.title`),
-    text: t(`marker.verdicts.${name}.text`, values),
-  });
-  if (analysis.isBusy && verdict === 'unheard') return words('listening');
-  if (blocker) return words(blocker);
-  if (verdict !== 'unheard') {
-    return words(verdict, { time: question && formatTime(question.atMs) });
-  }
-  if (!analysis.problem) return words('unheard');
-  const cause = describeError(t, analysis.problem);
-  return words(draft.savedMap ? 'unread' : 'line', { cause });
-};
 
 // Choosing either count plays it at the place that tells them apart.
 const TwoCounts = ({ marking: { draft, question, edit }, listenAt }) => {
@@ -66,7 +56,12 @@ export const VerdictCard = (parts) => {
   const t = useTranslator();
   const isShort = useIsShort();
   const { marking } = parts;
-  const { draft, question, sections, suggestions, edit } = marking;
+  const { draft, question, sections, suggestions, analysis, edit } = marking;
+  const advice = `marker.verdicts.${checkAdvice(marking)}`;
+  const text = t(`${advice}.text`, {
+    time: question && formatTime(question.atMs),
+    cause: analysis.problem && describeError(t, analysis.problem),
+  });
   const toggleFor = (field) => ({
     isOn: draft[field],
     onChange: (isOn) => edit((latest) => ({ ...latest, [field]: isOn })),
@@ -76,7 +71,7 @@ export const VerdictCard = (parts) => {
     <ListCard>
       <Column gap={8} style={styles.verdict}>
         {!isShort && wholeSong}
-        <Advice {...adviceFor(t, marking)} />
+        <Advice title={t(`${advice}.title`)} text={text} />
         {question && <TwoCounts {...parts} />}
         {isShort && wholeSong}
       </Column>

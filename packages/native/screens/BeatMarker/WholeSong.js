@@ -10,6 +10,7 @@ import { useSecond } from '../../hooks/useSecond';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { SeekableSpan } from './SeekableSpan';
+import { describeTempo } from './TempoChips';
 
 const POINTS = 48;
 const HEIGHT = TOUCH;
@@ -57,9 +58,10 @@ const TempoLine = ({ beatMap, lengthMs, doubts }) => {
 };
 
 /** The whole song to seek in: its `sections` if it is given any, or else its tempo. */
-export const WholeSong = ({ song, playback, marking, sections = [] }) => {
+export const WholeSong = ({ sections = [], ...parts }) => {
   const t = useTranslator();
-  const { beatMap, bpm, doubts } = marking;
+  const { song, playback, marking } = parts;
+  const { beatMap, doubts } = marking;
   const ms = useSecond(playback.player.heardAt, playback.isPlaying);
   const lengthMs = songLengthMs({ ...song, beatMap });
   return (
@@ -70,14 +72,12 @@ export const WholeSong = ({ song, playback, marking, sections = [] }) => {
             {formatTime(ms)}
           </AppText>
           <AppText variant="note" tone="note">
-            {t('common.bpm', { bpm: bpm.toFixed(1) })}
+            {describeTempo(t, marking)}
           </AppText>
         </Row>
       )}
       <SeekableSpan
-        song={song}
-        playback={playback}
-        marking={marking}
+        {...parts}
         label={t(sections.length ? 'count.place' : 'marker.check.tempo')}
         span={{ toMs: lengthMs }}
         playheadStyle={PLAYHEAD}>

@@ -72,10 +72,11 @@ export const useAnalysis = (song, marks) => {
     ),
   );
   const followed = following.result;
+  const last = marks ? following : proposing;
   const problem =
     unread ??
     measuring.error ??
-    (marks ? following : proposing).error ??
+    last.error ??
     (following.isDone && !followed ? NO_PULSE : null);
 
   return {
@@ -84,10 +85,7 @@ export const useAnalysis = (song, marks) => {
     followed,
     peaks,
     canMix: Boolean(song.fileUri) && !unread,
-    isBusy:
-      Boolean(song.fileUri) &&
-      !problem &&
-      !(marks ? following : proposing).isDone,
+    isBusy: Boolean(song.fileUri) && !problem && !last.isDone,
     progress: hasListened
       ? following.progress
       : ((features ? 1 : measuring.progress) + proposing.progress) / 2,

@@ -2,11 +2,15 @@ import { clickStrokes } from '@unocho/core/audio';
 import { countedBeats } from '@unocho/core/counting';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useDebounce } from 'use-debounce';
+import { useLocale } from '../../hooks/useTranslator';
 import { loadVoiceStrokes } from '../../playback/voiceClip';
-import { useProfile } from '../../stores/profile';
 
 // A run of presses on ±10 ms mixes the song once.
 const SETTLE_MS = 200;
+
+// A count would pull taps towards the beats that they are to replace, and a
+// voice would hide the 1 that the dancer is listening for.
+const FIXED_SOUNDS = { tap: 'off', ones: 'off', one: 'click', slip: 'click' };
 
 const strokesOf = ({ beatMap, sound, language }, endMs) => {
   const beats = countedBeats(beatMap, 0, endMs);
@@ -15,12 +19,16 @@ const strokesOf = ({ beatMap, sound, language }, endMs) => {
 };
 
 /**
- * Keeps the count of `beatMap` mixed into the song as a `sound`: 'voice',
- * 'click' or 'off'. Gives `isMixed`, any `problem`, and `playFrom(ms)`, which
- * waits for the mix so that the dancer never judges an earlier count.
+ * Keeps the marking's count mixed into the song. Gives the sound's `name`
+ * ('voice', 'click' or 'off'), `onChoose` if the step or task leaves a choice,
+ * `isMixed`, any `problem`, and `playFrom(ms)`, which waits for the mix so that
+ * the dancer never judges an earlier count.
  */
-export const useCountSound = (song, player, beatMap, sound) => {
-  const language = useProfile((profile) => profile.locale);
+export const useCountSound = (song, player, { beatMap, analysis }, task) => {
+  const language = useLocale();
+  const [chosen, choose] = useState('voice');
+  const fixed = analysis.canMix ? FIXED_SOUNDS[task] : 'off';
+  const sound = fixed ?? chosen;
   const wanted = useMemo(
     () => (sound === 'off' ? null : { beatMap, sound, language }),
     [beatMap, sound, language],
@@ -57,5 +65,6 @@ export const useCountSound = (song, player, beatMap, sound) => {
     player.seek(ms);
     setRequest({ ms });
   };
-  return { isMixed, problem: mixed.problem, playFrom };
+  const onChoose = !fixed && choose;
+  return { name: sound, onChoose, isMixed, problem: mixed.problem, playFrom };
 };

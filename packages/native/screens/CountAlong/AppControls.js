@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { neighboursOf } from '@unocho/core/counting';
+import { isCounting, neighboursOf } from '@unocho/core/counting';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -29,9 +30,8 @@ const styles = StyleSheet.create({
 const Transport = () => {
   const t = useTranslator();
   const player = useCountAlong((session) => session.player);
-  const status = useCountAlong(({ playback }) => playback.status);
-  const previous = useCountAlong((session) => neighboursOf(session).previous);
-  const next = useCountAlong((session) => neighboursOf(session).next);
+  const isPlaying = useCountAlong(isCounting);
+  const { previous, next } = useCountAlong(useShallow(neighboursOf));
   useFocusEffect(useCallback(() => onSpaceBar(player.toggle), [player]));
   return (
     <Row gap={0} justify="space-evenly" style={styles.transport}>
@@ -40,11 +40,7 @@ const Transport = () => {
         label={t('count.previousSection')}
         onPress={() => goToSection(previous)}
       />
-      <PlayButton
-        size={60}
-        isPlaying={status === 'playing'}
-        onPress={player.toggle}
-      />
+      <PlayButton size={60} isPlaying={isPlaying} onPress={player.toggle} />
       <IconButton
         icon={SkipForward}
         label={t('count.nextSection')}

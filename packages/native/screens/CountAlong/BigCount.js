@@ -1,5 +1,5 @@
 import { countOf } from '@unocho/core/counting';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   number: { fontFamily: FONTS.extraBold, includeFontPadding: false },
 });
 
-const Glow = memo(({ size }) => (
+const Glow = ({ size }) => (
   <Svg aria-hidden width={size} height={size} viewBox="0 0 2 2">
     <Defs>
       <RadialGradient id="countGlow">
@@ -40,7 +40,7 @@ const Glow = memo(({ size }) => (
     </Defs>
     <Circle cx={1} cy={1} r={1} fill="url(#countGlow)" />
   </Svg>
-));
+);
 
 const Numeral = ({ size }) => {
   const t = useTranslator();

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { songScreen } from '../../components/song/songScreen';
 import { VoiceOptions } from '../../components/VoiceOptions';
+import { useAvailability } from '../../hooks/useAvailability';
 import { useAwake } from '../../hooks/useAwake';
 import { ThemeProvider } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -16,13 +17,13 @@ import {
 } from '../../stores/countAlong/session';
 import { useCountAlong } from '../../stores/countAlong/state';
 import { CountFace } from './CountFace';
-import { downloadingFirst } from './downloadingFirst';
+import { DownloadScreen } from './DownloadScreen';
 import { JoinSong } from './JoinSong';
 import { KeepPlayingRow } from './KeepPlayingRow';
 import { NoSound } from './NoSound';
 import { SongEnd, SongEndButtons } from './SongEnd';
 import { SyncControls } from './SyncControls';
-import { WatchIndicator } from './WatchStatus';
+import { WatchIndicator } from './WatchIndicator';
 
 const bodyFor = (session) => {
   if (session.playback.status === 'failed') return NoSound;
@@ -70,7 +71,7 @@ const CountAlong = ({ song, route, navigation }) => {
   }, [isFocused, navigation, song.id, via]);
 
   return (
-    <ThemeProvider mode="dark">
+    <>
       <Screen
         isWide
         title={song.title}
@@ -96,10 +97,22 @@ const CountAlong = ({ song, route, navigation }) => {
           </VoiceOptions>
         </Sheet>
       )}
+    </>
+  );
+};
+
+const DownloadOrCount = (props) => {
+  const { song, route } = props;
+  const isDownloading = useAvailability(song) === 'downloading';
+  const wantsAudio = song.download && route.params.via !== 'link';
+  const mustWait = wantsAudio && (isDownloading || !song.fileUri);
+  return (
+    <ThemeProvider mode="dark">
+      {mustWait ? <DownloadScreen {...props} /> : <CountAlong {...props} />}
     </ThemeProvider>
   );
 };
 
-export const CountAlongScreen = songScreen(downloadingFirst(CountAlong), {
+export const CountAlongScreen = songScreen(DownloadOrCount, {
   needsBeats: true,
 });

@@ -1,5 +1,5 @@
 import { eightAtTime, timeOfEight } from '@unocho/core/beats';
-import { loopSpanOf } from '@unocho/core/counting';
+import { isCounting, loopSpanOf } from '@unocho/core/counting';
 import { formatTime, songLengthMs } from '@unocho/core/songs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -58,44 +58,42 @@ const LoopFrame = ({ lengthMs }) => {
 export const Timeline = ({ caption, isDragOnly, onSeek }) => {
   const t = useTranslator();
   const song = useCountAlong((session) => session.song);
-  const { status } = useCountAlong((session) => session.playback);
+  const isPlaying = useCountAlong(isCounting);
   const lengthMs = songLengthMs(song);
   // By the second, which keeps this work out of the frames that show a new count.
-  const ms = useSecond(mapTimeNow, status === 'playing');
+  const ms = useSecond(mapTimeNow, isPlaying);
   const [draggedMs, setDraggedMs] = useState(null);
   const step = (eights) => {
     const eight = eightAtTime(song.beatMap, mapTimeNow()) + eights;
     onSeek(timeOfEight(song.beatMap, Math.max(0, eight)));
   };
 
-  const drawAt = (share) => (
-    <>
-      <View style={styles.bands}>
-        <SectionBands song={song} height={18} />
-        <LoopFrame lengthMs={lengthMs} />
-        <Playhead share={share} style={styles.playhead} />
-      </View>
-      {caption && (
-        <Times
-          ms={draggedMs ?? ms}
-          caption={caption}
-          durationMs={song.durationMs}
-        />
-      )}
-    </>
-  );
-
   return (
     <SeekArea
       label={t('count.place')}
       timeAt={mapTimeNow}
-      isPlaying={status === 'playing'}
+      isPlaying={isPlaying}
       isDragOnly={isDragOnly}
       toMs={lengthMs}
       onDrag={setDraggedMs}
       onSeek={onSeek}
       onStep={step}>
-      {drawAt}
+      {(share) => (
+        <>
+          <View style={styles.bands}>
+            <SectionBands song={song} height={18} />
+            <LoopFrame lengthMs={lengthMs} />
+            <Playhead share={share} style={styles.playhead} />
+          </View>
+          {caption && (
+            <Times
+              ms={draggedMs ?? ms}
+              caption={caption}
+              durationMs={song.durationMs}
+            />
+          )}
+        </>
+      )}
     </SeekArea>
   );
 };

@@ -1,6 +1,6 @@
 import {
+  answersOf,
   DROPS,
-  findingOf,
   findOneSessionOf,
   isWorthSaving,
   planDrop,
@@ -22,15 +22,7 @@ export const useDrill = (songs) => {
   const [drop, setDrop] = useState(() => planDrop(songs, []));
   const [played, setPlayed] = useState([]);
 
-  // The delay comes off here, so that measuring it judges earlier drops again.
-  const answers = played.map((each) => ({
-    drop: each.drop,
-    finding: findingOf(
-      each.drop,
-      each.tapsMs.map((ms) => ms - latencyMs),
-      { isCalibrated },
-    ),
-  }));
+  const answers = answersOf(played, { latencyMs, isCalibrated });
   const isOver = answers.length === DROPS;
   const isSaved =
     isOver && isWorthSaving(answers.map(({ finding }) => finding));

@@ -5,12 +5,10 @@ import { formatTime, joinFacts } from '@unocho/core/songs';
 import { ROUND_RATES, startsOf, suitsMode } from '@unocho/core/training';
 import { useState } from 'react';
 import { AppText } from '../../components/AppText';
-import { DanceBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';
 import { Group } from '../../components/Group';
-import { ListRow } from '../../components/ListRow';
-import { SongSheet } from '../../components/round/SongSheet';
+import { SongChoice, SongSheet } from '../../components/round/SongSheet';
 import { TempoSlider } from '../../components/TempoSlider';
 import { useTranslator } from '../../hooks/useTranslator';
 import { changeSetup, chooseBand } from '../../stores/trainer';
@@ -25,10 +23,9 @@ const SongOptions = ({ setup, song, onChooseAnother }) => {
   return (
     <>
       <ListCard>
-        <ListRow
+        <SongChoice
+          song={song}
           lines={2}
-          leading={<DanceBadge dance={song.dance} />}
-          title={song.title}
           note={joinFacts(
             song.artist,
             t('common.bpm', { bpm: Math.round(song.bpm * setup.rate) }),

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
@@ -14,9 +13,8 @@ import { useSetup } from './useSetup';
 
 const HELPS = ['showsNumbers', 'hasVoice'];
 
-export const TrainerScreen = () => {
+export const TrainerScreen = ({ navigation }) => {
   const t = useTranslator();
-  const navigation = useNavigation();
   const { setup, song } = useSetup();
   return (
     <Screen

@@ -10,11 +10,9 @@ import { PillButton } from '../../components/PillButton';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Screen } from '../../components/Screen';
 import {
-  useAvailability,
   useDownloadProblem,
   useDownloadProgress,
 } from '../../hooks/useAvailability';
-import { ThemeProvider } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { cancelDownload, downloadSong } from '../../stores/downloads';
 
@@ -60,7 +58,8 @@ const NotDownloaded = ({ song }) => {
   );
 };
 
-const DownloadScreen = ({ song, navigation }) => {
+/** Fetches a catalogue song's audio before its count. */
+export const DownloadScreen = ({ song, navigation }) => {
   const t = useTranslator();
   const progress = useDownloadProgress(song);
   const start = useEffectEvent(() => song.fileUri || downloadSong(song));
@@ -97,18 +96,3 @@ const DownloadScreen = ({ song, navigation }) => {
     </Screen>
   );
 };
-
-/** Fetches a catalogue song's audio before its count, unless that is by link. */
-export const downloadingFirst = (Content) =>
-  function DownloadingFirst(props) {
-    const { song, route } = props;
-    const isDownloading = useAvailability(song) === 'downloading';
-    const wantsAudio = song.download && route.params.via !== 'link';
-    return wantsAudio && (isDownloading || !song.fileUri) ? (
-      <ThemeProvider mode="dark">
-        <DownloadScreen {...props} />
-      </ThemeProvider>
-    ) : (
-      <Content {...props} />
-    );
-  };
