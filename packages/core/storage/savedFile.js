@@ -2,6 +2,9 @@ import { mergeStates } from './merge.js';
 import { readSaved, salvageSaved, sequenceOf } from './readSaved.js';
 import { asidePathOf, findAwaiting, stopAwaiting } from './setAside.js';
 
+// The sequence number is written first, and a library can be megabytes long.
+const SEQUENCE_BYTES = 64;
+
 /**
  * State kept as versioned JSON. Phones cannot overwrite a file atomically, so
  * two files are written in turn and the higher sequence number is the newer.
@@ -116,8 +119,11 @@ export const openSavedFile = ({
 
   /** Whether anyone else has saved since this last loaded or saved. */
   const hasNewerCopy = async () => {
-    const text = await files.readText(nextPath());
-    return text !== null && sequenceOf(text) > (latest?.sequence ?? 0);
+    const start = await files.readPart(nextPath(), 0, SEQUENCE_BYTES);
+    return (
+      start !== null &&
+      sequenceOf(new TextDecoder().decode(start)) > (latest?.sequence ?? 0)
+    );
   };
 
   return { load, save, hasNewerCopy, version };

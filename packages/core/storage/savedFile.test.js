@@ -13,6 +13,8 @@ const diskWith = (contents = {}) => {
     contents,
     room: Infinity,
     readText: async (path) => contents[path] ?? null,
+    readPart: async (path, from, to) =>
+      path in contents ? Buffer.from(contents[path]).subarray(from, to) : null,
     write: async (path, text) => {
       contents[path] = text.slice(0, disk.room);
       if (text.length > disk.room) throw new Error('Cut off');
@@ -42,6 +44,18 @@ test('the last of many saves is what the next launch reads', async () => {
     await save(library('draft'));
     await save(library(title));
     assert.deepEqual((await launch(disk)).state, library(title));
+  }
+});
+
+test("a tab learns of another tab's save, and of no save of its own", async () => {
+  const disk = diskWith();
+  const [mine, theirs] = [await launch(disk), await launch(disk)];
+  for (const title of ['a', 'b', 'c']) {
+    await mine.save(library(title));
+    assert.equal(await mine.hasNewerCopy(), false);
+    assert.equal(await theirs.hasNewerCopy(), true);
+    await theirs.load();
+    assert.equal(await theirs.hasNewerCopy(), false);
   }
 });
 
