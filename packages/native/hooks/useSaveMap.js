@@ -31,7 +31,7 @@ export const useSaveMap = (song) => {
     const stored = ownSongById(song.id);
     if (!stored) return false;
     if (await saveSong(withEdits(stored))) {
-      signSong(song.id);
+      afterPaint().then(() => signSong(song.id));
       return true;
     }
     // Left in the store, the edits would be written later, even after Discard.
