@@ -38,7 +38,11 @@ const on = (platform) => {
     sandboxInjectedGlobals: ['Math'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['./testing/setup.js'],
-    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    transform: {
+      '\\.[jt]sx?$': babel,
+      '\\.mjs$': babel,
+      '\\.md$': 'jest-expo/src/preset/assetFileTransformer',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
   };
 };

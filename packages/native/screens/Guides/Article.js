@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 import { AppText } from '../../components/AppText';
@@ -6,9 +5,6 @@ import { Column, Row } from '../../components/Layout';
 import { FONTS } from '../../config/theme';
 import { BandExample } from './BandExample';
 import { SongExcerpt } from './SongExcerpt';
-
-// From here, so that the list of files is split off with the reader.
-export { GUIDE_FILES } from '@unocho/translations/guides';
 
 const styles = StyleSheet.create({
   heading: { marginTop: 10 },
@@ -66,10 +62,10 @@ const TEXT_RULES = {
 };
 
 /** A guide's Markdown, in which an image calls for one of its `examples`. */
-export const Article = memo(({ markdown, examples }) => {
+export const Article = ({ markdown, examples }) => {
   const image = ({ key, attributes: { src, alt } }) => {
     const Example = examples[src].songId ? SongExcerpt : BandExample;
     return <Example key={key} example={examples[src]} caption={alt} />;
   };
   return <Markdown rules={{ ...TEXT_RULES, image }}>{markdown}</Markdown>;
-});
+};

@@ -1,4 +1,7 @@
 import { guideById } from '@unocho/core/learning';
+import { Problem } from '@unocho/core/problems';
+import { GUIDE_FILES } from '@unocho/translations/guides';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
@@ -6,18 +9,33 @@ import { DeadEnd } from '../../components/learning/DeadEnd';
 import { LockedScreen } from '../../components/LockedScreen';
 import { ProblemNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { readAssetBytes } from '../../device/assets';
+import { useAction } from '../../hooks/useAction';
 import { useLocks } from '../../hooks/useLocks';
 import { useTheme } from '../../hooks/useTheme';
-import { useTranslator } from '../../hooks/useTranslator';
-import { useArticle } from './useArticle';
+import { useLocale, useTranslator } from '../../hooks/useTranslator';
+import { Article } from './Article';
 
-const Body = ({ guide }) => {
+const readGuide = async (file) => {
+  const bytes = await readAssetBytes(file).catch((cause) => {
+    throw new Problem('learn.guides.unreadable', {}, { cause });
+  });
+  return new TextDecoder().decode(bytes);
+};
+
+const Body = ({ file, examples }) => {
   const t = useTranslator();
   const { colors } = useTheme();
-  const { Article, markdown, problem, retry } = useArticle(guide.id);
-  if (Article) return <Article markdown={markdown} examples={guide.examples} />;
-  return problem ? (
-    <ProblemNotice error={problem} onRetry={retry} />
+  const [markdown, setMarkdown] = useState(null);
+  const { run: read, error } = useAction(() =>
+    readGuide(file).then(setMarkdown),
+  );
+  useEffect(() => {
+    read();
+  }, [read]);
+  if (markdown) return <Article markdown={markdown} examples={examples} />;
+  return error ? (
+    <ProblemNotice error={error} onRetry={read} />
   ) : (
     <ActivityIndicator
       aria-label={t('learn.guides.opening')}
@@ -29,10 +47,12 @@ const Body = ({ guide }) => {
 export const GuideScreen = ({ route }) => {
   const t = useTranslator();
   const isLocked = useLocks();
+  const language = useLocale();
   const guide = guideById(route.params.guideId);
   if (!guide) return <DeadEnd />;
   const title = t(`learn.guides.list.${guide.id}.title`);
   if (isLocked(guide)) return <LockedScreen title={title} />;
+  const file = GUIDE_FILES[language][guide.id];
   return (
     <Screen title={title}>
       <Column gap={4}>
@@ -43,7 +63,11 @@ export const GuideScreen = ({ route }) => {
           {t(`learn.guides.list.${guide.id}.note`)}
         </AppText>
       </Column>
-      <Body key={guide.id} guide={guide} />
+      <Body
+        key={`${language}/${guide.id}`}
+        file={file}
+        examples={guide.examples}
+      />
     </Screen>
   );
 };
