@@ -1,23 +1,16 @@
+import { Badge as RoundBadge } from '@gluestack-ui/themed';
 import { danceOf } from '@unocho/core/dances';
-import { StyleSheet, View } from 'react-native';
-import { PILL, tightLine } from '../config/theme';
+import { tightLine } from '../config/theme';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const styles = StyleSheet.create({
-  round: { borderRadius: PILL, alignItems: 'center', justifyContent: 'center' },
-});
-
 export const Badge = ({ color, size = 40, children }) => (
-  <View
+  <RoundBadge
     aria-hidden
-    style={[
-      styles.round,
-      { width: size, height: size, backgroundColor: color },
-    ]}>
+    style={{ width: size, height: size, backgroundColor: color }}>
     {children}
-  </View>
+  </RoundBadge>
 );
 
 export const IconBadge = ({
