@@ -1,12 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { SharingSheet } from '../components/MapSharing/SharingSheet';
 import { setPageLanguage } from '../device/page';
 import { useTheme } from '../hooks/useTheme';
 import { useLocale } from '../hooks/useTranslator';
-import { dropQuestion } from '../stores/dialogs';
 import { useProfile } from '../stores/profile';
-import { dropRetryOffer } from '../stores/sharing/sheets';
 import { navigationRef } from './incoming';
 import { DIALOGS, FIRST_RUN, PAGES } from './rootRoutes';
 import { linksOf, screensOf, Stack, useStackOptions } from './routes';
@@ -31,14 +29,11 @@ export const RootNavigator = ({ startsAtHome, onReady }) => {
     animation: 'slide_from_bottom',
     gestureEnabled: false,
   });
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: mode === 'dark',
-      colors: { ...DefaultTheme.colors, background: colors.page },
-    }),
-    [mode, colors],
-  );
+  const theme = {
+    ...DefaultTheme,
+    dark: mode === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -47,11 +42,6 @@ export const RootNavigator = ({ startsAtHome, onReady }) => {
       initialState={startsAtHome ? AT_HOME : undefined}
       // `Screen` names the page: an option would render every navigator again.
       documentTitle={{ enabled: false }}
-      // A question belongs to the screen that asked it.
-      onStateChange={() => {
-        dropQuestion();
-        dropRetryOffer();
-      }}
       onReady={onReady}>
       <Stack.Navigator screenOptions={pageOptions}>
         {screensOf(isOnboarded ? PAGES : FIRST_RUN)}

@@ -1,5 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
+import { dropQuestion } from '../stores/dialogs';
+import { dropRetryOffer } from '../stores/sharing/sheets';
 
 const styles = StyleSheet.create({
   frame: { flex: 1, ...Platform.select({ web: { contain: 'strict' } }) },
@@ -8,8 +10,17 @@ const styles = StyleSheet.create({
   covered: Platform.select({ web: { contentVisibility: 'hidden' } }),
 });
 
-export const RouteFrame = ({ children }) => (
-  <View style={[styles.frame, !useIsFocused() && styles.covered]}>
-    {children}
-  </View>
-);
+// A question belongs to the screen that asked it.
+const dropQuestionsOnLeaving = () => () => {
+  dropQuestion();
+  dropRetryOffer();
+};
+
+export const RouteFrame = ({ children }) => {
+  useFocusEffect(dropQuestionsOnLeaving);
+  return (
+    <View style={[styles.frame, !useIsFocused() && styles.covered]}>
+      {children}
+    </View>
+  );
+};

@@ -6,7 +6,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lock from 'lucide-react-native/icons/lock';
 import Square from 'lucide-react-native/icons/square';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -63,7 +62,7 @@ const DownloadButton = ({ song }) => {
   );
 };
 
-export const CatalogueRow = memo(({ song, ...props }) => {
+export const CatalogueRow = ({ song, ...props }) => {
   const t = useTranslator();
   const navigation = useNavigation();
   const availability = useAvailability(song);
@@ -101,4 +100,4 @@ export const CatalogueRow = memo(({ song, ...props }) => {
       )}
     </SongRow>
   );
-});
+};

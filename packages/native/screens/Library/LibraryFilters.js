@@ -1,7 +1,6 @@
 import { DANCES } from '@unocho/core/dances';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
 import { ChipChoice } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -11,22 +10,6 @@ import { GAP, MARGIN } from '../../config/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const INSET = { paddingHorizontal: MARGIN, paddingTop: GAP, paddingBottom: 8 };
-
-const DanceFilter = memo(({ dance, onChange }) => {
-  const t = useTranslator();
-  return (
-    <ChipChoice
-      scrolls
-      label={t('songs.fields.dance')}
-      options={[null, ...DANCES]}
-      labelOf={(each) =>
-        t(each ? `common.dances.${each}` : 'songs.library.all')
-      }
-      value={dance}
-      onChange={onChange}
-    />
-  );
-});
 
 export const LibraryFilters = ({ query, onQuery, dance, onDance }) => {
   const t = useTranslator();
@@ -52,7 +35,16 @@ export const LibraryFilters = ({ query, onQuery, dance, onDance }) => {
           )
         }
       />
-      <DanceFilter dance={dance} onChange={onDance} />
+      <ChipChoice
+        scrolls
+        label={t('songs.fields.dance')}
+        options={[null, ...DANCES]}
+        labelOf={(each) =>
+          t(each ? `common.dances.${each}` : 'songs.library.all')
+        }
+        value={dance}
+        onChange={onDance}
+      />
     </Column>
   );
 };

@@ -1,6 +1,5 @@
 import { isRemovable } from '@unocho/core/catalogue';
 import { isOwnSong } from '@unocho/core/songs';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { GroupTitle } from '../../components/Group';
 import { OfflineNotice } from '../../components/song/DownloadNotice';
@@ -37,7 +36,7 @@ export const kindOf = (item) => {
   return isRemovable(item) ? 'downloaded' : 'listed';
 };
 
-export const LibraryItem = memo(({ item }) => {
+export const LibraryItem = ({ item }) => {
   const t = useTranslator();
   const styles = useStyles();
   const deleteSong = useDeleteSong();
@@ -78,4 +77,4 @@ export const LibraryItem = memo(({ item }) => {
     default:
       return <CatalogueRow {...row} />;
   }
-});
+};

@@ -1,4 +1,8 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import {
+  useFocusEffect,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
@@ -10,15 +14,23 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { retryCatalogue } from '../../stores/catalogue';
 import { useSongs } from '../../stores/songs';
 import { LibraryFilters } from './LibraryFilters';
-import { SongList } from './SongList';
+import { kindOf, LibraryItem } from './LibraryItem';
+import { RowList } from './RowList';
 import { useLibraryItems } from './useLibraryItems';
+
+// So that a save on another screen does not wait for rows that nobody sees.
+const useHeldWhileCovered = (items) => {
+  const [held, setHeld] = useState(items);
+  if (useIsFocused() && held !== items) setHeld(items);
+  return held;
+};
 
 const Songs = () => {
   const t = useTranslator();
   const [typed, setTyped] = useState('');
   const [dance, setDance] = useState(null);
   const query = useDeferredValue(typed);
-  const items = useLibraryItems(query, dance);
+  const items = useHeldWhileCovered(useLibraryItems(query, dance));
   const list = useRef();
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -44,7 +56,13 @@ const Songs = () => {
         onDance={setDance}
       />
       {items.length ? (
-        <SongList ref={list} items={items} />
+        <RowList
+          ref={list}
+          data={items}
+          renderItem={({ item }) => <LibraryItem item={item} />}
+          keyExtractor={({ kind, source, id }) => `${kind ?? source}/${id}`}
+          getItemType={kindOf}
+        />
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"

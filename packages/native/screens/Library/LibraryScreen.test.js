@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { dirname } from 'node:path';
 import { standInCatalogue } from '../../../../dev/catalogue/standInCatalogue';
+import { linkSong } from '../../../../test/support/songs';
 import { provideServices } from '../../services';
+import { saveSong } from '../../stores/songs';
 import { fakeAudio } from '../../testing/fakeAudio';
 import { launch, press, relaunch, wait } from '../../testing/launch';
 
@@ -29,4 +31,15 @@ test('a downloaded song counts after a launch with no catalogue', async () => {
   expect(fakeAudio.audible().map(({ uri }) => uri)).toEqual([
     expect.stringMatching(/catalogue\/cuatro-de-mas/),
   ]);
+});
+
+test('the library waits unseen behind Home, and opens with what has changed since', async () => {
+  await launch({ songs: [linkSong()] });
+  const hint = 'Search songs';
+  expect(screen.queryByLabelText(hint)).toBeNull();
+  expect(screen.getByLabelText(hint, { hidden: true })).toBeOnTheScreen();
+
+  await act(() => saveSong(linkSong({ id: 'new', title: 'Luna de Abril' })));
+  await press('Library', 'tab');
+  expect(screen.getByRole('button', { name: /^Luna de Abril/ })).toBeVisible();
 });

@@ -12,6 +12,8 @@ const Cell = ({ index, onLayout, ...props }) => (
 export const RowList = (props) => (
   <FlashList
     CellRendererComponent={Cell}
+    // A keystroke redraws the rows beyond the screen's edge too.
+    drawDistance={150}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={{ disabled: true }}
     {...props}

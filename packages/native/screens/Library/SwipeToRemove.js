@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/AppText';
@@ -13,13 +13,18 @@ const useStyles = themedStyles(({ colors }) => ({
   action: { flex: 1, gap: 2, alignItems: 'center', justifyContent: 'center' },
 }));
 
+// A swipeable is slow to render. Its content reaches it by context, so that it
+// is left alone when the list reuses the row for another song.
+const Parts = createContext();
+const Part = ({ name }) => useContext(Parts)[name];
+
 /** A song's row, drawn `as` a component, that a swipe offers to remove. */
 export const SwipeToRemove = ({ as: Row, song, label, onRemove, style }) => {
   const styles = useStyles();
   const row = useRef();
   const [swipedId, setSwipedId] = useState(null);
   const noteSwipe = useSteadyHandler(() => setSwipedId(song.id));
-  // The list reuses a row for other songs, which must not come up swiped.
+  // A reused row must not come up swiped.
   const isReused = swipedId !== null && swipedId !== song.id;
   useEffect(() => {
     if (!isReused) return;
@@ -31,9 +36,10 @@ export const SwipeToRemove = ({ as: Row, song, label, onRemove, style }) => {
     row.current.close();
     onRemove(song);
   };
-  const tray = () => (
+  const isSwiped = swipedId === song.id;
+  const tray = (
     <View style={styles.tray}>
-      {swipedId === song.id && (
+      {isSwiped && (
         <Touchable label={label} onPress={askToRemove} style={styles.action}>
           <Icon as={Trash} tone="onColor" />
           <AppText variant="label" tone="onColor">
@@ -43,21 +49,26 @@ export const SwipeToRemove = ({ as: Row, song, label, onRemove, style }) => {
       )}
     </View>
   );
+  const front = (
+    <Row
+      song={song}
+      style={style}
+      // In a browser, the touch that swipes or closes a row is also a click.
+      {...(isSwiped && { onPress: () => {} })}
+      accessibilityActions={[{ name: 'delete', label }]}
+      onAccessibilityAction={askToRemove}
+    />
+  );
   return (
-    <Swipeable
-      ref={row}
-      overshootRight={false}
-      renderRightActions={tray}
-      onSwipeableOpenStartDrag={noteSwipe}
-      onSwipeableClose={() => setSwipedId(null)}>
-      <Row
-        song={song}
-        style={style}
-        // In a browser, the touch that swipes or closes a row is also a click.
-        {...(swipedId === song.id && { onPress: () => {} })}
-        accessibilityActions={[{ name: 'delete', label }]}
-        onAccessibilityAction={askToRemove}
-      />
-    </Swipeable>
+    <Parts value={{ tray, front }}>
+      <Swipeable
+        ref={row}
+        overshootRight={false}
+        renderRightActions={() => <Part name="tray" />}
+        onSwipeableOpenStartDrag={noteSwipe}
+        onSwipeableClose={() => setSwipedId(null)}>
+        <Part name="front" />
+      </Swipeable>
+    </Parts>
   );
 };
