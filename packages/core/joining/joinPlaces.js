@@ -45,4 +45,4 @@ export const stepJoinEight = (song, eight, step) => {
 
 /** Whether tapping began after the map's first 1, which is then only a guess. */
 export const hasGuessedOpening = (song) =>
-  Boolean(song.beatMap) && joinEightFrom(song, 0) > 0;
+  song.source === 'link' && Boolean(song.beatMap) && joinEightFrom(song, 0) > 0;
