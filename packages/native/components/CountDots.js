@@ -1,6 +1,5 @@
 import { COUNTS, isStrongCount } from '@unocho/core/beats';
 import { range } from '@unocho/core/numbers';
-import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { FONTS, PILL } from '../config/theme';
 import { themedStyles } from '../hooks/useTheme';
@@ -26,7 +25,7 @@ const useStyles = themedStyles(({ colors }) => ({
   litNumber: { color: colors.onColor },
 }));
 
-const Dot = memo(({ count, isLit }) => {
+const Dot = ({ count, isLit }) => {
   const styles = useStyles();
   const isStrong = isStrongCount(count);
   return (
@@ -48,7 +47,7 @@ const Dot = memo(({ count, isLit }) => {
       </Text>
     </View>
   );
-});
+};
 
 /** The counts in a row, 1 and 5 larger, with the current one lit. */
 export const CountDots = ({ count, length = COUNTS, label }) => (

@@ -10,7 +10,6 @@ import {
 import { joinFacts } from '@unocho/core/songs';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { COLUMN_WIDTH, GAP, MARGIN } from '../config/theme';
 import { useNextSong } from '../hooks/useNextSong';
@@ -146,7 +145,7 @@ const Dock = () => {
 };
 
 /** The count, carrying on at the foot of a screen once Count-Along is left. */
-export const DockedPlayer = memo(() => {
+export const DockedPlayer = () => {
   const isDocked = useCountAlong((session) => session.isDocked);
   return useIsFocused() && isDocked ? <Dock /> : null;
-});
+};

@@ -1,6 +1,5 @@
 import { Progress, ProgressFilledTrack } from '@gluestack-ui/themed';
 import { clamp, range } from '@unocho/core/numbers';
-import { memo } from 'react';
 import { useTheme } from '../hooks/useTheme';
 import { Row } from './Layout';
 
@@ -15,7 +14,7 @@ export const progressProps = (label, share) => ({
 });
 
 // The bar speaks for its parts, and none of them takes the keyboard.
-const Part = memo(({ share, height }) => {
+const Part = ({ share, height }) => {
   const { colors } = useTheme();
   return (
     <Progress
@@ -26,7 +25,7 @@ const Part = memo(({ share, height }) => {
       <ProgressFilledTrack style={{ backgroundColor: colors.accent }} />
     </Progress>
   );
-});
+};
 
 /** A bar in equal `parts`, filled to `share`. With no label it is decoration. */
 export const ProgressBar = ({ label, share, parts = 1, height = 6, style }) => (

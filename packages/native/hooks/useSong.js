@@ -1,5 +1,5 @@
 import { starterSongOf } from '@unocho/core/catalogue';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { catalogueSongs, onCatalogueChange } from '../stores/catalogue';
 import { useProfile } from '../stores/profile';
 import { useSongs } from '../stores/songs';
@@ -7,7 +7,7 @@ import { useIsOffline } from './useAvailability';
 
 export const useCatalogueSongs = () => {
   const songs = useSyncExternalStore(onCatalogueChange, catalogueSongs);
-  return useMemo(() => [...songs.values()], [songs]);
+  return [...songs.values()];
 };
 
 /** An own song or a catalogue song. */

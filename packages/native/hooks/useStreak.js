@@ -1,5 +1,4 @@
 import { playedDays, streaksOf, trainedDays } from '@unocho/core/progress';
-import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useLessonResults } from '../stores/lessonResults';
 import { usePractice } from '../stores/practice';
@@ -13,8 +12,6 @@ export const useStreak = () => {
   // Not the minutes themselves, which change while the music plays.
   const played = usePractice(useShallow(({ msByDay }) => playedDays(msByDay)));
   const today = useToday();
-  return useMemo(() => {
-    const days = new Set([...trainedDays({ sessions, results }), ...played]);
-    return { ...streaksOf(days, today), days };
-  }, [sessions, results, played, today]);
+  const days = new Set([...trainedDays({ sessions, results }), ...played]);
+  return { ...streaksOf(days, today), days };
 };

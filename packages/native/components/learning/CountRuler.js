@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { FONTS, PILL } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
@@ -31,7 +30,7 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 /** The counts, each in line with the first slot of its beat in a `StrokeRow`. */
-export const CountRuler = memo(({ slotsPerBeat, marks, litCount }) => {
+export const CountRuler = ({ slotsPerBeat, marks, litCount }) => {
   const styles = useStyles();
   const numberOf = (count) => {
     const [isMarked, isLit] = [marks.includes(count), count === litCount];
@@ -67,4 +66,4 @@ export const CountRuler = memo(({ slotsPerBeat, marks, litCount }) => {
       ))}
     </Row>
   );
-});
+};

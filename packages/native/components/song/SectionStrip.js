@@ -1,12 +1,11 @@
 import { clamp } from '@unocho/core/numbers';
 import { sectionSpan, songLengthMs } from '@unocho/core/songs';
-import { memo } from 'react';
 import { Gradient } from '../../device/Gradient';
 
 const HALF_GAP = 0.004;
 
 /** A map as a thin line. One view, since a search redraws every row's. */
-export const SectionStrip = memo(({ song, style }) => {
+export const SectionStrip = ({ song, style }) => {
   const lengthMs = songLengthMs(song);
   const colors = [];
   const locations = [];
@@ -21,4 +20,4 @@ export const SectionStrip = memo(({ song, style }) => {
   return (
     <Gradient aria-hidden colors={colors} locations={locations} style={style} />
   );
-});
+};

@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 const LEAST_HEIGHT = 0.03;
 
 /** Peaks from 0 to 1 as mirrored bars, stretched to the width. */
-export const Waveform = memo(({ bars, color, height, width = '100%' }) => {
+export const Waveform = ({ bars, color, height, width = '100%' }) => {
   const strokes = Array.from(bars, (peak, index) => {
     const reach = Math.max(peak, LEAST_HEIGHT).toFixed(2);
     return `M${index + 0.5} -${reach}V${reach}`;
@@ -19,4 +18,4 @@ export const Waveform = memo(({ bars, color, height, width = '100%' }) => {
       <Path d={strokes.join('')} stroke={color} strokeWidth={0.55} />
     </Svg>
   );
-});
+};

@@ -4,7 +4,7 @@ import { LAB_CHOICES, withDance } from '@unocho/core/lab';
 import { withChoices } from '@unocho/core/training';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Volume from 'lucide-react-native/icons/volume-2';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { DanceBadge } from '../../components/Badge';
 import { Chip, ChipChoice } from '../../components/Chip';
 import { GroupTitle } from '../../components/Group';
@@ -21,7 +21,7 @@ const Setting = ({ title, children }) => (
   </Row>
 );
 
-const Choice = memo(({ name, options, labels, value, onChange }) => {
+const Choice = ({ name, options, labels, value, onChange }) => {
   const t = useTranslator();
   return (
     <ChipChoice
@@ -34,7 +34,7 @@ const Choice = memo(({ name, options, labels, value, onChange }) => {
       }
     />
   );
-});
+};
 
 export const MixChoices = ({ mix, onChange }) => {
   const t = useTranslator();
