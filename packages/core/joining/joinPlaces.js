@@ -33,6 +33,13 @@ export const joinEightFrom = (song, eight) => {
   return range ? Math.max(range.first, eight) : ranges.at(-1).last;
 };
 
+/** The sections, after the top of the song, whose first 1 is no guess. */
+export const joinableSections = (song) =>
+  song.sections.filter(
+    ({ startCount }) =>
+      startCount > 0 && joinEightFrom(song, startCount) === startCount,
+  );
+
 /** The next eight to join on, or with a `step` of -1 the one before. Null at an end. */
 export const stepJoinEight = (song, eight, step) => {
   if (step > 0) {

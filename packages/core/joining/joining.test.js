@@ -21,6 +21,7 @@ import {
   firstJoinMs,
   fitOpening,
   hasGuessedOpening,
+  joinableSections,
   joinEightFrom,
   openingEndMs,
   sectionInDoubt,
@@ -171,4 +172,13 @@ test('taps on any beats settle a countdown, but random ones do not', () => {
   assert.ok(Math.abs(settlePulse(beatMap, taps) - 130) < 3);
   const uneven = range(8).map((tap) => 40_000 + tap * 470);
   assert.equal(settlePulse(beatMap, uneven), null);
+});
+
+test('a section that starts before the first tap is not offered to join on', () => {
+  const first = joinEightFrom(LATE, 0);
+  const sections = [0, first - 1, first + 2].map((startCount) => ({
+    startCount,
+    endCount: startCount + 1,
+  }));
+  assert.deepEqual(joinableSections({ ...LATE, sections }), [sections[2]]);
 });

@@ -95,7 +95,7 @@ export const inspectAudio = async ({ name, bytes: picked }) => {
 };
 
 /** The Problem to give for inspected audio that this device's player refuses. */
-export const unplayable = ({ name, extension, codec = extension }) =>
+export const unplayable = ({ name, extension, codec = extension }, cause) =>
   extension === 'wav'
-    ? refusalOf(name, 'compressedWav')
-    : refusalOf(name, 'unplayable', { codec: everydayName(codec) });
+    ? refusalOf(name, 'compressedWav', {}, cause)
+    : refusalOf(name, 'unplayable', { codec: everydayName(codec) }, cause);

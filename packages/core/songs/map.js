@@ -19,7 +19,7 @@ const TimeSchema = v.pipe(
 
 const SpanSchema = v.object({ startMs: TimeSchema, endMs: TimeSchema });
 
-export const DoubtSchema = v.object({
+const DoubtSchema = v.object({
   kind: v.string(),
   ...SpanSchema.entries,
 });

@@ -6,6 +6,7 @@ import { beatsBetween, positionAt, steadyBeatMap } from '../beats/index.js';
 import { drawNormal, mean, range, seededRandom } from '../numbers/index.js';
 import { trustedSpans } from '../songs/index.js';
 import {
+  answersOf,
   DROPS,
   findingOf,
   findOneSessionOf,
@@ -210,4 +211,12 @@ test('one other count in every drop into an own song points to its map', () => {
   assert.equal(suspects([5, 5, 5], 'catalogue'), false);
   for (const counts of [[5], [5, 1, 5], [1, 1]])
     assert.equal(suspects(counts, 'file'), false);
+});
+
+test('measuring the delay judges an earlier drop again', () => {
+  const drop = dropAt(180);
+  const played = [{ drop, tapsMs: tapsOn(drop, [1, 1, 1], () => 250) }];
+  const isFoundWith = (device) => answersOf(played, device)[0].finding.isFound;
+  assert.equal(isFoundWith({ latencyMs: 0, isCalibrated: false }), null);
+  assert.equal(isFoundWith({ latencyMs: 250, isCalibrated: true }), true);
 });

@@ -35,13 +35,11 @@ export const onEveryFrame = (listener) => {
   };
 };
 
-/** Calls `listener` once, with the rest of the next frame's. Returns its cancel. */
-export const onNextFrame = (listener) => {
+const onNextFrame = (listener) => {
   const cancel = onEveryFrame(() => {
     cancel();
     listener();
   });
-  return cancel;
 };
 
 /** Input can come faster than frames: `draw` gets each frame's events at once. */

@@ -1,4 +1,4 @@
-export { canPlay } from './canPlay';
+export { checkPlayable } from './checkPlayable';
 export {
   decodeOutline,
   forgetSongAudio,

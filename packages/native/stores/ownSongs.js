@@ -4,13 +4,12 @@ import {
   haveSameMap,
   inspectAudio,
   MAX_AUDIO_BYTES,
-  unplayable,
   withMap,
 } from '@unocho/core/songs';
 import { documents } from '../device/files';
 import { newId } from '../device/ids';
 import { pickFile } from '../device/picker';
-import { canPlay, forgetSongAudio } from '../playback';
+import { checkPlayable, forgetSongAudio } from '../playback';
 import { dropSong, ownSongById, saveSong } from './songs';
 
 // Pickers call an m4a all sorts of things, or nothing at all.
@@ -19,8 +18,8 @@ export const AUDIO_TYPES = ['audio/*', 'video/mp4', 'application/octet-stream'];
 /** A `{ name, bytes }` with its tags, if it is audio that this device plays. */
 export const checkAudio = async (file) => {
   const audio = { ...file, ...(await inspectAudio(file)) };
-  if (await canPlay(audio.bytes, audio.extension)) return audio;
-  throw unplayable(audio);
+  await checkPlayable(audio);
+  return audio;
 };
 
 /** Asks for an audio file, and resolves to it with its tags, or to null. */

@@ -3,10 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import Ear from 'lucide-react-native/icons/ear';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslator } from '../../hooks/useTranslator';
-import { AppText } from '../AppText';
 import { IconBadge } from '../Badge';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
+import { Note } from '../Note';
 import { PillButton } from '../PillButton';
 
 const BADGES = {
@@ -36,9 +36,7 @@ export const FoundAudio = ({ outcomes, waiting, answer }) => {
         ))}
       </ListCard>
       {waiting > 0 && (
-        <AppText variant="note" tone="note">
-          {t('sharing.found.waiting', { count: waiting })}
-        </AppText>
+        <Note>{t('sharing.found.waiting', { count: waiting })}</Note>
       )}
       <PillButton label={t('common.done')} onPress={() => answer(null)} />
     </>

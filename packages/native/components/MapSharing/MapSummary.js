@@ -4,6 +4,7 @@ import { useSongFacts } from '../../hooks/useSongFacts';
 import { useTranslator } from '../../hooks/useTranslator';
 import { AppText } from '../AppText';
 import { Column } from '../Layout';
+import { Note } from '../Note';
 import { SectionBands } from '../song/SectionBands';
 
 /** A map at a glance, of an own song or of one still in a shared file. */
@@ -24,14 +25,14 @@ export const MapSummary = ({ title, song, isBrief }) => {
       <AppText variant="strong" numberOfLines={isBrief ? 1 : 2}>
         {title}
       </AppText>
-      <AppText variant="note" tone="note" numberOfLines={isBrief ? 1 : 2}>
+      <Note numberOfLines={isBrief ? 1 : 2}>
         {joinFacts(
           dance,
           exactTempo,
           count && t('sharing.sections', { count }),
           song.artist,
         )}
-      </AppText>
+      </Note>
       {count > 0 && (
         <SectionBands
           song={{ ...song, sections }}

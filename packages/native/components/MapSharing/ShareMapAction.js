@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useTranslator } from '../../hooks/useTranslator';
 import { shareMaps } from '../../stores/sharing/shareMaps';
-import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { HeaderAction } from '../IconButton';
+import { Note } from '../Note';
 import { ProblemNotice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { Sheet } from '../Sheet';
@@ -22,9 +22,7 @@ const ShareSheet = ({ song, onClose }) => {
       <Card>
         <MapSummary title={song.title} song={song} />
       </Card>
-      <AppText variant="note" tone="note">
-        {t(song.link ? 'sharing.share.link' : 'sharing.share.file')}
-      </AppText>
+      <Note>{t(song.link ? 'sharing.share.link' : 'sharing.share.file')}</Note>
       <ProblemNotice error={share.error} />
       <PillButton
         icon={Share}

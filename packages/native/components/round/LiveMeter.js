@@ -8,6 +8,7 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Row } from '../Layout';
+import { Note } from '../Note';
 import { TapDot } from './TapDot';
 import { describeOffset, TIMING_TONES } from './words';
 
@@ -63,9 +64,7 @@ const Scale = ({ marks }) => {
       </View>
       <Row justify="space-between">
         {['early', 'late'].map((side) => (
-          <AppText key={side} variant="note" tone="note">
-            {t(`trainer.sides.${side}`)}
-          </AppText>
+          <Note key={side}>{t(`trainer.sides.${side}`)}</Note>
         ))}
       </Row>
     </View>
@@ -97,9 +96,9 @@ export const LiveMeter = ({ plan, taps, stage }) => {
       <AppText variant="title" tone={tone} isCentred numberOfLines={1}>
         {title}
       </AppText>
-      <AppText variant="note" tone="note" isCentred numberOfLines={1}>
+      <Note isCentred numberOfLines={1}>
         {note}
-      </AppText>
+      </Note>
       {plan.helps.dot && <Scale marks={marks} />}
     </Card>
   );

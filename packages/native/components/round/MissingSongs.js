@@ -2,11 +2,11 @@ import { isOwnSong, searchSongs } from '@unocho/core/songs';
 import { LONGEST_DECODE_MINUTES } from '@unocho/core/waveform';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useTranslator } from '../../hooks/useTranslator';
-import { AppText } from '../AppText';
 import { DanceBadge, IconBadge } from '../Badge';
 import { ListCard } from '../Card';
 import { Group } from '../Group';
 import { ListRow } from '../ListRow';
+import { Note } from '../Note';
 
 // The route on which each obstacle can be cleared.
 const CURES = {
@@ -39,11 +39,11 @@ export const MissingSongs = ({ obstacles, query = '', limit, onGo }) => {
               onPress={
                 route && (() => onGo(route, { songId: song.id, ...params }))
               }>
-              <AppText variant="note" tone="note">
+              <Note>
                 {t(`trainer.songs.obstacles.${obstacle}`, {
                   minutes: LONGEST_DECODE_MINUTES,
                 })}
-              </AppText>
+              </Note>
             </ListRow>
           );
         })}

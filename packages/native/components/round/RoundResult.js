@@ -10,6 +10,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Column, Row } from '../Layout';
+import { Note } from '../Note';
 import { Screen } from '../Screen';
 import { BigScore } from './BigScore';
 import { CalibrationNotice } from './CalibrationOffer';
@@ -38,9 +39,7 @@ const Figure = ({ value, unit }) => (
     <AppText variant="title" isCentred>
       {value}
     </AppText>
-    <AppText variant="note" tone="note" isCentred>
-      {unit}
-    </AppText>
+    <Note isCentred>{unit}</Note>
   </Card>
 );
 

@@ -2,10 +2,10 @@ import { ON_TIME_MS } from '@unocho/core/training';
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { GroupTitle } from '../Group';
 import { Column, Row } from '../Layout';
+import { Note } from '../Note';
 import { TapDot } from './TapDot';
 import { nameCount, TIMING_TONES } from './words';
 
@@ -31,9 +31,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
 }));
 
-const Label = (props) => (
-  <AppText variant="note" tone="note" maxFontSizeMultiplier={1.2} {...props} />
-);
+const Label = (props) => <Note maxFontSizeMultiplier={1.2} {...props} />;
 
 const barOf = (target) => target && Math.floor((target.count - 1) / 4);
 

@@ -1,5 +1,6 @@
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
+import { Note } from '../../components/Note';
 
 /** A card's bold line, over what it asks of the dancer. */
 export const Advice = ({ title, text, fills }) => (
@@ -7,8 +8,6 @@ export const Advice = ({ title, text, fills }) => (
     <AppText role="heading" aria-level={2} variant="strong">
       {title}
     </AppText>
-    <AppText variant="note" tone="note">
-      {text}
-    </AppText>
+    <Note>{text}</Note>
   </Column>
 );

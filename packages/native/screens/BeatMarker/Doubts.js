@@ -3,11 +3,11 @@ import { formatTime } from '@unocho/core/songs';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { DoubtRow, ListenRow } from '../../components/song/DoubtRow';
 import { useTranslator } from '../../hooks/useTranslator';
 import { RepairButton } from './RepairButton';
@@ -16,9 +16,7 @@ const Answers = ({ doubt, marking: { edit, repair }, listenAt }) => {
   const t = useTranslator();
   return (
     <Column gap={8} style={{ paddingBottom: 12 }}>
-      <AppText variant="note" tone="note">
-        {t('marker.doubts.ask')}
-      </AppText>
+      <Note>{t('marker.doubts.ask')}</Note>
       <Row gap={8}>
         <RepairButton
           label={t('marker.repairs.swap')}

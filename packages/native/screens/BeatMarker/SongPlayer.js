@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Column } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
 import { SeekArea } from '../../components/song/SeekArea';
@@ -71,9 +72,7 @@ const FilePlayer = ({ song, playback, marking, tempo }) => {
           <Overview peaks={peaks} lengthMs={song.durationMs} share={share} />
         )}
       </SeekArea>
-      <AppText variant="note" tone="note" style={styles.time}>
-        {tempo ?? formatTime(ms)}
-      </AppText>
+      <Note style={styles.time}>{tempo ?? formatTime(ms)}</Note>
     </Card>
   );
 };
@@ -96,9 +95,9 @@ const LinkPlayer = ({ song, playback, tempo }) => {
         <AppText variant="strong" numberOfLines={1}>
           {song.title}
         </AppText>
-        <AppText variant="note" tone="note" style={styles.time}>
+        <Note style={styles.time}>
           {joinFacts(playback.isPlaying && formatTime(ms), tempo)}
-        </AppText>
+        </Note>
       </Column>
       <Chip {...(playback.isPlaying ? stop : openLink)} />
     </Card>

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { tightLine } from '../../config/theme';
 import { useIsShort } from '../../hooks/useIsShort';
 import { useSpoken } from '../../hooks/useSpoken';
@@ -85,9 +86,7 @@ export const TapStep = (parts) => {
         {blocker === 'range' ? (
           <RangeAlert />
         ) : (
-          <AppText variant="note" tone="note" isCentred>
-            {describeTaps(t, marking)}
-          </AppText>
+          <Note isCentred>{describeTaps(t, marking)}</Note>
         )}
         <ChipRow
           label={t('marker.tempo.label')}

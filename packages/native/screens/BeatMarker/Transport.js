@@ -5,10 +5,10 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { ActivityIndicator } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { PlayButton } from '../../components/PlayButton';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -56,9 +56,7 @@ export const Transport = ({ playback, marking, sound, canSkip }) => {
             onPress={() => sound.onChoose(after(SOUNDS, sound.name))}
           />
         ) : (
-          <AppText variant="note" tone="note">
-            {describeTempo(t, marking)}
-          </AppText>
+          <Note>{describeTempo(t, marking)}</Note>
         )}
       </Row>
       {skip(-1, SkipBack, 'previous')}

@@ -2,8 +2,8 @@ import { tempoCurve } from '@unocho/core/marking';
 import { formatTime, songLengthMs } from '@unocho/core/songs';
 import { View } from 'react-native';
 import Svg, { Polyline, Rect } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { SectionBands } from '../../components/song/SectionBands';
 import { TOUCH } from '../../config/theme';
 import { useSecond } from '../../hooks/useSecond';
@@ -68,12 +68,8 @@ export const WholeSong = ({ sections = [], ...parts }) => {
     <View style={{ marginBottom: -8 }}>
       {song.source !== 'link' && (
         <Row justify="space-between" style={{ marginBottom: -4 }}>
-          <AppText variant="note" tone="note">
-            {formatTime(ms)}
-          </AppText>
-          <AppText variant="note" tone="note">
-            {describeTempo(t, marking)}
-          </AppText>
+          <Note>{formatTime(ms)}</Note>
+          <Note>{describeTempo(t, marking)}</Note>
         </Row>
       )}
       <SeekableSpan

@@ -1,5 +1,9 @@
 import { nearestEight, timeOfEight } from '@unocho/core/beats';
-import { joinEightFrom, stepJoinEight } from '@unocho/core/joining';
+import {
+  joinableSections,
+  joinEightFrom,
+  stepJoinEight,
+} from '@unocho/core/joining';
 import { formatTime } from '@unocho/core/songs';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,16 +20,17 @@ import { Timeline } from './Timeline';
 /** Chooses the 1 that the starting tap will stand for. */
 export const JoinPlace = ({ song, eight }) => {
   const t = useTranslator();
-  const { beatMap, sections } = song;
+  const { beatMap } = song;
   // The playhead waits on that 1, wherever the count was opened or stopped.
   useEffect(() => cueEight(eight), [eight]);
   const timeOf = (each) => formatTime(timeOfEight(beatMap, each));
   const first = joinEightFrom(song, 0);
   const labels = new Map([
     [first, first ? timeOf(first) : t('link.join.top')],
-    ...sections
-      .filter(({ startCount: at }) => at > 0 && joinEightFrom(song, at) === at)
-      .map(({ name, startCount: at }) => [at, `${name} ${timeOf(at)}`]),
+    ...joinableSections(song).map(({ name, startCount: at }) => [
+      at,
+      `${name} ${timeOf(at)}`,
+    ]),
   ]);
   const stepButton = (step, icon, name) => {
     const next = stepJoinEight(song, eight, step);

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { PillButton } from '../../components/PillButton';
 import { OpeningNotice } from '../../components/song/OpeningNotice';
 import { TapPad } from '../../components/TapPad';
@@ -68,11 +69,7 @@ export const JoinSong = () => {
         <Row wraps rowGap={0}>
           <Column gap={2} style={roomForText(100)}>
             <AppText variant="label">{t('link.countIn.title')}</AppText>
-            {!isShort && (
-              <AppText variant="note" tone="note">
-                {t('link.countIn.text')}
-              </AppText>
-            )}
+            {!isShort && <Note>{t('link.countIn.text')}</Note>}
           </Column>
           <Chip
             label={t('link.countIn.action')}

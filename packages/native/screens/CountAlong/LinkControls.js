@@ -1,9 +1,9 @@
 import { eightAtTime } from '@unocho/core/beats';
 import Square from 'lucide-react-native/icons/square';
-import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { MoveEightChip } from '../../components/song/MoveEightChip';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSongFacts } from '../../hooks/useSongFacts';
@@ -50,11 +50,7 @@ export const LinkControls = () => {
     <>
       {/* It can lie where the pad was, and a dancer may tap the next 1 too. */}
       <Timeline isDragOnly caption={useSongFacts(song).tempo} onSeek={moveTo} />
-      {isCountedIn && (
-        <AppText variant="note" tone="note" isCentred>
-          {t('link.countIn.mayBeOut')}
-        </AppText>
-      )}
+      {isCountedIn && <Note isCentred>{t('link.countIn.mayBeOut')}</Note>}
       <Row gap={12} justify="center">
         {moveChip('earlier', -1)}
         <IconButton

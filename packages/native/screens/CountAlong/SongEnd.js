@@ -8,6 +8,7 @@ import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
+import { Note } from '../../components/Note';
 import { PillButton } from '../../components/PillButton';
 import { SectionBands } from '../../components/song/SectionBands';
 import { useNextSong } from '../../hooks/useNextSong';
@@ -70,9 +71,7 @@ export const SongEnd = ({ song }) => {
           {next ? (
             <NextSong song={next} />
           ) : (
-            <AppText variant="note" tone="note" style={styles.noOther}>
-              {t('count.end.noOther')}
-            </AppText>
+            <Note style={styles.noOther}>{t('count.end.noOther')}</Note>
           )}
           <KeepPlayingRow />
         </ListCard>

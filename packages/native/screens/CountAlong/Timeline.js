@@ -4,8 +4,8 @@ import { formatTime, songLengthMs } from '@unocho/core/songs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { Playhead } from '../../components/song/Playhead';
 import { SectionBands } from '../../components/song/SectionBands';
 import { SeekArea } from '../../components/song/SeekArea';
@@ -30,15 +30,9 @@ const styles = StyleSheet.create({
 
 const Times = ({ ms, caption, durationMs }) => (
   <Row>
-    <AppText variant="note" tone="note" style={styles.time}>
-      {formatTime(ms)}
-    </AppText>
-    <AppText variant="note" tone="note">
-      {caption}
-    </AppText>
-    <AppText variant="note" tone="note" style={styles.length}>
-      {durationMs && formatTime(durationMs)}
-    </AppText>
+    <Note style={styles.time}>{formatTime(ms)}</Note>
+    <Note>{caption}</Note>
+    <Note style={styles.length}>{durationMs && formatTime(durationMs)}</Note>
   </Row>
 );
 

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CountDots } from '../../components/CountDots';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { ProblemNotice } from '../../components/Notice';
 import { PlayButton } from '../../components/PlayButton';
 import { CalibrationNotice } from '../../components/round/CalibrationOffer';
@@ -61,9 +62,7 @@ const CountedPassage = ({ drop, finding }) => {
           isPlaying={isOn}
           onPress={isOn ? player.pause : player.play}
         />
-        <AppText variant="note" tone="note">
-          {t('findOne.hearIt')}
-        </AppText>
+        <Note>{t('findOne.hearIt')}</Note>
       </Controls>
     </Card>
   );
@@ -86,9 +85,7 @@ export const Finding = ({ answers, action }) => {
           <AppText variant="strong" numberOfLines={1}>
             {song.title}
           </AppText>
-          <AppText variant="note" tone="note">
-            {describePlace(drop)}
-          </AppText>
+          <Note>{describePlace(drop)}</Note>
           {song.sections.length > 0 && (
             <SectionBands song={song} height={10} style={styles.bands} />
           )}

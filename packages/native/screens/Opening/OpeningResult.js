@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { Note } from '../../components/Note';
 import { Notice } from '../../components/Notice';
 import { useTranslator } from '../../hooks/useTranslator';
 
@@ -29,9 +30,7 @@ export const OpeningResult = ({ song, beatMap, keepsEights, onKeepEights }) => {
       {doubt && (
         <Card gap={6}>
           <AppText variant="strong">{question}</AppText>
-          <AppText variant="note" tone="note">
-            {t('link.opening.whereText')}
-          </AppText>
+          <Note>{t('link.opening.whereText')}</Note>
           <ChipChoice
             label={question}
             options={[false, true]}

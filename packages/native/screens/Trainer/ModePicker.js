@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';
 import { Group } from '../../components/Group';
 import { Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { TargetStrip } from '../../components/round/TargetStrip';
 import { useTranslator } from '../../hooks/useTranslator';
 import { changeSetup } from '../../stores/trainer';
@@ -37,11 +38,7 @@ const ClaveChoice = ({ setup, song }) => {
           onChange={(claveType) => changeSetup({ claveType })}
         />
       </Row>
-      {song && (
-        <AppText variant="note" tone="note">
-          {t('trainer.setup.songClave')}
-        </AppText>
-      )}
+      {song && <Note>{t('trainer.setup.songClave')}</Note>}
     </>
   );
 };

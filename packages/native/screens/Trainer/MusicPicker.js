@@ -4,10 +4,10 @@ import { DANCES } from '@unocho/core/dances';
 import { formatTime, joinFacts } from '@unocho/core/songs';
 import { ROUND_RATES, startsOf, suitsMode } from '@unocho/core/training';
 import { useState } from 'react';
-import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';
 import { Group } from '../../components/Group';
+import { Note } from '../../components/Note';
 import { SongChoice, SongSheet } from '../../components/round/SongSheet';
 import { TempoSlider } from '../../components/TempoSlider';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -77,9 +77,7 @@ export const MusicPicker = ({ setup, song }) => {
         onChange={choose}
       />
       {dances.length < DANCES.length && (
-        <AppText variant="note" tone="note">
-          {t('trainer.setup.claveDances')}
-        </AppText>
+        <Note>{t('trainer.setup.claveDances')}</Note>
       )}
       {song ? (
         <SongOptions

@@ -21,7 +21,7 @@ import { readLatencyMs, t, updateProfile, useProfile } from '../profile';
 import { announceBeat } from './beats';
 import { goOnAtEnd, prepareNextInTime } from './songEnd';
 import { countClock, mapTimeNow, useCountAlong } from './state';
-import { whenChanged } from './whenChanged';
+import { whenChanged, whileTrue } from './whenChanged';
 
 const { getState, setState } = useCountAlong;
 
@@ -44,23 +44,14 @@ const tickBeats = () => {
   );
 };
 
-const stayAwake = () =>
-  whenChanged(isCounting, (session) => {
-    if (!isCounting(session)) return;
-    notePlayed(session.song.id);
-    const allowSleep = keepAwake('countAlong');
-    return () => {
-      allowSleep();
-      announceBeat(null);
-    };
-  });
-
-const isPractising = (session) => isPractisingAt(session, mapTimeNow());
-
-const recordPractice = () =>
-  whenChanged(isPractising, (session) => {
-    if (isPractising(session)) return timePractice();
-  });
+const startCounting = ({ song }) => {
+  notePlayed(song.id);
+  const allowSleep = keepAwake('countAlong');
+  return () => {
+    allowSleep();
+    announceBeat(null);
+  };
+};
 
 const giveUpVoice = (error) => {
   const reason = describeError(t, asPlaybackProblem(error));
@@ -147,8 +138,8 @@ const stopLinkAtEnd = () =>
 export const runCount = () => {
   const stops = [
     tickBeats(),
-    stayAwake(),
-    recordPractice(),
+    whileTrue(isCounting, startCounting),
+    whileTrue((session) => isPractisingAt(session, mapTimeNow()), timePractice),
     speakCounts(),
     endLoopOnJump(),
     playLoop(),

@@ -22,3 +22,7 @@ export const whenChanged = (dependenciesOf, effect) => {
   check();
   return () => [...stops, cleanUp].forEach((stop) => stop?.());
 };
+
+/** Keeps `effect(session)` going for as long as `isOn(session)`. */
+export const whileTrue = (isOn, effect) =>
+  whenChanged(isOn, (session) => (isOn(session) ? effect(session) : undefined));

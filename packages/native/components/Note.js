@@ -1,0 +1,6 @@
+import { AppText } from './AppText';
+
+/** Small grey text. */
+export const Note = (props) => (
+  <AppText variant="note" tone="note" {...props} />
+);
