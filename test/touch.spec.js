@@ -86,3 +86,10 @@ test('a swiped row closes at a tap, and is closed when it shows another song', a
     expect(await leftOf(index)).toBe(closedX);
   }
 });
+
+test("a double press does not select a control's label", async ({ page }) => {
+  await openApp(page, { path: '/library' });
+  await page.getByRole('radio', { name: 'Bachata' }).dblclick();
+  await expect(page.getByRole('radio', { name: 'Bachata' })).toBeChecked();
+  expect(await page.evaluate(() => String(getSelection()))).toBe('');
+});

@@ -19,8 +19,8 @@ const recordTaps = () => {
   const record = ({ target, clientX: x, clientY: y, timeStamp: atMs }) => {
     const control = target.closest('[role]');
     const gapMs = control === before.control ? atMs - before.atMs : 0;
-    // Of the controls, only those that are tapped to music forbid selection.
-    const isTimed = getComputedStyle(target).userSelect === 'none';
+    // Of the buttons, only those that are tapped to music take no click.
+    const isTimed = control?.role === 'button' && !control.onclick;
     before = window.lastTap = {
       control,
       label: control?.ariaLabel,

@@ -6,8 +6,9 @@ import { useIsMeant } from '../hooks/useIsMeant';
 import { useSteadyHandler } from '../hooks/useSteadyHandler';
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, minWidth: TOUCH },
-  timed: { cursor: 'pointer', userSelect: 'none', touchAction: 'manipulation' },
+  // In a browser, a press would otherwise begin to select the label.
+  target: { minHeight: TOUCH, minWidth: TOUCH, userSelect: 'none' },
+  timed: { cursor: 'pointer', touchAction: 'manipulation' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },
 });
