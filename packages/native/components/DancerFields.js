@@ -4,13 +4,13 @@ import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslator } from '../hooks/useTranslator';
-import { AppText } from './AppText';
 import { ListCard } from './Card';
 import { Chip, ChipRow } from './Chip';
 import { Group } from './Group';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { ListRow } from './ListRow';
+import { Note } from './Note';
 
 /** The dances and the level of a profile. */
 export const DancerFields = ({ dancer, onChange }) => {
@@ -37,11 +37,7 @@ export const DancerFields = ({ dancer, onChange }) => {
             />
           ))}
         </ChipRow>
-        {danceFocus.length === 0 && (
-          <AppText variant="note" tone="note">
-            {t('settings.dancer.pickOne')}
-          </AppText>
-        )}
+        {danceFocus.length === 0 && <Note>{t('settings.dancer.pickOne')}</Note>}
       </Group>
       <Group title={t('settings.dancer.level')}>
         <Column role="radiogroup" aria-label={t('settings.dancer.level')}>

@@ -5,6 +5,7 @@ import { GAP, TOUCH } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
+import { Note } from './Note';
 import { Touchable } from './Touchable';
 
 const styles = StyleSheet.create({
@@ -50,11 +51,7 @@ export const ListRow = ({
           <AppText variant="strong" tone={tone} numberOfLines={lines}>
             {title}
           </AppText>
-          {note ? (
-            <AppText variant="note" tone="note" numberOfLines={lines}>
-              {note}
-            </AppText>
-          ) : null}
+          {note ? <Note numberOfLines={lines}>{note}</Note> : null}
           {children}
         </Column>
         {trailing ??

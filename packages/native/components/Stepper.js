@@ -7,6 +7,7 @@ import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
+import { Note } from './Note';
 import { Touchable } from './Touchable';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -59,15 +60,13 @@ export const Stepper = ({
       <StepButton by={-1} label={label} isAllowed={canLower} onStep={step} />
       <Column gap={0} style={styles.value}>
         {caption && (
-          <AppText
+          <Note
             aria-hidden
-            variant="note"
-            tone="note"
             isCentred
             maxFontSizeMultiplier={1.3}
             style={styles.caption}>
             {caption}
-          </AppText>
+          </Note>
         )}
         <AppText variant="strong" aria-live="polite" isCentred>
           {text}

@@ -15,6 +15,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Column, Row } from '../Layout';
+import { Note } from '../Note';
 import { Notice } from '../Notice';
 import { ProgressRing } from '../ProgressRing';
 
@@ -66,9 +67,9 @@ export const DownloadNotice = ({ song }) => {
           <AppText variant="label" numberOfLines={2}>
             {label}
           </AppText>
-          <AppText variant="note" tone="note">
+          <Note>
             {t('common.percent', { percent: Math.floor(progress * 100) })}
-          </AppText>
+          </Note>
         </Column>
         <Chip label={t('common.cancel')} onPress={() => cancelDownload(song)} />
       </Row>

@@ -6,6 +6,7 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { AppText } from '../AppText';
 import { DanceBadge } from '../Badge';
 import { ListRow } from '../ListRow';
+import { Note } from '../Note';
 import { PillButton } from '../PillButton';
 import { SectionStrip } from './SectionStrip';
 
@@ -55,13 +56,9 @@ export const SongRow = ({ song, isGreyed, children, ...props }) => {
       <View style={styles.facts}>
         {origin && (
           // A text of its own, so that a long artist cannot push the facts out.
-          <AppText variant="note" tone="note" numberOfLines={1}>
-            {`${origin} ·\u00a0`}
-          </AppText>
+          <Note numberOfLines={1}>{`${origin} ·\u00a0`}</Note>
         )}
-        <AppText variant="note" tone="note">
-          {facts}
-        </AppText>
+        <Note>{facts}</Note>
       </View>
       {isWaiting && (
         <AppText variant="label" tone="warning">

@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useRef, useState } from 'react';
-import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
@@ -76,9 +76,7 @@ export const AddSongScreen = ({ navigation, route }) => {
       />
       <Row style={{ marginTop: 'auto' }}>
         <Icon as={ShieldCheck} tone="note" size={18} />
-        <AppText variant="note" tone="note">
-          {t('songs.add.private')}
-        </AppText>
+        <Note>{t('songs.add.private')}</Note>
       </Row>
     </Screen>
   );

@@ -10,6 +10,7 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import { useRef } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Note } from '../../components/Note';
 import { PlayedBar } from '../../components/round/PlayedBar';
 import { usePlayThrough } from '../../components/round/usePlayThrough';
 import { TapPad } from '../../components/TapPad';
@@ -42,9 +43,7 @@ export const Measuring = ({ onFinish }) => {
         <AppText variant="title" isCentred>
           {t(`trainer.calibration.${stage}.title`)}
         </AppText>
-        <AppText variant="note" tone="note" isCentred>
-          {t(`trainer.calibration.${stage}.note`)}
-        </AppText>
+        <Note isCentred>{t(`trainer.calibration.${stage}.note`)}</Note>
       </Card>
       <TapPad
         icon={stage === 'listen' ? Ear : Pointer}

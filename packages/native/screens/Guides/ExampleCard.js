@@ -1,6 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { ProblemNotice } from '../../components/Notice';
 import { PlayButton } from '../../components/PlayButton';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -27,9 +28,7 @@ export const ExampleCard = ({
         />
         <Column fills gap={0}>
           <AppText variant="strong">{caption}</AppText>
-          <AppText variant="note" tone="note">
-            {note}
-          </AppText>
+          <Note>{note}</Note>
         </Column>
       </Row>
       {children}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { PillButton } from '../../components/PillButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -20,9 +21,7 @@ export const PathSummary = ({ dance, steps, next }) => {
         <AppText role="heading" aria-level={2} variant="strong">
           {t(`learn.path.titles.${dance}`)}
         </AppText>
-        <AppText variant="note" tone="note">
-          {t('learn.path.passed', { passed, total })}
-        </AppText>
+        <Note>{t('learn.path.passed', { passed, total })}</Note>
       </Row>
       <ProgressBar share={passed / total} height={8} />
       {next?.order > ROWS_IN_SIGHT && (
@@ -33,11 +32,7 @@ export const PathSummary = ({ dance, steps, next }) => {
           onPress={() => navigation.navigate('Lesson', { lessonId: next.id })}
         />
       )}
-      {!next && (
-        <AppText variant="note" tone="note">
-          {t('learn.path.finished')}
-        </AppText>
-      )}
+      {!next && <Note>{t('learn.path.finished')}</Note>}
     </Card>
   );
 };

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badge';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { PillButton } from '../../components/PillButton';
 import { useTranslator } from '../../hooks/useTranslator';
 import { ImportMapsChip } from './OwnSongTools';
@@ -25,9 +26,7 @@ export const FirstSongPrompt = ({ style }) => {
         <AppText role="heading" aria-level={3} variant="strong">
           {t('songs.library.empty.title')}
         </AppText>
-        <AppText variant="note" tone="note">
-          {t('songs.library.empty.text')}
-        </AppText>
+        <Note>{t('songs.library.empty.text')}</Note>
         <Row wraps gap={8} style={styles.buttons}>
           <PillButton
             isSmall

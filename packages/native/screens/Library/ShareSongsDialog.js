@@ -3,10 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
-import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
+import { Note } from '../../components/Note';
 import { ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
@@ -103,9 +103,7 @@ export const ShareSongsDialog = ({ navigation }) => {
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           mapped.length > 0 && (
-            <AppText variant="note" tone="note" style={styles.hint}>
-              {t('sharing.set.hint')}
-            </AppText>
+            <Note style={styles.hint}>{t('sharing.set.hint')}</Note>
           )
         }
         ListEmptyComponent={

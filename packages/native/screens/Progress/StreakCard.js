@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { PILL } from '../../config/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
@@ -69,9 +70,7 @@ export const StreakCard = ({ current, best, days }) => {
           <AppText variant="heading">
             {t('progress.streak.current', { count: current })}
           </AppText>
-          <AppText variant="note" tone="note">
-            {t('progress.streak.best', { count: best })}
-          </AppText>
+          <Note>{t('progress.streak.best', { count: best })}</Note>
         </Column>
       </Row>
       <Week days={days} />

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
+import { Note } from '../../components/Note';
 import { Touchable } from '../../components/Touchable';
 import { GAP } from '../../config/theme';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -46,12 +47,8 @@ export const SectionList = ({ song, onChoose }) => {
               <AppText variant="strong" style={styles.name}>
                 {name}
               </AppText>
-              <AppText variant="note" tone="note">
-                {length}
-              </AppText>
-              <AppText variant="note" tone="note" style={styles.time}>
-                {time}
-              </AppText>
+              <Note>{length}</Note>
+              <Note style={styles.time}>{time}</Note>
               <Icon as={Play} tone="accent" size={17} />
             </Touchable>
           );

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { DanceBadge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { SectionBands } from '../../components/song/SectionBands';
 import { useSongFacts } from '../../hooks/useSongFacts';
 
@@ -23,9 +24,9 @@ export const SongSummary = ({ song }) => {
             }>
             {song.title}
           </AppText>
-          <AppText variant="note" tone="note">
+          <Note>
             {joinFacts(song.artist, dance, exactTempo, length, service)}
-          </AppText>
+          </Note>
         </Column>
       </Row>
       {song.sections.length > 0 && (
@@ -33,9 +34,7 @@ export const SongSummary = ({ song }) => {
           <SectionBands song={song} height={52} />
           <Row justify="space-between">
             {[0, 0.5, 1].map((share) => (
-              <AppText key={share} variant="note" tone="note">
-                {formatTime(songLengthMs(song) * share)}
-              </AppText>
+              <Note key={share}>{formatTime(songLengthMs(song) * share)}</Note>
             ))}
           </Row>
         </Card>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasPremium } from '@unocho/core/premium';
 import { useEffect, useState } from 'react';
-import { AppText } from '../../components/AppText';
+import { Note } from '../../components/Note';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
@@ -74,9 +74,7 @@ export const StoreDialog = () => {
   return (
     <Screen title={t('store.title')} footer={isOwned ? owned : onSale}>
       <PremiumPitch />
-      <AppText variant="note" tone="note" isCentred>
-        {t('store.alwaysFree')}
-      </AppText>
+      <Note isCentred>{t('store.alwaysFree')}</Note>
     </Screen>
   );
 };
