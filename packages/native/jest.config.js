@@ -14,6 +14,16 @@ const UNCOMPILED = [
   'standard-navigation',
 ];
 
+// The code that these test is the same on both phones, so they run as iOS only.
+const ALIKE = [
+  'hooks/useSaveMap',
+  'screens/(BeatMarker|Calibration|Guides|Learn|Lesson|Library|Trainer)/',
+  'screens/MapEditor/MapEditorScreen',
+  'screens/CountAlong/(CountAlongScreen|JoinSong)',
+  'services.test',
+  'stores/sharing/',
+];
+
 const on = (platform) => {
   const caller = {
     name: 'metro',
@@ -47,4 +57,10 @@ const on = (platform) => {
   };
 };
 
-module.exports = { projects: [on('ios'), on('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [
+    on('ios'),
+    { ...on('android'), testPathIgnorePatterns: ['/node_modules/', ...ALIKE] },
+  ],
+  testTimeout: 180_000,
+};
