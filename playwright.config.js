@@ -27,6 +27,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     serviceWorkers: 'block',
+    // Every test loads the app, and compressing it takes longer than sending it.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     launchOptions: { executablePath: findBrowser() },
   },
 });

@@ -44,7 +44,12 @@ export const openApp = async (
   await page.goto('/blank');
   await storeFiles(page, { ...Object.fromEntries(copies), ...files });
   await page.goto(path);
-  await page.getByRole('main').first().waitFor();
+  // This looks at every frame, where a locator soon looks only twice a second.
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[role=main]')].some((main) =>
+      main.checkVisibility({ visibilityProperty: true }),
+    ),
+  );
 };
 
 export const button = (page, name) =>

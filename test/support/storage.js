@@ -1,5 +1,7 @@
 // Reads and writes the browser's stored files from outside the app.
 
+import { gzipSync } from 'node:zlib';
+
 export const STORES = [
   'catalogue',
   'downloads',
@@ -17,7 +19,7 @@ export const savedCopy = (state, { sequence = 1, version = 1 } = {}) =>
   JSON.stringify({ sequence, version, state });
 
 const ask = (page, request) =>
-  page.evaluate(async ({ method, path, base64 }) => {
+  page.evaluate(async ({ method, path, zipped }) => {
     const settled = (asking) =>
       new Promise((resolve, reject) => {
         asking.onsuccess = asking.oncomplete = () => resolve(asking.result);
@@ -25,8 +27,10 @@ const ask = (page, request) =>
       });
     const values = path ? [path] : [];
     if (method === 'put') {
-      const blob = await (await fetch(`data:;base64,${base64}`)).blob();
-      values.unshift({ blob: blob.slice(), writtenAt: Date.now() });
+      const { body } = await fetch(`data:;base64,${zipped}`);
+      const content = body.pipeThrough(new DecompressionStream('gzip'));
+      const blob = await new Response(content).blob();
+      values.unshift({ blob, writtenAt: Date.now() });
     }
     const opening = indexedDB.open('unocho');
     opening.onupgradeneeded = () =>
@@ -44,7 +48,8 @@ export const storeFiles = async (page, files) => {
     await ask(page, {
       method: 'put',
       path,
-      base64: Buffer.from(content).toString('base64'),
+      // Bytes are slow to reach a page, and a wav of clicks is mostly silence.
+      zipped: gzipSync(content, { level: 1 }).toString('base64'),
     });
   }
 };
