@@ -7,7 +7,7 @@ import {
   trainerWith,
 } from '../support/rounds.js';
 import { clicksFor, fileSong } from '../support/songs.js';
-import { playbackEpochMs } from '../support/sound.js';
+import { playbackEpochMs, skipTo } from '../support/sound.js';
 import { HISTORY, LIBRARY, WORDY } from './content.js';
 
 const ERRORS_MS = [-12, -31, -20, -58, -26, 8, -49, -22];
@@ -53,7 +53,9 @@ export const training = {
     await open({ path: '/train/tap/round', stores: { trainer } });
     await show('round-ready');
     await press('trainer.setup.start');
-    await tapPadAt(page, tapsFor(trainer).slice(0, 1));
+    const [firstMs] = tapsFor(trainer);
+    await skipTo(page, firstMs - 1500);
+    await tapPadAt(page, [firstMs]);
     await show('round');
     // On a slow machine it is over by now.
     if (await control('trainer.round.stop').isVisible())
@@ -63,7 +65,7 @@ export const training = {
   },
 
   'round result': async ({ page, open, show, press, see }) => {
-    const trainer = trainerWith({ mode: 'on2', bpm: 200 });
+    const trainer = trainerWith({ mode: 'on2', bpm: 220 });
     await open({ path: '/train/tap', stores: { ...HISTORY, trainer } });
     await press('trainer.setup.start');
     await tapPadAt(page, tapsFor(trainer));

@@ -2,15 +2,16 @@ import { createRequire } from 'node:module';
 
 const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 
-/** What axe finds serious or critical. */
-export const axeFaults = async (page) => {
+/** What axe finds serious or critical, by all its rules unless some are named. */
+export const axeFaults = async (page, rules) => {
   if (!(await page.evaluate(() => 'axe' in window)))
     await page.addScriptTag({ path: AXE });
-  return page.evaluate(async () => {
+  return page.evaluate(async (runOnly) => {
     const inFront = document.querySelector('[aria-modal]') ?? document;
     const { violations } = await window.axe.run(inFront, {
       resultTypes: ['violations'],
       preload: false,
+      runOnly,
     });
     return violations
       .filter(({ impact }) => ['serious', 'critical'].includes(impact))
@@ -20,7 +21,7 @@ export const axeFaults = async (page) => {
             `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${failureSummary}`,
         ),
       );
-  });
+  }, rules);
 };
 
 /** The controls that lack a role, a name or the size of a thumb. */

@@ -44,6 +44,14 @@ export const playbackEpochMs = async (page) => {
   return epochMs - positionMs / rate;
 };
 
+/** Moves what is sounding on to a place in its file, to spare a test the wait. */
+export const skipTo = async (page, positionMs) => {
+  await playbackEpochMs(page);
+  await page.evaluate((ms) => {
+    window.audiblePlayers()[0].currentTime = ms / 1000;
+  }, positionMs);
+};
+
 /** The first bytes of the file that a player is playing. */
 export const bytesPlayedBy = async (page, { uri }, length) => {
   const dataUrl = await page.evaluate(
