@@ -108,9 +108,11 @@ for (const [fault, notice] of [
   }) => {
     await openLibrary(page);
     server.faults.manifest = fault;
-    await page.reload();
+    await page.clock.install();
+    await Promise.all([page.waitForRequest(/manifest\.json/), page.reload()]);
     await expect(row(page, 'Tambora')).toBeVisible();
-    await expect(text(page, notice)).toBeVisible({ timeout: 30_000 });
+    if (fault === 'silent') await page.clock.fastForward(10_000);
+    await expect(text(page, notice)).toBeVisible();
     await expect(row(page, 'Tambora')).toHaveAccessibleName(GREYED);
     await expect(row(page, 'Calle Ocho')).not.toHaveAccessibleName(GREYED);
 

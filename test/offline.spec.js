@@ -1,6 +1,8 @@
+// Needs `npm run build`, which `npm run test:browser` runs first.
+
 import { makeOfflineReady } from '@unocho/scripts/tasks/offlineWeb.js';
 import { fromRoot } from '@unocho/scripts/tasks/run.js';
-import { appendFileSync, cpSync, existsSync } from 'node:fs';
+import { appendFileSync, cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { button, expect, openApp, openTab, text } from './support/app.js';
 import { playbackEpochMs } from './support/sound.js';
@@ -24,7 +26,6 @@ for (const project of ['dev', 'packages/native']) {
       page,
       server,
     }) => {
-      test.skip(!existsSync(webFolder), 'It needs `npm run build` first.');
       await visitOnce(page, '/songs/calle-ocho');
       await expect(text(page, 'On this device')).toBeVisible();
       server.close();

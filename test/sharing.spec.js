@@ -1,6 +1,6 @@
 import { MAX_SHARED_BYTES } from '@unocho/core/sharing';
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import {
   button,
   expect,
@@ -208,8 +208,11 @@ test('a file that cannot be imported says why, and changes nothing', async ({
 }) => {
   const songs = [fileSong()];
   await openApp(page, { path: '/library', songs });
+  const path = test.info().outputPath(V1.name);
+  page.on('filechooser', (picker) => picker.setFiles(path));
   const refuses = async (bytes, cause) => {
-    await importFile(page, { ...V1, bytes });
+    await writeFile(path, bytes);
+    await button(page, 'Import maps').click();
     await expect(text(page, cause)).toBeVisible();
     await button(page, 'Close').click();
   };

@@ -141,6 +141,7 @@ test('a map that another tab has saved meanwhile is replaced only on request', a
   await button(other, 'End: less').click();
   expect(await saveMap(other)).toBe('intro 0-3');
 
+  await page.bringToFront();
   await button(page, 'Save map').click();
   await button(page, 'Cancel').click();
   await expect(band(page, 'intro', 0, 5)).toBeVisible();
@@ -190,6 +191,7 @@ test('a song deleted in another tab stops, and does not come back', async ({
   for (const name of ['More', 'Delete song', 'Delete'])
     await button(other, name).click();
 
+  await page.bringToFront();
   await button(page, /Library/).click();
   expect(await audiblePlayers(page)).toEqual([]);
   expect(await storedSongs(page)).toEqual([]);
