@@ -146,7 +146,7 @@ test(
   async ({ page }) => {
     await countAlong(page, fileSong({ sections }));
     const epochMs = await playbackEpochMs(page);
-    const eights = Math.ceil((Date.now() - epochMs) / 4000);
+    const eights = Math.ceil((Date.now() - epochMs - 1500) / 4000);
     await tapAt(button(page, 'Re-sync on the 1'), [
       epochMs + eights * 4000 + 2460,
     ]);
@@ -178,10 +178,10 @@ test('leaving docks a player that keeps counting', async ({ page }) => {
 });
 
 test(
-  'a song can be played again, and with Keep playing three follow untouched',
+  'a song can be played again, and with Keep playing another follows untouched',
   { tag: '@realtime' },
   async ({ page }) => {
-    const songs = ['Uno', 'Dos', 'Tres'].map((title) =>
+    const songs = ['Uno', 'Dos'].map((title) =>
       fileSong({ id: title, title, dance: 'bachata', durationMs: 3000 }),
     );
     const files = Object.assign(...songs.map(clicksFor));
@@ -197,7 +197,7 @@ test(
       expect(await audiblePlayers(page)).toHaveLength(1);
       await expect(text(page, /Up next, in \d/)).toBeVisible();
     }
-    await expect(page).toHaveURL(/Tres\/count$/);
+    await expect(page).toHaveURL(/Dos\/count$/);
   },
 );
 

@@ -3,6 +3,8 @@ import { button, expect, openApp, test, text } from './support/app.js';
 import { strokesPlayed } from './support/rounds.js';
 import { audiblePlayers, playbackEpochMs } from './support/sound.js';
 
+test.use({ hasTouch: true });
+
 const BEAT_MS = beatMsOf(180);
 
 const choose = (page, name) =>

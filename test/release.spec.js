@@ -55,6 +55,7 @@ const test = base.extend({
     server.close();
   },
   serviceWorkers: 'allow',
+  hasTouch: true,
 });
 
 test(

@@ -13,6 +13,8 @@ import { clicksFor, fileSong } from './support/songs.js';
 import { audiblePlayers, playbackEpochMs } from './support/sound.js';
 import { storedPaths, storedState } from './support/storage.js';
 
+test.use({ hasTouch: true });
+
 const NO_PROGRESS = 'Complete a training round to see progress.';
 
 const choose = (page, name) =>

@@ -1,8 +1,15 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { newProfile } from '@unocho/core/profile';
 import { savedCopy } from '../../../test/support/storage';
 import { App } from '../App';
 import { documents } from '../device/files';
+import { fakeAudio } from './fakeAudio';
 import { phoneFaultsIn } from './phoneFaults';
 import { passTime } from './time';
 
@@ -51,3 +58,12 @@ export const tap = (name, timestamp = performance.now()) =>
   fireEvent(screen.getByRole('button', { name }), 'responderStart', {
     nativeEvent: { timestamp },
   });
+
+/** Taps a timed control as the file that is playing reaches each time. */
+export const tapOnMusic = async (name, timesMs) => {
+  await waitFor(() => expect(fakeAudio.audible()).toHaveLength(1));
+  for (const ms of timesMs) {
+    await wait(ms - fakeAudio.audible()[0].positionMs);
+    tap(name);
+  }
+};

@@ -1,26 +1,67 @@
 import { screen } from '@testing-library/react-native';
+import { mixWav } from '@unocho/core/audio';
 import {
   LISTENING_CLICKS,
   TAPPED_CLICKS,
   timeOfClick,
 } from '@unocho/core/calibration';
+import { range } from '@unocho/core/numbers';
+import { planFor, trainerWith } from '../../../../test/support/rounds';
 import { readLatencyMs } from '../../stores/profile';
-import { fakeAudio } from '../../testing/fakeAudio';
-import { launch, press, tap, wait } from '../../testing/launch';
+import { launch, press, tapOnMusic, wait } from '../../testing/launch';
+
+// Jest bundles no files, so every instrument is half a minute of silence.
+const mockSilence = mixWav([], 30_000);
+jest.mock('../../device/assets', () => ({
+  readAssetBytes: async () => mockSilence,
+}));
+
+const tapClicks = async (delayOf) => {
+  await press('Measure by tapping');
+  await wait(1000);
+  await tapOnMusic(
+    'Tap on each high click',
+    range(TAPPED_CLICKS).map(
+      (index) => timeOfClick(LISTENING_CLICKS + index) + delayOf(index),
+    ),
+  );
+  await wait(2000);
+};
 
 const measure = async (delayOf) => {
   await launch({ profile: { latencyMs: 40 } });
   await press('Settings', 'tab');
   await press(/^Latency calibration/);
-  await press('Measure by tapping');
-  await wait(1000);
-  for (let index = 0; index < TAPPED_CLICKS; index++) {
-    const ms = timeOfClick(LISTENING_CLICKS + index) + delayOf(index);
-    await wait(ms - fakeAudio.audible()[0].positionMs);
-    tap('Tap on each high click');
-  }
-  await wait(2000);
+  await tapClicks(delayOf);
 };
+
+test("Bluetooth's 300 ms is noticed, measured, and then taken off every tap", async () => {
+  const trainer = trainerWith({ bpm: 160 });
+  const tapRoundLate = async () => {
+    await wait(1000);
+    await tapOnMusic(
+      /^Tap on/,
+      planFor(trainer).targets.map(({ ms }) => ms + 300),
+    );
+    await wait(4000);
+  };
+  await launch({ stores: { trainer } });
+  await press('Train', 'tab');
+  await press('Open the Tap Trainer');
+  await press('Start');
+  await tapRoundLate();
+  expect(screen.getByLabelText('0% right beat')).toBeOnTheScreen();
+
+  await press('Calibrate');
+  await tapClicks(() => 300);
+  await press('Done');
+  expect(readLatencyMs()).toBe(300);
+
+  await press('Go again');
+  await tapRoundLate();
+  expect(screen.getByLabelText('100% right beat')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Calibrate' })).toBeNull();
+});
 
 test('an unsteady run changes nothing, and the delay can be set by hand', async () => {
   await measure((index) => (index % 4) * 130);

@@ -112,3 +112,26 @@ test('a link that nothing opens is played by hand, and counted from a tap', asyn
   expect(screen.getByLabelText('Count')).toHaveTextContent('3');
   await press('Stop counting');
 });
+
+test('with Keep playing, the screen follows three songs untouched', async () => {
+  const songs = ['Uno', 'Dos', 'Tres'].map((title) =>
+    fileSong({ id: title, title, dance: 'bachata', durationMs: 6000 }),
+  );
+  await launch({
+    songs,
+    files: Object.assign(...songs.map(clicksFor)),
+    profile: { keepPlaying: true },
+    stores: { practice: { msByDay: {}, lastSongId: 'Uno' } },
+  });
+  await press('Count along');
+  for (const { title } of songs) {
+    await wait(3000);
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(fakeAudio.audible()).toMatchObject([
+      { uri: expect.stringContaining(title) },
+    ]);
+    await wait(5000);
+    expect(screen.getByText(/Up next, in \d/)).toBeOnTheScreen();
+    await wait(3000);
+  }
+});
