@@ -19,7 +19,7 @@ const LAYERS = [
 const CORE_LAYERS = `
   learning lab calibration training
   progress practice premium watch
-  joining marking alignment listening following counting clock
+  joining marking alignment listening following counting clock timeline
   catalogue sharing sections profile songs storage
   band audio waveform
   dances beats touch slices numbers problems

@@ -1,4 +1,5 @@
 export * from './colors.js';
+export * from './draft.js';
 export * from './edits.js';
 export * from './extent.js';
 export * from './format.js';
