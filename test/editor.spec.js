@@ -106,7 +106,7 @@ test('a name of no characters, or of 25, is explained and blocks Save', async ({
   await nameField(page).clear();
   await button(page, 'Next section').click();
   await expect(page.getByRole('alert')).toContainText(
-    'The section at eight 0 needs a name.',
+    'The section at 0:00 needs a name.',
   );
   await expect(button(page, 'Save map')).toBeDisabled();
   await button(page, 'Show it').click();

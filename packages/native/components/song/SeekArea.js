@@ -15,7 +15,7 @@ const LONGEST_GLIDE_MS = 60_000;
 /**
  * A picture of a song from `fromMs` to `toMs`, with `timeAt` as its clock.
  * `children` is a function of a shared value for a `Playhead`: how far across
- * the song is, or the finger while it drags.
+ * the song is, or the finger while it drags. A second one is the finger alone.
  *
  * A press or a drag ends in `onSeek(ms)`; without that, it is only a picture.
  * `onDrag(ms)` follows the finger, and ends with null. Arrow keys and screen
@@ -47,7 +47,7 @@ export const SeekArea = ({
   if (!onSeek) {
     return (
       <View accessible role="img" aria-label={label} style={style}>
-        {children(share)}
+        {children(share, dragged)}
       </View>
     );
   }
@@ -65,7 +65,7 @@ export const SeekArea = ({
       onDrag={(part) => onDrag?.(msOf(part))}
       onChoose={(part) => onSeek(msOf(part))}
       style={style}>
-      {children(share)}
+      {children(share, dragged)}
     </SliderArea>
   );
 };

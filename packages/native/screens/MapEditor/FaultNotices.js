@@ -1,4 +1,5 @@
 import { nameFault, trimFor } from '@unocho/core/sections';
+import { formatTime, sectionSpan } from '@unocho/core/songs';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
@@ -32,7 +33,7 @@ export const OverlapFooter = ({ overlaps, draft }) => {
           <PillButton
             fills
             label={t('editor.overlap.trim', { name: trimmed.name })}
-            onPress={() => draft.trim(trimmed)}
+            onPress={() => draft.edit({ type: 'trim', trimmed })}
           />
         )}
         <PillButton fills isDisabled kind="outline" label={t('editor.save')} />
@@ -41,17 +42,17 @@ export const OverlapFooter = ({ overlaps, draft }) => {
   );
 };
 
-export const NameNotice = ({ section, onShow }) => {
+export const NameNotice = ({ song, section, edit }) => {
   const t = useTranslator();
   return (
     <Notice
       kind="danger"
       text={t(`editor.misnamed.${nameFault(section.name)}`, {
-        eight: section.startCount,
+        time: formatTime(sectionSpan(song, section).startMs),
       })}
       action={{
         label: t('editor.misnamed.show'),
-        onPress: () => onShow(section),
+        onPress: () => edit({ type: 'select', id: section.id }),
       }}
     />
   );

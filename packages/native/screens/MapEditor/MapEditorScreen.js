@@ -11,7 +11,6 @@ import { useAction } from '../../hooks/useAction';
 import { useAwake } from '../../hooks/useAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveMap } from '../../hooks/useSaveMap';
-import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
 import { NameNotice, OverlapFooter } from './FaultNotices';
 import { SectionCard } from './SectionCard';
@@ -25,8 +24,7 @@ const MapEditor = ({ song, navigation }) => {
   const t = useTranslator();
   const draft = useDraft(song);
   const playback = useEditorPlayback(song, draft.reach);
-  const cut = useSteadyHandler(draft.cut);
-  const add = useSteadyHandler(() => draft.add(playback.player.heardAt()));
+  const { edit } = draft;
   const allowLeaving = useLeaveGuard(draft.isChanged);
   useAwake();
 
@@ -77,21 +75,21 @@ const MapEditor = ({ song, navigation }) => {
         )
       }>
       <Timeline song={song} draft={draft} playback={playback} />
-      <Transport song={song} playback={playback} onCut={cut} />
+      <Transport song={song} playback={playback} edit={edit} />
       <SuggestionNotice draft={draft} />
       {draft.selected ? (
         <SectionCard song={song} draft={draft} />
       ) : (
         <Notice text={t('editor.empty')} />
       )}
-      {unseen && <NameNotice section={unseen} onShow={draft.select} />}
+      {unseen && <NameNotice song={song} section={unseen} edit={edit} />}
       <PillButton
         kind="outline"
         icon={Plus}
         label={t('editor.add')}
-        onPress={add}
+        onPress={() => edit({ type: 'add', ms: playback.player.heardAt() })}
       />
-      {song.fileUri && <SuggestButton song={song} draft={draft} />}
+      {song.fileUri && <SuggestButton song={song} edit={edit} />}
     </Screen>
   );
 };

@@ -4,7 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState } from 'react';
 import { ChipRow, RadioChip } from '../../components/Chip';
 import { TextField } from '../../components/TextField';
-import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const MOST_OWN_NAMES = 12;
@@ -12,6 +11,7 @@ const MOST_OWN_NAMES = 12;
 /** The dance's presets, the names already typed, and a field for another. */
 export const NamePicker = ({ dance, draft }) => {
   const t = useTranslator();
+  const { edit } = draft;
   const { id, name } = draft.selected;
   const input = useRef(null);
   // Over a preset the field opens empty, and `replaces` it at the first letter.
@@ -29,18 +29,17 @@ export const NamePicker = ({ dance, draft }) => {
   const hasField = isTyping || !options.includes(name);
   const fault = nameFault(name);
 
-  const choose = useSteadyHandler((option) => {
+  const choose = (option) => {
     setField({});
-    draft.rename(option);
-  });
-  const openField = useSteadyHandler(() =>
+    edit({ type: 'rename', name: option });
+  };
+  const openField = () =>
     hasField
       ? input.current.focus()
-      : setField({ id, replaces: presets.find((preset) => preset === name) }),
-  );
+      : setField({ id, replaces: presets.find((preset) => preset === name) });
   const type = (text) => {
     setField({ id });
-    draft.type(text);
+    edit({ type: 'rename', name: text, isTyped: true });
   };
 
   return (

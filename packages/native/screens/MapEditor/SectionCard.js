@@ -4,7 +4,6 @@ import { formatTime, joinFacts } from '@unocho/core/songs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -12,7 +11,7 @@ import { GroupTitle } from '../../components/Group';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Stepper } from '../../components/Stepper';
-import { useSteadyHandler } from '../../hooks/useSteadyHandler';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
 import { NamePicker } from './NamePicker';
 
@@ -21,9 +20,11 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
 });
 
-const EdgeStepper = memo(({ edge, eight, song, onStep, ...limits }) => {
+const EdgeStepper = ({ song, edge, eight, canLower, canRaise, edit }) => {
   const t = useTranslator();
   const label = t(`editor.edges.${edge}`);
+  // An edge is numbered by the eights before it. There is no "eight 0".
+  const caption = useIsNarrow() ? 'after' : 'eightsIn';
   // A song may end partway through its last eight.
   const ms = Math.min(
     timeOfEight(song.beatMap, eight),
@@ -36,48 +37,20 @@ const EdgeStepper = memo(({ edge, eight, song, onStep, ...limits }) => {
       </AppText>
       <Stepper
         label={label}
-        caption={t('editor.section.eight')}
+        caption={t(`editor.section.${caption}`)}
         text={eight}
-        onStep={(step) => onStep(edge, step)}
-        {...limits}
+        canLower={canLower}
+        canRaise={canRaise}
+        onStep={(step) => edit({ type: 'step', edge, step })}
       />
     </Column>
   );
-});
-
-const Actions = memo(({ id, isFirst, isLast, onGo, onDelete }) => {
-  const t = useTranslator();
-  const action = (icon, key, props) => (
-    <IconButton
-      icon={icon}
-      tone="note"
-      label={t(`editor.section.${key}`)}
-      {...props}
-    />
-  );
-  return (
-    <>
-      {action(ChevronLeft, 'previous', {
-        isDisabled: isFirst,
-        onPress: () => onGo(-1),
-      })}
-      {action(ChevronRight, 'next', {
-        isDisabled: isLast,
-        onPress: () => onGo(1),
-      })}
-      {action(Trash, 'delete', { purpose: id, onPress: onDelete })}
-    </>
-  );
-});
+};
 
 /** The selected section: its name, its edges, and the way to its neighbours. */
 export const SectionCard = ({ song, draft }) => {
   const t = useTranslator();
-  const { sections, selected, extent } = draft;
-  const index = sections.indexOf(selected);
-  const go = useSteadyHandler((by) => draft.select(sections[index + by]));
-  const remove = useSteadyHandler(draft.remove);
-  const step = useSteadyHandler(draft.step);
+  const { sections, selected, extent, edit } = draft;
   const title = draft.suggested.includes(selected) ? 'suggested' : 'title';
   return (
     <Card gap={8}>
@@ -87,12 +60,26 @@ export const SectionCard = ({ song, draft }) => {
             length: formatLength(song, selected),
           })}
         </GroupTitle>
-        <Actions
-          id={selected.id}
-          isFirst={index === 0}
-          isLast={index === sections.length - 1}
-          onGo={go}
-          onDelete={remove}
+        <IconButton
+          icon={ChevronLeft}
+          tone="note"
+          label={t('editor.section.previous')}
+          isDisabled={selected === sections[0]}
+          onPress={() => edit({ type: 'selectNeighbour', step: -1 })}
+        />
+        <IconButton
+          icon={ChevronRight}
+          tone="note"
+          label={t('editor.section.next')}
+          isDisabled={selected === sections.at(-1)}
+          onPress={() => edit({ type: 'selectNeighbour', step: 1 })}
+        />
+        <IconButton
+          icon={Trash}
+          tone="note"
+          label={t('editor.section.delete')}
+          purpose={selected.id}
+          onPress={() => edit({ type: 'remove' })}
         />
       </Row>
       <Row>
@@ -104,7 +91,7 @@ export const SectionCard = ({ song, draft }) => {
             song={song}
             canLower={canStepEdge(selected, edge, -1, extent.eights)}
             canRaise={canStepEdge(selected, edge, 1, extent.eights)}
-            onStep={step}
+            edit={edit}
           />
         ))}
       </Row>

@@ -6,21 +6,18 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Notice, ProblemNotice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { useAction } from '../../hooks/useAction';
-import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useTranslator } from '../../hooks/useTranslator';
 import { loadSongOutline } from '../../playback';
 
-export const SuggestButton = ({ song, draft }) => {
+export const SuggestButton = ({ song, edit }) => {
   const t = useTranslator();
-  // The map may be edited while Unocho listens, so this takes it as it is then.
-  const addToDraft = useSteadyHandler(draft.suggest);
   const listen = useAction(async () => {
     const { mono } = await loadSongOutline(song);
     const found = await runInSlices(
       suggestSections(mono, song.beatMap, danceOf(song.dance)),
     );
     if (!found.length) throw new Problem('editor.problems.nothingHeard');
-    addToDraft(found);
+    edit({ type: 'suggest', found });
   });
   return (
     <>
@@ -40,11 +37,12 @@ export const SuggestionNotice = ({ draft }) => {
   const t = useTranslator();
   const count = draft.suggested.length;
   if (!count) return null;
+  const decline = () => draft.edit({ type: 'decline' });
   return (
     <Notice
       icon={Sparkles}
       text={t('editor.suggest.text', { count })}
-      action={{ label: t('editor.suggest.decline'), onPress: draft.decline }}
+      action={{ label: t('editor.suggest.decline'), onPress: decline }}
     />
   );
 };

@@ -4,7 +4,6 @@ import { formatTime } from '@unocho/core/songs';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Square from 'lucide-react-native/icons/square';
-import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
@@ -67,13 +66,13 @@ const LinkHelp = ({ song, playback: { player, isPlaying, cueMs } }) => {
 };
 
 /** Plays the song, or follows it in another app, and cuts it as it goes. */
-export const Transport = memo(({ song, playback, onCut }) => {
+export const Transport = ({ song, playback, edit }) => {
   const t = useTranslator();
   const isNarrow = useIsNarrow();
   const { player, isLink, isPlaying, problem } = playback;
   const cut = () => {
     buzzForTap();
-    onCut(player.heardAt(), isPlaying);
+    edit({ type: 'cut', ms: player.heardAt(), isListening: isPlaying });
   };
   return (
     <>
@@ -100,4 +99,4 @@ export const Transport = memo(({ song, playback, onCut }) => {
       <PlayerProblem song={song} player={player} problem={problem} />
     </>
   );
-});
+};

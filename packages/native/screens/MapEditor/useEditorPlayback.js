@@ -1,9 +1,8 @@
 import { nearestEight, timeOfEight } from '@unocho/core/beats';
 import { countEndMs, isCounting } from '@unocho/core/counting';
 import { joinEightFrom } from '@unocho/core/joining';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFrameValue } from '../../hooks/useFrameValue';
-import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useSongPlayer } from '../../hooks/usePlayer';
 import { closeCountAlong } from '../../stores/countAlong/session';
 import { mapTimeNow, useCountAlong } from '../../stores/countAlong/state';
@@ -22,7 +21,8 @@ const takeOverFromDock = (songId, player) => {
  * far a song in another app has played, and from which eight.
  */
 export const useEditorPlayback = (song, onReach) => {
-  const { player, isPlaying, problem, jumpCount } = useSongPlayer(song);
+  const playback = useSongPlayer(song);
+  const { player, isPlaying } = playback;
   const isLink = song.source === 'link';
   const isFollowingApp = isLink && isPlaying;
   const joinedEight = useRef(0);
@@ -32,10 +32,10 @@ export const useEditorPlayback = (song, onReach) => {
   const heardMs = () => Math.min(player.heardAt(), countEndMs(song));
   // A tap-started clock waits on a 1, since a 1 is what the user will tap.
   const cue = (ms) => player.seek(timeOfEight(song.beatMap, eightNear(ms)));
-  const stop = useSteadyHandler(() => {
+  const stop = () => {
     player.pause();
     cue(heardMs());
-  });
+  };
 
   const eight = useFrameValue(
     () => (isLink ? eightNear(heardMs()) : 0),
@@ -56,28 +56,15 @@ export const useEditorPlayback = (song, onReach) => {
     if (isFollowingApp) onProgress();
   }, [eight, isOver, isFollowingApp]);
 
-  const seek = useSteadyHandler((ms) => {
+  const seek = (ms) => {
     if (!isLink) player.seek(Math.max(0, Math.min(ms, countEndMs(song))));
     // The other app would play on, and the user would lose their place in it.
     else if (!isPlaying) cue(ms);
-  });
-  const join = useSteadyHandler((atMs) => {
+  };
+  const join = (atMs) => {
     joinedEight.current = cueEight;
     player.startAt(cueMs, atMs);
-  });
+  };
 
-  return useMemo(
-    () => ({
-      player,
-      isPlaying,
-      problem,
-      jumpCount,
-      isLink,
-      cueMs,
-      seek,
-      stop,
-      join,
-    }),
-    [player, isPlaying, problem, jumpCount, isLink, cueMs, seek, stop, join],
-  );
+  return { ...playback, isLink, cueMs, seek, stop, join };
 };

@@ -1,18 +1,14 @@
 import { sectionSpan } from '@unocho/core/songs';
+import { xOfTime } from '@unocho/core/timeline';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
-import { boxOf, pxOf } from './viewport';
-
-const NARROWEST_NAMED_PX = 42;
+import { boxOf } from './layout';
 
 const useStyles = themedStyles(({ colors }) => ({
   slot: { position: 'absolute', top: 0, bottom: 0, paddingHorizontal: 1 },
@@ -41,19 +37,11 @@ const useStyles = themedStyles(({ colors }) => ({
   },
 }));
 
-const useBox = (viewport, span) =>
-  useStore(
-    viewport,
-    useShallow((view) => boxOf(view, span)),
-  );
-
 // It stays at the edge of the view once its band's start has scrolled past.
-const Name = ({ scroller: { view, scrollPx }, startMs, name }) => {
+const Name = ({ viewport: { view }, startMs, name }) => {
   const styles = useStyles();
   const inView = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: Math.max(0, scrollPx.get() - pxOf(view.get(), startMs)) },
-    ],
+    transform: [{ translateX: Math.max(0, -xOfTime(view.get(), startMs)) }],
   }));
   return (
     <Animated.View style={[styles.name, inView]}>
@@ -65,47 +53,47 @@ const Name = ({ scroller: { view, scrollPx }, startMs, name }) => {
 };
 
 /** A section on the timeline. */
-export const Band = memo(
-  ({ viewport, scroller, song, section, isSelected, onSelect }) => {
-    const t = useTranslator();
-    const styles = useStyles();
-    const { name, color, startCount: start, endCount: end } = section;
-    const span = sectionSpan(song, section);
-    const box = useBox(viewport, span);
-    const isSeen = useStore(
-      viewport,
-      ({ scrollPx, width }) =>
-        box.left < scrollPx + width && box.left + box.width > scrollPx,
-    );
-    return (
-      <View
-        aria-hidden={!isSeen}
-        style={[styles.slot, isSelected && styles.inFront, box]}>
-        <Touchable
-          label={t('editor.timeline.section', { name, start, end })}
-          aria-current={isSelected}
-          tabIndex={isSeen ? 0 : -1}
-          onPress={() => onSelect(section)}
-          style={[
-            styles.band,
-            { backgroundColor: color },
-            isSelected && styles.selected,
-          ]}>
-          {box.width >= NARROWEST_NAMED_PX && (
-            <Name scroller={scroller} startMs={span.startMs} name={name} />
-          )}
-        </Touchable>
-      </View>
-    );
-  },
-);
+export const Band = ({
+  viewport,
+  song,
+  section,
+  isSeen,
+  isNamed,
+  isSelected,
+  onSelect,
+}) => {
+  const t = useTranslator();
+  const styles = useStyles();
+  const { name, color, startCount: start, endCount: end } = section;
+  const span = sectionSpan(song, section);
+  return (
+    <View
+      aria-hidden={!isSeen}
+      style={[styles.slot, isSelected && styles.inFront, boxOf(span)]}>
+      <Touchable
+        label={t('editor.timeline.section', { name, start, end })}
+        aria-current={isSelected}
+        tabIndex={isSeen ? 0 : -1}
+        onPress={() => onSelect(section)}
+        style={[
+          styles.band,
+          { backgroundColor: color },
+          isSelected && styles.selected,
+        ]}>
+        {isNamed && (
+          <Name viewport={viewport} startMs={span.startMs} name={name} />
+        )}
+      </Touchable>
+    </View>
+  );
+};
 
 /** A warning over the eights that two sections share. */
-export const Overlap = ({ viewport, song, overlap }) => {
+export const Overlap = ({ song, overlap }) => {
   const t = useTranslator();
   const styles = useStyles();
   const { startCount: start, endCount: end } = overlap;
-  const box = useBox(viewport, sectionSpan(song, overlap));
+  const box = boxOf(sectionSpan(song, overlap));
   return (
     <View
       accessible

@@ -1,22 +1,22 @@
-import { timeOfEight } from '@unocho/core/beats';
 import { lengthOf } from '@unocho/core/sections';
+import { isInView } from '@unocho/core/timeline';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
+import { Gesture } from 'react-native-gesture-handler';
 import { adjustable } from '../../../components/adjustable';
 import { AppText } from '../../../components/AppText';
 import { GestureCover } from '../../../components/GestureCover';
 import { PILL, TOUCH } from '../../../config/theme';
+import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
-import { LANE_HEIGHT } from './sizes';
+import { LANE_HEIGHT, percentOf } from './layout';
 import { useEdgeDrag } from './useEdgeDrag';
-import { isInView, pxOf } from './viewport';
 
 const GRIP_PX = 12;
 
 const useStyles = themedStyles(({ colors }) => ({
   target: { position: 'absolute', top: 0, bottom: 0, width: TOUCH, zIndex: 3 },
-  unseen: { display: 'none' },
+  unseen: { pointerEvents: 'none' },
   marks: {
     position: 'absolute',
     top: 0,
@@ -43,51 +43,43 @@ const useStyles = themedStyles(({ colors }) => ({
   },
 }));
 
-/** One edge of the selected section, to drag from eight to eight. */
-export const Handle = ({
-  viewport,
-  song,
-  section,
-  edge,
-  eights,
-  onStep,
-  ...drag
-}) => {
+/**
+ * One edge of the selected section, to drag from eight to eight. It covers a
+ * part of the bands, so it passes a tap on as `onTap(ms)`.
+ */
+export const Handle = (props) => {
+  const { view, eightTimes, section, edge, isDragged, onTap, onStep } = props;
   const t = useTranslator();
   const styles = useStyles();
   const eight = section[edge];
-  const ms = timeOfEight(song.beatMap, eight);
-  const edgePx = useStore(viewport, (view) => pxOf(view, ms));
-  const isSeen = useStore(viewport, (view) => isInView(view, ms));
+  const ms = eightTimes[eight];
+  const isSeen = isDragged || isInView(view, ms);
   // The two targets of a narrow section move apart, and keep their size.
-  const apartPx = useStore(
-    viewport,
-    ({ eightPx }) => Math.max(0, TOUCH - lengthOf(section) * eightPx) / 2,
-  );
+  const apartPx = Math.max(0, TOUCH - lengthOf(section) * view.eightPx) / 2;
   const shiftPx = edge === 'endCount' ? apartPx : -apartPx;
+  const marginLeft = shiftPx - TOUCH / 2;
 
-  const targetPx = edgePx - TOUCH / 2 + shiftPx;
-  const { gesture, isDragged } = useEdgeDrag({
-    viewport,
-    beatMap: song.beatMap,
-    edgePx,
-    targetPx,
-    ...drag,
-  });
+  const drag = useEdgeDrag(ms, props);
+  const tap = useSteadyHandler(({ x }) =>
+    onTap(ms + (marginLeft + x) / view.pxPerMs),
+  );
+  const gesture = Gesture.Race(drag, Gesture.Tap().runOnJS(true).onStart(tap));
 
   return (
     <View
       {...adjustable({
         label: t(`editor.timeline.${edge}`, { name: section.name }),
-        max: eights,
+        max: eightTimes.length - 1,
         now: eight,
-        text: t('count.eight', { eight }),
+        text: t('editor.timeline.after', { count: eight }),
         onStep,
       })}
+      aria-hidden={!isSeen}
+      tabIndex={isSeen ? 0 : -1}
       style={[
         styles.target,
-        { left: targetPx },
-        !isSeen && !isDragged && styles.unseen,
+        { left: percentOf(ms), marginLeft },
+        !isSeen && styles.unseen,
       ]}>
       <View style={[styles.marks, { left: -shiftPx }]}>
         <View style={styles.grip} />

@@ -1,94 +1,90 @@
-import { eightAtTime } from '@unocho/core/beats';
-import { dragEdge, EDGES, overlapsIn, sectionAt } from '@unocho/core/sections';
-import { useState } from 'react';
+import { eightAtTime, timeOfEight } from '@unocho/core/beats';
+import { range } from '@unocho/core/numbers';
+import {
+  dragEdge,
+  EDGES,
+  lengthOf,
+  overlapsIn,
+  sectionAt,
+} from '@unocho/core/sections';
+import { drawnSpan, sectionsIn, visibleSpan } from '@unocho/core/timeline';
+import { createContext, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { Band, Overlap } from './Band';
 import { Handle } from './Handle';
-import { LANE_HEIGHT } from './sizes';
-import { msOf } from './viewport';
+import { LANE_HEIGHT } from './layout';
 
-const NEAR_PX = 256;
+const NARROWEST_NAMED_PX = 42;
 
 const styles = StyleSheet.create({
-  lane: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: LANE_HEIGHT,
-    pointerEvents: 'box-none',
-  },
+  lane: { marginTop: 'auto', height: LANE_HEIGHT, pointerEvents: 'box-none' },
 });
 
-// Well past the view, since a browser ends a drag whose target is removed.
-const sectionsNear = (view, beatMap, sections) => {
-  const page = Math.round(view.scrollPx / NEAR_PX) * NEAR_PX;
-  const [first, last] = [page - NEAR_PX, page + view.width + NEAR_PX].map(
-    (px) => eightAtTime(beatMap, msOf(view, px)),
-  );
-  return sections.filter(
-    ({ startCount, endCount }) => endCount > first && startCount <= last,
-  );
-};
+// As a prop, each edit would also render the gesture detector around the lane.
+export const DraftContext = createContext(null);
 
 /** The sections. A drag shows here alone, and becomes one edit as it ends. */
-export const Lane = ({ viewport, scroller, song, draft, scroll }) => {
+export const Lane = ({ viewport, song, scroll }) => {
+  const draft = use(DraftContext);
+  const view = useStore(viewport.copy);
   const [drag, setDrag] = useState(null);
+  const { edit } = draft;
   const { eights } = draft.extent;
   const sections =
     drag && draft.selected
       ? dragEdge(draft.sections, draft.selected, drag.edge, drag.eight, eights)
       : draft.sections;
   const selected = sections.find(({ id }) => id === draft.selected?.id);
-  const near = useStore(
-    viewport,
-    useShallow((view) => sectionsNear(view, song.beatMap, sections)),
+  const eightTimes = range(eights + 1).map((eight) =>
+    timeOfEight(song.beatMap, eight),
   );
-  const select = useSteadyHandler((section) => {
-    if (section && !viewport.getState().isHeld) draft.select(section);
-  });
 
+  const select = (section) => {
+    if (section && !viewport.isHeld.get())
+      edit({ type: 'select', id: section.id });
+  };
+  const selectAt = (ms) =>
+    select(sectionAt(draft.sections, eightAtTime(song.beatMap, ms)));
+  const drop = (dropped) => {
+    setDrag(null);
+    edit({ type: 'drag', ...dropped });
+  };
+
+  const drawn = sectionsIn(song.beatMap, drawnSpan(view), sections);
+  const seen = sectionsIn(song.beatMap, visibleSpan(view), drawn);
   return (
     <View style={styles.lane}>
-      {near.map((section) => (
+      {drawn.map((section) => (
         <Band
           key={section.id}
-          scroller={scroller}
           viewport={viewport}
           song={song}
           section={section}
+          isSeen={seen.includes(section)}
+          isNamed={lengthOf(section) * view.eightPx >= NARROWEST_NAMED_PX}
           isSelected={section === selected}
           onSelect={select}
         />
       ))}
       {overlapsIn(sections).map((overlap) => (
-        <Overlap
-          key={overlap.second.id}
-          viewport={viewport}
-          song={song}
-          overlap={overlap}
-        />
+        <Overlap key={overlap.second.id} song={song} overlap={overlap} />
       ))}
       {selected &&
         EDGES.map((edge) => (
           <Handle
             key={edge}
             viewport={viewport}
+            view={view}
             scroll={scroll}
-            song={song}
+            eightTimes={eightTimes}
             section={selected}
             edge={edge}
-            eights={eights}
-            onTap={(eight) => select(sectionAt(sections, eight))}
-            onStep={(step) => draft.step(edge, step)}
-            onDrag={(eight) => setDrag({ edge, eight })}
-            onDrop={(eight) => {
-              setDrag(null);
-              draft.drag(edge, eight);
-            }}
+            isDragged={drag?.edge === edge}
+            onTap={selectAt}
+            onStep={(step) => edit({ type: 'step', edge, step })}
+            onDrag={setDrag}
+            onDrop={drop}
           />
         ))}
     </View>

@@ -1,14 +1,14 @@
 import { nearestEight, timeOfEight } from '@unocho/core/beats';
-import { clamp } from '@unocho/core/numbers';
-import { useMemo } from 'react';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { centreOn, timeAtX } from '@unocho/core/timeline';
+import Animated, {
+  clamp,
+  useAnimatedReaction,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import { Playhead } from '../../../components/song/Playhead';
 import { SectionBands } from '../../../components/song/SectionBands';
 import { SeekArea } from '../../../components/song/SeekArea';
 import { GAP } from '../../../config/theme';
-import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
 
@@ -27,25 +27,21 @@ const useStyles = themedStyles(({ colors }) => ({
 
 const CARD_EDGES_PX = 2;
 
-const shareOf = (ms, lengthMs) => clamp(ms / lengthMs, 0, 1);
-
-const Frame = ({ viewport }) => {
+// `dragged` is how far along the song a finger is, which takes the view along.
+const Frame = ({ viewport: { view, move }, dragged }) => {
   const styles = useStyles();
-
-  // In whole points, so that a long song's frame seldom moves.
-  const [from, to] = useStore(
-    viewport,
-    useShallow(({ width, endMs }) =>
-      [0, width].map((x) =>
-        Math.round(shareOf(viewport.msAt(x), endMs) * width),
-      ),
-    ),
+  useAnimatedReaction(
+    () => dragged.get(),
+    (share) => share !== null && move(centreOn, share * view.get().endMs),
   );
-  return (
-    <View
-      style={[styles.frame, { left: from, width: to - from + CARD_EDGES_PX }]}
-    />
-  );
+  const placed = useAnimatedStyle(() => {
+    const { width, endMs } = view.get();
+    const [from, to] = [0, width].map((x) =>
+      Math.round(clamp(timeAtX(view.get(), x) / endMs, 0, 1) * width),
+    );
+    return { left: from, width: to - from + CARD_EDGES_PX };
+  });
+  return <Animated.View style={[styles.frame, placed]} />;
 };
 
 /** The whole song, with a frame on what the timeline shows. A press goes there. */
@@ -53,11 +49,10 @@ export const Overview = ({ beatMap, sections, endMs, playback, viewport }) => {
   const t = useTranslator();
   const styles = useStyles();
   const { heardAt } = playback.player;
-  const map = useMemo(() => ({ beatMap, sections }), [beatMap, sections]);
-  const go = useSteadyHandler((toMs) => {
-    viewport.centreOn(toMs);
+  const go = (toMs) => {
+    viewport.move(centreOn, toMs);
     playback.seek(toMs);
-  });
+  };
 
   return (
     <SeekArea
@@ -65,16 +60,19 @@ export const Overview = ({ beatMap, sections, endMs, playback, viewport }) => {
       timeAt={heardAt}
       isPlaying={playback.isPlaying}
       toMs={endMs}
-      onDrag={(ms) => ms !== null && viewport.centreOn(ms)}
       onSeek={go}
       onStep={(step) =>
         go(timeOfEight(beatMap, nearestEight(beatMap, heardAt()) + step))
       }
       style={styles.overview}>
-      {(share) => (
+      {(share, dragged) => (
         <>
-          <SectionBands song={map} lengthMs={endMs} height={13} />
-          <Frame viewport={viewport} />
+          <SectionBands
+            song={{ beatMap, sections }}
+            lengthMs={endMs}
+            height={13}
+          />
+          <Frame viewport={viewport} dragged={dragged} />
           <Playhead share={share} style={styles.place} />
         </>
       )}

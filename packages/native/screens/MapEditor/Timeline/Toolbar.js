@@ -1,10 +1,13 @@
 import { positionAt } from '@unocho/core/beats';
 import { formatTime } from '@unocho/core/songs';
+import { centreOn, isInView, zoomAround } from '@unocho/core/timeline';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { memo } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -13,7 +16,6 @@ import { Row } from '../../../components/Layout';
 import { useFrameValue } from '../../../hooks/useFrameValue';
 import { useTheme } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
-import { isInView, pxOf } from './viewport';
 
 const styles = StyleSheet.create({
   bar: { paddingLeft: 14, paddingRight: 4 },
@@ -49,60 +51,48 @@ const Time = ({ song: { durationMs }, playback: { player, isPlaying } }) => {
   );
 };
 
-const FollowButton = ({ viewport, heardAt }) => {
-  const t = useTranslator();
-  const isAwayFrom = (view) => view.width > 0 && !isInView(view, heardAt());
-  useStore(viewport, isAwayFrom);
-  const isAway = useFrameValue(() => isAwayFrom(viewport.getState()), false);
-  return (
-    isAway && (
-      <IconButton
-        icon={LocateFixed}
-        tone="accent"
-        label={t('editor.timeline.follow')}
-        onPress={() => viewport.centreOn(heardAt())}
-      />
-    )
+const useIsOutOfView = ({ view }, ms) => {
+  const [isOut, setOut] = useState(false);
+  useAnimatedReaction(
+    () => view.get().width > 0 && !isInView(view.get(), ms.get()),
+    (now, before) => now !== before && scheduleOnRN(setOut, now),
   );
-};
-
-const ZOOMS = {
-  zoomOut: { icon: ZoomOut, scale: 1 / 2, can: (view) => view.canZoomOut },
-  zoomIn: { icon: ZoomIn, scale: 2, can: (view) => view.canZoomIn },
-};
-
-const ZoomButton = ({ viewport, heardAt, way }) => {
-  const t = useTranslator();
-  const { icon, scale, can } = ZOOMS[way];
-  const isAllowed = useStore(viewport, can);
-  const zoom = () => {
-    const [view, ms] = [viewport.getState(), heardAt()];
-    viewport.zoomBy(
-      scale,
-      isInView(view, ms) ? pxOf(view, ms) - view.scrollPx : view.width / 2,
-    );
-  };
-  return (
-    <IconButton
-      icon={icon}
-      tone="note"
-      label={t(`editor.timeline.${way}`)}
-      isDisabled={!isAllowed}
-      onPress={zoom}
-    />
-  );
+  return isOut;
 };
 
 /** The count and the time at the playhead, and the buttons that move the view. */
-export const Toolbar = memo(({ viewport, song, playback }) => {
-  const moving = { viewport, heardAt: playback.player.heardAt };
+export const Toolbar = ({ viewport, song, playback, heardMs }) => {
+  const t = useTranslator();
+  const isAway = useIsOutOfView(viewport, heardMs);
+  const canZoomOut = useStore(viewport.copy, (view) => view.canZoomOut);
+  const canZoomIn = useStore(viewport.copy, (view) => view.canZoomIn);
+  const { heardAt } = playback.player;
   return (
     <Row gap={0} style={styles.bar}>
       <Count song={song} playback={playback} />
       <Time song={song} playback={playback} />
-      <FollowButton {...moving} />
-      <ZoomButton way="zoomOut" {...moving} />
-      <ZoomButton way="zoomIn" {...moving} />
+      {isAway && (
+        <IconButton
+          icon={LocateFixed}
+          tone="accent"
+          label={t('editor.timeline.follow')}
+          onPress={() => viewport.move(centreOn, heardAt())}
+        />
+      )}
+      <IconButton
+        icon={ZoomOut}
+        tone="note"
+        label={t('editor.timeline.zoomOut')}
+        isDisabled={!canZoomOut}
+        onPress={() => viewport.move(zoomAround, heardAt(), 1 / 2)}
+      />
+      <IconButton
+        icon={ZoomIn}
+        tone="note"
+        label={t('editor.timeline.zoomIn')}
+        isDisabled={!canZoomIn}
+        onPress={() => viewport.move(zoomAround, heardAt(), 2)}
+      />
     </Row>
   );
-});
+};

@@ -1,94 +1,105 @@
-import { eightAtTime, nearestEight } from '@unocho/core/beats';
-import { clamp } from '@unocho/core/numbers';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import {
+  autoScrollPx,
+  scrollBy,
+  snapToEight,
+  xOfTime,
+} from '@unocho/core/timeline';
+import { useCallback, useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { onEveryFrame } from '../../../device/frames';
-import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
-import { msOf } from './viewport';
-
-// Held this near a side, an edge scrolls the timeline, faster the nearer it is.
-const SIDE_PX = 16;
-const FASTEST_PX_PER_MS = 0.35;
+import {
+  useDerivedValue,
+  useFrameCallback,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 /**
- * The gesture of an edge that lies at `edgePx`, on a target that starts at
- * `targetPx`. Its handlers are each given an eight.
+ * The gesture that drags an `edge` from `ms`. The UI thread follows the finger
+ * and scrolls at the sides. React gets `{ edge, eight }` through `onDrag` when
+ * the edge snaps to another eight, and through `onDrop` at the end.
  */
-export const useEdgeDrag = ({
-  viewport,
-  scroll,
-  beatMap,
-  edgePx,
-  targetPx,
-  onTap,
-  onDrag,
-  onDrop,
-}) => {
-  const [isDragged, setDragged] = useState(false);
-  const held = useRef({});
-  const eightHeld = () =>
-    nearestEight(
-      beatMap,
-      viewport.msAt(clamp(held.current.x, 0, viewport.getState().width)),
-    );
+export const useEdgeDrag = (
+  ms,
+  {
+    viewport: { view, isHeld, move },
+    scroll,
+    edge,
+    eightTimes,
+    onDrag,
+    onDrop,
+  },
+) => {
+  // The compiler would drop the `useCallback`, and each render would restart the frames.
+  'use no memo';
+  // Shared, so that the gesture is not rebuilt while it moves the edge.
+  const edgeMs = useDerivedValue(() => ms);
+  const offsetPx = useSharedValue(0);
+  const x = useSharedValue(null);
+  const snapped = useSharedValue(null);
 
-  const grab = useSteadyHandler(({ absoluteX }) => {
-    const x = edgePx - viewport.getState().scrollPx;
-    held.current = { x, offsetPx: x - absoluteX };
-  });
-  const follow = useSteadyHandler((elapsedMs) => {
-    const { x, isDropped } = held.current;
-    // A frame can come between the drop and the render that stops the frames.
-    if (isDropped) return;
-    const pastPx = x - clamp(x, SIDE_PX, viewport.getState().width - SIDE_PX);
-    if (pastPx)
-      viewport.scrollBy(
-        clamp(pastPx / SIDE_PX, -1, 1) * FASTEST_PX_PER_MS * elapsedMs,
-      );
-    const eight = eightHeld();
-    if (eight !== held.current.eight) onDrag(eight);
-    held.current.eight = eight;
-  });
-  const drop = useSteadyHandler(() => {
-    held.current.isDropped = true;
-    setDragged(false);
-    onDrop(eightHeld());
-  });
-  const tap = useSteadyHandler(({ x }) =>
-    onTap(eightAtTime(beatMap, msOf(viewport.getState(), targetPx + x))),
+  const follow = useCallback(
+    ({ timeSincePreviousFrame }) => {
+      'worklet';
+      // A frame can come between the drop and the end of the frames.
+      if (x.get() === null) return;
+      const px = autoScrollPx(view.get(), x.get(), timeSincePreviousFrame ?? 0);
+      if (px) move(scrollBy, px);
+      const eight = snapToEight(view.get(), x.get(), eightTimes);
+      if (eight !== snapped.get()) scheduleOnRN(onDrag, { edge, eight });
+      snapped.set(eight);
+    },
+    [view, move, x, snapped, edge, eightTimes, onDrag],
+  );
+  const { setActive } = useFrameCallback(follow, false);
+  // Another finger may delete the section in the middle of a drag.
+  useEffect(
+    () => () => {
+      isHeld.set(false);
+      onDrag(null);
+    },
+    [isHeld, onDrag],
   );
 
-  const gesture = useMemo(() => {
-    const move = ({ absoluteX }) => {
-      held.current.x = absoluteX + held.current.offsetPx;
-    };
-    return Gesture.Race(
+  return useMemo(
+    () =>
       Gesture.Pan()
-        .runOnJS(true)
         .activeOffsetX([-3, 3])
         .blocksExternalGesture(scroll)
-        .onBegin(grab)
-        .onStart(() => setDragged(true))
-        .onUpdate(move)
-        .onEnd(drop),
-      Gesture.Tap().runOnJS(true).onStart(tap),
-    );
-  }, [scroll, grab, drop, tap]);
-
-  useEffect(() => {
-    if (!isDragged) return;
-    viewport.change({ isHeld: true });
-    let lastMs = performance.now();
-    const stop = onEveryFrame(() => {
-      const nowMs = performance.now();
-      follow(nowMs - lastMs);
-      lastMs = nowMs;
-    });
-    return () => {
-      stop();
-      viewport.change({ isHeld: false });
-    };
-  }, [isDragged, viewport, follow]);
-
-  return { gesture, isDragged };
+        .onBegin(({ absoluteX }) => {
+          'worklet';
+          offsetPx.set(xOfTime(view.get(), edgeMs.get()) - absoluteX);
+        })
+        .onStart(({ absoluteX }) => {
+          'worklet';
+          x.set(absoluteX + offsetPx.get());
+          snapped.set(null);
+          isHeld.set(true);
+          scheduleOnRN(setActive, true);
+        })
+        .onUpdate(({ absoluteX }) => {
+          'worklet';
+          x.set(absoluteX + offsetPx.get());
+        })
+        .onEnd(() => {
+          'worklet';
+          const eight = snapToEight(view.get(), x.get(), eightTimes);
+          x.set(null);
+          isHeld.set(false);
+          scheduleOnRN(setActive, false);
+          scheduleOnRN(onDrop, { edge, eight });
+        }),
+    [
+      view,
+      isHeld,
+      scroll,
+      edge,
+      eightTimes,
+      onDrop,
+      edgeMs,
+      offsetPx,
+      x,
+      snapped,
+      setActive,
+    ],
+  );
 };

@@ -1,2 +1,0 @@
-export const RULER_HEIGHT = 30;
-export const LANE_HEIGHT = 56;
