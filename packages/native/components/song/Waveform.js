@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 const LEAST_HEIGHT = 0.03;
 
 /** Peaks from 0 to 1 as mirrored bars, stretched to the width. */
-export const Waveform = ({ bars, color, height, width = '100%' }) => {
+export const Waveform = ({ bars, color, height }) => {
   const strokes = Array.from(bars, (peak, index) => {
     const reach = Math.max(peak, LEAST_HEIGHT).toFixed(2);
     return `M${index + 0.5} -${reach}V${reach}`;
@@ -11,7 +11,7 @@ export const Waveform = ({ bars, color, height, width = '100%' }) => {
   return (
     <Svg
       aria-hidden
-      width={width}
+      width="100%"
       height={height}
       viewBox={`0 -1 ${bars.length} 2`}
       preserveAspectRatio="none">

@@ -19,7 +19,7 @@ const SOUNDS = Object.keys(SOUND_ICONS);
 const RATES = [1, 0.75, 0.5];
 
 const Spinner = ({ size, color }) => (
-  <ActivityIndicator size={size} color={color} />
+  <ActivityIndicator aria-hidden size={size} color={color} />
 );
 
 const after = (choices, choice) =>

@@ -5,11 +5,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { GroupTitle } from '../../components/Group';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { Stepper } from '../../components/Stepper';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -32,9 +32,7 @@ const EdgeStepper = ({ song, edge, eight, canLower, canRaise, edit }) => {
   );
   return (
     <Column fills gap={4}>
-      <AppText variant="note" tone="note">
-        {joinFacts(label, formatTime(ms))}
-      </AppText>
+      <Note>{joinFacts(label, formatTime(ms))}</Note>
       <Stepper
         label={label}
         caption={t(`editor.section.${caption}`)}

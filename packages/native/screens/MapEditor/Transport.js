@@ -4,9 +4,9 @@ import { formatTime } from '@unocho/core/songs';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Square from 'lucide-react-native/icons/square';
-import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
+import { Note } from '../../components/Note';
 import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
 import { PlayerProblem } from '../../components/song/MissingFile';
@@ -43,11 +43,11 @@ const LinkHelp = ({ song, playback: { player, isPlaying, cueMs } }) => {
   return (
     <Row wraps gap={7}>
       <Column style={roomForText(90)}>
-        <AppText variant="note" tone="note">
+        <Note>
           {t(`editor.link.${isPlaying ? 'running' : cue}`, {
             time: formatTime(cueMs),
           })}
-        </AppText>
+        </Note>
       </Column>
       {isPlaying ? (
         <>

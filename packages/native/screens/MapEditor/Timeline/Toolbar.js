@@ -13,6 +13,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
+import { Note } from '../../../components/Note';
 import { useFrameValue } from '../../../hooks/useFrameValue';
 import { useTheme } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
@@ -45,9 +46,9 @@ const Count = ({ song, playback: { player, isPlaying } }) => {
 const Time = ({ song: { durationMs }, playback: { player, isPlaying } }) => {
   const time = useFrameValue(() => formatTime(player.heardAt()), isPlaying);
   return (
-    <AppText variant="note" tone="note" numberOfLines={1} style={styles.time}>
+    <Note numberOfLines={1} style={styles.time}>
       {durationMs ? `${time} / ${formatTime(durationMs)}` : time}
-    </AppText>
+    </Note>
   );
 };
 
