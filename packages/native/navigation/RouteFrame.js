@@ -1,4 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { dropQuestion } from '../stores/dialogs';
 import { dropRetryOffer } from '../stores/sharing/sheets';
@@ -8,6 +9,8 @@ const styles = StyleSheet.create({
   // Unlike `display: none`, it keeps the layout. A list whose rows had no
   // height would draw them all.
   covered: Platform.select({ web: { contentVisibility: 'hidden' } }),
+  // A preloaded list has yet to measure its rows, which is slow when `covered`.
+  unopened: Platform.select({ web: { visibility: 'hidden' } }),
 });
 
 // A question belongs to the screen that asked it.
@@ -18,9 +21,9 @@ const dropQuestionsOnLeaving = () => () => {
 
 export const RouteFrame = ({ children }) => {
   useFocusEffect(dropQuestionsOnLeaving);
-  return (
-    <View style={[styles.frame, !useIsFocused() && styles.covered]}>
-      {children}
-    </View>
-  );
+  const isFocused = useIsFocused();
+  const [wasOpened, setOpened] = useState(isFocused);
+  if (isFocused && !wasOpened) setOpened(true);
+  const hidden = wasOpened ? styles.covered : styles.unopened;
+  return <View style={[styles.frame, !isFocused && hidden]}>{children}</View>;
 };
