@@ -1,8 +1,11 @@
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { Touchable } from './Touchable';
 
-const DIMMING = FadeIn.duration(200);
+const DIMMING = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 200,
+};
 
 const styles = StyleSheet.create({
   dimming: {
@@ -19,7 +22,7 @@ const styles = StyleSheet.create({
  * gluestack's own would close it at the second half of a double tap.
  */
 export const Backdrop = ({ onPress }) => (
-  <Animated.View aria-hidden entering={DIMMING} style={styles.dimming}>
+  <Animated.View aria-hidden style={[styles.dimming, DIMMING]}>
     <Touchable
       role="none"
       tabIndex={-1}
