@@ -1,16 +1,26 @@
-import { Badge as RoundBadge } from '@gluestack-ui/themed';
+import { Badge } from '@gluestack-ui/themed';
 import { danceOf } from '@unocho/core/dances';
-import { tightLine } from '../config/theme';
+import { StyleSheet, View } from 'react-native';
+import { PILL, tightLine } from '../config/theme';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export const Badge = ({ color, size = 40, children }) => (
-  <RoundBadge
-    aria-hidden
-    style={{ width: size, height: size, backgroundColor: color }}>
+const styles = StyleSheet.create({
+  disc: { borderRadius: PILL, alignItems: 'center', justifyContent: 'center' },
+});
+
+const filled = (size, backgroundColor) => ({
+  width: size,
+  height: size,
+  backgroundColor,
+});
+
+/** A badge as a plain view, for a long list's rows and for what changes each beat. */
+export const Disc = ({ color, size = 40, children }) => (
+  <View aria-hidden style={[styles.disc, filled(size, color)]}>
     {children}
-  </RoundBadge>
+  </View>
 );
 
 export const IconBadge = ({
@@ -20,13 +30,13 @@ export const IconBadge = ({
   size = 40,
   isFilled,
 }) => (
-  <Badge color={useTheme().colors[tint]} size={size}>
+  <Badge aria-hidden style={filled(size, useTheme().colors[tint])}>
     <Icon as={icon} tone={tone} size={size / 2} isFilled={isFilled} />
   </Badge>
 );
 
 export const DanceBadge = ({ dance, size = 40 }) => (
-  <Badge color={danceOf(dance).color} size={size}>
+  <Disc color={danceOf(dance).color} size={size}>
     <AppText
       variant="title"
       tone="onColor"
@@ -34,5 +44,5 @@ export const DanceBadge = ({ dance, size = 40 }) => (
       style={tightLine(size * 0.42)}>
       {dance[0].toUpperCase()}
     </AppText>
-  </Badge>
+  </Disc>
 );

@@ -19,7 +19,7 @@ import { closeCountAlong } from '../stores/countAlong/session';
 import { playNext } from '../stores/countAlong/songEnd';
 import { useCountAlong } from '../stores/countAlong/state';
 import { AppText } from './AppText';
-import { Badge } from './Badge';
+import { Disc } from './Badge';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { PlayButton } from './PlayButton';
@@ -108,9 +108,9 @@ const Dock = () => {
     <View role="region" aria-label={t('count.dock.label')} style={styles.dock}>
       <Row gap={0} style={styles.bar}>
         <View style={styles.song}>
-          <Badge color={colors.button}>
+          <Disc color={colors.button}>
             <Count />
-          </Badge>
+          </Disc>
           <Column fills gap={0}>
             <AppText variant="strong" tone="onColor" numberOfLines={1}>
               {song.title}

@@ -1,29 +1,34 @@
 import { calibrationWav, clickAtTime } from '@unocho/core/calibration';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { IconBadge } from '../../components/Badge';
+import { Disc } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ProblemNotice } from '../../components/Notice';
 import { PlayButton } from '../../components/PlayButton';
 import { afterPaint } from '../../device/afterPaint';
 import { useFrameValue } from '../../hooks/useFrameValue';
 import { usePlayer } from '../../hooks/usePlayer';
+import { useTheme } from '../../hooks/useTheme';
 import { useTranslator } from '../../hooks/useTranslator';
 
 const LIT_SHARE = 0.15;
 
 const Light = ({ player, isPlaying }) => {
+  const { colors } = useTheme();
   const isLit = useFrameValue(() => {
     const click = clickAtTime(player.heardAt());
     return isPlaying && click >= 0 && click % 1 < LIT_SHARE;
   }, isPlaying);
   return (
-    <IconBadge
-      icon={Lightbulb}
-      size={48}
-      isFilled={isLit}
-      {...(isLit && { tone: 'onColor', tint: 'button' })}
-    />
+    <Disc size={48} color={isLit ? colors.button : colors.selected}>
+      <Icon
+        as={Lightbulb}
+        size={24}
+        tone={isLit ? 'onColor' : 'accent'}
+        isFilled={isLit}
+      />
+    </Disc>
   );
 };
 

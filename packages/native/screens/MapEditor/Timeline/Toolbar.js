@@ -10,7 +10,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
+import { Disc } from '../../../components/Badge';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { Note } from '../../../components/Note';
@@ -31,14 +31,14 @@ const Count = ({ song, playback: { player, isPlaying } }) => {
   }, isPlaying);
   return (
     count && (
-      <Badge size={28} color={count === 1 ? colors.button : colors.selected}>
+      <Disc size={28} color={count === 1 ? colors.button : colors.selected}>
         <AppText
           variant="label"
           tone={count === 1 ? 'onColor' : 'accentText'}
           allowFontScaling={false}>
           {count}
         </AppText>
-      </Badge>
+      </Disc>
     )
   );
 };
