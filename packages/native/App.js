@@ -26,7 +26,7 @@ import { feedWatch } from './stores/watch';
 
 SplashScreen.preventAutoHideAsync();
 
-const Unocho = ({ startsAtHome }) => {
+const Unocho = ({ hasCrashed }) => {
   const { mode } = useTheme();
   const { showBoundary } = useErrorBoundary();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
@@ -52,10 +52,7 @@ const Unocho = ({ startsAtHome }) => {
   return (
     <GluestackUIProvider config={gluestackConfig} colorMode={mode}>
       <UnderDialogs>
-        <RootNavigator
-          startsAtHome={startsAtHome}
-          onReady={SplashScreen.hide}
-        />
+        <RootNavigator hasCrashed={hasCrashed} onReady={SplashScreen.hide} />
       </UnderDialogs>
       <Dialogs />
     </GluestackUIProvider>
@@ -81,7 +78,7 @@ export const App = () => {
             FallbackComponent={CrashScreen}
             onError={onCrash}
             onReset={() => setCrashed(true)}>
-            <Unocho startsAtHome={hasCrashed} />
+            <Unocho hasCrashed={hasCrashed} />
           </ErrorBoundary>
         </ThemeProvider>
       </SafeAreaProvider>

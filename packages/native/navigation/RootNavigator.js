@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { SharingSheet } from '../components/MapSharing/SharingSheet';
+import { afterPaint } from '../device/afterPaint';
 import { setPageLanguage } from '../device/page';
 import { useTheme } from '../hooks/useTheme';
 import { useLocale } from '../hooks/useTranslator';
@@ -19,7 +20,15 @@ const LINKING = {
 
 const AT_HOME = { routes: [{ name: 'Tabs' }] };
 
-export const RootNavigator = ({ startsAtHome, onReady }) => {
+// Library is the slowest tab to draw, so that happens while Home is being read.
+const preloadLibrary = async () => {
+  await afterPaint();
+  if (navigationRef.current?.getCurrentRoute()?.name === 'HomeTab')
+    navigationRef.preload('LibraryTab');
+};
+
+/** After a crash it starts at Home, and draws nothing else that could crash again. */
+export const RootNavigator = ({ hasCrashed, onReady }) => {
   const { mode, colors } = useTheme();
   const isOnboarded = useProfile(({ id }) => id !== null);
   const locale = useLocale();
@@ -39,10 +48,13 @@ export const RootNavigator = ({ startsAtHome, onReady }) => {
       ref={navigationRef}
       theme={theme}
       linking={LINKING}
-      initialState={startsAtHome ? AT_HOME : undefined}
+      initialState={hasCrashed ? AT_HOME : undefined}
       // `Screen` names the page: an option would render every navigator again.
       documentTitle={{ enabled: false }}
-      onReady={onReady}>
+      onReady={() => {
+        onReady();
+        if (!hasCrashed) preloadLibrary();
+      }}>
       <Stack.Navigator screenOptions={pageOptions}>
         {screensOf(isOnboarded ? PAGES : FIRST_RUN)}
         {isOnboarded && (

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { minutesOn } from '@unocho/core/practice';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect } from 'react';
 import { IconBadge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { Group } from '../../components/Group';
@@ -9,7 +8,6 @@ import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SongRow } from '../../components/song/SongRow';
-import { afterPaint } from '../../device/afterPaint';
 import { useSong, useStarterSong } from '../../hooks/useSong';
 import { useStreak } from '../../hooks/useStreak';
 import { useToday } from '../../hooks/useToday';
@@ -32,12 +30,6 @@ export const HomeScreen = () => {
     songs.find(({ beatMap }) => !beatMap),
   );
   const starter = useStarterSong();
-  // Library is the slowest tab to draw, so that happens while Home is being read.
-  useEffect(() => {
-    afterPaint().then(
-      () => navigation.isFocused() && navigation.preload('LibraryTab'),
-    );
-  }, [navigation]);
 
   return (
     <Screen isTab title="Unocho" titleVariant="title">
