@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: 'test',
   testMatch: '*.spec.js',
   fullyParallel: true,
+  // Many tests wait on music, which leaves their core free.
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   projects: [
     // These keep time with playing audio, and a shared runner can stall for seconds.
