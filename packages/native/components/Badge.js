@@ -6,6 +6,7 @@ import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+// Not in gluestack's theme, which the screen after a crash has to do without.
 const styles = StyleSheet.create({
   disc: { borderRadius: PILL, alignItems: 'center', justifyContent: 'center' },
 });
@@ -30,7 +31,9 @@ export const IconBadge = ({
   size = 40,
   isFilled,
 }) => (
-  <Badge aria-hidden style={filled(size, useTheme().colors[tint])}>
+  <Badge
+    aria-hidden
+    style={[styles.disc, filled(size, useTheme().colors[tint])]}>
     <Icon as={icon} tone={tone} size={size / 2} isFilled={isFilled} />
   </Badge>
 );

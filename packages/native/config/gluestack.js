@@ -45,11 +45,6 @@ export const gluestackConfig = {
       ':animate': { scale: 1, opacity: 1 },
       ':transition': { type: 'timing', duration: 150 },
     }),
-    Badge: createStyle({
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: PILL,
-    }),
     Input: createStyle({
       flexDirection: 'row',
       alignItems: 'center',
