@@ -1,5 +1,6 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { onIncoming } from '../device/incoming';
+import { offerSong } from '../stores/sharing/offers';
 import { openFiles } from '../stores/sharing/openFiles';
 import { inTurn } from '../stores/sharing/sheets';
 
@@ -21,9 +22,9 @@ const whenPagesOpen = () =>
 /** Opens links and files from other apps, until the result is called. */
 export const receiveShares = () =>
   onIncoming({
-    openText: async (link) => {
+    openText: async (text) => {
       await whenPagesOpen();
-      await inTurn(() => navigationRef.navigate('AddSong', { link }));
+      await inTurn(() => offerSong({ text }, navigationRef));
     },
     openFiles: async (assets) => {
       await whenPagesOpen();

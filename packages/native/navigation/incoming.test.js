@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { writeSharedMaps } from '@unocho/core/sharing';
 import { Linking } from 'react-native';
 import { clicksFor, fileSong, linkSong } from '../../../test/support/songs';
@@ -70,6 +70,38 @@ test('a second share waits until the sheet of the first is answered', async () =
   expect(screen.getByText(/“notes.pdf”/)).toBeOnTheScreen();
   await press('Close');
   expect(leftovers()).toEqual([]);
+});
+
+test('a second song gets a form of its own, and the first keeps what was typed', async () => {
+  await launch();
+  shareToApp(AUDIO);
+  await wait(1000);
+  fireEvent.changeText(screen.getByLabelText('Title'), 'For Tuesday');
+  shareToApp({ name: 'Otra.wav', bytes });
+  await wait(1000);
+  await press('Save and mark the beats');
+  await wait(1000);
+  await press('Back');
+  await wait(1000);
+  expect(screen.getByText(AUDIO.name)).toBeVisible();
+  await press('Save and mark the beats');
+  await wait(1000);
+  expect(songs().map(({ title }) => title)).toEqual(['For Tuesday', 'Otra']);
+});
+
+test('a link fills the form that was waiting for it, even when shared twice', async () => {
+  await launch();
+  act(() => navigationRef.navigate('AddSong'));
+  await wait(1000);
+  fireEvent.changeText(screen.getByLabelText('Title'), 'For Tuesday');
+  for (const text of ['', 'Listen! ']) {
+    shareToApp(`${text}https://open.spotify.com/track/abc`);
+    await wait(1000);
+  }
+  expect(navigationRef.getRootState().routes).toHaveLength(2);
+  await press('Save and mark the beats');
+  await wait(1000);
+  expect(songs()).toMatchObject([{ title: 'For Tuesday', source: 'link' }]);
 });
 
 test("another song's Check opens above a Beat Marker, not in its place", async () => {

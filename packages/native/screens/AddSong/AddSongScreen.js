@@ -17,10 +17,10 @@ import { AudioField } from './AudioField';
 import { SourcePicker } from './SourcePicker';
 import { useSongForm } from './useSongForm';
 
-export const AddSongScreen = ({ navigation, route }) => {
+export const AddSongScreen = ({ navigation }) => {
   const t = useTranslator();
   const scrollRef = useRef();
-  const { input, change, choice, ...form } = useSongForm(route.params?.link);
+  const { input, change, choice, ...form } = useSongForm();
   const [hasTriedToSave, setTriedToSave] = useState(false);
   const errors = hasTriedToSave ? form.errors : {};
   const allowLeaving = useLeaveGuard(form.isStarted);

@@ -1,11 +1,11 @@
 import { Problem } from '@unocho/core/problems';
 import { checkForm, SongFormSchema } from '@unocho/core/songs';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { checkLink } from '../../components/song/LinkField';
 import { useAction } from '../../hooks/useAction';
 import { chooseAudio } from '../../stores/ownSongs';
 import { useProfile } from '../../stores/profile';
-import { useOfferedAudio } from '../../stores/sharing/openFiles';
+import { useOffer } from './useOffer';
 
 const originOf = ({ source, audio, pasted }) => {
   if (source === 'link') return checkLink(pasted);
@@ -23,28 +23,25 @@ const withAudio = (audio) => (input) => ({
   artist: input.artist || null,
 });
 
-/** The form of a new song. Another app may offer it `sharedText` or audio. */
-export const useSongForm = (sharedText) => {
+/** The form of a new song. */
+export const useSongForm = () => {
   const dance = useProfile(({ danceFocus }) => danceFocus[0]);
   const [input, setInput] = useState({ source: 'file', pasted: '', dance });
   const change = (changes) => setInput((before) => ({ ...before, ...changes }));
 
-  if (sharedText && sharedText !== input.sharedText) {
-    change({ source: 'link', pasted: sharedText, sharedText });
-  }
-  const offered = useOfferedAudio(({ audio }) => audio);
-  if (offered && offered !== input.audio) setInput(withAudio(offered));
-  useEffect(() => {
-    if (offered) useOfferedAudio.setState({ audio: null });
-  }, [offered]);
+  const { audio, link, error } = originOf(input);
+  useOffer({ audio, link }, (offer) =>
+    offer.audio
+      ? setInput(withAudio(offer.audio))
+      : change({ source: 'link', pasted: offer.text }),
+  );
 
   const choice = useAction(async () => {
-    const audio = await chooseAudio();
-    if (audio) setInput(withAudio(audio));
+    const chosen = await chooseAudio();
+    if (chosen) setInput(withAudio(chosen));
   });
 
   // What the user typed always wins over the file's tags.
-  const { audio, link, error } = originOf(input);
   const details = {
     title: input.title ?? audio?.title ?? '',
     artist: input.artist ?? audio?.artist ?? '',

@@ -1,16 +1,13 @@
 import { looksLikeSharedMaps } from '@unocho/core/sharing';
 import { MAX_AUDIO_BYTES } from '@unocho/core/songs';
-import { create } from 'zustand';
 import { withFiles } from '../../device/picker';
 import { showMessage } from '../dialogs';
 import { checkAudio } from '../ownSongs';
 import { t } from '../profile';
 import { placeFiles, reportPlaced, waitingSongs } from './findAudio';
 import { importMaps, showLibrary } from './importMaps';
+import { offerSong } from './offers';
 import { explainingFailure } from './sheets';
-
-/** Audio on its way to Add Song, which is too large for a route's params. */
-export const useOfferedAudio = create(() => ({ audio: null }));
 
 const openAudio = async (files, navigation) => {
   const isForWaiting = waitingSongs().length > 0;
@@ -23,8 +20,7 @@ const openAudio = async (files, navigation) => {
   }
   if (files.length > 1) showMessage(t('songs.add.oneAtATime'));
   const audio = await checkAudio(await files[0].read(MAX_AUDIO_BYTES));
-  useOfferedAudio.setState({ audio });
-  navigation.navigate('AddSong');
+  offerSong({ audio }, navigation);
 };
 
 /**
