@@ -96,23 +96,26 @@ test('the view follows the playhead, from wherever the song is moved to', async 
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
-  test('a finger drags an edge, and two pinch', async ({ page }) => {
-    await openEditor(page, linkSong({ sections: THREE_SECTIONS }));
+  const touch = async (control, fingersAt, ending = 'touchEnd') => {
+    const page = control.page();
     const input = await page.context().newCDPSession(page);
-    const touch = async (control, fingersAt) => {
-      const { x, y } = await centreOf(control);
-      for (const step of range(21)) {
-        await input.send('Input.dispatchTouchEvent', {
-          type: step ? 'touchMove' : 'touchStart',
-          touchPoints: fingersAt(step / 20).map((px) => ({ x: x + px, y })),
-        });
-      }
-      await input.send('Input.dispatchTouchEvent', {
-        type: 'touchEnd',
-        touchPoints: [],
-      });
-    };
+    const send = (type, touchPoints) =>
+      input.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const { x, y } = await centreOf(control);
+    for (const step of range(21)) {
+      await send(
+        step ? 'touchMove' : 'touchStart',
+        fingersAt(step / 20).map((px) => ({ x: x + px, y })),
+      );
+    }
+    await send(ending, []);
+  };
 
+  test.beforeEach(({ page }) =>
+    openEditor(page, linkSong({ sections: THREE_SECTIONS })),
+  );
+
+  test('a finger drags an edge, and two pinch', async ({ page }) => {
     const coro = band(page, 'coro', 8, 12);
     const usualPx = await widthOf(coro);
     await touch(slider(page, 'End of intro'), (share) => [
@@ -123,5 +126,25 @@ test.describe('on a touch screen', () => {
     await expect.poll(() => widthOf(coro)).toBeGreaterThan(usualPx * 1.5);
     await coro.tap();
     await expect(coro).toHaveAttribute('aria-current', 'true');
+  });
+
+  test('a pinch that begins on an edge zooms, and leaves the edge alone', async ({
+    page,
+  }) => {
+    const cuerpo = button(page, /^cuerpo, eights/);
+    const usualPx = await widthOf(cuerpo);
+    await touch(slider(page, 'End of intro'), (share) => [
+      -50 * share,
+      60 + 100 * share,
+    ]);
+    await expect.poll(() => widthOf(cuerpo)).toBeGreaterThan(usualPx * 1.5);
+    expect(await saveMap(page)).toBe('intro 0-4, cuerpo 4-8, coro 8-12');
+  });
+
+  test('a drag that the system takes over is no edit', async ({ page }) => {
+    const edge = slider(page, 'End of intro');
+    await touch(edge, (share) => [50 * share], 'touchCancel');
+    await expect(band(page, 'intro', 0, 4)).toBeVisible();
+    expect(await saveMap(page)).toBe('intro 0-4, cuerpo 4-8, coro 8-12');
   });
 });

@@ -21,7 +21,13 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: 8,
     outlineOffset: -4,
   },
-  name: { marginLeft: 11, pointerEvents: 'none' },
+  // iOS draws text into a bitmap of its whole box, and a band can be screens wide.
+  name: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingLeft: 11,
+    pointerEvents: 'none',
+  },
   selected: { borderWidth: 2, borderColor: colors.text },
   overlap: {
     zIndex: 2,

@@ -18,14 +18,20 @@ import { LANE_HEIGHT } from './layout';
 const NARROWEST_NAMED_PX = 42;
 
 const styles = StyleSheet.create({
-  lane: { marginTop: 'auto', height: LANE_HEIGHT, pointerEvents: 'box-none' },
+  lane: {
+    marginTop: 'auto',
+    height: LANE_HEIGHT,
+    pointerEvents: 'box-none',
+    // Without it, phones would lift the selected band above the playhead too.
+    zIndex: 0,
+  },
 });
 
 // As a prop, each edit would also render the gesture detector around the lane.
 export const DraftContext = createContext(null);
 
 /** The sections. A drag shows here alone, and becomes one edit as it ends. */
-export const Lane = ({ viewport, song, scroll }) => {
+export const Lane = ({ viewport, song, gestures }) => {
   const draft = use(DraftContext);
   const view = useStore(viewport.copy);
   const [drag, setDrag] = useState(null);
@@ -76,7 +82,7 @@ export const Lane = ({ viewport, song, scroll }) => {
             key={edge}
             viewport={viewport}
             view={view}
-            scroll={scroll}
+            gestures={gestures}
             eightTimes={eightTimes}
             section={selected}
             edge={edge}

@@ -83,11 +83,7 @@ export const Timeline = ({ song, draft, playback }) => {
                   peaks={peaks}
                   waveHeight={waveHeight}
                 />
-                <Lane
-                  viewport={viewport}
-                  song={song}
-                  scroll={gestures.scroll}
-                />
+                <Lane viewport={viewport} song={song} gestures={gestures} />
               </Track>
             </View>
           </GestureDetector>

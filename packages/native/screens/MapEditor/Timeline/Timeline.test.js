@@ -65,7 +65,7 @@ test('an edge snaps from eight to eight, and is undone in one step', async () =>
   await send(edge, 'Pan', 'onUpdate', { absoluteX: 120 });
   expect(bands()).toEqual(['intro 0 to 5', 'coro 5 to 10']);
   await send(edge, 'Pan', 'onUpdate', { absoluteX: 170 });
-  await send(edge, 'Pan', 'onEnd');
+  await send(edge, 'Pan', 'onEnd', {}, true);
   expect(bands()).toEqual(['intro 0 to 7', 'coro 7 to 10']);
 
   await press('Undo');
@@ -78,8 +78,24 @@ test('an edge held at the side scrolls on to the end of the song', async () => {
   await send(edge, 'Pan', 'onBegin', { absoluteX: 236 });
   await send(edge, 'Pan', 'onStart', { absoluteX: WIDTH });
   await wait(2000);
-  await send(edge, 'Pan', 'onEnd');
+  await send(edge, 'Pan', 'onEnd', {}, true);
   expect(bands()).toEqual(['coro 4 to 40', 'mambo 20 to 30']);
+});
+
+test('a second finger calls off the drag of an edge, for good', async () => {
+  const edge = detectorIn('End of intro');
+  const touchDown = (...allTouches) =>
+    send(timeline(), 'Pinch', 'onTouchesDown', { allTouches });
+  await send(edge, 'Pan', 'onBegin', { absoluteX: 100 });
+  await send(edge, 'Pan', 'onStart', { absoluteX: 120 });
+  expect(bands()).toEqual(['intro 0 to 5', 'coro 5 to 10']);
+  await touchDown({ x: 120 }, { x: 200 });
+  expect(bands()).toEqual(['intro 0 to 4', 'coro 4 to 10']);
+
+  await touchDown({ x: 200 });
+  await send(edge, 'Pan', 'onUpdate', { absoluteX: 170 });
+  await send(edge, 'Pan', 'onEnd', {}, true);
+  expect(bands()).toEqual(['intro 0 to 4', 'coro 4 to 10']);
 });
 
 test('a drag scrolls, a flick glides on, and a tap seeks', async () => {

@@ -16,13 +16,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 /**
  * The gesture that drags an `edge` from `ms`. The UI thread follows the finger
  * and scrolls at the sides. React gets `{ edge, eight }` through `onDrag` when
- * the edge snaps to another eight, and through `onDrop` at the end.
+ * the edge snaps to another eight, and through `onDrop` when the finger lifts.
+ * A drag that turns into a pinch, or is cancelled, ends with `onDrag(null)`.
  */
 export const useEdgeDrag = (
   ms,
   {
     viewport: { view, isHeld, move },
-    scroll,
+    gestures: { scroll, pinch, isPinch },
     edge,
     eightTimes,
     onDrag,
@@ -42,13 +43,17 @@ export const useEdgeDrag = (
       'worklet';
       // A frame can come between the drop and the end of the frames.
       if (x.get() === null) return;
+      if (isPinch.get()) {
+        x.set(null);
+        return scheduleOnRN(onDrag, null);
+      }
       const px = autoScrollPx(view.get(), x.get(), timeSincePreviousFrame ?? 0);
       if (px) move(scrollBy, px);
       const eight = snapToEight(view.get(), x.get(), eightTimes);
       if (eight !== snapped.get()) scheduleOnRN(onDrag, { edge, eight });
       snapped.set(eight);
     },
-    [view, move, x, snapped, edge, eightTimes, onDrag],
+    [view, move, isPinch, x, snapped, edge, eightTimes, onDrag],
   );
   const { setActive } = useFrameCallback(follow, false);
   // Another finger may delete the section in the middle of a drag.
@@ -65,6 +70,7 @@ export const useEdgeDrag = (
       Gesture.Pan()
         .activeOffsetX([-3, 3])
         .blocksExternalGesture(scroll)
+        .simultaneousWithExternalGesture(pinch)
         .onBegin(({ absoluteX }) => {
           'worklet';
           offsetPx.set(xOfTime(view.get(), edgeMs.get()) - absoluteX);
@@ -78,22 +84,27 @@ export const useEdgeDrag = (
         })
         .onUpdate(({ absoluteX }) => {
           'worklet';
-          x.set(absoluteX + offsetPx.get());
+          if (x.get() !== null) x.set(absoluteX + offsetPx.get());
         })
-        .onEnd(() => {
+        .onEnd((_, hasLifted) => {
           'worklet';
-          const eight = snapToEight(view.get(), x.get(), eightTimes);
+          if (hasLifted && x.get() !== null && !isPinch.get()) {
+            const eight = snapToEight(view.get(), x.get(), eightTimes);
+            scheduleOnRN(onDrop, { edge, eight });
+          } else scheduleOnRN(onDrag, null);
           x.set(null);
           isHeld.set(false);
           scheduleOnRN(setActive, false);
-          scheduleOnRN(onDrop, { edge, eight });
         }),
     [
       view,
       isHeld,
       scroll,
+      pinch,
+      isPinch,
       edge,
       eightTimes,
+      onDrag,
       onDrop,
       edgeMs,
       offsetPx,

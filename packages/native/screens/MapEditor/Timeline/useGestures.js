@@ -10,12 +10,16 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { LANE_HEIGHT } from './layout';
 
-/** Dragging and pinching the timeline, and a tap above its lane for `onTap(ms)`. */
+/**
+ * Dragging and pinching the timeline, and a tap above its lane for `onTap(ms)`.
+ * `isPinch` is a shared value that says whether a second finger has come down.
+ */
 export const useGestures = ({ view, scrollPx, isHeld, move }, onTap) => {
   const tapped = useSteadyHandler(onTap);
   // Null once a second finger has made the drag a pinch.
   const lastX = useSharedValue(null);
   const pinchX = useSharedValue(0);
+  const isPinch = useSharedValue(false);
 
   return useMemo(() => {
     // Not at once: a browser ends a drag with a click on the band under it.
@@ -51,6 +55,7 @@ export const useGestures = ({ view, scrollPx, isHeld, move }, onTap) => {
       // The pinch's own focal point is in the view on phones, but in the window on web.
       .onTouchesDown(({ allTouches: [first, second] }) => {
         'worklet';
+        isPinch.set(Boolean(second));
         if (second) pinchX.set((first.x + second.x) / 2);
       })
       .onChange(({ scaleChange }) => {
@@ -71,7 +76,9 @@ export const useGestures = ({ view, scrollPx, isHeld, move }, onTap) => {
 
     return {
       scroll,
+      pinch,
+      isPinch,
       all: Gesture.Race(Gesture.Simultaneous(scroll, pinch), tap),
     };
-  }, [view, scrollPx, isHeld, move, lastX, pinchX, tapped]);
+  }, [view, scrollPx, isHeld, move, lastX, pinchX, isPinch, tapped]);
 };
