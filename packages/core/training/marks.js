@@ -86,11 +86,19 @@ export const tallyOf = ({ targets }, marks, isCounted = () => true) => {
 // or fall after the silence and go untimed. So those beats stay half a beat out.
 const timedOffsetsOf = ({ targets, bpm }, marks) => {
   const mostMs = beatMsOf(bpm) / 2;
+  const markOf = (target) =>
+    marks.find((mark) => mark.target === target && !mark.isStray);
   const offsetsMs = [];
-  for (const target of targets) {
-    const mark = marks.find((each) => each.target === target && !each.isStray);
-    const trendMs = 2 * offsetsMs.at(-1) - offsetsMs.at(-2);
-    const driftMs = mark ? mark.driftMs : trendMs;
+  // A beat with no tap was drifted past, unless a tap beside it shows otherwise.
+  const trendAt = (index) => {
+    const [before, after] = [-1, 1].map((by) => markOf(targets[index + by]));
+    const isSkipped =
+      !before || isHit(before) || (after?.target.isMuted && isHit(after));
+    return isSkipped ? 0 : 2 * offsetsMs.at(-1) - offsetsMs.at(-2);
+  };
+  for (const [index, target] of targets.entries()) {
+    const mark = markOf(target);
+    const driftMs = mark ? mark.driftMs : trendAt(index);
     if (target.isMuted && Math.ceil(Math.abs(driftMs)) >= mostMs)
       offsetsMs.push(Math.sign(driftMs) * mostMs);
     else if (mark) offsetsMs.push(mark.offsetMs);

@@ -201,6 +201,21 @@ test('a missed or stray tap in silence does not lose the count', () => {
   }
 });
 
+test('a beat that is skipped after uneven taps in silence is not timed as drift', () => {
+  const plan = planOf('silent', 180);
+  for (const [lateMs, skipped] of [
+    [65, [11]],
+    [65, [11, 12, 13, 14, 15]],
+    [100, [11]],
+  ]) {
+    const taps = tapsOn(plan)
+      .map((ms, index) => ms + ({ 9: -40, 10: lateMs }[index] ?? 0))
+      .filter((_, index) => !skipped.includes(index));
+    const { meanOffsetMs } = scoreRound(plan, taps);
+    assert.ok(Math.abs(meanOffsetMs - (lateMs - 40) / taps.length) < 1);
+  }
+});
+
 test('a round with no 1 and no silence tallies neither', () => {
   assert.deepEqual(play(planOf('on2')).tallies, {});
 });
