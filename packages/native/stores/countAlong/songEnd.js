@@ -45,6 +45,7 @@ const playFrom = async (listed, tried) => {
   }
   const next = nextSongOf(song);
   if (next && !tried.includes(next.id)) playFrom(next, [...tried, song.id]);
+  else if (hasFinished(getState())) playAgain();
 };
 
 /** The next song of the dance, at the same speed. With no other, this one again. */

@@ -11,7 +11,9 @@ import {
   watchCounts,
 } from '../../testing/counting';
 import { fakeAudio } from '../../testing/fakeAudio';
+import { disk } from '../../testing/fakeFileSystem';
 import { lockPhone } from '../../testing/phone';
+import { useDownloads } from '../catalogue';
 import { usePractice } from '../practice';
 import { updateProfile } from '../profile';
 import { dropSong, saveSong, useSongs } from '../songs';
@@ -37,6 +39,7 @@ const practisedSeconds = () =>
 
 beforeEach(async () => {
   useSongs.setState({ songs: [] });
+  useDownloads.setState({ entries: [] });
   usePractice.setState({ msByDay: {} });
   const others = [
     bachata('tres'),
@@ -66,6 +69,16 @@ test('the song inside the app can come next before it has ever been played', asy
   playNext();
   await wait(500);
   expect(playing()).toBe('calle-ocho');
+});
+
+test('with no room for the song inside the app, the only other plays again', async () => {
+  await countAlong(fileSong({ id: 'salsa', durationMs: 10_000 }));
+  await wait(11_000);
+  disk.roomBytes = 0;
+  playNext();
+  await wait(500);
+  disk.roomBytes = Infinity;
+  expect(playing()).toBe('salsa');
 });
 
 describe('with Keep playing', () => {
