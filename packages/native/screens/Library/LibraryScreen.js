@@ -19,6 +19,7 @@ import { RowList } from './RowList';
 import { useLibraryItems } from './useLibraryItems';
 
 // So that a save on another screen does not wait for rows that nobody sees.
+// `items` must be memoised, or this would render without end.
 const useHeldWhileCovered = (items) => {
   const [held, setHeld] = useState(items);
   if (useIsFocused() && held !== items) setHeld(items);

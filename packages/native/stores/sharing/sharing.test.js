@@ -11,6 +11,7 @@ import { trainerWith } from '../../../../test/support/rounds';
 import { fileSong } from '../../../../test/support/songs';
 import { documents } from '../../device/files';
 import { fakeAudio } from '../../testing/fakeAudio';
+import { slowDownNextDecode } from '../../testing/fakeDecoder';
 import { offerFile } from '../../testing/fakePicker';
 import { launch, press, wait } from '../../testing/launch';
 import { ownSongById, useSongs } from '../songs';
@@ -106,6 +107,20 @@ test('a song from before signatures refuses other music, and moves onto another 
   expect(await documents.list('songs')).toMatchObject([
     { path: ownSongById('son').fileUri },
   ]);
+});
+
+test('listening that was stopped does not hold up the next picker', async () => {
+  await openSong({ songs: [song], files: FILES });
+  await press('More');
+  slowDownNextDecode(20_000);
+  await choose('Change the audio', OTHER);
+  await press('Close');
+  await press('More');
+  await choose('Change the audio', LATER);
+  expect(screen.getByText(/mine\.wav/)).toBeOnTheScreen();
+  await wait(20_000);
+  expectFirstOneAt(1500);
+  expect(await documents.list('songs')).toHaveLength(1);
 });
 
 test('a song goes from audio to a link and back with its map', async () => {

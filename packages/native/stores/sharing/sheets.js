@@ -39,11 +39,14 @@ export const listenToEach = async (items, listen) => {
   const stop = new AbortController();
   const names = items.map(({ name }) => name);
   const title = t('sharing.listening.title');
-  ask({ kind: 'listening', title, names, done: 0 }).then(() => stop.abort());
+  const closing = ask({ kind: 'listening', title, names, done: 0 }).then(() =>
+    stop.abort(),
+  );
   const results = [];
   try {
     for (const item of items) {
-      results.push(await listen(item, stop.signal));
+      // A decode cannot be stopped, and the next picker must not wait for it.
+      results.push(await Promise.race([listen(item, stop.signal), closing]));
       if (stop.signal.aborted) return null;
       useSharingSheet.setState(({ sheet }) => ({
         sheet: { ...sheet, done: results.length },
