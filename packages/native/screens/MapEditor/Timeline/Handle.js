@@ -6,6 +6,7 @@ import { adjustable } from '../../../components/adjustable';
 import { AppText } from '../../../components/AppText';
 import { GestureCover } from '../../../components/GestureCover';
 import { PILL, TOUCH } from '../../../config/theme';
+import { useIsMeant } from '../../../hooks/useIsMeant';
 import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
@@ -60,9 +61,11 @@ export const Handle = (props) => {
   const marginLeft = shiftPx - TOUCH / 2;
 
   const drag = useEdgeDrag(ms, props);
-  const tap = useSteadyHandler(({ x }) =>
-    onTap(ms + (marginLeft + x) / view.pxPerMs),
-  );
+  const isMeant = useIsMeant();
+  const tap = useSteadyHandler(({ x, absoluteX, absoluteY }) => {
+    if (isMeant({ x: absoluteX, y: absoluteY, atMs: performance.now() }))
+      onTap(ms + (marginLeft + x) / view.pxPerMs);
+  });
   const gesture = Gesture.Race(drag, Gesture.Tap().runOnJS(true).onStart(tap));
 
   return (

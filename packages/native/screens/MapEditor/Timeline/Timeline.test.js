@@ -110,6 +110,23 @@ test('a drag scrolls, a flick glides on, and a tap seeks', async () => {
   expect(screen.getByText('2:36 / 2:40')).toBeOnTheScreen();
 });
 
+test('a tap that was meant for the control before does not seek', async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Next section' }), {
+    nativeEvent: { pageX: 200, pageY: 200, timestamp: performance.now() },
+  });
+  const tapThere = () =>
+    send(timeline(), 'Tap', 'onStart', {
+      x: 236,
+      absoluteX: 200,
+      absoluteY: 200,
+    });
+  await tapThere();
+  expect(screen.getByText('0:00 / 2:40')).toBeOnTheScreen();
+  await wait(2000);
+  await tapThere();
+  expect(screen.getByText('0:40 / 2:40')).toBeOnTheScreen();
+});
+
 test('a pinch zooms in between the fingers', async () => {
   const allTouches = [{ x: 150 }, { x: 190 }];
   await send(timeline(), 'Pinch', 'onTouchesDown', { allTouches });

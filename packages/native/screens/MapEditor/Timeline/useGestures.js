@@ -7,6 +7,7 @@ import {
   withDecay,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useIsMeant } from '../../../hooks/useIsMeant';
 import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
 import { LANE_HEIGHT } from './layout';
 
@@ -15,7 +16,10 @@ import { LANE_HEIGHT } from './layout';
  * `isPinch` is a shared value that says whether a second finger has come down.
  */
 export const useGestures = ({ view, scrollPx, isHeld, move }, onTap) => {
-  const tapped = useSteadyHandler(onTap);
+  const isMeant = useIsMeant();
+  const tapped = useSteadyHandler((ms, x, y) => {
+    if (isMeant({ x, y, atMs: performance.now() })) onTap(ms);
+  });
   // Null once a second finger has made the drag a pinch.
   const lastX = useSharedValue(null);
   const pinchX = useSharedValue(0);
@@ -69,9 +73,9 @@ export const useGestures = ({ view, scrollPx, isHeld, move }, onTap) => {
       .maxDistance(6)
       // The lane's taps are its sections' own.
       .hitSlop({ bottom: -LANE_HEIGHT })
-      .onStart(({ x }) => {
+      .onStart(({ x, absoluteX, absoluteY }) => {
         'worklet';
-        scheduleOnRN(tapped, timeAtX(view.get(), x));
+        scheduleOnRN(tapped, timeAtX(view.get(), x), absoluteX, absoluteY);
       });
 
     return {
