@@ -129,7 +129,7 @@ test('of two songs published at once, none is lost in silence', async () => {
   );
 });
 
-test('every song that ships is sound, and has the audio that it names', () => {
+test('every song that ships is valid, and has the audio that it names', () => {
   const { songs, skipped } = readManifest(
     readFileSync(join(CONTENT_FOLDER, MANIFEST_NAME), 'utf8'),
   );

@@ -19,7 +19,7 @@ const xingPlaceIn = (frame) => {
   return isMono(frame) ? mono : stereo;
 };
 
-/** The samples of delay that a header frame declares, or null if it is sound. */
+/** The samples of delay that a header frame declares, or null if it holds audio. */
 const delayDeclaredIn = (frame) => {
   if (wordAt(frame, VBRI_AT) === 'VBRI') return 0;
   const at = xingPlaceIn(frame);

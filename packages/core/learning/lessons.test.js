@@ -16,7 +16,7 @@ import {
   LessonResultSchema,
   LESSONS,
   lessonById,
-  markingOf,
+  gradingOf,
   markQuiz,
   markRound,
   roundOfLesson,
@@ -179,7 +179,7 @@ describe('every lesson at every level', () => {
 
   test('a beginner who is 40 ms early with a 30 ms spread passes the early lessons', () => {
     const early = TAP_TASKS.filter(
-      (lesson) => markingOf(lesson) === 'accuracy',
+      (lesson) => gradingOf(lesson) === 'accuracy',
     );
     assert.deepEqual(
       early,

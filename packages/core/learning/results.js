@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { TalliesSchema } from '../training/index.js';
-import { markingOf } from './tapTask.js';
+import { gradingOf } from './tapTask.js';
 
 export const PASS_MARK = 70;
 
@@ -25,7 +25,7 @@ const marked = (lesson, percent) => {
 export const markRound = (lesson, round) => ({
   ...marked(
     lesson,
-    markingOf(lesson) === 'accuracy' ? round.beatAccuracyPct : round.score,
+    gradingOf(lesson) === 'accuracy' ? round.beatAccuracyPct : round.score,
   ),
   durationMs: round.durationMs,
   timingScore: round.score,

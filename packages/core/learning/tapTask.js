@@ -19,7 +19,7 @@ export const roundOfLesson = ({ pathId, help, task }, bpm) => ({
  * Beginners tap early and unevenly, so only the right beat counts while they
  * have help, and wherever the point is to find the 1.
  */
-export const markingOf = ({ help, skill }) =>
+export const gradingOf = ({ help, skill }) =>
   ['voice', 'guide'].includes(help) || skill === 'beat1'
     ? 'accuracy'
     : 'timing';

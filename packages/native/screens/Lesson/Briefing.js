@@ -1,7 +1,7 @@
 import { eightsOf } from '@unocho/core/band';
 import {
   ANSWERS_TO_PASS,
-  markingOf,
+  gradingOf,
   PASS_MARK,
   QUESTIONS,
   roundOfLesson,
@@ -76,7 +76,7 @@ export const Briefing = ({ lesson, tempos, onTurn, onStart }) => {
           leading={<IconBadge icon={Flag} />}
           title={t('learn.lesson.passMark', { mark: PASS_MARK })}
           note={t(
-            `learn.markings.${isTapped ? markingOf(lesson) : 'answers'}`,
+            `learn.gradings.${isTapped ? gradingOf(lesson) : 'answers'}`,
             { least: ANSWERS_TO_PASS, total: QUESTIONS },
           )}
         />
