@@ -34,6 +34,8 @@ const expectCounting = async (page) => {
   await expect(page.getByRole('timer')).toHaveText(/[2-8]/);
 };
 
+test.use({ hasTouch: true });
+
 test('a newcomer counts a song of their dance in one press', async ({
   page,
 }) => {

@@ -73,7 +73,7 @@ test('with the catalogue out of reach, patterns play and an excerpt says why it 
   await page.reload();
   await excerpt.click();
   await playbackEpochMs(page);
-  await expect(notice).toHaveCount(0);
+  expect(await notice.count()).toBe(0);
 });
 
 test('a guide that fails to load says so, and loads on a second try', async ({

@@ -4,6 +4,8 @@ import { clicksFor, fileSong, linkSong } from './support/songs.js';
 import { audiblePlayers, playbackEpochMs } from './support/sound.js';
 import { storedPaths, storedSongs, storedState } from './support/storage.js';
 
+test.use({ hasTouch: true });
+
 const row = (page, title) => page.getByRole('button', { name: title });
 const mapped = fileSong({
   sections: [

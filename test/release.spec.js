@@ -97,7 +97,7 @@ test(
     await expect(text(page, 'No watch with Unocho is paired')).toBeVisible();
     await button(page, /Premium/).click();
     await expect(text(page, 'The store is unavailable')).toBeVisible();
-    await expect(page.getByRole('alert')).toBeHidden();
+    expect(await page.getByRole('alert').count()).toBe(0);
     const privacy = await page.request.get('/privacy.html');
     expect(await privacy.text()).toMatch(
       /collects nothing[^]*no recopila nada/,

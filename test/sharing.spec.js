@@ -70,6 +70,8 @@ const watchCount = (page, afterMs) =>
     afterMs,
   );
 
+test.use({ hasTouch: true });
+
 test(
   'a teacher shares three songs, and a student counts them on other copies',
   { tag: '@realtime' },
