@@ -17,6 +17,12 @@ const CLIENTS = {
   'the stand-in': ({ folder }) => standInCatalogue(folder),
 };
 
+// A failure holds nothing but its status, and any cause for the log.
+const assertFails = async (asking, status) => {
+  const { cause, ...answer } = await asking;
+  assert.deepEqual(answer, { status });
+};
+
 for (const [name, clientOf] of Object.entries(CLIENTS)) {
   describe(name, () => {
     let content, server, client;
@@ -32,8 +38,8 @@ for (const [name, clientOf] of Object.entries(CLIENTS)) {
 
     const listedIds = async () =>
       (await client.getManifest()).entries.map(({ id }) => id);
-    const assertDownloadIs = async (status, id = 'tambora') =>
-      assert.deepEqual(await client.downloadSong(id), { status });
+    const assertDownloadIs = (status, id = 'tambora') =>
+      assertFails(client.downloadSong(id), status);
 
     test('lists what was published, in order', async () => {
       assert.deepEqual(await client.getManifest(), {
@@ -72,11 +78,11 @@ for (const [name, clientOf] of Object.entries(CLIENTS)) {
       content.rewrite(() => []);
       assert.deepEqual(await listedIds(), []);
       content.rewrite(() => [1, 2]);
-      assert.deepEqual(await client.getManifest(), { status: 'invalid' });
+      await assertFails(client.getManifest(), 'invalid');
       writeFileSync(content.manifestPath, '');
-      assert.deepEqual(await client.getManifest(), { status: 'invalid' });
+      await assertFails(client.getManifest(), 'invalid');
       rmSync(content.manifestPath);
-      assert.deepEqual(await client.getManifest(), { status: 'refused' });
+      await assertFails(client.getManifest(), 'refused');
     });
 
     test('has no audio for an unknown id, or for a link', async () => {
@@ -98,9 +104,8 @@ for (const [name, clientOf] of Object.entries(CLIENTS)) {
       const { signal } = request;
       const answer = client.downloadSong('tambora', { signal });
       request.abort();
-      const cancelled = { status: 'cancelled' };
-      assert.deepEqual(await answer, cancelled);
-      assert.deepEqual(await client.getManifest({ signal }), cancelled);
+      await assertFails(answer, 'cancelled');
+      await assertFails(client.getManifest({ signal }), 'cancelled');
     });
   });
 }

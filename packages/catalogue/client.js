@@ -43,9 +43,10 @@ export const createCatalogueClient = ({ url, patienceMs = PATIENCE_MS }) => {
         onDownloadProgress,
         signal: request.signal,
       });
-      return status === 200 ? { status: 'ok', data } : { status: 'refused' };
-    } catch {
-      return { status: failure };
+      if (status === 200) return { status: 'ok', data };
+      return { status: 'refused', cause: `HTTP ${status} for ${path}` };
+    } catch (cause) {
+      return { status: failure, cause };
     } finally {
       // A late progress event must not start the timer again.
       request.abort();
@@ -56,16 +57,20 @@ export const createCatalogueClient = ({ url, patienceMs = PATIENCE_MS }) => {
 
   let last;
   const getManifest = async ({ signal } = {}) => {
-    const { status, data: text } = await get(MANIFEST_NAME, {
+    const {
+      status,
+      cause,
+      data: text,
+    } = await get(MANIFEST_NAME, {
       responseType: 'text',
       maxBytes: MAX_MANIFEST_BYTES,
       signal,
     });
-    if (status !== 'ok') return { status };
+    if (status !== 'ok') return { status, cause };
     if (last?.text !== text) last = { text, ...readManifest(text) };
     return last.isUsable
       ? { status, entries: last.songs }
-      : { status: 'invalid' };
+      : { status: 'invalid', cause: 'The manifest cannot be used' };
   };
 
   const downloadSong = async (id, { signal, onProgress } = {}) => {
@@ -77,7 +82,7 @@ export const createCatalogueClient = ({ url, patienceMs = PATIENCE_MS }) => {
 
     const { sizeBytes } = entry.download;
     let hasBegun = false;
-    const { status, data } = await get(entry.download.url, {
+    const { status, cause, data } = await get(entry.download.url, {
       responseType: 'arraybuffer',
       maxBytes: sizeBytes,
       signal,
@@ -86,11 +91,15 @@ export const createCatalogueClient = ({ url, patienceMs = PATIENCE_MS }) => {
         onProgress?.(loaded / sizeBytes);
       },
     });
-    if (status === 'unavailable' && hasBegun) return { status: 'cutOff' };
-    if (status !== 'ok') return { status };
+    if (status === 'unavailable' && hasBegun)
+      return { status: 'cutOff', cause };
+    if (status !== 'ok') return { status, cause };
     const bytes = new Uint8Array(data);
     if (bytes.length === sizeBytes) return { status, entry, bytes };
-    return { status: bytes.length < sizeBytes ? 'cutOff' : 'invalid' };
+    return {
+      status: bytes.length < sizeBytes ? 'cutOff' : 'invalid',
+      cause: `${id} has ${bytes.length} of ${sizeBytes} bytes`,
+    };
   };
 
   return { getManifest, downloadSong };

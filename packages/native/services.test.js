@@ -6,7 +6,10 @@ import { PREMIUM_PRODUCT } from '@unocho/core/premium';
 import { readFileSync } from 'node:fs';
 import { clicksFor, fileSong } from '../../test/support/songs';
 import * as assets from './device/assets';
+import { readErrorLog } from './device/errorLog';
 import { provideServices } from './services';
+import { disk } from './testing/fakeFileSystem';
+import { shareAsync } from './testing/fakeSharing';
 import { launch, press, wait } from './testing/launch';
 
 // Only Metro turns Markdown into assets.
@@ -138,6 +141,24 @@ test('the error of an outage goes when the catalogue is back', async () => {
   await press(/^Cuatro de Más/);
   expect(screen.getByRole('button', { name: 'Download' })).toBeVisible();
   expect(screen.queryByText(/The download stalled/)).toBeNull();
+});
+
+test('an outage is logged once with its cause, until all data is deleted', async () => {
+  const refuse = async () => ({ status: 'refused', cause: 'HTTP 503' });
+  provideServices({ catalogue: { getManifest: refuse } });
+  await launch();
+  await press('Library', 'tab');
+  await press('Settings', 'tab');
+  await press(/^Share the error log/);
+  const [uri] = shareAsync.mock.lastCall;
+  const { log } = JSON.parse(disk.files.get(uri).content);
+  expect(log.filter((line) => line.includes('HTTP 503'))).toHaveLength(1);
+
+  provideServices({});
+  await press('Delete all my data');
+  await press('Delete everything');
+  await screen.findByRole('button', { name: 'Get started' });
+  expect(await readErrorLog()).toBe('');
 });
 
 test('a paired watch that is out of reach is noticed, from the start and when docked', async () => {

@@ -1,8 +1,12 @@
 import { openURL } from 'expo-linking';
+import { logError } from './errorLog';
 
 /** Resolves to whether something opened the link. */
 export const openLink = (link) =>
   openURL(link).then(
     () => true,
-    () => false,
+    (error) => {
+      logError(error);
+      return false;
+    },
   );

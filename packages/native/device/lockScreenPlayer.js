@@ -1,5 +1,6 @@
 import { wrap } from '@unocho/core/numbers';
 import { Platform } from 'react-native';
+import { logError } from './errorLog';
 import { createNativePlayer } from './nativePlayer';
 
 // In Android's background these events stand in for timers, so they come about
@@ -23,8 +24,9 @@ export const createLockScreenPlayer = (first) => {
   const playIfWanted = () => {
     try {
       if (shown.isPlaying) native.play();
-    } catch {
+    } catch (error) {
       // iOS refuses during a call.
+      logError(error);
       shown.onPause();
     }
   };
@@ -34,7 +36,7 @@ export const createLockScreenPlayer = (first) => {
     if (isOpening) return;
     native.setRate(shown.rate);
     seeksPending++;
-    await native.seek(shown.isLink ? 0 : shown.positionMs()).catch(() => {});
+    await native.seek(shown.isLink ? 0 : shown.positionMs()).catch(logError);
     seeksPending--;
     if (!isOpening) playIfWanted();
   };

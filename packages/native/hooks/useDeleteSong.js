@@ -1,4 +1,5 @@
 import { describeError } from '@unocho/core/problems';
+import { logError } from '../device/errorLog';
 import { confirm, showMessage } from '../stores/dialogs';
 import { deleteOwnSong } from '../stores/ownSongs';
 import { useTranslator } from './useTranslator';
@@ -14,8 +15,9 @@ export const useDeleteSong = () => {
     });
     if (!isAgreed) return;
     onAgreed?.();
-    await deleteOwnSong(song).catch((error) =>
-      showMessage(describeError(t, error)),
-    );
+    await deleteOwnSong(song).catch((error) => {
+      logError(error);
+      showMessage(describeError(t, error));
+    });
   };
 };

@@ -2,6 +2,7 @@ import { Problem } from '@unocho/core/problems';
 import { haveSameMap } from '@unocho/core/songs';
 import { useState } from 'react';
 import { afterPaint } from '../device/afterPaint';
+import { logError } from '../device/errorLog';
 import { confirm } from '../stores/dialogs';
 import { signSong } from '../stores/sharing/sound';
 import { ownSongById, saveSong } from '../stores/songs';
@@ -31,7 +32,9 @@ export const useSaveMap = (song) => {
     const stored = ownSongById(song.id);
     if (!stored) return false;
     if (await saveSong(withEdits(stored))) {
-      afterPaint().then(() => signSong(song.id));
+      afterPaint()
+        .then(() => signSong(song.id))
+        .catch(logError);
       return true;
     }
     // Left in the store, the edits would be written later, even after Discard.

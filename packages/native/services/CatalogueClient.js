@@ -7,7 +7,7 @@
  *   `{ status: 'ok', entry, bytes }`, and reports its progress from 0 to 1.
  *
  * Otherwise `status` is unavailable, slow, refused, invalid or cancelled, or
- * for a song, missing or cutOff.
+ * for a song, missing or cutOff. Any `cause` beside it goes to the error log.
  */
 export const NO_CATALOGUE = {
   getManifest: async () => ({ status: 'unavailable' }),

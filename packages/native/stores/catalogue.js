@@ -6,6 +6,7 @@ import {
 } from '@unocho/core/catalogue';
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { logError } from '../device/errorLog';
 import { services } from '../services';
 import { createSavedStore } from './savedStore';
 
@@ -69,13 +70,18 @@ export const refreshCatalogue = async () => {
   request = new AbortController();
   const { signal } = request;
   useCatalogueHealth.setState({ isRefreshing: true });
-  const { status, entries } = await services.catalogue.getManifest({ signal });
+  const { status, cause, entries } = await services.catalogue.getManifest({
+    signal,
+  });
   if (signal.aborted) return;
 
   if (status === 'ok') {
     const downloads = useDownloads.getState().entries;
     saveIfChanged(useCatalogue, entries);
     saveIfChanged(useDownloads, catchUpDownloads(downloads, entries));
+  } else if (cause && status !== useCatalogueHealth.getState().failure) {
+    // Once for each outage, or its retries would fill the log.
+    logError(new Error(`The catalogue's answer was ${status}`, { cause }));
   }
   const failure = status === 'ok' ? null : status;
   useCatalogueHealth.setState({ failure, isRefreshing: false });

@@ -33,15 +33,15 @@ const fromApp = async () => ({
 });
 
 const fromCatalogue = async (id, options) => {
-  const { status, entry, bytes } = await services.catalogue.downloadSong(
+  const { status, cause, entry, bytes } = await services.catalogue.downloadSong(
     id,
     options,
   );
   // However it went, the list and its greyed rows may be out of date.
   if (!options.signal.aborted) refreshCatalogue();
-  if (status !== 'ok') throw failure(status);
+  if (status !== 'ok') throw failure(status, cause);
   if ((await sha256Of(bytes)) !== entry.download.sha256)
-    throw failure('invalid');
+    throw failure('invalid', `The checksum of ${id} is wrong`);
   return { entry, bytes };
 };
 
@@ -98,7 +98,7 @@ const transfer = (id, fetchAudio) => {
   };
   const done = run()
     .catch((problem) => {
-      logError(problem);
+      if (!signal.aborted) logError(problem);
       note({ problem, retry: () => transfer(id, fetchAudio) });
       return null;
     })

@@ -10,6 +10,7 @@ import {
 } from '@unocho/core/counting';
 import { resynced, withOneThroughout } from '@unocho/core/marking';
 import { clamp } from '@unocho/core/numbers';
+import { logError } from '../../device/errorLog';
 import { signSong } from '../sharing/sound';
 import { saveSong } from '../songs';
 import { mapTimeNow, useCountAlong } from './state';
@@ -94,6 +95,6 @@ export const keepResync = async (withOne) => {
   const { savedSong, resyncedAtMs } = getState();
   const song = resynced(savedSong, withOne, resyncedAtMs);
   const isSaved = await saveSong({ ...song, oneStatus: 'unchecked' });
-  if (isSaved) signSong(song.id);
+  if (isSaved) signSong(song.id).catch(logError);
   return isSaved;
 };
