@@ -2,7 +2,7 @@ import { fromRoot } from '@unocho/scripts/tasks/run.js';
 import { button, expect, openApp, test, text } from './support/app.js';
 import { storedFilesIn } from './support/fixtures.js';
 import { playbackEpochMs } from './support/sound.js';
-import { storedPaths } from './support/storage.js';
+import { storedPaths, storedText } from './support/storage.js';
 
 test('what version 1 stored is on every screen, and its songs play', async ({
   page,
@@ -32,5 +32,12 @@ test('what version 1 stored is on every screen, and its songs play', async ({
     await button(page, section).first().click();
     await playbackEpochMs(page);
   }
-  expect(await storedPaths(page)).toEqual(Object.keys(files).sort());
+  expect(await storedPaths(page)).toEqual(
+    [...Object.keys(files), 'errors.log'].sort(),
+  );
+  // Only the outage that this test arranged has gone wrong.
+  const log = await storedText(page, 'errors.log');
+  for (const entry of log.trim().split('\n\n')) {
+    expect(entry).toContain("The catalogue's answer was unavailable");
+  }
 });
