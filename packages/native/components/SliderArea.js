@@ -5,7 +5,7 @@ import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TOUCH } from '../config/theme';
 import { afterPaint } from '../device/afterPaint';
-import { useIsMeant } from '../hooks/useIsMeant';
+import { useMeantTap } from '../hooks/useIsMeant';
 import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import { adjustable } from './adjustable';
 import { GestureCover } from './GestureCover';
@@ -32,7 +32,6 @@ export const SliderArea = ({
   ...slider
 }) => {
   const width = useSharedValue(1);
-  const isMeant = useIsMeant();
   const drag = useSteadyHandler(onDrag);
   const drop = useSteadyHandler((share, isDone) => {
     if (isDone) onChoose(share);
@@ -40,10 +39,7 @@ export const SliderArea = ({
     // Once the choice has been drawn, or the old place would flash.
     afterPaint().then(() => dragged?.set(null));
   });
-  const tap = useSteadyHandler((share, x, y) => {
-    if (!isDragOnly && isMeant({ x, y, atMs: performance.now() }))
-      onChoose(share);
-  });
+  const tap = useMeantTap(!isDragOnly && onChoose);
   const gesture = useMemo(() => {
     const shareAt = ({ x }) => {
       'worklet';
@@ -64,7 +60,7 @@ export const SliderArea = ({
         }),
       Gesture.Tap().onStart((touch) => {
         'worklet';
-        scheduleOnRN(tap, shareAt(touch), touch.absoluteX, touch.absoluteY);
+        scheduleOnRN(tap, touch, shareAt(touch));
       }),
     );
   }, [width, dragged, drag, drop, tap]);

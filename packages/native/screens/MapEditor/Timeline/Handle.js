@@ -6,8 +6,7 @@ import { adjustable } from '../../../components/adjustable';
 import { AppText } from '../../../components/AppText';
 import { GestureCover } from '../../../components/GestureCover';
 import { PILL, TOUCH } from '../../../config/theme';
-import { useIsMeant } from '../../../hooks/useIsMeant';
-import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
+import { useMeantTap } from '../../../hooks/useIsMeant';
 import { themedStyles } from '../../../hooks/useTheme';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { LANE_HEIGHT, percentOf } from './layout';
@@ -61,12 +60,13 @@ export const Handle = (props) => {
   const marginLeft = shiftPx - TOUCH / 2;
 
   const drag = useEdgeDrag(ms, props);
-  const isMeant = useIsMeant();
-  const tap = useSteadyHandler(({ x, absoluteX, absoluteY }) => {
-    if (isMeant({ x: absoluteX, y: absoluteY, atMs: performance.now() }))
-      onTap(ms + (marginLeft + x) / view.pxPerMs);
-  });
-  const gesture = Gesture.Race(drag, Gesture.Tap().runOnJS(true).onStart(tap));
+  const tapped = useMeantTap((x) =>
+    onTap(ms + (marginLeft + x) / view.pxPerMs),
+  );
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart((touch) => tapped(touch, touch.x));
+  const gesture = Gesture.Race(drag, tap);
 
   return (
     <View

@@ -7,8 +7,7 @@ import {
   withDecay,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useIsMeant } from '../../../hooks/useIsMeant';
-import { useSteadyHandler } from '../../../hooks/useSteadyHandler';
+import { useMeantTap } from '../../../hooks/useIsMeant';
 import { LANE_HEIGHT } from './layout';
 
 /**
@@ -16,10 +15,7 @@ import { LANE_HEIGHT } from './layout';
  * `isPinch` is a shared value that says whether a second finger has come down.
  */
 export const useGestures = ({ view, scrollPx, isHeld, move }, onTap) => {
-  const isMeant = useIsMeant();
-  const tapped = useSteadyHandler((ms, x, y) => {
-    if (isMeant({ x, y, atMs: performance.now() })) onTap(ms);
-  });
+  const tapped = useMeantTap(onTap);
   // Null once a second finger has made the drag a pinch.
   const lastX = useSharedValue(null);
   const pinchX = useSharedValue(0);
@@ -73,9 +69,9 @@ export const useGestures = ({ view, scrollPx, isHeld, move }, onTap) => {
       .maxDistance(6)
       // The lane's taps are its sections' own.
       .hitSlop({ bottom: -LANE_HEIGHT })
-      .onStart(({ x, absoluteX, absoluteY }) => {
+      .onStart((touch) => {
         'worklet';
-        scheduleOnRN(tapped, timeAtX(view.get(), x), absoluteX, absoluteY);
+        scheduleOnRN(tapped, touch, timeAtX(view.get(), touch.x));
       });
 
     return {
