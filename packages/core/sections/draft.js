@@ -30,7 +30,7 @@ export const isSameMap = (sections, others) =>
   sections.length === others.length &&
   sections.every((section, index) => isAlike(section, others[index]));
 
-export const draftOf = (sections) => ({
+export const draftOfSections = (sections) => ({
   sections,
   selectedId: sections[0]?.id,
   offered: [],

@@ -3,7 +3,7 @@ import { randomUUID as newId } from 'node:crypto';
 import { test } from 'node:test';
 import { steadyBeatMap } from '../beats/index.js';
 import {
-  draftOf,
+  draftOfSections,
   editDraft,
   grownTo,
   isSameMap,
@@ -16,7 +16,7 @@ const EIGHT_MS = 4000;
 const LINK = { beatMap: steadyBeatMap(120, 0), durationMs: null };
 const FILE = { ...LINK, durationMs: 20 * EIGHT_MS };
 
-const after = (actions, draft = draftOf([]), song = FILE) =>
+const after = (actions, draft = draftOfSections([]), song = FILE) =>
   actions.reduce(
     (before, action) => editDraft(before, action, { song, newId }),
     draft,
@@ -56,7 +56,7 @@ test('a step past the end of the song changes nothing, and one within it does', 
 });
 
 test('a link’s last section grows as it is heard, until its end is set', () => {
-  const open = after([cut(4)], draftOf([]), LINK);
+  const open = after([cut(4)], draftOfSections([]), LINK);
   const heardAfter = (edge, eight) =>
     textOf(grownTo(after([{ type: 'drag', edge, eight }], open, LINK), 12));
   assert.equal(heardAfter('startCount', 2), 'intro 0-2, cuerpo 2-12');

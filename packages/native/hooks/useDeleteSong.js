@@ -1,6 +1,4 @@
-import { describeError } from '@unocho/core/problems';
-import { logError } from '../device/errorLog';
-import { confirm, showMessage } from '../stores/dialogs';
+import { confirm, showError } from '../stores/dialogs';
 import { deleteOwnSong } from '../stores/ownSongs';
 import { useTranslator } from './useTranslator';
 
@@ -15,9 +13,6 @@ export const useDeleteSong = () => {
     });
     if (!isAgreed) return;
     onAgreed?.();
-    await deleteOwnSong(song).catch((error) => {
-      logError(error);
-      showMessage(describeError(t, error));
-    });
+    await deleteOwnSong(song).catch(showError);
   };
 };

@@ -1,6 +1,4 @@
-import { describeError } from '@unocho/core/problems';
-import { logError } from '../device/errorLog';
-import { confirm, showMessage } from '../stores/dialogs';
+import { confirm, showError } from '../stores/dialogs';
 import { removeDownload } from '../stores/downloads';
 import { useTranslator } from './useTranslator';
 
@@ -15,9 +13,6 @@ export const useRemoveDownload = () => {
     });
     if (!isAgreed) return;
     if (song.isWithdrawn) onGone?.();
-    await removeDownload(song).catch((error) => {
-      logError(error);
-      showMessage(describeError(t, error));
-    });
+    await removeDownload(song).catch(showError);
   };
 };

@@ -1,5 +1,8 @@
+import { describeError } from '@unocho/core/problems';
 import { create } from 'zustand';
 import { afterPaint } from '../device/afterPaint';
+import { logError } from '../device/errorLog';
+import { t } from './profile';
 
 export const useDialogs = create(() => ({
   question: null,
@@ -33,5 +36,11 @@ export const confirm = (question) =>
   });
 
 export const showMessage = (text) => useDialogs.setState({ message: { text } });
+
+/** Logs an error, and tells the user what went wrong. */
+export const showError = (error) => {
+  logError(error);
+  showMessage(describeError(t, error));
+};
 
 export const hideMessage = () => useDialogs.setState({ message: null });

@@ -1,6 +1,5 @@
-import { describeError } from '@unocho/core/problems';
 import {
-  draftOf,
+  draftOfSections,
   editDraft,
   extentOf,
   grownTo,
@@ -13,14 +12,14 @@ import { useRef, useState } from 'react';
 import { newId } from '../../device/ids';
 import { useHistory } from '../../hooks/useHistory';
 import { useSteadyHandler } from '../../hooks/useSteadyHandler';
-import { useTranslator } from '../../hooks/useTranslator';
-import { showMessage } from '../../stores/dialogs';
+import { showError } from '../../stores/dialogs';
 
 /** A song's map as it is being edited, with undo. `edit` takes an action of `editDraft`. */
 export const useDraft = (song) => {
-  const t = useTranslator();
   const [saved] = useState(song.sections);
-  const { past, present, future, set, history } = useHistory(draftOf(saved));
+  const { past, present, future, set, history } = useHistory(
+    draftOfSections(saved),
+  );
   // Selecting and listening are no edits, so they must not cost the steps to redo.
   const [pick, setPick] = useState({});
   const [reached, setReached] = useState(0);
@@ -48,7 +47,7 @@ export const useDraft = (song) => {
     try {
       apply(action);
     } catch (error) {
-      showMessage(describeError(t, error));
+      showError(error);
     }
   });
 
